@@ -1,0 +1,43 @@
+import * as z from 'zod';
+
+/** Worst first. `unchecked` names a check that could not be made: silence never means safe. */
+export const severity = z.enum(['serious', 'caution', 'unchecked', 'info']);
+export type Severity = z.infer<typeof severity>;
+
+/** Within one severity, warnings are shown in this order. */
+export const warningKind = z.enum([
+  'allergy',
+  'opioid_benzodiazepine',
+  'morphine_equivalents',
+  'in_supply',
+  'pending',
+  'medication_list',
+  'quantity',
+  'refills',
+  'abbreviation',
+  'drug',
+]);
+export type WarningKind = z.infer<typeof warningKind>;
+
+export const warning = z.object({
+  /** The same finding has the same key each time, so a recorded reason can name what it answers. */
+  key: z.string(),
+  kind: warningKind,
+  severity,
+  title: z.string(),
+  detail: z.string(),
+});
+export type Warning = z.infer<typeof warning>;
+
+/** The findings that need a recorded reason before signing. */
+export function seriousAmong(warnings: readonly Warning[]): Warning[] {
+  return warnings.filter((item) => item.severity === 'serious');
+}
+
+export function worstFirst(warnings: readonly Warning[]): Warning[] {
+  return warnings.toSorted(
+    (a, b) =>
+      severity.options.indexOf(a.severity) - severity.options.indexOf(b.severity) ||
+      warningKind.options.indexOf(a.kind) - warningKind.options.indexOf(b.kind),
+  );
+}
