@@ -1,0 +1,51 @@
+import { AppError } from '../../models/common/errors';
+import { createStore } from '../../models/common/store';
+import { API_PREFIX } from '../contract/endpoint';
+import { device } from '../device/device';
+
+const PROBE_EVERY_MS = 3_000;
+const PROBE_TIMEOUT_MS = 5_000;
+
+/** False while the device has no network, or has one but the server does not answer. */
+export const online = createStore(true);
+
+/** Set when the server says that this version of the app is too old for it. */
+export const outdated = createStore(false);
+
+export function needsConnection(): AppError {
+  return new AppError(0, 'offline', 'Needs a connection');
+}
+
+export function serverUrl(path = ''): string {
+  return (device.serverAddress.get() ?? '') + path;
+}
+
+let probeTimer: ReturnType<typeof setTimeout> | undefined;
+
+export function markReachable(): void {
+  clearTimeout(probeTimer);
+  online.set(device.network.isConnected());
+}
+
+export function markUnreachable(): void {
+  online.set(false);
+  clearTimeout(probeTimer);
+  if (device.network.isConnected()) probeTimer = setTimeout(() => void checkConnection(), PROBE_EVERY_MS);
+}
+
+/** Asks the server whether it is there, now rather than at the next probe. */
+export async function checkConnection(): Promise<void> {
+  const answered = await fetch(serverUrl(`${API_PREFIX}/health`), {
+    signal: AbortSignal.timeout(PROBE_TIMEOUT_MS),
+  }).then(
+    ({ status }) => status < 500,
+    () => false,
+  );
+  if (answered) markReachable();
+  else markUnreachable();
+}
+
+export function watchConnection(): void {
+  online.set(device.network.isConnected());
+  device.network.onChange((connected) => (connected ? void checkConnection() : markUnreachable()));
+}
