@@ -1,0 +1,40 @@
+import * as z from 'zod';
+import { id, instant } from '../common/fields';
+
+export const MAX_PHARMACIES = 2000;
+
+/** A pharmacy as the NPI registry lists it. The registry has no NCPDP ids. */
+export const pharmacyListing = z.object({
+  name: z.string(),
+  address_line: z.string(),
+  city: z.string(),
+  region: z.string(),
+  postal_code: z.string(),
+  phone: z.string(),
+  npi: z.string(),
+});
+export type PharmacyListing = z.infer<typeof pharmacyListing>;
+
+export const pharmacy = pharmacyListing.extend({
+  id,
+  practice_id: id,
+  npi: z.string().nullable(),
+  /** What routes an electronic prescription to it. */
+  ncpdp_id: z.string().nullable(),
+  active: z.boolean(),
+  created_at: instant,
+});
+export type Pharmacy = z.infer<typeof pharmacy>;
+
+export function pharmacyAddress({ address_line, city, region, postal_code }: PharmacyListing | Pharmacy): string {
+  return `${address_line}, ${city}, ${region} ${postal_code}`;
+}
+
+/** Whether every typed word is in the pharmacy's name, address or phone number. */
+export function matchesPharmacy(candidate: Pharmacy, search: string): boolean {
+  const known = `${candidate.name} ${pharmacyAddress(candidate)} ${candidate.phone}`.toLowerCase();
+  return search
+    .toLowerCase()
+    .split(/[^\p{L}\d]+/u)
+    .every((word) => known.includes(word));
+}
