@@ -1,0 +1,113 @@
+-- Threads, their members and their messages. Only members can read a thread.
+
+create table thread (
+  id uuid primary key default gen_random_uuid(),
+  practice_id uuid not null,
+  patient_id uuid,
+  subject text,
+  created_by uuid not null,
+  created_at timestamptz(3) not null default now(),
+  -- Numbers every message and deletion. Taking a number locks this row until commit, so numbers
+  -- become visible in order and without holes, which neither a timestamp nor a sequence ensures.
+  seq integer not null default 0,
+  active_at timestamptz(3) not null default now(),
+  unique (practice_id, id),
+  foreign key (practice_id, patient_id) references patient (practice_id, id),
+  foreign key (practice_id, created_by) references app_user (practice_id, id)
+) with (fillfactor = 70);
+create index on thread (practice_id, patient_id) where patient_id is not null;
+
+create table thread_member (
+  practice_id uuid not null,
+  thread_id uuid not null,
+  user_id uuid not null,
+  joined_seq integer not null default 0,
+  last_read_seq integer not null default 0,
+  last_read_at timestamptz(3),
+  -- Both counts change only while the thread's row is locked.
+  unread_count integer not null default 0,
+  unread_urgent integer not null default 0,
+  -- When this member is next owed an alert. It commits with the message, so none is lost.
+  alert_due_at timestamptz(3),
+  primary key (thread_id, user_id),
+  foreign key (practice_id, thread_id) references thread (practice_id, id),
+  foreign key (practice_id, user_id) references app_user (practice_id, id)
+) with (fillfactor = 70);
+create index on thread_member (user_id);
+create index on thread_member (alert_due_at) where alert_due_at is not null;
+
+create table message (
+  id uuid not null default gen_random_uuid(),
+  practice_id uuid not null,
+  thread_id uuid not null,
+  seq integer not null,
+  sender_id uuid not null,
+  -- 'added' and 'removed' record that the sender added or removed member_id.
+  kind text not null default 'text' check (kind in ('text', 'added', 'removed')),
+  member_id uuid,
+  body text not null,
+  urgent boolean not null default false,
+  -- The members who had a device to alert when it was sent.
+  alerted_ids uuid[] not null default '{}',
+  sent_at timestamptz(3) not null default clock_timestamp(),
+  deleted_at timestamptz(3),
+  deleted_seq integer,
+  primary key (practice_id, id),
+  unique (thread_id, seq),
+  foreign key (practice_id, thread_id) references thread (practice_id, id),
+  foreign key (practice_id, sender_id) references app_user (practice_id, id),
+  foreign key (practice_id, member_id) references app_user (practice_id, id),
+  check ((body = '') = (kind <> 'text' or deleted_at is not null))
+);
+create index on message (thread_id, deleted_seq) where deleted_seq is not null;
+
+-- A policy on thread_member cannot read thread_member itself, so this runs as the owner.
+create function is_thread_member(thread uuid) returns boolean
+language plpgsql stable security definer set search_path = public, pg_temp as $$
+begin
+  return current_actor_role() = 'platform'
+    or exists (select from thread_member where thread_id = thread and user_id = current_user_id());
+end $$;
+
+call protect_table('thread_member', 'user_id = (select current_user_id()) or is_thread_member(thread_id)');
+create policy added_by_a_member on thread_member as restrictive for insert to practice_app
+  with check (is_thread_member(thread_id));
+revoke update on thread_member from practice_app;
+grant update (last_read_seq, last_read_at, unread_count, unread_urgent, alert_due_at)
+  on thread_member to practice_app;
+
+call protect_table('thread', $$
+  (select current_actor_role()) = 'platform' or exists (
+    select from thread_member m where m.thread_id = thread.id and m.user_id = (select current_user_id()))
+$$, 'select, insert, update');
+
+call protect_table('message', $$
+  (select current_actor_role()) = 'platform' or exists (
+    select from thread_member m where m.thread_id = message.thread_id and m.user_id = (select current_user_id()))
+$$, 'select, insert, update (body, deleted_at, deleted_seq)');
+create policy sent_by_oneself on message as restrictive for insert to practice_app
+  with check (sender_id = coalesce((select current_user_id()), sender_id));
+create policy deleted_by_sender on message as restrictive for update to practice_app
+  using (sender_id = (select current_user_id()) and sent_at > now() - interval '15 minutes')
+  with check (deleted_at is not null);
+
+-- Only a member may add a member, so the first one is added as the owner.
+create function start_thread(thread_id uuid, patient_id uuid, subject text) returns boolean
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  insert into thread (id, practice_id, patient_id, subject, created_by)
+    values (thread_id, current_practice_id(), patient_id, subject, current_user_id())
+    on conflict do nothing;
+  if found then
+    insert into thread_member (practice_id, thread_id, user_id)
+      values (current_practice_id(), thread_id, current_user_id());
+  end if;
+  return found;
+end $$;
+
+-- Whoever merges two charts is rarely a member of the threads about them.
+create function move_patient_threads(old_patient uuid, new_patient uuid) returns void
+language sql security definer set search_path = public, pg_temp as $$
+  update thread set patient_id = new_patient
+    where practice_id = current_practice_id() and patient_id = old_patient
+$$;

@@ -1,0 +1,52 @@
+import * as z from 'zod';
+import type { Moment } from '../common/calendar';
+import { id, instant, text } from '../common/fields';
+
+export const MAX_MESSAGE_LENGTH = 2000;
+export const DELETE_WINDOW_MINUTES = 15;
+
+export const message = z.object({
+  id,
+  practice_id: id,
+  thread_id: id,
+  /** Its place in the thread. Messages are ordered by this, never by time. */
+  seq: z.int(),
+  sender_id: id,
+  /** `added` and `removed` record that the sender added or removed `member_id`. */
+  kind: z.enum(['text', 'added', 'removed']),
+  member_id: id.nullable(),
+  /** Empty once deleted. */
+  body: z.string(),
+  urgent: z.boolean(),
+  /** The members who had a device to alert when it was sent. */
+  alerted_ids: z.array(id),
+  sent_at: instant,
+  deleted_at: instant.nullable(),
+  /** The number that the deletion took from the thread's counter. */
+  deleted_seq: z.int().nullable(),
+});
+export type Message = z.infer<typeof message>;
+
+export const messageBody = text('A message', MAX_MESSAGE_LENGTH).min(1, 'Type a message first');
+
+export const messageInput = z.object({
+  id: id.optional(),
+  body: messageBody,
+  urgent: z.boolean().default(false),
+});
+export type MessageInput = z.output<typeof messageInput>;
+
+export const messagePage = z.object({
+  /** Oldest first. */
+  items: z.array(message),
+  has_more: z.boolean(),
+  /** Pass this as `after` to get every later message and deletion. */
+  cursor: z.int(),
+});
+export type MessagePage = z.infer<typeof messagePage>;
+
+/** Whether the sender may still delete it. `now` is the server's time. */
+export function canDelete(sent: Message, user_id: string, now: Moment): boolean {
+  if (sent.sender_id !== user_id || sent.kind !== 'text' || sent.deleted_at) return false;
+  return new Date(now).getTime() - Date.parse(sent.sent_at) < DELETE_WINDOW_MINUTES * 60_000;
+}

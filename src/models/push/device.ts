@@ -1,0 +1,31 @@
+import * as z from 'zod';
+import { id, instant } from '../common/fields';
+
+export const pushPlatform = z.enum(['android', 'ios']);
+export type PushPlatform = z.infer<typeof pushPlatform>;
+
+/** Which of Apple's two services issued an iOS token. Development builds get `sandbox` tokens. */
+const environment = z.enum(['production', 'sandbox']);
+
+const pushFault = z.enum(['not_configured', 'misconfigured', 'unreachable', 'refused']);
+export type PushFault = z.infer<typeof pushFault>;
+
+export const pushDevice = z.object({
+  id,
+  user_id: id,
+  platform: pushPlatform,
+  environment,
+  /** Why the last alert did not go, or null while alerts work. */
+  fault: pushFault.nullable(),
+  registered_at: instant,
+});
+export type PushDevice = z.infer<typeof pushDevice>;
+
+export const pushDeviceInput = z.object({
+  id: id.optional(),
+  // An APNs token becomes part of a path, so only the characters that either service issues are taken.
+  token: z.string().regex(/^[\w:-][\w:.-]{0,1023}$/, 'Not a device token'),
+  platform: pushPlatform,
+  environment: environment.default('production'),
+});
+export type PushDeviceInput = z.output<typeof pushDeviceInput>;
