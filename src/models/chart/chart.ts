@@ -1,0 +1,37 @@
+import * as z from 'zod';
+import { listedPatient, patient } from '../patients/patient';
+import { allergyState } from './allergies';
+import { clinicalItem, itemKind } from './clinicalItem';
+
+/** How many items of one kind come with a chart, or in one further page. */
+export const ITEM_PAGE = 200;
+
+const allergyStatus = {
+  allergy_state: allergyState,
+  allergies: z.array(clinicalItem),
+  allergy_statement: clinicalItem.nullable(),
+};
+
+/** What prescribing needs to know about a patient. Both lists hold every active item. */
+export const clinicalSummarySchema = z.object({
+  patient,
+  ...allergyStatus,
+  medications: z.array(clinicalItem),
+});
+export type ClinicalSummary = z.infer<typeof clinicalSummarySchema>;
+
+export const chart = z.object({
+  /** The current chart, which differs from the one asked for when that was merged. */
+  patient: listedPatient,
+  /** The numbers of the charts that were merged into this one. */
+  merged_chart_numbers: z.array(z.string()),
+  ...allergyStatus,
+  /** Active first, then newest first. Allergies and active problems and medications are all here. */
+  clinical_items: z.array(clinicalItem),
+  /** The kinds that have older items than came with the chart. */
+  truncated: z.array(itemKind),
+});
+export type Chart = z.infer<typeof chart>;
+
+export const itemPage = z.object({ items: z.array(clinicalItem), more: z.boolean() });
+export type ItemPage = z.infer<typeof itemPage>;

@@ -1,0 +1,66 @@
+import * as z from 'zod';
+import { id, instant, plainDate } from '../common/fields';
+
+export const sex = z.enum(['female', 'male', 'other', 'unknown'], 'Choose a sex');
+export type Sex = z.infer<typeof sex>;
+
+export const patient = z.object({
+  id,
+  practice_id: id,
+  chart_number: z.string(),
+  first_name: z.string(),
+  last_name: z.string(),
+  date_of_birth: plainDate,
+  sex,
+  /** International form, `+12125550123`. */
+  phone: z.string().nullable(),
+  phone_extension: z.string().nullable(),
+  address_line: z.string().nullable(),
+  city: z.string().nullable(),
+  region: z.string().nullable(),
+  postal_code: z.string().nullable(),
+  insurance_payer: z.string().nullable(),
+  insurance_member_id: z.string().nullable(),
+  deceased: z.boolean(),
+  deceased_on: plainDate.nullable(),
+  /** The chart that this one was merged into. */
+  merged_into: id.nullable(),
+  version: z.int(),
+  /** Where an imported record came from; null for one entered here. */
+  source: z.string().nullable(),
+  created_by: id.nullable(),
+  created_at: instant,
+  updated_at: instant,
+});
+export type Patient = z.infer<typeof patient>;
+
+/** What the banner shows, and enough to tell one patient from another. */
+export const patientIdentity = patient.pick({
+  id: true,
+  chart_number: true,
+  first_name: true,
+  last_name: true,
+  date_of_birth: true,
+  sex: true,
+  deceased: true,
+});
+export type PatientIdentity = z.infer<typeof patientIdentity>;
+
+export const listedPatient = patient.extend({
+  /** Another patient of the practice has the same name. */
+  namesake: z.boolean(),
+});
+export type ListedPatient = z.infer<typeof listedPatient>;
+
+export const SEARCH_LIMIT = 50;
+
+export const patientList = z.object({
+  items: z.array(listedPatient),
+  /** More patients match than are listed. */
+  more: z.boolean(),
+  /** Nothing matched as typed, and these are similar spellings. */
+  approximate: z.boolean(),
+  /** How many of the first items are charts that the caller opened lately. */
+  recent: z.int(),
+});
+export type PatientList = z.infer<typeof patientList>;

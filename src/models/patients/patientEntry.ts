@@ -1,0 +1,75 @@
+import * as z from 'zod';
+import { requiredText, text } from '../common/fields';
+import { patientInput } from './patientInput';
+import { INVALID_PHONE, parsePhone } from './phone';
+import { parseTypedDate } from './typedDate';
+
+function pastDate(label: string, today: string): z.ZodType<string, string> {
+  return requiredText(label, 40).transform((typed, context) => {
+    const date = parseTypedDate(typed, today);
+    if (date && date <= today) return date;
+    const message = date ? `${label} cannot be in the future` : 'Enter a real date as MM/DD/YYYY';
+    context.addIssue({ code: 'custom', message });
+    return z.NEVER;
+  });
+}
+
+const phone = text('Phone', 40)
+  .nullish()
+  .transform((typed, context) => {
+    const parsed = typed ? parsePhone(typed) : null;
+    if (typed && !parsed) context.addIssue({ code: 'custom', message: INVALID_PHONE });
+    return parsed;
+  });
+
+function buildEntry(today: string) {
+  return patientInput
+    .extend({
+      date_of_birth: pastDate('Date of birth', today),
+      phone: phone.optional(),
+      deceased_on: z
+        .string()
+        .nullable()
+        .transform((typed) => typed?.trim() || null)
+        .pipe(pastDate('Date of death', today).nullable())
+        .optional(),
+    })
+    .transform((entry) => ({
+      chart_number: entry.chart_number ?? null,
+      first_name: entry.first_name,
+      last_name: entry.last_name,
+      date_of_birth: entry.date_of_birth,
+      sex: entry.sex,
+      phone: entry.phone?.phone ?? null,
+      phone_extension: entry.phone ? (entry.phone.phone_extension ?? entry.phone_extension ?? null) : null,
+      address_line: entry.address_line ?? null,
+      city: entry.city ?? null,
+      region: entry.region ?? null,
+      postal_code: entry.postal_code ?? null,
+      insurance_payer: entry.insurance_payer ?? null,
+      insurance_member_id: entry.insurance_member_id ?? null,
+      deceased: entry.deceased ?? Boolean(entry.deceased_on),
+      deceased_on: entry.deceased === false ? null : (entry.deceased_on ?? null),
+    }))
+    .refine(({ date_of_birth, deceased_on }) => !deceased_on || deceased_on >= date_of_birth, {
+      path: ['deceased_on'],
+      error: 'Date of death cannot be before the date of birth',
+    });
+}
+
+type EntrySchema = ReturnType<typeof buildEntry>;
+
+/** A patient as typed or imported. */
+export type PatientEntry = z.input<EntrySchema>;
+
+/** The same, checked and in stored form, with null for whatever was left out. */
+export type PatientDetails = z.output<EntrySchema>;
+
+let latest: { today: string; schema: EntrySchema } | undefined;
+
+/** Every rule for a patient's details, for the form, the server and imports. `today` is the practice's. */
+export function patientEntry(today: string): EntrySchema {
+  // Building a schema costs far more than using it, and an import asks once per record.
+  if (latest?.today !== today) latest = { today, schema: buildEntry(today) };
+  return latest.schema;
+}
