@@ -1,1 +1,44 @@
-export const pharmacySettings = {};
+import * as z from 'zod';
+import type { PharmacyConnection } from '../../../src/models/prescriptions/connection';
+
+const isLoopback = (url: string): boolean =>
+  ['localhost', '127.0.0.1', '[::1]'].includes(URL.parse(url)?.hostname ?? '');
+
+export const pharmacySettings = {
+  /** Where SCRIPT messages are posted. */
+  PHARMACY_URL: z
+    .url({ protocol: /^https?$/ })
+    .refine((url) => url.startsWith('https:') || isLoopback(url), 'must use https beyond this machine')
+    .optional(),
+  /** The bearer token that this server presents to the network. */
+  PHARMACY_TOKEN: z.string().min(1).optional(),
+  /** The bearer token that the network presents with its later replies. */
+  PHARMACY_REPLY_TOKEN: z.string().min(32).optional(),
+  /** The id that the network gave this installation, sent as `From`. */
+  PHARMACY_SENDER_ID: z.string().min(1).max(35).default('practice-platform'),
+  /** The operator's record of the 21 CFR 1311.300 audit: who made it, when, and its reference. */
+  PHARMACY_CERTIFICATION: z.string().trim().min(10).optional(),
+  /** Declares that `PHARMACY_URL`, which must then be on this machine, is not a real network. */
+  PHARMACY_SIMULATED: z.stringbool().default(false),
+  PHARMACY_TIMEOUT_MS: z.coerce.number().int().min(100).max(60_000).default(15_000),
+  /** The wait before the second attempt. It doubles with each one after. */
+  PHARMACY_RETRY_MS: z.coerce.number().int().min(10).max(600_000).default(15_000),
+};
+
+export type PharmacySettings = z.output<z.ZodObject<typeof pharmacySettings>>;
+
+type ConnectionSettings = Pick<
+  PharmacySettings,
+  'PHARMACY_URL' | 'PHARMACY_SIMULATED' | 'PHARMACY_CERTIFICATION'
+>;
+
+/** An address alone sends nothing: it must be a local simulator's, or come with a certification. */
+export function pharmacyConnection(settings: ConnectionSettings): PharmacyConnection {
+  if (!settings.PHARMACY_URL) return 'none';
+  if (settings.PHARMACY_SIMULATED) return isLoopback(settings.PHARMACY_URL) ? 'simulated' : 'none';
+  return settings.PHARMACY_CERTIFICATION ? 'live' : 'none';
+}
+
+export function isLivePharmacy(settings: ConnectionSettings): boolean {
+  return pharmacyConnection(settings) === 'live';
+}

@@ -1,0 +1,95 @@
+import * as z from 'zod';
+import { id, instant, plainDate } from '../common/fields';
+import { delivery, prescriptionStatus } from './status';
+
+export const drugSchedule = z.enum(['II', 'III', 'IV', 'V'], 'Choose a schedule');
+export type DrugSchedule = z.infer<typeof drugSchedule>;
+
+export const quantityUnit = z.enum(
+  ['tablet', 'capsule', 'mL', 'patch', 'film', 'lozenge', 'suppository', 'gram', 'packet', 'kit', 'each'],
+  'Choose a unit',
+);
+export type QuantityUnit = z.infer<typeof quantityUnit>;
+
+const fieldValue = z.union([z.string(), z.number(), z.boolean(), z.null()]);
+
+/** The latest edit, as the database recorded it. `by` is null when the platform made it. */
+export const lastChange = z.object({
+  by: id.nullable(),
+  at: instant,
+  changes: z.array(z.object({ field: z.string(), from: fieldValue, to: fieldValue })),
+});
+export type LastChange = z.infer<typeof lastChange>;
+
+export const prescription = z.object({
+  id,
+  practice_id: id,
+  requested_by: id,
+  created_at: instant,
+
+  patient_id: id,
+  provider_id: id,
+  drug_name: z.string(),
+  strength: z.string(),
+  dosage_form: z.string(),
+  schedule: drugSchedule,
+  /** The controlled ingredient, as the drug table names it. */
+  ingredient: z.string().nullable(),
+  /** The drug is on no list, so its schedule is only what someone typed. */
+  unverified: z.boolean(),
+  quantity: z.number(),
+  quantity_unit: quantityUnit,
+  days_supply: z.int(),
+  directions: z.string(),
+  refills: z.int(),
+  substitution_allowed: z.boolean(),
+  earliest_fill_date: plainDate.nullable(),
+  /** Null when the request only names its pharmacy. */
+  pharmacy_id: id.nullable(),
+  pharmacy_name: z.string(),
+  /** Signed and sent with the prescription. */
+  pharmacy_note: z.string().nullable(),
+  needed_by: plainDate.nullable(),
+  /** For the signer; it never leaves the practice. */
+  note: z.string().nullable(),
+  /** A course that is not meant to be renewed. */
+  one_off: z.boolean(),
+  series_id: id.nullable(),
+  /** The place in its series, from 1. */
+  series_index: z.int().nullable(),
+  renews_id: id.nullable(),
+  /** The prescription that was cancelled in favour of this one. */
+  replaces_id: id.nullable(),
+
+  /** Raised by every edit and resubmission. A signature covers one version. */
+  version: z.int(),
+  last_change: lastChange.nullable(),
+  updated_at: instant,
+
+  approved_at: instant.nullable(),
+  second_factor_at: instant.nullable(),
+  /** The practice's calendar day when it was signed. */
+  issue_date: plainDate.nullable(),
+  /** It went to a simulator, and no real pharmacy has it. */
+  simulated: z.boolean(),
+
+  status: prescriptionStatus,
+  delivery: delivery.nullable(),
+  reject_reason: z.string().nullable(),
+  failure_reason: z.string().nullable(),
+  cancel_reason: z.string().nullable(),
+  /** Something went wrong, and nobody has dealt with it yet. */
+  needs_attention: z.boolean(),
+  transmitted_at: instant.nullable(),
+  printed_at: instant.nullable(),
+  /** When it was rejected, withdrawn or cancelled, or failed. */
+  closed_at: instant.nullable(),
+  /** Its entry in the patient's medication list. */
+  medication_id: id.nullable(),
+});
+export type Prescription = z.infer<typeof prescription>;
+
+/** `Adderall XR 20 mg capsule`: the drug as a pharmacy message and the medication list name it. */
+export function drugDescription(drug: Pick<Prescription, 'drug_name' | 'strength' | 'dosage_form'>): string {
+  return `${drug.drug_name} ${drug.strength} ${drug.dosage_form}`;
+}

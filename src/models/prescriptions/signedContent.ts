@@ -1,0 +1,83 @@
+import * as z from 'zod';
+import { id, instant, plainDate } from '../common/fields';
+import { prescription } from './prescription';
+
+/** 21 CFR 1311.140(a)(3). */
+export const LEGAL_STATEMENT =
+  'By completing the two-factor authentication protocol at this time, you are legally signing the ' +
+  'prescription(s) and authorizing the transmission of the above information to the pharmacy for ' +
+  'dispensing. The two-factor authentication protocol may only be completed by the practitioner whose ' +
+  'name and DEA registration number appear above.';
+
+export const CONFIRMATION = 'I have reviewed and am signing this prescription';
+
+const optional = z.string().nullable();
+
+const contact = z.object({
+  address_line: optional,
+  city: optional,
+  region: optional,
+  postal_code: optional,
+  phone: optional,
+});
+export type Contact = z.infer<typeof contact>;
+
+export const prescribedPatient = contact.extend({
+  id,
+  first_name: z.string(),
+  last_name: z.string(),
+  date_of_birth: plainDate,
+  sex: z.enum(['female', 'male', 'other', 'unknown']),
+});
+
+export const prescriber = contact.extend({
+  id,
+  full_name: z.string(),
+  practice_name: z.string(),
+  npi: optional,
+  /** With its institutional suffix, if it has one. */
+  dea_number: optional,
+});
+export type Prescriber = z.infer<typeof prescriber>;
+
+export const destination = contact.extend({ name: z.string(), ncpdp_id: optional, npi: optional });
+export type Destination = z.infer<typeof destination>;
+
+export const prescribedMedication = prescription.pick({
+  drug_name: true,
+  strength: true,
+  dosage_form: true,
+  schedule: true,
+  quantity: true,
+  quantity_unit: true,
+  days_supply: true,
+  directions: true,
+  refills: true,
+  substitution_allowed: true,
+  earliest_fill_date: true,
+  pharmacy_note: true,
+});
+
+/** Everything that a prescription says. Parsing puts its keys in one order and drops all others. */
+export const prescriptionContent = z.object({
+  prescription_id: id,
+  version: z.int(),
+  patient: prescribedPatient,
+  prescriber,
+  pharmacy: destination,
+  medication: prescribedMedication,
+});
+export type PrescriptionContent = z.infer<typeof prescriptionContent>;
+
+/** What the archive holds, as JSON, in `prescription_signature.content`. */
+export const signedContent = prescriptionContent.extend({
+  practice_id: id,
+  issue_date: plainDate,
+  signed_at: instant,
+  second_factor_at: instant,
+  factors: z.array(z.string()),
+  statement: z.string(),
+  overrides: z.array(z.object({ warning: z.string(), reason: z.string() })),
+  pdmp_check: z.object({ checked_by: id, checked_at: instant, url: optional }).nullable(),
+});
+export type SignedContent = z.infer<typeof signedContent>;
