@@ -1,0 +1,57 @@
+import * as z from 'zod';
+import { auditEntry, auditFilter } from '../../models/audit/auditEvent';
+import { incidentKind, incidentReport } from '../../models/audit/incidentReport';
+import { byId, id, listOf, optionalText, plainDate } from '../../models/common/fields';
+import { endpoint } from './endpoint';
+
+export const listAuditEvents = endpoint({
+  method: 'GET',
+  path: '/audit-events',
+  topic: 'audit',
+  summary: 'Audit events, newest first, 50 at a time. Pass `next` as `after` for the following page.',
+  access: 'admin',
+  query: auditFilter.extend({ after: id.optional() }),
+  reply: listOf(auditEntry).extend({ next: id.nullable() }),
+});
+
+export const exportAuditEvents = endpoint({
+  method: 'GET',
+  path: '/audit-events/export',
+  topic: 'audit',
+  summary: 'Every audit event that matches, as CSV',
+  access: 'admin',
+  query: auditFilter,
+  download: 'text/csv',
+});
+
+export const listIncidentReports = endpoint({
+  method: 'GET',
+  path: '/incident-reports',
+  topic: 'audit',
+  summary: 'Daily incident reports, newest first, 60 at a time',
+  access: 'admin',
+  query: z.object({ before: plainDate.optional() }),
+  reply: listOf(incidentReport).extend({ next: plainDate.nullable() }),
+});
+
+export const getIncidentReport = endpoint({
+  method: 'GET',
+  path: '/incident-reports/:id',
+  topic: 'audit',
+  summary: 'One day’s report, with up to 200 events of each kind',
+  access: 'admin',
+  params: byId,
+  reply: incidentReport.extend({ events: z.array(auditEntry.extend({ kind: incidentKind })) }),
+});
+
+export const reviewIncidentReport = endpoint({
+  method: 'POST',
+  path: '/incident-reports/:id/review',
+  topic: 'audit',
+  summary: 'Record that a report was reviewed',
+  access: 'admin',
+  params: byId,
+  body: z.object({ note: optionalText('Note', 1000) }),
+  reply: incidentReport,
+  errors: { 409: 'Someone has already reviewed it' },
+});

@@ -1,0 +1,66 @@
+import * as z from 'zod';
+import { id, instant, plainDate } from '../common/fields';
+
+export const AUDIT_PAGE_SIZE = 50;
+
+export const outcome = z.enum(['success', 'failure']);
+
+export const auditEvent = z.object({
+  id,
+  practice_id: id,
+  /** Null when the platform itself acted. */
+  actor_id: id.nullable(),
+  entity: z.string(),
+  entity_id: id.nullable(),
+  patient_id: id.nullable(),
+  action: z.string(),
+  outcome,
+  detail: z.record(z.string(), z.unknown()),
+  at: instant,
+});
+export type AuditEvent = z.infer<typeof auditEvent>;
+
+/** An event with the names that its ids stand for. */
+export const auditEntry = auditEvent.extend({
+  actor_name: z.string().nullable(),
+  patient_name: z.string().nullable(),
+  chart_number: z.string().nullable(),
+  /** The person whose account the event is about. */
+  subject_name: z.string().nullable(),
+});
+export type AuditEntry = z.infer<typeof auditEntry>;
+
+export const auditFilter = z.object({
+  patient_id: id.optional(),
+  actor_id: id.optional(),
+  entity_id: id.optional(),
+  /** First and last day, in the practice's time zone. */
+  from: plainDate.optional(),
+  to: plainDate.optional(),
+  outcome: outcome.optional(),
+});
+export type AuditFilter = z.infer<typeof auditFilter>;
+
+function spelledOut(name: string): string {
+  return name.replace(/[_.]/g, ' ');
+}
+
+/** `Patient: view`, for any event, whichever feature wrote it. */
+export function describeEvent({ entity, action }: Pick<AuditEvent, 'entity' | 'action'>): string {
+  const text = `${spelledOut(entity)}: ${spelledOut(action)}`.replace(/\b(npi|dea|pin|pdmp)\b/g, (word) =>
+    word.toUpperCase(),
+  );
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function actorOf({ actor_id, actor_name }: AuditEntry): string {
+  return actor_name ?? (actor_id ? 'Unknown person' : 'The platform');
+}
+
+/** An event's detail as labelled lines. */
+export function detailLines({ detail }: Pick<AuditEvent, 'detail'>): { label: string; value: string }[] {
+  return Object.entries(detail).map(([key, value]) => ({
+    label: spelledOut(key),
+    value: typeof value === 'string' ? value : JSON.stringify(value),
+  }));
+}
