@@ -1,0 +1,33 @@
+import { AppError } from '../common/errors';
+
+/**
+ * Wrong answers allowed before a lock-out. Each scope counts apart: a right password must not
+ * buy more guesses at the code, and a stranger at the sign-in screen must not stop a prescriber
+ * who is already signed in.
+ */
+export const ATTEMPTS_ALLOWED = { password: 5, code: 5, link: 5, confirm: 8, reset_mail: 3 } as const;
+export type AttemptScope = keyof typeof ATTEMPTS_ALLOWED;
+
+export const LOCK_OUT_MS = 15 * 60_000;
+
+export interface Attempts {
+  failures: number;
+  last_failed_at: string | null;
+}
+
+/** Failures are forgotten a lock-out's length after the last one. */
+export function recentFailures({ failures, last_failed_at }: Attempts, now: number): number {
+  return last_failed_at && now < Date.parse(last_failed_at) + LOCK_OUT_MS ? failures : 0;
+}
+
+/** When the lock-out ends, or null if there is none. */
+export function lockedOutUntil(scope: AttemptScope, attempts: Attempts, now: number): number | null {
+  if (!attempts.last_failed_at || recentFailures(attempts, now) < ATTEMPTS_ALLOWED[scope]) return null;
+  return Date.parse(attempts.last_failed_at) + LOCK_OUT_MS;
+}
+
+export function lockedOut(until: number, now: number): AppError {
+  const minutes = Math.max(1, Math.ceil((until - now) / 60_000));
+  const wait = minutes === 1 ? '1 minute' : `${minutes} minutes`;
+  return new AppError(429, 'locked_out', `Too many attempts. Try again in ${wait}.`);
+}

@@ -1,0 +1,71 @@
+import * as z from 'zod';
+
+export const PASSWORD_MIN_LENGTH = 12;
+export const PIN_LENGTH = 6;
+
+export const emailAddress = z
+  .string('Enter your e-mail address')
+  .trim()
+  .toLowerCase()
+  .min(1, 'Enter your e-mail address')
+  .max(254, 'That address is too long')
+  .pipe(z.email('Enter an address like name@example.com'));
+
+/** A password being checked. It is never trimmed, and today's rules for choosing one do not apply. */
+export const typedPassword = z
+  .string('Enter your password')
+  .min(1, 'Enter your password')
+  .max(256, 'That password is too long');
+
+const ONLY_A_COMMON_WORD = /^[\W\d]*(?:(?:password|qwerty(?:uiop)?|letmein|welcome|admin)[\W\d]*)*$/i;
+
+/** Length is the defence (NIST 800-63B): there are no rules about kinds of character. */
+export const newPassword = z
+  .string('Choose a password')
+  .min(PASSWORD_MIN_LENGTH, `Use at least ${PASSWORD_MIN_LENGTH} characters`)
+  .max(256, 'Use at most 256 characters')
+  .refine(
+    (value) => new Set(value).size >= 5 && (/\P{ASCII}/u.test(value) || !ONLY_A_COMMON_WORD.test(value)),
+    'That password is too easy to guess',
+  );
+
+const compact = (value: string): string => value.replace(/[\s-]/g, '').toUpperCase();
+const CODE_NEEDED = 'Enter the 6-digit code';
+
+export const isOneTimeCode = (code: string): boolean => /^\d{6}$/.test(code);
+
+/** Authenticators show a code as `123 456`, and people paste it so. */
+export const oneTimeCode = z
+  .string(CODE_NEEDED)
+  .max(20, CODE_NEEDED)
+  .overwrite(compact)
+  .refine(isOneTimeCode, CODE_NEEDED);
+
+/** Where a recovery code may stand in for the authenticator's. */
+export const signInCode = z
+  .string(CODE_NEEDED)
+  .max(40, CODE_NEEDED)
+  .overwrite(compact)
+  .regex(/^(\d{6}|[A-Z2-7]{16})$/, 'Enter the 6-digit code, or a whole recovery code');
+
+/** The base32 key of an authenticator: 80 bits or more. */
+export const authenticatorKey = z
+  .string('Enter the key')
+  .max(200, 'That key is too long')
+  .overwrite((value) => compact(value).replace(/=+$/, ''))
+  .regex(/^[A-Z2-7]{16,128}$/, 'A key has at least 16 characters: the letters A to Z and the digits 2 to 7');
+
+export const typedPin = z.string('Enter your PIN').regex(/^\d{6}$/, `A PIN has ${PIN_LENGTH} digits`);
+
+export const newPin = typedPin.refine(
+  (pin) => new Set(pin).size > 1 && !'0123456789 9876543210'.includes(pin),
+  'Avoid a run like 123456 or one repeated digit',
+);
+
+/** A link's token, a challenge or a refresh token. */
+export const opaqueToken = z.string('Required').min(1, 'Required').max(200, 'Not valid');
+
+/** `ABCD EFGH IJKL`, for reading a key or recovery code off a screen. */
+export function inGroups(value: string, separator = ' '): string {
+  return (value.match(/.{1,4}/g) ?? []).join(separator);
+}
