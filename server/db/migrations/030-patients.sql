@@ -67,12 +67,24 @@ create trigger next_version before update on patient
 -- into it. Any of them may be given. Empty for an unknown patient.
 create function chart_ids(patient_id uuid) returns uuid[] language plpgsql stable as $$
 declare
-  current_chart uuid := (select coalesce(p.merged_into, p.id) from patient p where p.id = patient_id);
+  chart uuid := (select coalesce(p.merged_into, p.id) from patient p where p.id = patient_id);
 begin
-  if current_chart is null then
+  if chart is null then
     return '{}';
   end if;
-  return current_chart || array(select p.id from patient p where p.merged_into = current_chart);
+  return chart || array(select p.id from patient p where p.merged_into = chart);
+end $$;
+
+-- The chart that holds a patient now. It raises a 404, which also takes back an audit event
+-- that was sent in the same round trip.
+create function current_chart(patient_id uuid) returns uuid language plpgsql stable as $$
+declare
+  chart uuid := (select coalesce(p.merged_into, p.id) from patient p where p.id = patient_id);
+begin
+  if chart is null then
+    raise exception 'Patient not found' using errcode = 'PP404', hint = 'not_found';
+  end if;
+  return chart;
 end $$;
 
 create table chart_counter (
@@ -95,7 +107,7 @@ create table patient_term (
   patient_id uuid not null,
   primary key (practice_id, initial, word, other_word, word_count, patient_id)
 );
-create index on patient_term (patient_id);
+create index on patient_term (practice_id, patient_id);
 call protect_table('patient_term');
 
 -- Two words are about one slip apart when they share a variant.

@@ -1,0 +1,32 @@
+import { sql } from 'kysely';
+import type { Named } from '../../../src/models/patients/names';
+import type { Tx } from '../../db/database';
+import { SHORTEST_MISSPELLING, termsOf } from './terms';
+
+/** Makes patients findable by name. Call it after adding or renaming any number of them. */
+export async function indexPatients(tx: Tx, patients: readonly (Named & { id: string })[]): Promise<void> {
+  const unique = new Map(patients.map((patient) => [patient.id, patient]));
+  if (unique.size === 0) return;
+  const terms = [...unique].flatMap(([id, patient]) => termsOf(patient).map((term) => ({ id, ...term })));
+  const words = [...new Set(terms.map(({ word }) => word))].filter(({ length }) => length >= SHORTEST_MISSPELLING);
+
+  await Promise.all([
+    sql`delete from patient_term where patient_id = any(${[...unique.keys()]}::uuid[])`.execute(tx.db),
+    sql`
+      insert into patient_term (practice_id, initial, word, other_word, word_count, patient_id)
+      select ${tx.practice_id}::uuid, * from unnest(
+        ${terms.map(({ initial }) => initial)}::text[],
+        ${terms.map(({ word }) => word)}::text[],
+        ${terms.map(({ other_word }) => other_word)}::text[],
+        ${terms.map(({ word_count }) => word_count)}::smallint[],
+        ${terms.map(({ id }) => id)}::uuid[])`.execute(tx.db),
+    // Sorted, so that two writers with words in common cannot deadlock.
+    sql`
+      insert into name_variant (practice_id, variant, word)
+      select ${tx.practice_id}::uuid, variant, fresh.word
+      from unnest(${words}::text[]) fresh (word), unnest(spelling_variants(fresh.word)) variant
+      where (select true from name_variant known where known.variant = fresh.word and known.word = fresh.word) is null
+      order by 2, 3
+      on conflict do nothing`.execute(tx.db),
+  ]);
+}

@@ -1,0 +1,128 @@
+import { sql, type RawBuilder } from 'kysely';
+import { listName } from '../../../src/models/patients/names';
+import { SEARCH_LIMIT, type ListedPatient, type PatientList } from '../../../src/models/patients/patient';
+import type { SearchQuery } from '../../../src/models/patients/searchQuery';
+import type { Tx } from '../../db/database';
+import { LISTED_PATIENT } from './columns';
+import { misspellingProbes, probesFor, type Probe } from './terms';
+
+// Every way of finding a patient yields (id, way, place), and results are ordered by the last two.
+type Hits = RawBuilder<unknown>;
+const WAYS = { chart: 1, birth: 2, phone: 3, name: 4, similar: 100 } as const;
+
+const ENOUGH = sql.lit(SEARCH_LIMIT + 1);
+// One patient can lie in a range several times, under each word of a long name.
+const ENOUGH_TERMS = sql.lit((SEARCH_LIMIT + 1) * 4);
+const MAX_TERMS_READ = sql.lit(2000);
+const MAX_SPELLINGS = sql.lit(20);
+
+/** Sorts after every character, so that `word || END` bounds the words that start with `word`. */
+const END = sql.raw(`U&'\\+10FFFF'`);
+
+const typedWord = sql`starts_with(own.word, wanted)`;
+const similarWord = sql`(${typedWord} or spelling_variants(own.word) && spelling_variants(wanted))`;
+
+function hasWords(id: string, words: RawBuilder<unknown>, match = typedWord): RawBuilder<boolean> {
+  return sql`not exists (
+    select from unnest(${words}) wanted
+    where not exists (select from patient_term own where own.patient_id = ${sql.ref(id)} and ${match}))`;
+}
+
+// A number on a merged chart leads to the chart that replaced it.
+function byChartNumber(numbers: string[]): Hits {
+  return sql`
+    select coalesce(merged_into, id) as id, ${sql.lit(WAYS.chart)} as way, 0 as place from patient
+    where chart_key = any(array(select nullif(ltrim(plain_key(typed), '0'), '') from unnest(${numbers}::text[]) typed))
+    limit ${ENOUGH}`;
+}
+
+// `offset 0` keeps the planner from walking the whole name index for the sake of its order.
+function matching(way: number, condition: RawBuilder<unknown>, order: string): Hits {
+  return sql`
+    select id, ${sql.lit(way)}, row_number() over (order by ${sql.ref(order)})
+    from (select id, name_key, phone from patient where merged_into is null and ${condition} offset 0) matched
+    limit ${ENOUGH}`;
+}
+
+function byBirth({ birth_dates, words }: SearchQuery, way: number, match = typedWord): Hits {
+  const named = hasWords('patient.id', sql`${words}::text[]`, match);
+  return matching(way, sql`date_of_birth = any(${birth_dates}::date[]) and ${named}`, 'name_key');
+}
+
+function byPhone(start: string): Hits {
+  return matching(WAYS.phone, sql`phone >= ${start} and phone < ${start} || ${END}`, 'phone');
+}
+
+function probeRows(probes: Probe[]): RawBuilder<unknown> {
+  return sql`unnest(
+    ${probes.map(({ word }) => word)}::text[],
+    ${probes.map(({ initial }) => initial)}::text[],
+    ${probes.map(({ other_word }) => other_word)}::text[],
+    ${probes.map(({ rest }) => rest.join(' '))}::text[]
+  ) with ordinality probe (word, initial, other_word, rest, number)`;
+}
+
+function termsWhere(wordMatches: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`
+    select patient_id, row_number() over () as place from (
+      select patient_id from patient_term term
+      where term.initial = probe.initial and ${wordMatches}
+        and term.other_word >= probe.other_word and term.other_word < probe.other_word || ${END}
+      order by term.word, term.other_word, term.word_count
+      limit ${MAX_TERMS_READ}
+    ) term
+    where probe.rest = '' or ${hasWords('term.patient_id', sql`string_to_array(probe.rest, ' ')`)}
+    limit ${ENOUGH_TERMS}`;
+}
+
+function byName(words: string[]): Hits {
+  return sql`
+    select term.patient_id, ${sql.lit(WAYS.name)} + probe.number, term.place
+    from ${probeRows(probesFor(words))},
+      lateral (${termsWhere(sql`term.word >= probe.word and term.word < probe.word || ${END}`)}) term`;
+}
+
+// Places restart with each spelling, so a common one cannot crowd out the others.
+function bySimilarName(words: string[]): Hits {
+  return sql`
+    select term.patient_id, ${sql.lit(WAYS.similar)}, term.place
+    from ${probeRows(misspellingProbes(words))},
+      lateral (
+        select word from name_variant where variant = any(spelling_variants(probe.word))
+        group by word order by count(*) desc, word limit ${MAX_SPELLINGS}
+      ) spelling,
+      lateral (${termsWhere(sql`term.word = spelling.word`)}) term`;
+}
+
+function waysToFind(query: SearchQuery): { exact: Hits[]; similar: Hits } {
+  const { words, birth_dates, chart_numbers, phone } = query;
+  const dated = birth_dates.length > 0;
+  const exact = [byChartNumber(chart_numbers)];
+  if (dated) exact.push(byBirth(query, WAYS.birth));
+  else if (words.length > 0) exact.push(byName(words));
+  if (phone) exact.push(byPhone(phone));
+  return { exact, similar: dated ? byBirth(query, WAYS.similar, similarWord) : bySimilarName(words) };
+}
+
+/** One statement. Similar spellings are looked up only when nothing matches as typed. */
+export async function searchPatients(tx: Tx, query: SearchQuery): Promise<PatientList> {
+  const { exact, similar } = waysToFind(query);
+  const { rows } = await sql<ListedPatient & { approximate: boolean }>`
+    with exact (id, way, place) as materialized (${sql.join(
+      exact.map((hits) => sql`(${hits})`),
+      sql` union all `,
+    )}),
+    hit as (
+      select id, min(way * 1000000::bigint + place) as rank
+      from (table exact union all select * from (${similar}) spelt where not exists (table exact)) hit
+      group by id order by rank limit ${ENOUGH}
+    )
+    select listed.*, not exists (table exact) as approximate
+    from hit, lateral (select ${LISTED_PATIENT} from patient where id = hit.id and merged_into is null offset 0) listed
+    order by hit.rank`.execute(tx.db);
+
+  const approximate = rows[0]?.approximate ?? false;
+  const items = rows.slice(0, SEARCH_LIMIT).map(({ approximate: _, ...patient }) => patient);
+  if (approximate) items.sort((a, b) => listName(a).localeCompare(listName(b), 'en'));
+  return { items, more: rows.length > SEARCH_LIMIT, approximate, recent: 0 };
+}

@@ -1,0 +1,18 @@
+import type { Patient } from './patient';
+
+// Taken whole or not at all: one chart's street with the other's city would be nobody's address.
+const GROUPS = [
+  ['phone', 'phone_extension'],
+  ['address_line', 'city', 'region', 'postal_code'],
+  ['insurance_payer', 'insurance_member_id'],
+  ['deceased', 'deceased_on'],
+] as const;
+
+export type MergedDetails = Partial<Pick<Patient, (typeof GROUPS)[number][number]>>;
+
+/** What the kept chart gains from its duplicate: only what it lacks altogether. */
+export function detailsGained(kept: Patient, duplicate: Patient): MergedDetails {
+  const filled = (patient: Patient, group: (typeof GROUPS)[number]): boolean => group.some((field) => patient[field]);
+  const gaps = GROUPS.filter((group) => !filled(kept, group) && filled(duplicate, group));
+  return Object.fromEntries(gaps.flat().map((field) => [field, duplicate[field]]));
+}

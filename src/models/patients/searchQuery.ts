@@ -1,0 +1,55 @@
+import { generatedChartNumber } from './chartNumber';
+import { foldWords } from './names';
+import { parseTypedDate } from './typedDate';
+
+/** Everything that the text in the search box could mean. `03071985` is a date and a chart number. */
+export interface SearchQuery {
+  /** Folded name words, each a prefix. */
+  words: string[];
+  /** A two-digit year gives both centuries. When there are any, `words` narrow them down. */
+  birth_dates: string[];
+  chart_numbers: string[];
+  /** The start of a number in international form. */
+  phone: string | null;
+}
+
+const MAX_WORDS = 5;
+const LONGEST_DATE_TOKENS = 3;
+const UNFINISHED_DATE = /\s(\d{1,2}\/){1,2}\d{0,3}$/;
+
+function birthDatesIn(text: string, today: string): string[] {
+  const centuryAgo = `${Number(today.slice(0, 4)) - 100}${today.slice(4)}`;
+  const readings = [today, centuryAgo].flatMap((latest) => parseTypedDate(text, latest) ?? []);
+  return [...new Set(readings)];
+}
+
+function splitDate(text: string, today: string): { birth_dates: string[]; rest: string } {
+  const tokens = /\d/.test(text) ? text.split(/[\s,]+/).filter(Boolean) : [];
+  for (let start = 0; start < tokens.length; start++) {
+    for (let length = LONGEST_DATE_TOKENS; length > 0; length--) {
+      const birth_dates = birthDatesIn(tokens.slice(start, start + length).join(' '), today);
+      if (birth_dates.length > 0) return { birth_dates, rest: tokens.toSpliced(start, length).join(' ') };
+    }
+  }
+  // The name keeps its results while the date after it is still being typed.
+  return { birth_dates: [], rest: text.replace(UNFINISHED_DATE, '') };
+}
+
+function phoneStart(text: string): string | null {
+  const number = text.replace(/\s*(x|ext\.?)\s*\d*$/i, '');
+  const digits = number.replace(/\D/g, '');
+  if (!/^\+?[\d\s().-]+$/.test(number) || digits.length < 6) return null;
+  // No North American area code starts with 1, so a leading 1 is the country code.
+  return number.startsWith('+') || digits.startsWith('1') ? `+${digits}` : `+1${digits}`;
+}
+
+export function readSearch(typed: string, today: string): SearchQuery {
+  const text = typed.trim();
+  const { birth_dates, rest } = splitDate(text, today);
+  return {
+    words: foldWords(rest).slice(0, MAX_WORDS),
+    birth_dates,
+    chart_numbers: /^\d+$/.test(text) ? [text, generatedChartNumber(text)] : [text],
+    phone: phoneStart(text),
+  };
+}
