@@ -1,0 +1,32 @@
+import type { Credentials, DeaRegistration } from '../../../src/models/accounts/credentials';
+import type { DeletionRequest } from '../../../src/models/accounts/deletion';
+import type { Table } from '../../db/tables';
+
+export interface CredentialRow extends Pick<
+  Credentials,
+  | 'user_id'
+  | 'registry_name'
+  | 'suspended_reason'
+  | 'grant_entered_by'
+  | 'grant_entered_at'
+  | 'grant_completed_by'
+  | 'grant_completed_at'
+  | 'token_attested_at'
+> {
+  practice_id: string;
+  looked_up_at: string | null;
+  suspended_at: string | null;
+}
+
+export type DeletionRow = Omit<DeletionRequest, 'retention_notice'>;
+
+declare module '../../db/tables' {
+  interface Tables {
+    prescriber_credential: Table<CredentialRow, never>;
+    dea_registration: Table<
+      DeaRegistration & { practice_id: string; created_at: string },
+      'id' | 'created_at'
+    >;
+    deletion_request: Table<DeletionRow, 'id' | 'status' | 'created_at'>;
+  }
+}

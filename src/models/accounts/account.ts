@@ -1,0 +1,34 @@
+import * as z from 'zod';
+import { instant } from '../common/fields';
+import { user, type Role, type User } from './user';
+
+export const accountStatus = z.enum(['invited', 'active', 'deactivated', 'erased']);
+export type AccountStatus = z.infer<typeof accountStatus>;
+
+/** A user as administrators see them. */
+export const account = user.extend({
+  status: accountStatus,
+  /** Prescription requests that wait for this provider. */
+  pending_requests: z.number(),
+  /** What keeps a provider from signing. Empty for staff. */
+  missing: z.array(z.string()),
+});
+export type Account = z.infer<typeof account>;
+
+/** How a single-use link reached its owner. `link` is given only when no e-mail could be sent. */
+export const handover = z.object({ emailed: z.boolean(), link: z.string().nullable(), expires_at: instant });
+export type Handover = z.infer<typeof handover>;
+
+export const ROLE_NAMES: Record<Role, string> = { provider: 'Provider', staff: 'Staff' };
+
+export function describeRole({ role, is_admin }: Pick<User, 'role' | 'is_admin'>): string {
+  return is_admin ? `${ROLE_NAMES[role]} · Administrator` : ROLE_NAMES[role];
+}
+
+export function isActiveProvider({ role, active }: Pick<User, 'role' | 'active'>): boolean {
+  return active && role === 'provider';
+}
+
+export function isActiveAdmin({ is_admin, active }: Pick<User, 'is_admin' | 'active'>): boolean {
+  return active && is_admin;
+}

@@ -1,0 +1,47 @@
+import * as z from 'zod';
+import { id, plainDate, requiredText } from '../common/fields';
+import { stateCode } from '../patients/usStates';
+import { deaNumber, npi } from './identifiers';
+import { role } from './user';
+
+export const MAX_USERS = 5000;
+
+export const fullName = requiredText('Name', 100);
+
+export const email = requiredText('E-mail', 254).toLowerCase().pipe(z.email('Enter an e-mail address'));
+
+export const usState = requiredText('State', 50)
+  .transform((typed) => stateCode(typed) ?? '')
+  .pipe(z.string().length(2, 'Choose a state'));
+
+const clearableNpi = z
+  .string()
+  .trim()
+  .transform((typed) => typed || null)
+  .pipe(npi.nullable());
+
+/** An NPI field that may be left blank. */
+export const optionalNpi = clearableNpi.nullish();
+
+export const profile = z.object({ full_name: fullName, email, role, is_admin: z.boolean() });
+
+export const newUser = profile.extend({
+  id: id.optional(),
+  is_admin: z.boolean().default(false),
+  npi: optionalNpi,
+  dea_number: deaNumber.nullish(),
+});
+export type NewUser = z.output<typeof newUser>;
+
+export const userChange = profile.partial().extend({
+  active: z.boolean().optional(),
+  npi: optionalNpi,
+  /** Replaces the user's first registration, or removes it when null. */
+  dea_number: deaNumber.nullish(),
+  /** Who takes over the pending requests of a provider who is deactivated or becomes staff. */
+  reassign_to: id.optional(),
+});
+export type UserChange = z.output<typeof userChange>;
+
+export const registrationInput = z.object({ dea_number: deaNumber, state: usState, expires_on: plainDate });
+export type RegistrationInput = z.output<typeof registrationInput>;
