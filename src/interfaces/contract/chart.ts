@@ -66,7 +66,7 @@ export const endClinicalItem = endpoint({
   params: byId,
   body: z.object({ reason: endReason.exclude(['corrected']) }),
   reply: clinicalItem,
-  errors: { 409: 'The item is a note, or was already retracted' },
+  errors: { 409: 'The item is a note' },
 });
 
 export const restoreClinicalItem = endpoint({

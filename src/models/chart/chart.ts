@@ -26,7 +26,7 @@ export const chart = z.object({
   /** The numbers of the charts that were merged into this one. */
   merged_chart_numbers: z.array(z.string()),
   ...allergyStatus,
-  /** Active first, then newest first. Allergies and active problems and medications are all here. */
+  /** Within each kind, active first, then newest first: every allergy, and a page of the others. */
   clinical_items: z.array(clinicalItem),
   /** The kinds that have older items than came with the chart. */
   truncated: z.array(itemKind),

@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { conflict, found, invalid, validated, type AppError } from '../../../src/models/common/errors';
+import type { Patient } from '../../../src/models/patients/patient';
+import { patientEntry, type PatientDetails } from '../../../src/models/patients/patientEntry';
+import type { NewPatient, PatientChange } from '../../../src/models/patients/patientInput';
+import type { Tx } from '../../db/database';
+import { announce } from '../../realtime/announce';
+import { audit } from '../audit/record';
+import { PATIENT_COLUMNS } from './columns';
+import { indexPatients } from './indexing';
+import { insertPatients, readPatient } from './service';
+
+function chartNumberTaken(): AppError {
+  return invalid({ chart_number: 'Another patient has this chart number' });
+}
+
+/** A blank chart number asks for none in particular, so it differs from nothing. */
+function differences(stored: Patient, details: PatientDetails): (keyof PatientDetails)[] {
+  const wanted = { ...details, chart_number: details.chart_number ?? stored.chart_number };
+  return (Object.keys(wanted) as (keyof PatientDetails)[]).filter((field) => wanted[field] !== stored[field]);
+}
+
+export async function addPatient(tx: Tx, input: NewPatient, today: string): Promise<Patient> {
+  const id = input.id ?? randomUUID();
+  const details = validated(patientEntry(today), input);
+  const [patient] = await insertPatients(tx, [{ ...details, id }]);
+  if (patient) {
+    await Promise.all([
+      audit(tx, { entity: 'patient', entity_id: id, patient_id: id, action: 'create' }),
+      announce(tx, 'patients'),
+    ]);
+    return patient;
+  }
+
+  const earlier = await readPatient(tx, id);
+  if (!earlier && details.chart_number) throw chartNumberTaken();
+  if (earlier && differences(earlier, details).length === 0) return earlier;
+  throw conflict('id_taken', 'This patient was already saved with other details');
+}
+
+/** Holds a record against other writers, without holding up the rows that refer to it. */
+export async function lockPatient(tx: Tx, id: string): Promise<Patient> {
+  const query = tx.db.selectFrom('patient').select(PATIENT_COLUMNS).where('id', '=', id).forNoKeyUpdate();
+  return found(await query.executeTakeFirst(), 'Patient');
+}
+
+/** Saves a person's change, which on an imported record outranks later imports. */
+export function writePatient(tx: Tx, id: string, changes: Partial<Patient>): Promise<Patient> {
+  return tx.db
+    .updateTable('patient')
+    .set({ ...changes, edited_at: sql`case when source is not null then now() end` })
+    .where('id', '=', id)
+    .returning(PATIENT_COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
+async function isChartNumberTaken(tx: Tx, chart_number: string): Promise<boolean> {
+  const holder = tx.db.selectFrom('patient').select('id').where('chart_number', '=', chart_number);
+  return (await holder.executeTakeFirst()) !== undefined;
+}
+
+export async function changePatient(tx: Tx, id: string, change: PatientChange, today: string): Promise<Patient> {
+  const stored = await lockPatient(tx, id);
+  if (stored.merged_into) throw conflict('merged', 'This chart was merged into another');
+
+  const details = validated(patientEntry(today), {
+    ...stored,
+    // The old extension does not belong to a new number, and a date of death implies the death.
+    ...(change.phone !== undefined && change.phone !== stored.phone && { phone_extension: null }),
+    ...(change.deceased_on && { deceased: true }),
+    ...change,
+  });
+  const fields = differences(stored, details);
+  // Checked first, so that a retry after a lost reply is not taken for a conflict.
+  if (fields.length === 0) return stored;
+  if (change.version !== stored.version) throw conflict('version_conflict', 'Someone else changed this patient');
+
+  const chart_number = details.chart_number ?? stored.chart_number;
+  if (fields.includes('chart_number') && (await isChartNumberTaken(tx, chart_number))) throw chartNumberTaken();
+
+  const patient = await writePatient(tx, id, { ...details, chart_number });
+  const changes = Object.fromEntries(fields.map((field) => [field, { from: stored[field], to: patient[field] }]));
+  await Promise.all([
+    indexPatients(tx, [patient]),
+    audit(tx, { entity: 'patient', entity_id: id, patient_id: id, action: 'edit', detail: { changes } }),
+    announce(tx, 'patients', 'schedule', 'prescriptions', 'messages'),
+  ]);
+  return patient;
+}

@@ -1,0 +1,49 @@
+import { sql } from 'kysely';
+import { found } from '../../../src/models/common/errors';
+import type { ListedPatient, Patient } from '../../../src/models/patients/patient';
+import type { PatientDetails } from '../../../src/models/patients/patientEntry';
+import type { Tx } from '../../db/database';
+import { allocateChartNumbers } from './chartNumbers';
+import { LISTED_PATIENT, PATIENT_COLUMNS } from './columns';
+import { indexPatients } from './indexing';
+
+/** The record with exactly this id, merged or not. */
+export function readPatient(tx: Tx, id: string): Promise<Patient | undefined> {
+  return tx.db.selectFrom('patient').select(PATIENT_COLUMNS).where('id', '=', id).executeTakeFirst();
+}
+
+/** The patient's current chart, following a merge; a 404 when there is none. */
+export async function requirePatient(tx: Tx, id: string): Promise<Patient> {
+  const patient = await tx.db
+    .selectFrom('patient')
+    .select(PATIENT_COLUMNS)
+    .where('id', '=', sql<string>`(select coalesce(merged_into, id) from patient where id = ${id})`)
+    .executeTakeFirst();
+  return found(patient, 'Patient');
+}
+
+export type ChartHolder = ListedPatient & { merged_chart_numbers: string[] };
+
+/** Like requirePatient, but the 404 comes from the database and so undoes the rest of the round trip. */
+export async function readChartHolder(tx: Tx, id: string): Promise<ChartHolder> {
+  const { rows } = await sql<ChartHolder>`
+    select ${LISTED_PATIENT},
+      array(select chart_number from patient merged where merged.merged_into = patient.id) as merged_chart_numbers
+    from current_chart(${id}) chart, patient where patient.id = chart`.execute(tx.db);
+  return found(rows[0], 'Patient');
+}
+
+/** Stores checked patients, numbers their charts and makes them findable. One whose id is taken is left out. */
+export async function insertPatients(tx: Tx, patients: (PatientDetails & { id: string })[]): Promise<Patient[]> {
+  const numbers = await allocateChartNumbers(tx, patients.filter(({ chart_number }) => !chart_number).length);
+  const rows = patients.map((patient) => ({ ...patient, chart_number: patient.chart_number ?? numbers.shift() }));
+  const given = sql.join(Object.keys(rows[0] ?? { id: null }).map((column) => sql.ref(column)));
+  const { rows: stored } = await sql<Patient>`
+    insert into patient (practice_id, created_by, ${given})
+    select ${tx.practice_id}, ${tx.user_id}, ${given}
+    from json_populate_recordset(null::patient, ${JSON.stringify(rows)}::text::json)
+    on conflict do nothing
+    returning ${sql.join(PATIENT_COLUMNS.map((column) => sql.ref(column)))}`.execute(tx.db);
+  await indexPatients(tx, stored);
+  return stored;
+}
