@@ -1,0 +1,118 @@
+import * as z from 'zod';
+import { byId, id, listOf } from '../../models/common/fields';
+import {
+  fileName,
+  holdDecision,
+  importChoices,
+  importFile,
+  importHold,
+  importLine,
+  importRun,
+  lineOutcome,
+} from '../../models/imports/importRun';
+import { IMPORT_LIMITS } from '../../models/imports/limits';
+import { endpoint } from './endpoint';
+
+const shared = { topic: 'imports', access: 'admin' } as const;
+const aboutRun = { ...shared, params: byId } as const;
+
+export const PAGE_OF_LINES = 100;
+
+export const listImports = endpoint({
+  ...shared,
+  method: 'GET',
+  path: '/imports',
+  summary: 'The 20 latest imports of files',
+  reply: listOf(importRun),
+});
+
+export const createImport = endpoint({
+  ...shared,
+  method: 'POST',
+  path: '/imports',
+  summary: 'Begin an import, to which files are then added',
+  body: z.object({ id: id.optional() }),
+  reply: importRun,
+  status: 201,
+});
+
+export const getImport = endpoint({
+  ...aboutRun,
+  method: 'GET',
+  path: '/imports/:id',
+  summary: 'An import with its progress and counts',
+  reply: importRun,
+});
+
+export const uploadImportFile = endpoint({
+  ...aboutRun,
+  method: 'PUT',
+  path: '/imports/:id/files',
+  summary: 'Add a file, or replace the one of that name',
+  query: z.object({ name: fileName }),
+  upload: { maxBytes: IMPORT_LIMITS.uploadBytes },
+  reply: importFile,
+  errors: { 409: 'The import has been previewed already', 413: 'Too large, or too many files' },
+});
+
+export const previewImport = endpoint({
+  ...aboutRun,
+  method: 'POST',
+  path: '/imports/:id/preview',
+  summary: 'Work out what the import would do, changing no chart',
+  body: importChoices,
+  reply: importRun,
+  status: 202,
+  errors: { 409: 'The import is busy or has no files' },
+});
+
+export const startImport = endpoint({
+  ...aboutRun,
+  method: 'POST',
+  path: '/imports/:id/run',
+  summary: 'Run a previewed import, or one that was interrupted',
+  reply: importRun,
+  status: 202,
+  errors: { 409: 'The import has not been previewed, or its files are gone' },
+});
+
+export const discardImport = endpoint({
+  ...aboutRun,
+  method: 'DELETE',
+  path: '/imports/:id',
+  summary: 'Stop an import and remove its files and report. What it has loaded stays',
+});
+
+export const listImportLines = endpoint({
+  ...aboutRun,
+  method: 'GET',
+  path: '/imports/:id/lines',
+  summary: `Up to ${PAGE_OF_LINES} records with one outcome`,
+  query: z.object({ outcome: lineOutcome, after: z.coerce.number<number>().int().min(0).max(1e9).default(0) }),
+  reply: listOf(importLine).extend({ next: z.int().nullable() }),
+});
+
+export const downloadSkipped = endpoint({
+  ...aboutRun,
+  method: 'GET',
+  path: '/imports/:id/skipped',
+  summary: 'The skipped and held records and the notices, with reasons',
+  download: 'text/csv',
+});
+
+export const listImportHolds = endpoint({
+  ...shared,
+  method: 'GET',
+  path: '/import-holds',
+  summary: 'The 50 oldest doubtful matches that wait for review',
+  reply: listOf(importHold).extend({ total: z.int() }),
+});
+
+export const decideImportHold = endpoint({
+  ...aboutRun,
+  method: 'POST',
+  path: '/import-holds/:id/decision',
+  summary: 'Settle a doubtful match and load the records that waited with it',
+  body: z.object({ decision: holdDecision }),
+  reply: importRun.pick({ id: true, report: true }).nullable(),
+});

@@ -1,0 +1,141 @@
+import { foldName } from '../patients/names';
+import { JOINED_FIELDS, TABLE_KINDS, type Columns, type Field, type TableKind } from './tableKinds';
+
+type Names = Partial<Record<Field, string>>;
+
+// Headings as `foldName` gives them, the likeliest first.
+const USUAL: Names = {
+  patient_id: 'patientid patient ptid pid patientkey patientguid personid clientid subject externalid',
+  chart_number:
+    'chartnumber mrn chartno chartnum chart chartid medicalrecordnumber medicalrecordno medicalrecord ' +
+    'medrecno medrec mr mrnumber recordnumber patientnumber patientno accountnumber accountno acctno acct account',
+  first_name: 'firstname first givenname given fname forename legalfirstname namefirst',
+  last_name: 'lastname last familyname family surname lname legallastname namelast',
+  full_name: 'fullname patientname name lastfirst lastnamefirstname namelastfirst legalname clientname',
+  date_of_birth: 'dateofbirth dob birthdate birthday born birthdt datebirth bdate',
+  sex: 'sex gender legalsex administrativesex administrativegender birthsex sexatbirth',
+  phone:
+    'phone phonenumber primaryphone preferredphone mobilephone cellphone mobile cell homephone ' +
+    'telephone telephonenumber tel phoneno phone1 contactnumber',
+  address_line: 'address addressline streetaddress street addr homeaddress apt',
+  city: 'city town',
+  region: 'state region st province stateprovince statecode',
+  postal_code: 'zip zipcode postalcode postcode zippostalcode postal',
+  insurance_payer:
+    'insurancepayer insurance primaryinsurance payer payor insurer insurancename insurancecompany ' +
+    'insurancecarrier insuranceprovider carrier',
+  insurance_member_id: 'insurancememberid memberid insuranceid subscriberid policynumber policyno membernumber',
+  deceased: 'deceased died dead isdeceased status',
+  deceased_on: 'deceasedon dateofdeath deathdate deceaseddate dod',
+  allergies:
+    'allergies allergy allergen allergens knownallergies drugallergies medicationallergies foodallergies ' +
+    'otherallergies allergylist allergicto activeallergies',
+  problems: 'problems problem problemlist diagnoses diagnosis conditions condition activeproblems',
+  medications: 'medications medication meds currentmedications activemedications medicationlist currentmeds',
+  record_id: 'id recordid rowid',
+  kind: 'kind itemtype itemkind recordtype entrytype type category section',
+  title: 'title item itemname description name display text',
+  strength: 'strength dose dosage',
+  detail: 'detail details comment comments note notes',
+  code: 'code snomed snomedcode rxnorm rxcui rxnormcode icd10 icd10code icd icdcode loinc ndc',
+  status: 'status clinicalstatus active isactive',
+  start: 'start startdate date recordedat recordeddate daterecorded recorded onset onsetdate datetime entered',
+  time: 'time starttime',
+  end: 'stop stopdate end enddate resolveddate dateresolved discontinueddate abatement',
+  value: 'value result reading',
+  unit: 'unit units uom',
+  blood_pressure: 'bloodpressure bp',
+  systolic: 'systolic bpsystolic systolicbp sbp',
+  diastolic: 'diastolic bpdiastolic diastolicbp dbp',
+  pulse: 'pulse heartrate hr',
+  temperature: 'temperature temp',
+  respiration: 'respiratoryrate respirations resp rr',
+  oxygen: 'oxygensaturation spo2 o2sat',
+  weight: 'weight wt',
+  height: 'height ht',
+  duration: 'duration durationmin durationminutes minutes length mins',
+  visit_type: 'appointmenttype appttype visittype type encounterclass encountertype',
+  reason: 'reason reasonforvisit visitreason appointmentreason chiefcomplaint description notes',
+  room: 'room examroom location',
+  practitioner:
+    'provider providername practitioner physician doctor clinician renderingprovider providerid resource',
+  npi: 'npi providernpi npinumber',
+};
+
+// Tried before the usual names in a table of that kind.
+const PARTICULAR: Partial<Record<TableKind, Names>> = {
+  patients: { patient_id: 'patientid id identifier', full_name: 'fullname patientname name patient' },
+  appointments: {
+    record_id: 'appointmentid apptid encounterid visitid',
+    start: 'startsat start appointmentdatetime appointmentdate apptdate visitdate encounterdate dateofservice',
+    time: 'appointmenttime appttime visittime',
+    end: 'endtime endsat',
+    status: 'appointmentstatus apptstatus visitstatus',
+  },
+  allergies: {
+    record_id: 'allergyid',
+    title: 'allergen allergy allergies substance allergyname allergenname allergicto agent drug medication',
+    detail: 'reaction reactions severity criticality description',
+    status: 'allergystatus',
+  },
+  medications: {
+    record_id: 'medicationid prescriptionid rxid',
+    title: 'medication medicationname drug drugname medications med medname medicine',
+    detail: 'directions sig instructions frequency route',
+    status: 'medicationstatus',
+    start: 'dateprescribed prescribed prescribeddate',
+  },
+  problems: {
+    record_id: 'problemid conditionid',
+    title: 'problem diagnosis condition problemname diagnosisname diagnosisdescription problems diagnoses',
+    code: 'diagnosiscode dxcode',
+    status: 'problemstatus',
+    start: 'datediagnosed diagnosisdate',
+  },
+  vitals: { title: 'vital vitalsign measurement observation' },
+  notes: { title: 'title notetype subject', detail: 'notetext text body', start: 'notedate' },
+  practitioners: { record_id: 'providerid', full_name: 'providername provider practitioner physician' },
+};
+
+/** A heading without case, punctuation or a remark such as "(MM/DD/YYYY)". */
+export function plainHeading(heading: string): string {
+  return foldName(heading.replace(/[([（].*$/s, '')) || foldName(heading);
+}
+
+const KNOWN = new Set(
+  [USUAL, ...Object.values(PARTICULAR)].flatMap((names) => Object.values(names).join(' ').split(' ')),
+);
+
+const unprefixed = (heading: string): string => heading.replace(/^(patient|pt)(?=.{3})/, '');
+
+/** How many cells of a row read as column names, which tells a header from a title above it. */
+export function countHeadings(row: readonly string[]): number {
+  return new Set(row.map((cell) => unprefixed(plainHeading(cell))).filter((name) => KNOWN.has(name))).size;
+}
+
+/** Matches headings to the fields of a kind of table by their usual names. */
+export function matchColumns(kind: TableKind, headings: readonly string[]): Columns {
+  const plain = headings.map(plainHeading);
+  const columns: Columns = headings.map(() => null);
+  const fields: readonly Field[] = TABLE_KINDS[kind].fields;
+  const namesOf = (name: Field): string[] => `${PARTICULAR[kind]?.[name] ?? ''} ${USUAL[name]}`.trim().split(' ');
+
+  // An item's name chooses first: beside a chart number, "Name" is the item's and not the patient's.
+  const single = fields.filter((name) => !JOINED_FIELDS.includes(name));
+  for (const name of single.toSorted((a, b) => Number(b === 'title') - Number(a === 'title'))) {
+    for (const usual of namesOf(name)) {
+      const index = plain.findIndex(
+        (heading, at) => !columns[at] && (heading === usual || (name !== 'title' && unprefixed(heading) === usual)),
+      );
+      if (index < 0) continue;
+      columns[index] = name;
+      break;
+    }
+  }
+  for (const name of fields.filter((candidate) => JOINED_FIELDS.includes(candidate))) {
+    const names = namesOf(name);
+    for (const [index, heading] of plain.entries())
+      if (names.includes(unprefixed(heading).replace(/\d+$/, ''))) columns[index] ??= name;
+  }
+  return columns;
+}

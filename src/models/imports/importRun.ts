@@ -1,0 +1,166 @@
+import * as z from 'zod';
+import { id, instant, requiredText } from '../common/fields';
+import { patientIdentity } from '../patients/patient';
+import { IMPORT_LIMITS } from './limits';
+import { field, tableKind } from './tableKinds';
+
+export const DEFAULT_SOURCE = 'Previous system';
+export const sourceName = requiredText('Source name', 60);
+export const fileName = requiredText('File name', 500);
+
+export const RECORD_LABELS = {
+  patient: 'Patients',
+  allergy: 'Allergies',
+  medication: 'Medications',
+  problem: 'Problems',
+  vital: 'Vitals',
+  note: 'Notes',
+  appointment: 'Appointments',
+  insurance: 'Insurance',
+  other: 'Other',
+} as const;
+export type RecordType = keyof typeof RECORD_LABELS;
+export const RECORD_TYPES = Object.keys(RECORD_LABELS) as [RecordType, ...RecordType[]];
+const recordType = z.enum(RECORD_TYPES);
+
+/** Every record that is read ends in exactly one of these. */
+export const OUTCOMES = ['new', 'changed', 'unchanged', 'held', 'skipped'] as const;
+export type Outcome = (typeof OUTCOMES)[number];
+
+/** A `notice` remarks on a record that has one of the outcomes as well. */
+export const lineOutcome = z.enum([...OUTCOMES, 'notice']);
+export type LineOutcome = z.infer<typeof lineOutcome>;
+
+export const OUTCOME_LABELS: Record<LineOutcome, string> = {
+  new: 'New',
+  changed: 'Changed',
+  unchanged: 'Unchanged',
+  held: 'Held',
+  skipped: 'Skipped',
+  notice: 'Notices',
+};
+
+const tally = z.record(z.enum(['read', ...OUTCOMES]), z.int());
+export type Tally = z.infer<typeof tally>;
+export type Counts = Partial<Record<RecordType, Tally>>;
+
+export function totalOf(counts: Counts): Tally {
+  const total: Tally = { read: 0, new: 0, changed: 0, unchanged: 0, held: 0, skipped: 0 };
+  for (const row of Object.values(counts))
+    for (const column of ['read', ...OUTCOMES] as const) total[column] += row[column];
+  return total;
+}
+
+export const dateOrder = z.enum(['month-first', 'day-first']);
+
+export const tableChoice = z.object({
+  name: z.string().max(2000),
+  kind: tableKind,
+  columns: z.array(field.nullable()).max(IMPORT_LIMITS.columns),
+  /** Null leaves it to the table's own dates. */
+  date_order: dateOrder.nullable(),
+});
+export type TableChoice = z.infer<typeof tableChoice>;
+
+export const MAX_PRACTITIONERS = 1000;
+
+export const providerChoices = z.object({
+  practitioners: z
+    .array(z.object({ key: z.string().max(300), provider_id: id }))
+    .max(MAX_PRACTITIONERS)
+    .default([]),
+  /** Takes the visits of practitioners who match no provider. Without one they are skipped. */
+  default_provider_id: id.nullable().default(null),
+});
+export type ProviderChoices = z.infer<typeof providerChoices>;
+
+/** What an administrator decides about an import. Whatever is left out is matched unaided. */
+export const importChoices = providerChoices.extend({
+  source: sourceName.default(DEFAULT_SOURCE),
+  tables: z.array(tableChoice).max(IMPORT_LIMITS.tables).default([]),
+  /** For every table that has no choice of its own. */
+  date_order: dateOrder.nullable().default(null),
+});
+export type ImportChoices = z.infer<typeof importChoices>;
+
+const tableReport = tableChoice.extend({
+  rows: z.int(),
+  headings: z.array(z.string()),
+  /** The first value in each column. */
+  examples: z.array(z.string()),
+  /** A date that reads two ways, in a table whose other dates do not settle the order. */
+  ambiguous_date: z.string().nullable(),
+});
+export type TableReport = z.infer<typeof tableReport>;
+
+const practitionerMatch = z.object({
+  key: z.string(),
+  name: z.string(),
+  appointments: z.int(),
+  provider_id: id.nullable(),
+  matched_by: z.enum(['choice', 'npi', 'name', 'default']).nullable(),
+});
+export type PractitionerMatch = z.infer<typeof practitionerMatch>;
+
+const importReport = z.object({
+  counts: z.partialRecord(recordType, tally),
+  notices: z.int(),
+  /** Files that could not be read at all, or not to their end. */
+  refused_files: z.int(),
+  tables: z.array(tableReport),
+  practitioners: z.array(practitionerMatch),
+});
+export type ImportReport = z.infer<typeof importReport>;
+
+export const importFile = z.object({ id, name: z.string(), size: z.number() });
+
+export const importRun = z.object({
+  id,
+  origin: z.enum(['upload', 'command', 'sync']),
+  status: z.enum(['draft', 'previewing', 'previewed', 'running', 'done', 'failed']),
+  choices: importChoices,
+  report: importReport.nullable(),
+  /** From 0 to 1. */
+  progress: z.number(),
+  error: z.string().nullable(),
+  /** Those that the server still holds. */
+  files: z.array(importFile),
+  created_at: instant,
+});
+export type ImportRun = z.infer<typeof importRun>;
+
+export function isBusy({ status }: Pick<ImportRun, 'status'>): boolean {
+  return status === 'previewing' || status === 'running';
+}
+
+export const importLine = z.object({
+  position: z.int(),
+  outcome: lineOutcome,
+  type: recordType,
+  place: z.string(),
+  subject: z.string(),
+  reason: z.string(),
+});
+export type ImportLine = z.infer<typeof importLine>;
+
+const person = patientIdentity.pick({ first_name: true, last_name: true, date_of_birth: true, sex: true }).extend({
+  chart_number: z.string().nullable(),
+  phone: z.string().nullable(),
+  address_line: z.string().nullable(),
+});
+export type HeldPerson = z.infer<typeof person>;
+
+export const importHold = z.object({
+  id,
+  source: z.string(),
+  reason: z.string(),
+  incoming: person,
+  candidate: person.extend({ id }),
+  /** How many records wait with the patient, and how many of them are allergies. */
+  records: z.int(),
+  allergies: z.int(),
+});
+export type ImportHold = z.infer<typeof importHold>;
+
+export const holdDecision = z.enum(['same', 'different', 'discard']);
+export type HoldDecision = z.infer<typeof holdDecision>;

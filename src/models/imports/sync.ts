@@ -1,0 +1,76 @@
+import * as z from 'zod';
+import { instant, optionalText, requiredText } from '../common/fields';
+import { importRun, providerChoices, sourceName } from './importRun';
+
+/** What a pull can ask for besides patients, with the FHIR resource types behind each. */
+export const SYNC_CONTENTS = {
+  allergies: { label: 'Allergies', types: ['AllergyIntolerance'] },
+  medications: { label: 'Medication orders', types: ['Medication', 'MedicationRequest'] },
+  reported_medications: { label: 'Reported medications', types: ['Medication', 'MedicationStatement'] },
+  problems: { label: 'Problems', types: ['Condition'] },
+  vitals: { label: 'Vitals', types: ['Observation'] },
+  notes: { label: 'Notes', types: ['DocumentReference'] },
+  appointments: { label: 'Appointments', types: ['Practitioner', 'Appointment'] },
+  insurance: { label: 'Insurance', types: ['Coverage'] },
+} as const;
+export type SyncContent = keyof typeof SYNC_CONTENTS;
+export const ALL_CONTENTS = Object.keys(SYNC_CONTENTS) as [SyncContent, ...SyncContent[]];
+
+export const SYNC_INTERVALS = [0, 1, 4, 24] as const;
+
+export const syncSettings = z.object({
+  source: sourceName,
+  base_url: requiredText('FHIR address', 500)
+    .pipe(z.url({ protocol: /^https?$/, error: 'Enter an address that starts with https://' }))
+    .refine((address) => !/[?#@]/.test(address), 'Enter the base address alone, without a query or a password'),
+  client_id: requiredText('Client ID', 200),
+  /** Without one, every patient is exported. */
+  group_id: optionalText('Group ID', 200),
+  /** Without one, read access to each resource type is asked for. */
+  scope: optionalText('Scope', 1000),
+  contents: z.array(z.enum(ALL_CONTENTS)).max(ALL_CONTENTS.length).default(ALL_CONTENTS),
+  /** 0 pulls only on request. */
+  every_hours: z.literal(SYNC_INTERVALS).default(24),
+});
+export type SyncSettings = z.infer<typeof syncSettings>;
+
+export const syncSetup = syncSettings.extend(providerChoices.shape);
+export type SyncSetup = z.infer<typeof syncSetup>;
+
+export function resourceTypesOf({ contents }: Pick<SyncSettings, 'contents'>): string[] {
+  return [...new Set(['Patient', ...contents.flatMap((content) => SYNC_CONTENTS[content].types)])];
+}
+
+export const keySet = z.object({ keys: z.array(z.record(z.string(), z.string())) });
+
+export const syncConnection = z.object({
+  settings: syncSetup,
+  /** What the existing system needs in order to recognise this one. */
+  key_set: keySet,
+  key_set_path: z.string(),
+  last_success_at: instant.nullable(),
+  last_error: z.string().nullable(),
+  last_error_at: instant.nullable(),
+  last_run: importRun.nullable(),
+});
+export type SyncConnection = z.infer<typeof syncConnection>;
+
+const HOUR_MS = 3_600_000;
+
+interface Timetable {
+  settings: Pick<SyncSettings, 'every_hours'>;
+  last_started_at: string | null;
+  last_error: string | null;
+}
+
+/** A pull that failed is tried again within the hour, however rarely pulls are scheduled. */
+export function isSyncDue({ settings, last_started_at, last_error }: Timetable, now: number): boolean {
+  if (settings.every_hours === 0) return false;
+  const hours = last_error ? 1 : settings.every_hours;
+  return !last_started_at || now - Date.parse(last_started_at) >= hours * HOUR_MS;
+}
+
+/** A patient who joins the exported group arrives without their history, so each week has a full pull. */
+export function isFullPullDue(last_full_at: string | null, now: number): boolean {
+  return !last_full_at || now - Date.parse(last_full_at) >= 7 * 24 * HOUR_MS;
+}

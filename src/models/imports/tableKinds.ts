@@ -1,0 +1,165 @@
+import * as z from 'zod';
+
+export const FIELD_LABELS = {
+  record_id: 'Row’s own ID',
+  patient_id: 'Patient ID',
+  chart_number: 'Chart number',
+  first_name: 'First name',
+  last_name: 'Last name',
+  full_name: 'Full name',
+  date_of_birth: 'Date of birth',
+  sex: 'Sex',
+  phone: 'Phone',
+  address_line: 'Street address',
+  city: 'City',
+  region: 'State',
+  postal_code: 'ZIP code',
+  insurance_payer: 'Insurance payer',
+  insurance_member_id: 'Member ID',
+  deceased: 'Deceased',
+  deceased_on: 'Date of death',
+  allergies: 'List of allergies',
+  problems: 'List of problems',
+  medications: 'List of medications',
+  kind: 'Kind of item',
+  title: 'Item name',
+  strength: 'Strength',
+  detail: 'Detail',
+  code: 'Code',
+  status: 'Status',
+  start: 'Date',
+  time: 'Time',
+  end: 'End',
+  value: 'Value',
+  unit: 'Unit',
+  blood_pressure: 'Blood pressure',
+  systolic: 'Systolic',
+  diastolic: 'Diastolic',
+  pulse: 'Pulse',
+  temperature: 'Temperature',
+  respiration: 'Respiratory rate',
+  oxygen: 'Oxygen saturation',
+  weight: 'Weight',
+  height: 'Height',
+  duration: 'Minutes',
+  visit_type: 'Visit type',
+  reason: 'Reason',
+  room: 'Room',
+  practitioner: 'Provider',
+  npi: 'Provider’s NPI',
+} as const;
+
+export type Field = keyof typeof FIELD_LABELS;
+export const field = z.enum(Object.keys(FIELD_LABELS) as [Field, ...Field[]]);
+
+/** The field that each column fills; null for a column that is not used. */
+export type Columns = (Field | null)[];
+
+/** Fields that several columns may fill together, such as "Address 1" and "Address 2". */
+export const JOINED_FIELDS: readonly Field[] = ['address_line', 'allergies', 'problems', 'medications', 'detail'];
+
+const NAME: Field[] = ['first_name', 'last_name', 'full_name'];
+const WHO: Field[] = ['patient_id', 'chart_number', ...NAME, 'date_of_birth', 'sex', 'phone'];
+const ITEM: Field[] = [...WHO, 'record_id', 'title', 'detail', 'code', 'status', 'start', 'end'];
+export const VITAL_FIELDS = [
+  'blood_pressure',
+  'pulse',
+  'temperature',
+  'respiration',
+  'oxygen',
+  'weight',
+  'height',
+] as const;
+
+/** Each requirement is met by any one of its fields. */
+type Requirement = readonly [Field, ...Field[]];
+const A_PATIENT: Requirement = ['chart_number', 'patient_id', 'date_of_birth'];
+
+interface KindRules {
+  label: string;
+  fields: readonly Field[];
+  needs: readonly Requirement[];
+}
+
+const itemList = (label: string, ...more: Field[]): KindRules => ({
+  label,
+  fields: [...ITEM, ...more],
+  needs: [A_PATIENT, ['title']],
+});
+
+export const TABLE_KINDS = {
+  patients: {
+    label: 'Patients',
+    fields: [
+      ...WHO,
+      'address_line',
+      'city',
+      'region',
+      'postal_code',
+      'insurance_payer',
+      'insurance_member_id',
+      'deceased',
+      'deceased_on',
+      'allergies',
+      'problems',
+      'medications',
+    ],
+    needs: [['first_name', 'full_name'], ['last_name', 'full_name'], ['date_of_birth']],
+  },
+  appointments: {
+    label: 'Appointments',
+    fields: [
+      ...WHO,
+      'record_id',
+      'start',
+      'time',
+      'end',
+      'duration',
+      'visit_type',
+      'reason',
+      'room',
+      'status',
+      'practitioner',
+      'npi',
+    ],
+    needs: [A_PATIENT, ['start', 'time']],
+  },
+  allergies: itemList('Allergies'),
+  medications: itemList('Medications', 'strength'),
+  problems: itemList('Problems'),
+  vitals: {
+    label: 'Vitals',
+    fields: [...ITEM, 'time', 'value', 'unit', 'systolic', 'diastolic', ...VITAL_FIELDS],
+    needs: [A_PATIENT, ['value', 'systolic', ...VITAL_FIELDS]],
+  },
+  notes: { label: 'Notes', fields: ITEM, needs: [A_PATIENT, ['detail']] },
+  items: {
+    label: 'Mixed clinical items',
+    fields: [...ITEM, 'kind', 'value', 'unit'],
+    needs: [A_PATIENT, ['kind'], ['title']],
+  },
+  practitioners: {
+    label: 'Providers',
+    fields: ['record_id', ...NAME, 'npi'],
+    needs: [['full_name', 'last_name']],
+  },
+  none: { label: 'Not imported', fields: [], needs: [] },
+} as const satisfies Record<string, KindRules>;
+
+export type TableKind = keyof typeof TABLE_KINDS;
+export const tableKind = z.enum(Object.keys(TABLE_KINDS) as [TableKind, ...TableKind[]]);
+
+/** What keeps a table from being read with these columns, or null. */
+export function columnProblem(kind: TableKind, columns: Columns): string | null {
+  const { fields, needs }: KindRules = TABLE_KINDS[kind];
+  const missing = needs.filter((choices) => !choices.some((choice) => columns.includes(choice)));
+  if (missing.length > 0)
+    return `No column is matched to ${missing.map(([name]) => FIELD_LABELS[name]).join(', ')}`;
+  for (const [index, name] of columns.entries()) {
+    if (!name) continue;
+    if (!fields.includes(name)) return `${FIELD_LABELS[name]} is not a column of this kind of table`;
+    if (columns.indexOf(name) < index && !JOINED_FIELDS.includes(name))
+      return `Two columns are matched to ${FIELD_LABELS[name]}`;
+  }
+  return null;
+}
