@@ -13,7 +13,8 @@ create table transmission (
   -- known not to have arrived, the pharmacy may hold the message.
   attempts integer not null default 0,
   misses integer not null default 0,
-  due_at timestamptz(3) not null default now(),
+  -- When to try again, or to notice that no answer came. Null when there is nothing to do.
+  due_at timestamptz(3) default now(),
   created_at timestamptz(3) not null default now(),
   unique (practice_id, id),
   foreign key (practice_id, prescription_id, version)
@@ -21,6 +22,6 @@ create table transmission (
 );
 create unique index on transmission (practice_id, prescription_id, version) where kind = 'NewRx';
 create index on transmission (practice_id, prescription_id);
-create index on transmission (practice_id, due_at) where state in ('open', 'relayed');
+create index on transmission (practice_id, due_at) where due_at is not null;
 call protect_table('transmission', privileges => 'select, insert');
 grant update (state, attempts, misses, due_at) on transmission to practice_app, practice_system;

@@ -1,15 +1,8 @@
 import * as z from 'zod';
 import { id, instant, plainDate } from '../common/fields';
+import { quantityUnit } from '../drugs/forms';
+import { drugSchedule } from '../drugs/schedule';
 import { delivery, prescriptionStatus } from './status';
-
-export const drugSchedule = z.enum(['II', 'III', 'IV', 'V'], 'Choose a schedule');
-export type DrugSchedule = z.infer<typeof drugSchedule>;
-
-export const quantityUnit = z.enum(
-  ['tablet', 'capsule', 'mL', 'patch', 'film', 'lozenge', 'suppository', 'gram', 'packet', 'kit', 'each'],
-  'Choose a unit',
-);
-export type QuantityUnit = z.infer<typeof quantityUnit>;
 
 const fieldValue = z.union([z.string(), z.number(), z.boolean(), z.null()]);
 

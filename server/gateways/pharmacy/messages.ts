@@ -1,0 +1,139 @@
+import type { QuantityUnit } from '../../../src/models/drugs/forms';
+import type { DrugSchedule } from '../../../src/models/drugs/schedule';
+import { addressLines, type NameParts, splitFullName } from '../../../src/models/prescriptions/limits';
+import { drugDescription } from '../../../src/models/prescriptions/prescription';
+import type { Contact, SignedContent } from '../../../src/models/prescriptions/signedContent';
+import { type Header, scriptId, writeMessage } from './envelope';
+
+// Both tables are from the NCI Thesaurus subsets for NCPDP.
+export const SCHEDULE_CODES: Record<DrugSchedule, string> = {
+  II: 'C48675',
+  III: 'C48676',
+  IV: 'C48677',
+  V: 'C48679',
+};
+
+export const UNIT_CODES: Record<QuantityUnit, string> = {
+  tablet: 'C48542',
+  capsule: 'C48480',
+  mL: 'C28254',
+  patch: 'C48524',
+  film: 'C53499',
+  lozenge: 'C48506',
+  suppository: 'C48539',
+  packet: 'C48521',
+  gram: 'C48155',
+  each: 'C64933',
+};
+
+const GENDERS = { female: 'F', male: 'M', other: 'U', unknown: 'U' } as const;
+
+/** Stands in for the id of a pharmacy that has none, which only a simulator is sent. */
+const UNLISTED_PHARMACY = '0000000';
+
+const name = ({ last_name, first_name }: NameParts): object => ({
+  LastName: last_name,
+  FirstName: first_name,
+});
+
+function contactElements({ address_line, city, region, postal_code, phone }: Contact): object {
+  const [line1, line2] = addressLines(address_line ?? '');
+  const number = /^\+1(\d{10})$/.exec(phone ?? '')?.[1];
+  const address = {
+    AddressLine1: line1,
+    AddressLine2: line2,
+    City: city,
+    StateProvince: region,
+    PostalCode: postal_code?.replace('-', ''),
+    CountryCode: 'US',
+  };
+  return {
+    Address: address_line ? address : undefined,
+    CommunicationNumbers: number && { PrimaryTelephone: { Number: number } },
+  };
+}
+
+function prescriptionElements({
+  patient,
+  pharmacy,
+  prescriber,
+  medication,
+  issue_date,
+}: SignedContent): object {
+  return {
+    Patient: {
+      HumanPatient: {
+        Name: name(patient),
+        Gender: GENDERS[patient.sex],
+        DateOfBirth: { Date: patient.date_of_birth },
+        ...contactElements(patient),
+      },
+    },
+    Pharmacy: {
+      Identification: { NCPDPID: pharmacy.ncpdp_id ?? UNLISTED_PHARMACY, NPI: pharmacy.npi ?? undefined },
+      BusinessName: pharmacy.name,
+      ...contactElements(pharmacy),
+    },
+    Prescriber: {
+      NonVeterinarian: {
+        Identification: { DEANumber: prescriber.dea_number, NPI: prescriber.npi },
+        PracticeLocation: { BusinessName: prescriber.practice_name },
+        Name: name(splitFullName(prescriber.full_name)),
+        ...contactElements(prescriber),
+      },
+    },
+    MedicationPrescribed: {
+      DrugDescription: drugDescription(medication),
+      DrugCoded: { DEASchedule: { Code: SCHEDULE_CODES[medication.schedule] } },
+      Quantity: {
+        Value: medication.quantity,
+        CodeListQualifier: '38',
+        QuantityUnitOfMeasure: { Code: UNIT_CODES[medication.quantity_unit] },
+      },
+      DaysSupply: medication.days_supply,
+      WrittenDate: { Date: issue_date },
+      Substitutions: medication.substitution_allowed ? '0' : '1',
+      NumberOfRefills: medication.refills,
+      Note: medication.pharmacy_note ?? undefined,
+      Sig: { SigText: medication.directions },
+      OtherMedicationDate: medication.earliest_fill_date
+        ? {
+            OtherMedicationDate: { Date: medication.earliest_fill_date },
+            OtherMedicationDateQualifier: 'EffectiveDate',
+          }
+        : undefined,
+    },
+  };
+}
+
+export interface Sending {
+  senderId: string;
+  messageId: string;
+  sentAt: string;
+}
+
+function headerOf(content: SignedContent, { senderId, messageId, sentAt }: Sending): Header {
+  return {
+    to: { qualifier: 'P', id: content.pharmacy.ncpdp_id ?? UNLISTED_PHARMACY },
+    from: { qualifier: 'D', id: senderId },
+    messageId,
+    sentAt,
+    // Each signed version is an order of its own. Base 36 keeps the suffix within 35 characters.
+    orderNumber: scriptId(content.prescription_id) + content.version.toString(36),
+  };
+}
+
+export function writeNewRx(content: SignedContent, sending: Sending): string {
+  return writeMessage(
+    { ...headerOf(content, sending), signed: true },
+    { NewRx: { ReturnReceipt: '1', ...prescriptionElements(content) } },
+  );
+}
+
+/** `newRxId` is the message id under which the prescription was sent. */
+export function writeCancelRx(content: SignedContent, sending: Sending, newRxId: string): string {
+  return writeMessage(
+    { ...headerOf(content, sending), relatesTo: newRxId },
+    { CancelRx: { ReturnReceipt: '1', ...prescriptionElements(content) } },
+  );
+}

@@ -1,0 +1,41 @@
+import type { Outcome } from '../../../src/models/prescriptions/delivery';
+import { SCRIPT_MEDIA_TYPE } from './envelope';
+import { readReply } from './replies';
+import type { PharmacySettings } from './settings';
+
+// Failures that come before a byte of the message is written. Any other leaves the outcome unknown.
+const NEVER_CONNECTED = /^(ECONNREFUSED|ENOTFOUND|EAI_AGAIN|UND_ERR_CONNECT_TIMEOUT)$|CERT|^UNABLE_TO_VERIFY/;
+
+function failureOutcome(error: unknown): Outcome {
+  const { cause } = error as { cause?: { code?: string } };
+  return NEVER_CONNECTED.test(cause?.code ?? '')
+    ? { kind: 'missed', reason: 'The pharmacy network could not be reached.' }
+    : { kind: 'unknown', reason: 'The pharmacy network did not answer.' };
+}
+
+/** Makes one attempt to deliver a message. It never throws: every failure is an outcome. */
+export async function sendMessage(
+  settings: Pick<PharmacySettings, 'PHARMACY_TOKEN' | 'PHARMACY_TIMEOUT_MS'> & { PHARMACY_URL: string },
+  message: { message_id: string; body: string },
+): Promise<Outcome> {
+  try {
+    const response = await fetch(settings.PHARMACY_URL, {
+      method: 'POST',
+      headers: {
+        'content-type': `${SCRIPT_MEDIA_TYPE}; charset=utf-8`,
+        ...(settings.PHARMACY_TOKEN && { authorization: `Bearer ${settings.PHARMACY_TOKEN}` }),
+      },
+      body: message.body,
+      redirect: 'manual',
+      signal: AbortSignal.timeout(settings.PHARMACY_TIMEOUT_MS),
+    });
+    const reply = readReply(await response.text());
+    if (reply?.header.RelatesToMessageID === message.message_id) return reply.outcome;
+    // A proxy's 5xx or a redirect can follow a delivery; a 4xx cannot.
+    return response.status >= 400 && response.status < 500
+      ? { kind: 'missed', reason: `The pharmacy network refused the connection (HTTP ${response.status}).` }
+      : { kind: 'unknown', reason: 'The pharmacy network’s answer could not be read.' };
+  } catch (error) {
+    return failureOutcome(error);
+  }
+}

@@ -1,0 +1,76 @@
+import * as z from 'zod';
+import { CREDENTIALS_INCOMPLETE } from '../accounts/credentials';
+import type { PharmacyConnection } from './connection';
+import { messageProblems } from './limits';
+import type { Contact, PrescriptionContent } from './signedContent';
+
+export const PROOF_MINUTES = 5;
+/** How long a look at the state monitoring database counts for. */
+export const PDMP_HOURS = 24;
+export const MAX_SIGNED_TOGETHER = 20;
+
+/** Something that stops signing outright, unlike a warning, which a reason can override. */
+export const blocker = z.object({
+  code: z.enum([
+    'credentials_incomplete',
+    'patient_deceased',
+    'address_missing',
+    'pdmp_unchecked',
+    'pharmacy_unreachable',
+    'message_too_long',
+  ]),
+  title: z.string(),
+  details: z.array(z.string()),
+});
+export type Blocker = z.infer<typeof blocker>;
+
+const ADDRESS_PARTS = {
+  address_line: 'street',
+  city: 'city',
+  region: 'state',
+  postal_code: 'ZIP code',
+} as const;
+
+function addressGaps(contact: Contact): string[] {
+  return Object.entries(ADDRESS_PARTS)
+    .filter(([field]) => !contact[field as keyof typeof ADDRESS_PARTS])
+    .map(([, label]) => label);
+}
+
+export interface SigningFacts {
+  content: PrescriptionContent;
+  missingCredentials: string[];
+  deceased: boolean;
+  pdmpOutstanding: boolean;
+  connection: PharmacyConnection;
+}
+
+export function signingBlockers(facts: SigningFacts): Blocker[] {
+  const { content, connection } = facts;
+  const gaps = addressGaps(content.patient);
+  const tooLong = connection === 'none' ? [] : messageProblems(content);
+  const blockers: Blocker[] = [];
+  const block = (code: Blocker['code'], title: string, ...details: string[]): void => {
+    blockers.push({ code, title, details });
+  };
+
+  if (facts.missingCredentials.length > 0) {
+    block('credentials_incomplete', CREDENTIALS_INCOMPLETE, ...facts.missingCredentials);
+  }
+  if (facts.deceased) block('patient_deceased', 'This patient is recorded as deceased');
+  if (gaps.length > 0) {
+    block('address_missing', 'The patient’s address is needed to sign', `Missing: ${gaps.join(', ')}`);
+  }
+  if (facts.pdmpOutstanding) {
+    block('pdmp_unchecked', 'Check the state monitoring database first', 'Your practice requires it.');
+  }
+  if (connection === 'live' && !content.pharmacy.ncpdp_id) {
+    block(
+      'pharmacy_unreachable',
+      'This pharmacy cannot receive electronic prescriptions',
+      'Choose one that has an NCPDP ID in the practice’s list.',
+    );
+  }
+  if (tooLong.length > 0) block('message_too_long', 'This cannot be sent whole', ...tooLong);
+  return blockers;
+}
