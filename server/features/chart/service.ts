@@ -1,23 +1,69 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { isRetracted, type ClinicalItem, type EndReason, type NewClinicalItem } from '../../../src/models/chart/clinicalItem';
+import { allergyStatusOf } from '../../../src/models/chart/allergies';
+import { ITEM_PAGE, type Chart, type ClinicalSummary } from '../../../src/models/chart/chart';
+import {
+  isRetracted,
+  itemKind,
+  type ClinicalItem,
+  type EndReason,
+  type NewClinicalItem,
+} from '../../../src/models/chart/clinicalItem';
 import { checkedContent, sameContent, type CheckedContent } from '../../../src/models/chart/itemEntry';
 import { conflict, found, invalid, type AppError } from '../../../src/models/common/errors';
 import type { Tx } from '../../db/database';
 import { announce } from '../../realtime/announce';
 import { audit } from '../audit/record';
-import { requirePatient } from '../patients/service';
-import { lockItem, readItem } from './queries';
-import { clinicalSummary } from './reading';
+import { readChartHolder, requirePatient } from '../patients/service';
+import { allergiesAndMedications, firstItems, lockItem, readItem } from './queries';
+
+/** A chart, in one round trip. It writes no audit event: that is the caller's duty. */
+export async function readChart(tx: Tx, patient_id: string): Promise<Chart> {
+  const [{ merged_chart_numbers, ...patient }, items] = await Promise.all([
+    readChartHolder(tx, patient_id),
+    firstItems(tx, patient_id),
+  ]);
+  const kinds = itemKind.options.map((kind) => ({
+    kind,
+    all: items.filter((item) => item.kind === kind && !item.asserts_none),
+    limit: kind === 'allergy' ? Infinity : ITEM_PAGE,
+  }));
+  return {
+    patient,
+    merged_chart_numbers,
+    ...allergyStatusOf(items),
+    clinical_items: kinds.flatMap(({ all, limit }) => all.slice(0, limit)),
+    truncated: kinds.filter(({ all, limit }) => all.length > limit).map(({ kind }) => kind),
+  };
+}
+
+/** The patient with their allergy state and active allergies and medications, across merged charts. Not audited. */
+export async function clinicalSummary(tx: Tx, patient_id: string): Promise<ClinicalSummary> {
+  const [patient, items] = await Promise.all([
+    requirePatient(tx, patient_id),
+    allergiesAndMedications(tx, patient_id),
+  ]);
+  return {
+    patient,
+    ...allergyStatusOf(items),
+    medications: items.filter(({ kind }) => kind === 'medication'),
+  };
+}
 
 /** Audits a change, tells colleagues' screens, and returns the item as it now stands. */
-async function changed(tx: Tx, item: Pick<ClinicalItem, 'id' | 'patient_id' | 'kind'>, action: string): Promise<ClinicalItem> {
+async function changed(
+  tx: Tx,
+  item: Pick<ClinicalItem, 'id' | 'patient_id' | 'kind'>,
+  action: string,
+): Promise<ClinicalItem> {
   const { id, patient_id, kind } = item;
   const [stored] = await Promise.all([
     readItem(tx, id),
     audit(tx, { entity: 'clinical_item', entity_id: id, patient_id, action, detail: { kind } }),
     // A signing screen shows allergies and medications, and its warnings depend on them.
-    kind === 'allergy' || kind === 'medication' ? announce(tx, 'patients', 'prescriptions') : announce(tx, 'patients'),
+    kind === 'allergy' || kind === 'medication'
+      ? announce(tx, 'patients', 'prescriptions')
+      : announce(tx, 'patients'),
   ]);
   return found(stored, 'Item');
 }
@@ -66,7 +112,12 @@ export async function reviveClinicalItem(tx: Tx, id: string): Promise<ClinicalIt
   return item.active ? item : setEnd(tx, item, null);
 }
 
-async function replayed(tx: Tx, id: string, patient_id: string, content: CheckedContent): Promise<ClinicalItem | undefined> {
+async function replayed(
+  tx: Tx,
+  id: string,
+  patient_id: string,
+  content: CheckedContent,
+): Promise<ClinicalItem | undefined> {
   const earlier = await readItem(tx, id);
   if (!earlier) return undefined;
   const holder = await requirePatient(tx, earlier.patient_id);
@@ -74,7 +125,12 @@ async function replayed(tx: Tx, id: string, patient_id: string, content: Checked
   throw conflict('id_taken', 'This item was already saved with other details');
 }
 
-async function itemToCorrect(tx: Tx, id: string, patient_id: string, content: CheckedContent): Promise<ClinicalItem> {
+async function itemToCorrect(
+  tx: Tx,
+  id: string,
+  patient_id: string,
+  content: CheckedContent,
+): Promise<ClinicalItem> {
   const item = await lockChangeable(tx, id);
   const holder = await requirePatient(tx, item.patient_id);
   if (holder.id !== patient_id || item.kind !== content.kind) {
@@ -84,7 +140,11 @@ async function itemToCorrect(tx: Tx, id: string, patient_id: string, content: Ch
 }
 
 /** Records an item under the acting user's name. `source` labels one that nobody typed. */
-export async function addClinicalItem(tx: Tx, input: NewClinicalItem, source?: string): Promise<ClinicalItem> {
+export async function addClinicalItem(
+  tx: Tx,
+  input: NewClinicalItem,
+  source?: string,
+): Promise<ClinicalItem> {
   const { id = randomUUID(), replaces } = input;
   const content = checkedContent(input, Date.now());
   const { id: patient_id } = await requirePatient(tx, input.patient_id);
@@ -101,7 +161,8 @@ export async function addClinicalItem(tx: Tx, input: NewClinicalItem, source?: s
   }
 
   // A corrected reading keeps its place in the trend.
-  const when = old?.kind === 'vital' && !input.recorded_at ? old : { recorded_at: input.recorded_at, undated: false };
+  const when =
+    old?.kind === 'vital' && !input.recorded_at ? old : { recorded_at: input.recorded_at, undated: false };
   const inserted = await tx.db
     .insertInto('clinical_item')
     .values({
