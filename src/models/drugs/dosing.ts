@@ -1,0 +1,49 @@
+import { type DailyUse, readDirections } from './directions';
+import { type QuantityUnit, unitOfForm } from './forms';
+import { readStrength } from './strength';
+
+export interface Dosing {
+  strength: string;
+  dosage_form: string;
+  directions: string;
+  quantity_unit?: QuantityUnit | null;
+}
+
+/** How many of the quantity's units one of the directions' measures is. */
+function unitsIn(measure: DailyUse['measure'], dosing: Dosing): number | null {
+  const unit = dosing.quantity_unit ?? unitOfForm(dosing.dosage_form);
+  if (unit === 'gram' || measure === 'spray') return null;
+  if (measure !== 'mg') return (measure === 'mL') === (unit === 'mL') ? 1 : null;
+  const strength = readStrength(dosing.strength);
+  const [amount, ...others] = strength?.amounts ?? [];
+  return amount && others.length === 0 && strength?.per === (unit === 'mL' ? 'mL' : 'unit')
+    ? 1 / amount
+    : null;
+}
+
+/** The daily use in the units that the quantity counts, or null when the directions do not tell. */
+export function unitsPerDay(dosing: Dosing): Omit<DailyUse, 'measure'> | null {
+  const use = readDirections(dosing.directions);
+  const scale = use && unitsIn(use.measure, dosing);
+  return use && scale ? { most: use.most * scale, least: use.least * scale, dose: use.dose * scale } : null;
+}
+
+// A patch every 72 hours is a third a day, which floating point cannot hold exactly.
+const SLACK = 1e-6;
+
+/** The whole days that a quantity lasts at the highest dose that the directions allow. */
+export function daysSupplyOf(dosing: Dosing, quantity: number): number | null {
+  const use = unitsPerDay(dosing);
+  return use && quantity > 0 ? Math.max(1, Math.floor(quantity / use.most + SLACK)) : null;
+}
+
+/** The whole units that cover some days, at the rate of an earlier prescription. */
+export function quantityFor(
+  earlier: Dosing & { quantity: number; days_supply: number },
+  days: number,
+): number {
+  const use = unitsPerDay(earlier);
+  // An as-needed drug continues at the rate prescribed, not at the most that its directions allow.
+  const perDay = use && use.least === use.most ? use.most : earlier.quantity / earlier.days_supply;
+  return Math.max(1, Math.ceil(perDay * days - SLACK));
+}

@@ -1,0 +1,107 @@
+import type { DrugClass } from './drugClass';
+import { unitOfForm } from './forms';
+import { brandStem, namedIn, RELEASE_WORDS, wordsOf } from './names';
+import type { PracticeDrug } from './practiceDrug';
+import { type DrugSchedule, strictest } from './schedule';
+import { strengthKey } from './strength';
+import { INGREDIENTS } from './table/ingredients';
+import type { Product } from './table/line';
+import { PRODUCTS } from './table/products';
+
+export interface DrugText {
+  drug_name: string;
+  strength?: string;
+  dosage_form?: string;
+}
+
+export type PracticeList = readonly Pick<PracticeDrug, 'name' | 'schedule' | 'ingredients' | 'drug_class'>[];
+
+export interface Drug {
+  /** The controlled ingredient that history is compared by; for an unlisted drug, its name. */
+  ingredient: string;
+  ingredients: string[];
+  classes: DrugClass[];
+  /** Null when neither list knows the drug as controlled. */
+  schedule: DrugSchedule | null;
+  /** The table or the practice's list has it, as spelled. */
+  verified: boolean;
+  slow_release: boolean;
+  /** The table's products that the text could mean. */
+  products: Product[];
+}
+
+const recipeOf = (ingredients: string[]): string => ingredients.toSorted().join('/');
+
+const byRecipe = new Map<string, Product[]>();
+for (const product of PRODUCTS) {
+  const recipe = recipeOf(product.generic.split('/'));
+  byRecipe.set(recipe, [...(byRecipe.get(recipe) ?? []), product]);
+}
+
+const isSlow = (text: string): boolean => wordsOf(text).some((word) => RELEASE_WORDS.has(word));
+
+/** Applies each test in turn, passing over one that would leave nothing. */
+function narrowed(products: Product[], tests: ((product: Product) => boolean)[]): Product[] {
+  return tests.reduce((kept, test) => (kept.some(test) ? kept.filter(test) : kept), products);
+}
+
+function mainIngredient(ingredients: string[]): string | undefined {
+  const controlled = ingredients.toSorted().filter((name) => INGREDIENTS.get(name)?.schedule);
+  return controlled.find((name) => INGREDIENTS.get(name)?.classes.includes('opioid')) ?? controlled[0];
+}
+
+function entriesFor(name: string, ingredients: string[], list: PracticeList): PracticeList {
+  const typed = ` ${wordsOf(name).join(' ')} `;
+  return list.filter((entry) => {
+    if (typed.includes(` ${wordsOf(entry.name).join(' ')} `)) return true;
+    // A stricter schedule for an ingredient holds for its brands and combinations too.
+    const named = namedIn(entry.name).ingredients;
+    return named.length > 0 && named.every((ingredient) => ingredients.includes(ingredient));
+  });
+}
+
+/** Works out which drug some text means. Where it could mean several, the strictest schedule wins. */
+export function identify(text: DrugText, practiceList: PracticeList = []): Drug {
+  const { drug_name, strength = '', dosage_form = '' } = text;
+  const written = namedIn(drug_name);
+  const entries = entriesFor(drug_name, written.ingredients, practiceList);
+  const added = namedIn(entries.map((entry) => entry.ingredients ?? '').join(' '));
+  const ingredients = [...new Set([...written.ingredients, ...added.ingredients])];
+
+  const described = `${drug_name} ${dosage_form}`;
+  const unit = unitOfForm(dosage_form || drug_name);
+  const dose = strengthKey(strength || drug_name);
+  const products = narrowed(byRecipe.get(recipeOf(ingredients)) ?? [], [
+    (product) => (written.brand ? brandStem(product.name) === written.brand : !product.is_brand),
+    (product) => unitOfForm(product.dosage_form) === unit,
+    (product) => product.strengths.some((listed) => strengthKey(listed) === dose),
+    (product) => isSlow(product.dosage_form) === isSlow(described),
+  ]);
+
+  const federal = products.length > 0 ? products : ingredients.flatMap((name) => INGREDIENTS.get(name) ?? []);
+  const [schedule, ...others] = [...federal, ...entries].flatMap((source) => source.schedule ?? []);
+  const classes = [
+    ...written.classes,
+    ...added.classes,
+    ...entries.flatMap((entry) => entry.drug_class ?? []),
+  ];
+  return {
+    ingredient:
+      mainIngredient(ingredients) ?? ingredients[0] ?? wordsOf(entries[0]?.name ?? drug_name).join(' '),
+    ingredients,
+    classes: [...new Set(classes)],
+    schedule: schedule ? strictest(schedule, ...others) : null,
+    verified: (products.length > 0 || entries.length > 0) && !written.guessed,
+    slow_release:
+      isSlow(described) || (products.length > 0 && products.every((product) => isSlow(product.dosage_form))),
+    products,
+  };
+}
+
+/**
+ * One treatment, whatever its brand or dose. A slow-release drug and its immediate-release booster
+ * are two treatments: neither replaces the other.
+ */
+export function treatmentKey(drug: Drug): string {
+  return `${drug.ingredient}${drug.slow_release ? ' slow' : ''}`;
+}

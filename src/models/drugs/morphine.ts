@@ -1,0 +1,66 @@
+import { type Dosing, unitsPerDay } from './dosing';
+import { unitOfForm } from './forms';
+import type { Drug } from './identify';
+import { readStrength, strengthKey } from './strength';
+
+/** CDC Clinical Practice Guideline for Prescribing Opioids, 2022: per mg a day, by mouth. */
+const ORAL_FACTORS: Readonly<Record<string, number>> = {
+  codeine: 0.15,
+  hydrocodone: 1,
+  hydromorphone: 5,
+  methadone: 4.7,
+  morphine: 1,
+  oxycodone: 1.5,
+  oxymorphone: 3,
+  tapentadol: 0.4,
+  tramadol: 0.2,
+};
+
+/** Per mcg an hour. */
+const FENTANYL_PATCH_FACTOR = 2.4;
+
+const NOT_BY_MOUTH = /\b(inject|intraven|iv|im|subcut|supposit|rectal|nasal|epidural)/i;
+const BULK_PARTNERS = ['acetaminophen', 'aspirin', 'guaifenesin', 'ibuprofen'];
+
+export type OpioidUse = Dosing & { quantity?: number; days_supply?: number };
+
+/** A number, or why there is none. */
+export type MorphineEquivalents = number | 'no_factor' | 'unreadable';
+
+/** A combination's amounts may be written in any order, so the table says which is the opioid's. */
+function opioidAmount(drug: Drug, strength: string, amounts: number[]): number | undefined {
+  if (drug.ingredients.length === 1 && amounts.length === 1) return amounts[0];
+  for (const { generic, strengths } of drug.products) {
+    const listed = strengths.find((candidate) => strengthKey(candidate) === strengthKey(strength));
+    if (listed) return readStrength(listed)?.amounts[generic.split('/').indexOf(drug.ingredient)];
+  }
+  const partners = drug.ingredients.filter((name) => name !== drug.ingredient);
+  const smallest = Math.min(...amounts);
+  // "Norco 325 mg" gives only the acetaminophen.
+  const plausible = amounts.length === 2 || smallest < 100;
+  return partners.length === 1 && BULK_PARTNERS.includes(partners[0] ?? '') && plausible
+    ? smallest
+    : undefined;
+}
+
+/** Morphine milligram equivalents a day, at the most that the directions allow. Never for switching drugs. */
+export function morphineEquivalents(drug: Drug, use: OpioidUse): MorphineEquivalents {
+  const strength = readStrength(use.strength);
+  const directed = unitsPerDay(use);
+  const unit = use.quantity_unit ?? unitOfForm(use.dosage_form);
+
+  if (drug.ingredient === 'fentanyl' && (unit === 'patch' || strength?.per === 'hour')) {
+    // A patch's strength is a rate even when "/hour" is left off, but only if it is given in micrograms.
+    const [milligrams] = strength?.amounts ?? [];
+    if (!milligrams || milligrams >= 1) return 'unreadable';
+    return milligrams * 1000 * FENTANYL_PATCH_FACTOR * (directed?.dose ?? 1);
+  }
+
+  const factor = ORAL_FACTORS[drug.ingredient];
+  if (factor === undefined || NOT_BY_MOUTH.test(use.dosage_form)) return 'no_factor';
+  if (strength?.per !== (unit === 'mL' ? 'mL' : 'unit')) return 'unreadable';
+  const amount = opioidAmount(drug, use.strength, strength.amounts);
+  const dispensed = use.quantity && use.days_supply ? use.quantity / use.days_supply : undefined;
+  const perDay = directed ? Math.min(directed.most, use.quantity ?? Infinity) : dispensed;
+  return amount && perDay ? amount * perDay * factor : 'unreadable';
+}

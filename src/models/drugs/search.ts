@@ -1,0 +1,52 @@
+import { identify } from './identify';
+import { namedIn, RELEASE_WORDS, wordsOf } from './names';
+import type { PracticeDrug } from './practiceDrug';
+import type { Product } from './table/line';
+import { PRODUCTS } from './table/products';
+
+const MAX_RESULTS = 30;
+
+function offeredBy(entry: PracticeDrug): Product[] {
+  if (identify({ drug_name: entry.name }).products.length > 0 && entry.strengths.length === 0) return [];
+  const { name, schedule, strengths } = entry;
+  const generic = entry.ingredients ?? name;
+  return [
+    { name, generic, is_brand: generic !== name, schedule, dosage_form: entry.dosage_form ?? '', strengths },
+  ];
+}
+
+function searchWords({ name, generic, dosage_form, strengths }: Product): string[] {
+  const words = wordsOf(`${name} ${generic} ${dosage_form} ${strengths.join(' ')}`);
+  return words.includes('extended') ? [...words, ...RELEASE_WORDS] : words;
+}
+
+/** Products by brand or generic name, closest first, each under the schedule that this practice applies. */
+export function searchDrugs(query: string, practiceList: readonly PracticeDrug[] = []): Product[] {
+  const typed = wordsOf(query);
+  const [first] = typed;
+  if (!first) return [];
+  const all = [...practiceList.flatMap(offeredBy), ...PRODUCTS];
+  let matches = all.filter((product) => {
+    const words = searchWords(product);
+    return typed.every((part) => words.some((word) => word.startsWith(part)));
+  });
+  if (matches.length === 0) {
+    const { ingredients } = namedIn(query);
+    matches = all.filter(
+      ({ generic }) =>
+        ingredients.length > 0 && ingredients.every((name) => generic.split('/').includes(name)),
+    );
+  }
+  const distance = ({ name }: Product): number => {
+    const words = wordsOf(name);
+    if (words[0]?.startsWith(first)) return name.includes('/') ? 1 : 0;
+    return words.some((word) => word.startsWith(first)) ? 2 : 3;
+  };
+  return matches
+    .toSorted((a, b) => distance(a) - distance(b))
+    .slice(0, MAX_RESULTS)
+    .map((product) => {
+      const text = { drug_name: product.name, dosage_form: product.dosage_form };
+      return { ...product, schedule: identify(text, practiceList).schedule ?? product.schedule };
+    });
+}

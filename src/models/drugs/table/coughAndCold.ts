@@ -1,0 +1,41 @@
+import { CAPSULE, ER_SUSPENSION, ER_TABLET, line, type Product, SOLUTION, TABLET } from './line';
+
+/** Opioid cough and cold products. */
+export const COUGH_AND_COLD: Product[] = [
+  line(
+    'codeine/guaifenesin',
+    'V',
+    SOLUTION,
+    '2.5-75, 6.3-100, 7.5-225, 8-200, 10-100, 10-200 mg/5 mL',
+    'Brontex: 2.5-75',
+    'Cheratussin AC: 10-100',
+    'M-Clear WC: 6.3-100',
+    'Mar-Cof CG: 7.5-225',
+    'Ninjacof-XG: 8-200',
+  ),
+  line('codeine/guaifenesin', 'III', CAPSULE, '9-200 mg', 'M-Clear WC'),
+  line('codeine/guaifenesin/phenylephrine', 'III', TABLET, '20-400-10 mg', 'Maxiphen CDX'),
+  line(
+    'codeine/guaifenesin/pseudoephedrine',
+    'III',
+    TABLET,
+    '10-400-20, 10-400-30, 20-400-20, 20-400-30 mg',
+    'Ambifed CD: 10-400-30, 20-400-30',
+    'Ambifed-G CD: 10-400-20, 20-400-20',
+  ),
+  line('codeine/guaifenesin/pseudoephedrine', 'V', SOLUTION, '10-100-30 mg/5 mL', 'Biotussin', 'Lortuss EX'),
+  line('codeine/promethazine', 'V', SOLUTION, '10-6.25 mg/5 mL'),
+  line('codeine/brompheniramine', 'III', TABLET, '10-4, 20-4 mg', 'BroveX CB'),
+  line('codeine/brompheniramine/phenylephrine', 'III', TABLET, '10-4-10, 20-4-10 mg', 'BroveX PBC'),
+  line('codeine/brompheniramine/phenylephrine', 'V', SOLUTION, '6.35-1.33-3.33 mg/5 mL', 'M-End PE'),
+  line('codeine/dexbrompheniramine', 'V', SOLUTION, '10-1 mg/5 mL'),
+  line('codeine/dexbrompheniramine/pseudoephedrine', 'V', SOLUTION, '6-0.665-20 mg/5 mL', 'M-End Max D'),
+  line('codeine/chlorpheniramine', 'V', SOLUTION, '5-1.11, 5-1.25, 5-1.33, 5-1.43, 5-1.665, 5-2 mg/5 mL'),
+  line('codeine/chlorpheniramine', 'III', ER_SUSPENSION, '20-4 mg/5 mL', 'Tuzistra XR'),
+  line('codeine/chlorpheniramine', 'III', ER_TABLET, '54.3-8 mg', 'Tuxarin ER'),
+  line('hydrocodone/chlorpheniramine', 'II', ER_SUSPENSION, '10-8 mg/5 mL', 'Tussionex'),
+  line('hydrocodone/guaifenesin', 'II', SOLUTION, '2.5-200 mg/5 mL', 'Obredon'),
+  line('hydrocodone/guaifenesin/pseudoephedrine', 'II', SOLUTION, '2.5-200-30 mg/5 mL', 'Hycofenix'),
+  line('hydrocodone/homatropine', 'II', SOLUTION, '5-1.5 mg/5 mL', 'Hycodan', 'Hydromet'),
+  line('hydrocodone/homatropine', 'II', TABLET, '5-1.5 mg', 'Hycodan'),
+].flat();
