@@ -55,6 +55,12 @@ begin
   raise exception '% cannot be changed', tg_table_name using errcode = 'insufficient_privilege';
 end $$;
 
+-- A version 7 UUID. It starts with the time, so a busy table's index grows at one end.
+create function ordered_uuid() returns uuid language sql volatile
+  return encode(set_bit(set_bit(overlay(uuid_send(gen_random_uuid())
+    placing substring(int8send((date_part('epoch', clock_timestamp()) * 1000)::bigint) from 3) from 1 for 6),
+    52, 1), 53, 1), 'hex')::uuid;
+
 create table practice (
   id uuid primary key default gen_random_uuid(),
   practice_id uuid not null generated always as (id) stored,
@@ -104,10 +110,11 @@ create index on session (practice_id, user_id);
 call protect_table('session');
 
 create table audit_event (
-  id uuid primary key default gen_random_uuid(),
-  practice_id uuid not null references practice,
-  -- Null when the platform acted. Neither this nor patient_id is a foreign key: an event
-  -- may record an attempt on a record that does not exist.
+  id uuid primary key default ordered_uuid(),
+  -- No foreign keys: an event may record an attempt on a record that does not exist, and
+  -- every insert would otherwise lock the same practice row.
+  practice_id uuid not null,
+  -- Null when the platform acted.
   actor_id uuid,
   entity text not null,
   entity_id uuid,

@@ -1,0 +1,3 @@
+import { Command } from 'commander';
+
+export const resetAccessCommand = new Command('reset-access');

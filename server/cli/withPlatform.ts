@@ -1,0 +1,29 @@
+import { SYSTEM } from '../db/actor';
+import { openPlatform } from '../openPlatform';
+import { OperatorError } from '../operatorError';
+import type { Platform } from '../platform';
+import { readSettings } from '../settings';
+
+/** Runs a command against the installation's database, whether or not its server is running. */
+export async function withPlatform<T>(work: (platform: Platform) => Promise<T>): Promise<T> {
+  const { platform, close } = await openPlatform(readSettings(process.env), { logTo: process.stderr });
+  try {
+    return await work(platform);
+  } finally {
+    await close();
+  }
+}
+
+/** The practice that `--practice` names by id or name, or the only one. */
+export async function choosePractice({ database }: Platform, choice?: string): Promise<string> {
+  const all = await database.withActor(SYSTEM, (tx) =>
+    tx.db.selectFrom('practice').select(['id', 'name']).execute(),
+  );
+  const [match, another] = all.filter(({ id, name }) => !choice || choice === id || choice === name);
+  if (match && !another) return match.id;
+  if (!all.length)
+    throw new OperatorError('There is no practice yet. Start the server and open its set-up link.');
+  throw new OperatorError(
+    `Choose one with --practice: ${all.map(({ id, name }) => `${id} (${name})`).join(', ')}.`,
+  );
+}

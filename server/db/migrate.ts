@@ -1,0 +1,37 @@
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { OperatorError } from '../operatorError';
+import { MIGRATIONS_DIR } from '../packageFiles';
+import type { Engine } from './engine';
+
+/** Applies the missing migrations in one transaction. Processes that start together take turns. */
+export async function migrate(engine: Engine): Promise<void> {
+  const known = (await readdir(MIGRATIONS_DIR)).filter((name) => name.endsWith('.sql')).sort();
+
+  await engine.transaction(async (connection) => {
+    await connection.script(`
+      set local statement_timeout = 0;
+      select pg_advisory_xact_lock(hashtext('practice-platform migrations'));
+      create schema if not exists platform;
+      create table if not exists platform.migration (
+        name text primary key,
+        applied_at timestamptz not null default now()
+      );
+    `);
+    const { rows } = await connection.query('select name from platform.migration');
+    const applied = (rows as { name: string }[]).map(({ name }) => name);
+
+    const unknown = applied.find((name) => !known.includes(name));
+    if (unknown) {
+      throw new OperatorError(
+        `The database is newer than this program (it has ${unknown}). Upgrade the program.`,
+      );
+    }
+    for (const name of known.filter((file) => !applied.includes(file))) {
+      await connection.script(await readFile(join(MIGRATIONS_DIR, name), 'utf8')).catch((cause: Error) => {
+        throw new OperatorError(`Migration ${name} failed, and nothing was changed: ${cause.message}`);
+      });
+      await connection.query('insert into platform.migration (name) values ($1)', [name]);
+    }
+  });
+}

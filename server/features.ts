@@ -1,0 +1,42 @@
+import { accountsFeature } from './features/accounts/feature';
+import { auditFeature } from './features/audit/feature';
+import { chartFeature } from './features/chart/feature';
+import { drugsFeature } from './features/drugs/feature';
+import { exportsFeature } from './features/exports/feature';
+import { importsFeature } from './features/imports/feature';
+import { insightsFeature } from './features/insights/feature';
+import { messagesFeature } from './features/messages/feature';
+import { offlineFeature } from './features/offline/feature';
+import { patientsFeature } from './features/patients/feature';
+import { pharmaciesFeature } from './features/pharmacies/feature';
+import { prescriptionsFeature } from './features/prescriptions/feature';
+import { pushFeature } from './features/push/feature';
+import { recordsFeature } from './features/records/feature';
+import { requestsFeature } from './features/requests/feature';
+import { scheduleFeature } from './features/schedule/feature';
+import { signinFeature } from './features/signin/feature';
+import { syncFeature } from './features/sync/feature';
+import { transmissionFeature } from './features/transmission/feature';
+import type { Feature } from './http/feature';
+
+export const FEATURES: readonly Feature[] = [
+  accountsFeature,
+  auditFeature,
+  chartFeature,
+  drugsFeature,
+  exportsFeature,
+  importsFeature,
+  insightsFeature,
+  messagesFeature,
+  offlineFeature,
+  patientsFeature,
+  pharmaciesFeature,
+  prescriptionsFeature,
+  pushFeature,
+  recordsFeature,
+  requestsFeature,
+  scheduleFeature,
+  signinFeature,
+  syncFeature,
+  transmissionFeature,
+];

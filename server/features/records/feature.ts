@@ -1,0 +1,3 @@
+import type { Feature } from '../../http/feature';
+
+export const recordsFeature: Feature = { routes: [] };

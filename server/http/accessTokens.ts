@@ -1,0 +1,45 @@
+import { jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
+import type { AccessClaims } from '../../src/models/accounts/user';
+import { signInRequired } from '../../src/models/common/errors';
+import type { UserActor } from '../db/actor';
+import type { Keyring } from '../keys/keyring';
+
+export const ACCESS_TOKEN_SECONDS = 600;
+const PURPOSE = 'access token';
+
+export interface Bearer {
+  actor: UserActor;
+  expiresAt: number;
+}
+
+export function issueAccessToken(
+  keys: Keyring,
+  claims: Omit<AccessClaims, 'exp'>,
+  seconds = ACCESS_TOKEN_SECONDS,
+): Promise<string> {
+  return new SignJWT({ ...claims })
+    .setProtectedHeader({ alg: 'HS256', kid: keys.currentId })
+    .setIssuedAt()
+    .setExpirationTime(`${seconds}s`)
+    .sign(keys.secret(PURPOSE));
+}
+
+// Only the signature check is remembered. The account and the sign-in are checked in every transaction.
+const verified = new LRUCache<string, Bearer & { keys: Keyring }>({ max: 10_000 });
+
+export async function verifyAccessToken(keys: Keyring, token: string): Promise<Bearer> {
+  const known = verified.get(token);
+  if (known?.keys === keys && known.expiresAt > Date.now()) return known;
+
+  const { payload } = await jwtVerify<AccessClaims>(token, ({ kid }) => keys.secret(PURPOSE, kid), {
+    algorithms: ['HS256'],
+  }).catch(() => {
+    throw signInRequired();
+  });
+  const { sub, sid, practice_id, role, is_admin, exp } = payload;
+  const actor: UserActor = { kind: 'user', practice_id, user_id: sub, session_id: sid, role, is_admin };
+  const bearer = { actor, expiresAt: exp * 1000, keys };
+  verified.set(token, bearer);
+  return bearer;
+}

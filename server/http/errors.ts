@@ -1,0 +1,44 @@
+import { AppError, conflict, forbidden, notFound } from '../../src/models/common/errors';
+import { isDatabaseError } from '../db/errors';
+
+const unavailable = (): AppError =>
+  new AppError(503, 'unavailable', 'The server is busy or restarting. Try again.');
+
+const REQUEST_FAULTS: Record<number, [code: string, message: string]> = {
+  413: ['too_large', 'The request is too large'],
+  415: ['unsupported_type', 'Send the request as JSON'],
+  429: ['too_many_requests', 'Too many requests. Wait a minute and try again.'],
+};
+
+function fromDatabase(code: string): AppError | undefined {
+  if (code === '23503') return notFound('Related record');
+  if (code === '23505') return conflict('duplicate', 'This record already exists');
+  if (code === '42501') return forbidden();
+  if (code === '23514' || code.startsWith('22')) return new AppError(400, 'invalid', 'A value is not valid');
+  // Connection, deadlock, resource and shutdown classes.
+  if (/^(08|40|53|57)/.test(code)) return unavailable();
+  return undefined;
+}
+
+/** What the caller is told. Other errors' messages are never passed on: they may quote data. */
+export function toAppError(error: unknown): AppError {
+  if (error instanceof AppError) return error;
+  const known = isDatabaseError(error) && fromDatabase(error.code);
+  if (known) return known;
+
+  const { statusCode, syscall, message } = (error ?? {}) as {
+    statusCode?: number;
+    syscall?: string;
+    message?: string;
+  };
+  if (statusCode && statusCode < 500) {
+    return new AppError(
+      statusCode,
+      ...(REQUEST_FAULTS[statusCode] ?? ['invalid', 'The request could not be read']),
+    );
+  }
+  // pg reports a lost connection or a full pool with a plain Error.
+  if (syscall || /^(Connection terminated|timeout e|Client .* not queryable)/.test(message ?? ''))
+    return unavailable();
+  return new AppError(500, 'internal', 'Something went wrong on the server');
+}

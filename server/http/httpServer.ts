@@ -1,0 +1,121 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import cookie from '@fastify/cookie';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
+import { API_PREFIX } from '../../src/interfaces/contract/endpoint';
+import { OperatorError } from '../operatorError';
+import type { Platform } from '../platform';
+import type { Settings } from '../settings';
+import { toAppError } from './errors';
+import { identify, mountRoutes } from './mountRoutes';
+import { NATIVE_ORIGINS } from './origins';
+import type { Route } from './route';
+import { serveApp } from './serveApp';
+
+const MAX_BODY_BYTES = 256 * 1024;
+
+function certificateOf({ TLS_CERT_FILE, TLS_KEY_FILE }: Settings): { cert: Buffer; key: Buffer } | null {
+  if (!TLS_CERT_FILE || !TLS_KEY_FILE) return null;
+  try {
+    return { cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) };
+  } catch {
+    throw new OperatorError(`The certificate ${TLS_CERT_FILE} or its key ${TLS_KEY_FILE} cannot be read.`);
+  }
+}
+
+function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const refusal = toAppError(error);
+  if (refusal.status >= 500) request.log.error({ err: error, req: request }, 'request failed');
+  void reply.code(refusal.status).type('application/json').send(refusal.toBody());
+}
+
+async function serveApi(api: FastifyInstance, platform: Platform, routes: readonly Route[]): Promise<void> {
+  api.decorateRequest('actor', null);
+  api.addHook('onRequest', (request, reply) => {
+    void reply.header('Cache-Control', 'no-store').header('X-Request-Id', request.id);
+    return identify(platform, request);
+  });
+  // Counted by person, so a whole office behind one address shares only its signed-out calls.
+  await api.register(rateLimit, {
+    max: platform.settings.REQUESTS_PER_MINUTE,
+    timeWindow: 60_000,
+    keyGenerator: (request) => request.actor?.user_id ?? request.ip,
+  });
+  await api.register(cookie);
+
+  // Many clients label an empty POST as JSON.
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body ? void parseJson(request, body, done) : done(null),
+  );
+
+  mountRoutes(api, platform, routes);
+  let document: object | undefined;
+  api.get(`${API_PREFIX}/openapi.json`, async () => {
+    const { openApiDocument } = await import('./openApi');
+    return (document ??= openApiDocument(routes.map(({ endpoint }) => endpoint)));
+  });
+}
+
+export async function createHttpServer(
+  platform: Platform,
+  routes: readonly Route[],
+): Promise<FastifyInstance> {
+  const { settings } = platform;
+  const server = fastify({
+    https: certificateOf(settings),
+    loggerInstance: platform.log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: settings.TLS_PROXY,
+    exposeHeadRoutes: false,
+    frameworkErrors: sendError,
+  }) as unknown as FastifyInstance;
+
+  server.setErrorHandler(sendError);
+  server.addHook('onResponse', (request, reply, done) => {
+    const status = reply.statusCode;
+    request.log[status < 400 ? 'debug' : 'info'](
+      { req: request, status, ms: Math.round(reply.elapsedTime) },
+      'request',
+    );
+    done();
+  });
+  await server.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // Ionic's components write style attributes and style elements.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        // Ionicons reads its icons from data: addresses.
+        connectSrc: ["'self'", 'data:'],
+        objectSrc: ["'none'"],
+        baseUri: ["'self'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  });
+  await server.register(cors, {
+    origin: NATIVE_ORIGINS,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['Content-Disposition'],
+    maxAge: 7200,
+  });
+  await server.register((api) => serveApi(api, platform, routes));
+  await serveApp(server);
+  return server;
+}

@@ -1,0 +1,2 @@
+/** Where Capacitor serves the app from on iOS and on Android. */
+export const NATIVE_ORIGINS = ['capacitor://localhost', 'https://localhost'];

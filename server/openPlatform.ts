@@ -1,0 +1,88 @@
+import { join } from 'node:path';
+import type { DestinationStream } from 'pino';
+import { createDatabase } from './db/database';
+import type { Engine } from './db/engine';
+import { migrate } from './db/migrate';
+import { openPostgres } from './db/postgresEngine';
+import { FEATURES } from './features';
+import { startJobs } from './jobs/jobs';
+import { ensureKeyFile, readKeyFile } from './keys/keyFile';
+import { Keyring } from './keys/keyring';
+import { createLog } from './log';
+import { OperatorError } from './operatorError';
+import type { Platform } from './platform';
+import { listenForSignals } from './realtime/signals';
+import { createSockets } from './realtime/sockets';
+import type { Settings } from './settings';
+import { Teardown } from './teardown';
+
+export interface PlatformOptions {
+  /** Replaces the database that the settings name. It is closed with the platform. */
+  engine?: Engine;
+  logTo?: DestinationStream;
+  say?: (line: string) => void;
+}
+
+export interface OpenPlatform {
+  platform: Platform;
+  engine: Engine;
+  close: () => Promise<void>;
+}
+
+/** `DATABASE_URL`, or else the private PostgreSQL. */
+async function connect(settings: Settings, teardown: Teardown): Promise<Engine> {
+  let url = settings.DATABASE_URL;
+  if (!url) {
+    const { startPrivatePostgres } = await import('./db/private/privatePostgres');
+    const postgres = await startPrivatePostgres(settings.DATA_DIR, settings.POSTGRES_BIN);
+    teardown.add(() => postgres.stop());
+    url = postgres.url;
+  }
+  const engine = openPostgres(url, settings.DATABASE_POOL_SIZE);
+  await engine
+    .transaction(() => Promise.resolve())
+    .catch((error: NodeJS.ErrnoException) => {
+      throw new OperatorError(
+        `The database cannot be reached (${error.message || error.code}). Check DATABASE_URL.`,
+      );
+    });
+  return engine;
+}
+
+/** Opens the database, keys and job queue. It listens on no port and works no jobs, so commands use it too. */
+export function openPlatform(settings: Settings, options: PlatformOptions = {}): Promise<OpenPlatform> {
+  return Teardown.guard(async (teardown) => {
+    const log = createLog(settings.LOG_LEVEL, options.logTo);
+    const engine = options.engine ?? (await connect(settings, teardown));
+    teardown.add(() => engine.close());
+    await migrate(engine);
+
+    const keysFile = settings.KEYS_FILE ?? join(settings.DATA_DIR, 'keys.json');
+    ensureKeyFile(keysFile);
+    const keys = new Keyring(() => readKeyFile(keysFile));
+
+    const queues = FEATURES.flatMap(({ workers = [] }) => workers.map(({ job }) => job));
+    const jobs = await startJobs(engine, queues, log);
+    teardown.add(() => jobs.boss.stop({ timeout: 10_000 }));
+
+    const database = createDatabase(engine);
+    const signals = await listenForSignals(engine, log);
+    const platform: Platform = {
+      settings,
+      database,
+      keys,
+      jobs,
+      signals,
+      log,
+      sockets: createSockets(database, keys, signals),
+      publicUrl: publicUrlOf(settings, settings.PORT),
+      say: options.say ?? ((line) => void process.stdout.write(`${line}\n`)),
+    };
+    return { platform, engine, close: () => teardown.run() };
+  });
+}
+
+/** Printed links say `localhost`, because WebAuthn refuses IP addresses. */
+export function publicUrlOf({ PUBLIC_URL, TLS_CERT_FILE }: Settings, port: number): string {
+  return PUBLIC_URL ?? `${TLS_CERT_FILE ? 'https' : 'http'}://localhost:${port}`;
+}

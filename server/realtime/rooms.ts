@@ -1,0 +1,3 @@
+export const practiceRoom = (id: string): string => `practice:${id}`;
+export const userRoom = (id: string): string => `user:${id}`;
+export const sessionRoom = (id: string): string => `session:${id}`;

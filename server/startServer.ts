@@ -1,0 +1,67 @@
+import type { AddressInfo } from 'node:net';
+import type { FastifyInstance } from 'fastify';
+import { FEATURES } from './features';
+import { createHttpServer } from './http/httpServer';
+import type { Route } from './http/route';
+import { openPlatform, publicUrlOf, type OpenPlatform, type PlatformOptions } from './openPlatform';
+import { OperatorError } from './operatorError';
+import type { Platform } from './platform';
+import type { Settings } from './settings';
+import { Teardown } from './teardown';
+
+export interface ServerOptions extends PlatformOptions {
+  /** Runs before the server listens, and returns routes to add. Only the demo and tests pass it. */
+  prepare?: (platform: Platform) => Promise<readonly Route[]>;
+}
+
+export interface RunningServer extends OpenPlatform {
+  /** Where this process listens, which behind a proxy is not the public address. */
+  url: string;
+}
+
+async function listen(http: FastifyInstance, { HOST, PORT }: Settings): Promise<number> {
+  await http
+    .listen({ host: HOST, port: PORT, listenTextResolver: () => 'listening' })
+    .catch((error: NodeJS.ErrnoException) => {
+      throw new OperatorError(
+        error.code === 'EADDRINUSE'
+          ? `Port ${PORT} is already in use. Stop what is using it, or choose another port.`
+          : `Cannot listen on ${HOST} port ${PORT} (${error.code}). Check HOST and PORT.`,
+      );
+    });
+  return (http.server.address() as AddressInfo).port;
+}
+
+export function startServer(settings: Settings, options: ServerOptions = {}): Promise<RunningServer> {
+  return Teardown.guard(async (teardown) => {
+    const { platform, engine, close } = await openPlatform(settings, options);
+    teardown.add(close);
+    // Added before the HTTP server, so features stop after the last request has been answered.
+    const features = new Teardown();
+    teardown.add(() => features.run());
+
+    const routes = [
+      ...FEATURES.flatMap((feature) => feature.routes),
+      ...((await options.prepare?.(platform)) ?? []),
+    ];
+    const http = await createHttpServer(platform, routes);
+    platform.sockets.io.attach(http.server);
+    teardown.add(() => http.close());
+    // Closing the transport, unlike disconnecting, makes clients come back by themselves.
+    teardown.add(() => platform.sockets.io.engine.close());
+
+    const port = await listen(http, settings);
+    platform.publicUrl = publicUrlOf(settings, port);
+
+    await Promise.all(
+      FEATURES.map(async (feature) => {
+        const stop = await feature.start?.(platform);
+        if (stop) features.add(stop);
+        await Promise.all((feature.workers ?? []).map((worker) => worker.start(platform)));
+      }),
+    );
+
+    const url = publicUrlOf({ ...settings, PUBLIC_URL: undefined }, port);
+    return { platform, engine, url, close: () => teardown.run() };
+  });
+}
