@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import { ITEM_PAGE, type ItemPage } from '../../../src/models/chart/chart';
 import { clinicalItem, type ClinicalItem, type ItemKind } from '../../../src/models/chart/clinicalItem';
+import { searchWords } from '../../../src/models/chart/itemText';
 import type { Tx } from '../../db/database';
 
 const STORED = clinicalItem.omit({ recorded_by_name: true, ended_by_name: true }).keyof().options;
@@ -46,15 +47,18 @@ export interface ItemFilter {
   offset?: number;
 }
 
-export async function pageOfItems(tx: Tx, { patient_id, kind, q = '', offset = 0 }: ItemFilter): Promise<ItemPage> {
+export async function pageOfItems(
+  tx: Tx,
+  { patient_id, kind, q = '', offset = 0 }: ItemFilter,
+): Promise<ItemPage> {
   const items = await selectItems(
     tx,
     sql`from clinical_item
       where patient_id = any((select chart_ids(current_chart(${patient_id})))::uuid[])
         and asserts_none is null and kind = coalesce(${kind ?? null}, kind)
         and not exists (
-          select from unnest(${q.split(/\s+/).filter(Boolean)}::text[]) word
-          where strpos(lower(concat(title, ' ', detail)), lower(word)) = 0)
+          select from unnest(${searchWords(q)}::text[]) word
+          where strpos(lower(concat(title, ' ', detail)), word) = 0)
       order by ${ORDER} limit ${sql.lit(ITEM_PAGE + 1)} offset ${offset}`,
   );
   return { items: items.slice(0, ITEM_PAGE), more: items.length > ITEM_PAGE };

@@ -1,0 +1,68 @@
+import { describe, expect, it } from 'vitest';
+import { allergyStatusOf, describeAllergies, readAllergyStatement } from './allergies';
+
+describe('allergy statements', () => {
+  it.each([
+    ['NKA', 'all'],
+    ['No known allergy (situation)', 'all'],
+    ['Patient denies any allergies', 'all'],
+    ['NKDA', 'drug'],
+    ['N.K.D.A.', 'drug'],
+    ['No Known Medication Allergies', 'drug'],
+    ['No known drug allergies (NKDA)', 'drug'],
+    ['No known food allergies', 'other'],
+    ['Unknown', 'no-information'],
+    ['No information about allergies', 'no-information'],
+    ['No allergies recorded', 'no-information'],
+    ['NKDA except penicillin', null],
+    ['Norco', null],
+    ['Unknown antibiotic', null],
+  ])('reads "%s" as %s', (text, statement) => {
+    expect(readAllergyStatement(text)).toBe(statement);
+  });
+
+  it('knows the SNOMED codes', () => {
+    expect(readAllergyStatement('', '409137002')).toBe('drug');
+  });
+});
+
+describe('allergy state', () => {
+  const nkda = {
+    kind: 'allergy',
+    active: true,
+    asserts_none: 'drug',
+    recorded_at: '2026-01-01T12:00:00Z',
+  } as const;
+  const codeine = { kind: 'allergy', active: true, recorded_at: '2026-06-01T12:00:00Z' } as const;
+  const stopped = { ...codeine, active: false, end_reason: 'stopped' } as const;
+
+  it('case 14: is not recorded until someone says otherwise', () => {
+    expect(describeAllergies(allergyStatusOf([]))).toBe('Allergies not recorded');
+    expect(allergyStatusOf([stopped]).allergy_state).toBe('not-recorded');
+    expect(allergyStatusOf([{ ...nkda, asserts_none: 'other' }]).allergy_state).toBe('not-recorded');
+  });
+
+  it('is unavailable when the list did not load', () => {
+    expect(describeAllergies(null)).toBe('Allergies unavailable');
+  });
+
+  it('case 15: is none after NKDA, then codeine alone', () => {
+    expect(allergyStatusOf([nkda])).toEqual({
+      allergy_state: 'asserts-none',
+      allergies: [],
+      allergy_statement: nkda,
+    });
+    expect(allergyStatusOf([nkda, codeine])).toEqual({
+      allergy_state: 'listed',
+      allergies: [codeine],
+      allergy_statement: null,
+    });
+  });
+
+  it('goes back to an old statement only when the later allergy was a mistake', () => {
+    expect(allergyStatusOf([nkda, stopped]).allergy_state).toBe('not-recorded');
+    expect(allergyStatusOf([nkda, { ...stopped, end_reason: 'entered_in_error' }]).allergy_state).toBe(
+      'asserts-none',
+    );
+  });
+});
