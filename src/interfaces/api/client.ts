@@ -97,13 +97,13 @@ async function request(endpoint: Endpoint, input: Input = {}, options: CallOptio
 
 /** Makes a call from the contract. Every failure is an `AppError`; no answer is one with the code `offline`. */
 export async function call<E extends Endpoint>(endpoint: E, ...rest: Arguments<E>): Promise<ReplyOf<E>> {
-  const { content } = await request(endpoint, rest[0], rest[1]);
+  const { content } = await request(endpoint, rest[0] as Input, rest[1]);
   return (endpoint.reply ? JSON.parse(await content.text()) : undefined) as ReplyOf<E>;
 }
 
 /** Fetches the file of a `download` endpoint, under the name that the server gives it. */
 export async function download<E extends Endpoint>(endpoint: E, ...rest: Arguments<E>): Promise<File> {
-  const { response, content } = await request(endpoint, rest[0], rest[1]);
+  const { response, content } = await request(endpoint, rest[0] as Input, rest[1]);
   const name = /filename="?([^";]+)/.exec(response.headers.get('Content-Disposition') ?? '')?.[1];
   return new File([content], name ?? 'download', { type: content.type });
 }

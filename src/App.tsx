@@ -1,0 +1,19 @@
+import { IonApp } from '@ionic/react';
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { queryClient } from './hooks/core/queryClient';
+import { AppFrame } from './pages/shell/AppFrame';
+import { Workspace } from './pages/shell/Workspace';
+import { SessionGate } from './pages/signin/SessionGate';
+
+export function App(): ReactNode {
+  return (
+    <QueryClientProvider client={queryClient}>
+      <IonApp>
+        <AppFrame>
+          <SessionGate>{(session) => <Workspace {...session} />}</SessionGate>
+        </AppFrame>
+      </IonApp>
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,79 @@
+import { chevronForward } from 'ionicons/icons';
+import { use, type ReactNode } from 'react';
+import { classes } from './classes';
+import { FrameContext } from './frame';
+import { Icon } from './Icon';
+import { Link } from './Link';
+import './lists.css';
+
+export function List({ label, children }: { label?: string; children: ReactNode }): ReactNode {
+  return (
+    <ul className="list" aria-label={label}>
+      {children}
+    </ul>
+  );
+}
+
+interface RowProps {
+  /** What the eye seeks. */
+  title: ReactNode;
+  /** One quiet second line. */
+  detail?: ReactNode;
+  /** Before the text: a time, an `Avatar`. */
+  lead?: ReactNode;
+  icon?: string;
+  /** After the text: a `Chip`, a `Count`, a value. */
+  end?: ReactNode;
+  /** A button of its own, outside the part that is tapped. */
+  action?: ReactNode;
+  to?: string;
+  onClick?: () => void;
+  /** Set by itself when `to` is open beside the list. */
+  selected?: boolean;
+  /** For what is over or inactive. */
+  muted?: boolean;
+  className?: string;
+  /** Further lines under `detail`. */
+  children?: ReactNode;
+}
+
+export function Row({ title, detail, lead, icon, end, action, to, onClick, ...row }: RowProps): ReactNode {
+  const { beside, hrefOf } = use(FrameContext);
+  const selected = row.selected ?? (to !== undefined && isWithin(beside, hrefOf(to)));
+  const content = (
+    <>
+      {icon && <Icon icon={icon} className="row-icon" />}
+      {lead && <div className="row-lead">{lead}</div>}
+      <div className="row-main">
+        <div className="row-text">
+          <div className="row-title">{title}</div>
+          {detail && <div className="row-detail">{detail}</div>}
+          {row.children}
+        </div>
+        {end && <div className="row-end">{end}</div>}
+      </div>
+      {to !== undefined && !end && !action && <Icon icon={chevronForward} className="row-chevron" />}
+    </>
+  );
+  const tappable = { className: 'row-body', onClick, 'aria-current': selected || undefined };
+  return (
+    <li className={classes('row', selected && 'row-selected', row.muted && 'row-muted', row.className)}>
+      {to !== undefined ? (
+        <Link to={to} {...tappable}>
+          {content}
+        </Link>
+      ) : onClick ? (
+        <button type="button" {...tappable}>
+          {content}
+        </button>
+      ) : (
+        <div className="row-body">{content}</div>
+      )}
+      {action && <div className="row-action">{action}</div>}
+    </li>
+  );
+}
+
+function isWithin(open: string | undefined, href: string): boolean {
+  return open !== undefined && (open === href || open.startsWith(`${href}/`) || open.startsWith(`${href}?`));
+}

@@ -1,0 +1,26 @@
+import { createContext } from 'react';
+
+/** What the kit needs to know about the screen that it is on. The shell supplies it. */
+export interface Frame {
+  hrefOf: (to: string) => string;
+  open: (to: string) => void;
+  /** Absent on a tab's first screen. */
+  back?: () => void;
+  /** Present on a tab's first screen. */
+  openSettings?: () => void;
+  refresh: () => Promise<unknown>;
+  /** In the list pane of a wide window, the address that is open beside it. */
+  beside?: string;
+  visible: boolean;
+  online: boolean;
+  /** The offline banner's text, while offline. */
+  offlineNotice?: string;
+}
+
+export const FrameContext = createContext<Frame>({
+  hrefOf: (to) => to,
+  open: (to) => location.assign(to),
+  refresh: () => Promise.resolve(),
+  visible: true,
+  online: true,
+});

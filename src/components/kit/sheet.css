@@ -1,0 +1,97 @@
+/* The dialog fills the window, so that a tap beside its panel can close it. */
+.sheet {
+  --page-safe-bottom: var(--safe-bottom);
+  inset: 0;
+  align-items: flex-end;
+  justify-content: center;
+  width: 100%;
+  max-width: none;
+  height: 100%;
+  max-height: none;
+  margin: 0;
+  padding: calc(var(--safe-top) + 16px) 0 0;
+  overflow: hidden;
+  border: 0;
+  background: none;
+  color: var(--ink);
+  outline: none;
+}
+.sheet[open] {
+  display: flex;
+}
+.sheet::backdrop {
+  background: rgb(4 18 20 / 55%);
+}
+.sheet-panel {
+  display: flex;
+  flex-direction: column;
+  width: min(100%, 34rem);
+  max-height: 100%;
+  overflow: hidden;
+  border-radius: 16px 16px 0 0;
+  background: var(--surface);
+  box-shadow: var(--shadow);
+  animation: sheet-rise 0.2s cubic-bezier(0.2, 0.8, 0.2, 1);
+}
+.sheet-tall .sheet-panel {
+  height: min(100%, 46rem);
+}
+.sheet-header {
+  display: flex;
+  flex: none;
+  align-items: center;
+  min-height: 56px;
+  padding: 6px 6px 6px var(--gutter);
+  border-bottom: 1px solid var(--line);
+}
+.sheet-header h2 {
+  flex: 1;
+  font-size: var(--text-large);
+  font-weight: 600;
+  line-height: 1.25;
+}
+.sheet-body {
+  flex: 1 1 auto;
+  overflow-y: auto;
+  overscroll-behavior: contain;
+}
+.sheet-body:last-child {
+  padding-bottom: calc(var(--space-2) + var(--safe-bottom));
+}
+@keyframes sheet-rise {
+  from {
+    translate: 0 32px;
+  }
+}
+
+@media (min-width: 48em) {
+  .sheet {
+    --page-safe-bottom: 0px;
+    align-items: center;
+    padding: var(--space-6);
+  }
+  .sheet-panel {
+    border-radius: 12px;
+  }
+}
+
+.sheet-alert {
+  --page-safe-bottom: 6px;
+  align-items: center;
+  padding: 24px;
+}
+.sheet-alert .sheet-panel {
+  width: min(100%, 24rem);
+  border-radius: 12px;
+}
+.sheet-alert :is(.sheet-header, .page-footer) {
+  border: 0;
+}
+.sheet-alert .sheet-header {
+  min-height: 0;
+  padding: 20px var(--gutter) 6px;
+}
+.sheet-alert .sheet-body {
+  padding: 0 var(--gutter) var(--space-2);
+  color: var(--ink-soft);
+}

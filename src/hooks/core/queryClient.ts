@@ -1,0 +1,36 @@
+import { QueryClient } from '@tanstack/react-query';
+import type { Endpoint, Topic } from '../../interfaces/contract/endpoint';
+import type { AppError } from '../../models/common/errors';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: AppError;
+  }
+}
+
+const DAY_MS = 24 * 60 * 60_000;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      // What was loaded today must still be there when the connection goes.
+      gcTime: DAY_MS,
+      // The retry of an unanswered query waits for the connection to return.
+      retry: (failures, error) => error.code === 'offline' && failures < 1,
+      retryDelay: 0,
+      // A screen refetches when it becomes visible, which includes the app returning to the foreground.
+      refetchOnWindowFocus: false,
+    },
+    // A change is made now or not at all: one queued offline could be applied to a chart hours later.
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+export function queryKeyOf(endpoint: Endpoint, input: object = {}): [Topic, string, object] {
+  return [endpoint.topic, endpoint.path, input];
+}
+
+/** Marks the topics' data stale; what is on screen refetches at once. */
+export async function invalidate(...topics: Topic[]): Promise<void> {
+  await Promise.all(topics.map((topic) => queryClient.invalidateQueries({ queryKey: [topic] })));
+}

@@ -1,0 +1,47 @@
+import {
+  keepPreviousData,
+  queryOptions,
+  skipToken,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { call } from '../../interfaces/api/client';
+import type { Endpoint, InputOf, ReplyOf } from '../../interfaces/contract/endpoint';
+import { queryKeyOf } from './queryClient';
+import { usePageVisible } from './usePageVisible';
+
+export interface ApiQueryOptions<Reply> extends Pick<
+  UseQueryOptions<Reply>,
+  'staleTime' | 'gcTime' | 'refetchInterval' | 'meta'
+> {
+  enabled?: boolean;
+  /** Shows the last reply while the next input loads. For searches; never for one patient's data. */
+  keepPrevious?: boolean;
+}
+
+/** The key and fetcher of a call, for fetching ahead. */
+export function apiQuery<E extends Endpoint>(
+  endpoint: E,
+  input: InputOf<E> | null,
+): UseQueryOptions<ReplyOf<E>> {
+  return queryOptions<ReplyOf<E>>({
+    queryKey: queryKeyOf(endpoint, input ?? { skipped: true }),
+    queryFn: input === null ? skipToken : ({ signal }) => call(endpoint, input, { signal }),
+  });
+}
+
+/** Reads from the server while the screen is visible and unlocked. A null input means "not yet". */
+export function useApiQuery<E extends Endpoint>(
+  endpoint: E,
+  input: InputOf<E> | null,
+  { enabled = true, keepPrevious, ...options }: ApiQueryOptions<ReplyOf<E>> = {},
+): UseQueryResult<ReplyOf<E>> {
+  const visible = usePageVisible();
+  return useQuery({
+    ...apiQuery(endpoint, input),
+    ...options,
+    enabled: enabled && visible && input !== null,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+}

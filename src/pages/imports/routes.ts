@@ -1,0 +1,3 @@
+import type { ScreenRoute } from '../../models/common/screens';
+
+export const importsRoutes: ScreenRoute[] = [];

@@ -1,0 +1,3 @@
+import type { ScreenRoute } from '../../models/common/screens';
+
+export const pharmaciesRoutes: ScreenRoute[] = [];

@@ -1,0 +1,23 @@
+import { use, useMemo, type ReactNode } from 'react';
+import { FrameContext } from '../../components/kit/frame';
+import { refreshVisible } from '../../hooks/core/refresh';
+import { leaveApp, useBackButton } from '../../hooks/core/useBackButton';
+import { useOnline } from '../../hooks/core/useOnline';
+import { BACK_PRIORITY } from './backPriority';
+import { CrashBoundary } from './CrashBoundary';
+import { Notices } from './Notices';
+import './shell.css';
+
+/** What surrounds every screen, signed in or not. */
+export function AppFrame({ children }: { children: ReactNode }): ReactNode {
+  const defaults = use(FrameContext);
+  const online = useOnline();
+  const frame = useMemo(() => ({ ...defaults, online, refresh: refreshVisible }), [defaults, online]);
+  useBackButton(BACK_PRIORITY.signedOut, true, leaveApp);
+  return (
+    <FrameContext value={frame}>
+      <CrashBoundary>{children}</CrashBoundary>
+      <Notices />
+    </FrameContext>
+  );
+}

@@ -1,0 +1,95 @@
+import { IonRouterOutlet, IonTabBar, IonTabButton, IonTabs } from '@ionic/react';
+import { useMemo, type MouseEvent, type ReactNode } from 'react';
+import { matchPath, Navigate, Route, useLocation } from 'react-router-dom';
+import { classes } from '../../components/kit/classes';
+import { Icon } from '../../components/kit/Icon';
+import { haptic } from '../../hooks/core/deviceActions';
+import { useScreens } from '../../hooks/core/useScreens';
+import { useStore } from '../../hooks/core/useStore';
+import { unsavedForms, whenFreeToLeave } from '../../hooks/core/useUnsavedChanges';
+import { useViewer } from '../../hooks/core/useViewer';
+import { useWide } from '../../hooks/core/useWide';
+import { hasAccess } from '../../models/accounts/access';
+import { ListPanes } from './ListPanes';
+import { Screen } from './Screen';
+import { HOME, SETTINGS, tabRootOf, TABS } from './tabs';
+
+const calm = matchMedia('(prefers-reduced-motion: reduce)');
+
+/** Tapping the current tab closes its screens, which would lose an unsaved form. */
+function guardTabReset(event: MouseEvent): void {
+  const button = (event.target as Element).closest('ion-tab-button');
+  if (!button) return;
+  if (!button.selected || unsavedForms.get().length === 0) return haptic('selection');
+  event.preventDefault();
+  event.stopPropagation();
+  whenFreeToLeave(() => button.click());
+}
+
+export function HomeTabs(): ReactNode {
+  const { role, is_admin } = useViewer().me;
+  const screens = useScreens();
+  const wide = useWide();
+  const { pathname } = useLocation();
+  const unsaved = useStore(unsavedForms).length > 0;
+  const root = tabRootOf(pathname);
+
+  const tabs = useMemo(
+    () => TABS.filter(({ access }) => hasAccess({ role, is_admin }, access)),
+    [role, is_admin],
+  );
+  // The outlet reads only routes that are its direct children.
+  const routes = useMemo(
+    () =>
+      screens.flatMap((route) =>
+        (route.path.startsWith('/') ? [route.path] : tabs.map((tab) => `${tab.root}/${route.path}`)).map(
+          (pattern) => (
+            <Route
+              key={pattern}
+              path={pattern}
+              element={
+                <Screen route={route} pattern={pattern} tab={tabs.find((tab) => tab.root === pattern)} />
+              }
+            />
+          ),
+        ),
+      ),
+    [screens, tabs],
+  );
+  const known = routes.some(({ key }) => matchPath(key ?? '', pathname));
+  const fallback = root !== pathname && tabs.some((tab) => tab.root === root) ? root : HOME;
+
+  return (
+    <div
+      className={classes('home', wide && 'home-wide', pathname !== root && 'home-deep')}
+      onClickCapture={guardTabReset}
+    >
+      {!known && pathname !== HOME && <Navigate to={fallback} replace />}
+      <IonTabs>
+        {wide && <ListPanes />}
+        <IonRouterOutlet
+          animated={!wide && !calm.matches}
+          {...(unsaved || wide ? { swipeGesture: false } : {})}
+        >
+          {routes}
+        </IonRouterOutlet>
+        <IonTabBar slot="bottom">
+          {tabs.map(({ Badge, ...tab }) => (
+            <IonTabButton
+              key={tab.root}
+              tab={tab.root}
+              href={tab.root}
+              className={classes(tab.root === SETTINGS && 'tab-unlisted')}
+            >
+              <span className="tab-label">{tab.label}</span>
+              <span className="tab-mark">
+                <Icon icon={tab.root === root ? tab.activeIcon : tab.icon} />
+                {Badge && <Badge />}
+              </span>
+            </IonTabButton>
+          ))}
+        </IonTabBar>
+      </IonTabs>
+    </div>
+  );
+}

@@ -1,0 +1,95 @@
+import { close } from 'ionicons/icons';
+import { useEffect, useState, type ReactNode } from 'react';
+import { createPortal } from 'react-dom';
+import { Button, IconButton } from '../../components/kit/Button';
+import { classes } from '../../components/kit/classes';
+import { Sheet } from '../../components/kit/Sheet';
+import { currentQuestion } from '../../hooks/core/confirm';
+import { currentToast, toastError, type Toast } from '../../hooks/core/toast';
+import { useStore } from '../../hooks/core/useStore';
+
+const BRIEF_MS = 3_500;
+const LONG_MS = 8_000;
+
+export function clearNotices(): void {
+  currentToast.set(null);
+  currentQuestion.get()?.answer(false);
+}
+
+/** Everything outside an open sheet is inert, so a toast shows inside the topmost one. */
+function useTopmostSheet(toast: Toast | null): Element | undefined {
+  const [sheet, setSheet] = useState<Element>();
+  useEffect(() => {
+    if (!toast) return;
+    const find = (): void => setSheet([...document.querySelectorAll('dialog[open]')].at(-1));
+    const sheets = new MutationObserver(find);
+    sheets.observe(document.body, { childList: true });
+    queueMicrotask(find);
+    return () => sheets.disconnect();
+  }, [toast]);
+  return toast ? sheet : undefined;
+}
+
+function ToastView({ toast }: { toast: Toast }): ReactNode {
+  const [held, setHeld] = useState(false);
+  useEffect(() => {
+    if (held) return;
+    const timer = setTimeout(() => currentToast.set(null), toast.undo || toast.failure ? LONG_MS : BRIEF_MS);
+    return () => clearTimeout(timer);
+  }, [toast, held]);
+
+  function undo(): void {
+    currentToast.set(null);
+    Promise.resolve(toast.undo?.()).catch(toastError);
+  }
+
+  return (
+    <div
+      className={classes('toast', toast.failure && 'toast-failure')}
+      onFocus={() => setHeld(true)}
+      onBlur={() => setHeld(false)}
+    >
+      <span>{toast.message}</span>
+      {toast.undo && (
+        <Button kind="quiet" small onClick={undo}>
+          Undo
+        </Button>
+      )}
+      {toast.failure && <IconButton icon={close} label="Dismiss" onClick={() => currentToast.set(null)} />}
+    </div>
+  );
+}
+
+/** The app's one toast and one question. */
+export function Notices(): ReactNode {
+  const toast = useStore(currentToast);
+  const question = useStore(currentQuestion);
+  const sheet = useTopmostSheet(toast);
+  const toasts = (
+    <div className="toasts" aria-live="polite">
+      {toast && <ToastView toast={toast} />}
+    </div>
+  );
+  return (
+    <>
+      {sheet ? createPortal(toasts, sheet) : toasts}
+      {question && (
+        <Sheet
+          alert
+          title={question.title}
+          onClose={() => question.answer(false)}
+          footer={
+            <>
+              <Button onClick={() => question.answer(false)}>{question.cancel ?? 'Cancel'}</Button>
+              <Button kind={question.danger ? 'danger' : 'primary'} onClick={() => question.answer(true)}>
+                {question.action}
+              </Button>
+            </>
+          }
+        >
+          {question.message}
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ScreenRoute } from '../../models/common/screens';
+import { accountsRoutes } from '../accounts/routes';
+import { auditRoutes } from '../audit/routes';
+import { drugsRoutes } from '../drugs/routes';
+import { importsRoutes } from '../imports/routes';
+import { messagesRoutes } from '../messages/routes';
+import { patientsRoutes } from '../patients/routes';
+import { pharmaciesRoutes } from '../pharmacies/routes';
+import { prescriptionsRoutes } from '../prescriptions/routes';
+import { requestsRoutes } from '../requests/routes';
+import { scheduleRoutes } from '../schedule/routes';
+import { settingsRoutes } from '../settings/routes';
+
+export const ROUTES: ScreenRoute[] = [
+  ...scheduleRoutes,
+  ...patientsRoutes,
+  ...messagesRoutes,
+  ...prescriptionsRoutes,
+  ...requestsRoutes,
+  ...settingsRoutes,
+  ...accountsRoutes,
+  ...pharmaciesRoutes,
+  ...drugsRoutes,
+  ...auditRoutes,
+  ...importsRoutes,
+];

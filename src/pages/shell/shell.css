@@ -1,0 +1,172 @@
+ion-app.ion-page {
+  inset-inline: var(--safe-left) var(--safe-right);
+}
+
+/* The status bar's text is always light, so every screen has the header's colour behind it. */
+body::after {
+  content: '';
+  position: fixed;
+  z-index: 10;
+  inset: 0 0 auto;
+  height: var(--safe-top);
+  background: var(--chrome);
+}
+
+.workspace,
+.home {
+  position: absolute;
+  inset: 0;
+}
+.home {
+  --page-safe-bottom: 0px;
+  --list-width: clamp(20rem, 33vw, 26rem);
+}
+
+.home ion-tab-bar {
+  --background: var(--surface);
+  --border: 1px solid var(--line);
+  --color: var(--ink-soft);
+  --color-selected: var(--accent);
+  height: 58px;
+  padding: 0 0 var(--safe-bottom);
+}
+.home ion-tab-button {
+  --padding-start: 0;
+  --padding-end: 0;
+  --background-focused: var(--pressed);
+  min-width: 0;
+  font-size: min(0.75rem, 15px);
+  font-weight: 600;
+  letter-spacing: 0;
+}
+.home .tab-unlisted {
+  display: none;
+}
+.home ion-tab-button::part(native):focus-visible {
+  outline: 2px solid var(--focus);
+  outline-offset: -3px;
+}
+.tab-mark {
+  position: relative;
+  display: grid;
+  order: -1;
+  place-items: center;
+  width: 52px;
+  height: 30px;
+  border-radius: var(--radius-control);
+  font-size: 22px;
+}
+.tab-label {
+  margin-top: 2px;
+  white-space: nowrap;
+}
+.md .tab-selected .tab-mark,
+ion-tab-button:active .tab-mark {
+  background: var(--accent-soft);
+}
+.tab-mark .count {
+  position: absolute;
+  top: -2px;
+  left: 31px;
+  box-shadow: 0 0 0 2px var(--background);
+  font-size: 11px;
+}
+
+.list-pane {
+  position: absolute;
+  z-index: 1;
+  inset: 0 auto 0 0;
+  width: var(--list-width);
+}
+.home-wide ion-router-outlet {
+  left: var(--list-width);
+  border-left: 1px solid var(--line);
+}
+.home-wide ion-router-outlet .offline-banner {
+  display: none;
+}
+.page-loading,
+.page-prompt {
+  justify-content: start;
+}
+.page-prompt .state {
+  margin-block: auto;
+  padding-bottom: 96px;
+}
+.page-prompt .state-title {
+  color: var(--ink-soft);
+  font-size: var(--text-body);
+  font-weight: 400;
+}
+
+/* With room for it, the tab bar becomes a rail down the side. */
+@media (min-width: 62em) {
+  .home-wide {
+    --page-safe-bottom: var(--safe-bottom);
+  }
+  .home-wide ion-tabs {
+    flex-direction: row-reverse;
+  }
+  .home-wide ion-tab-bar {
+    --background: var(--chrome);
+    --border: 0;
+    --color: var(--on-chrome-soft);
+    --color-selected: var(--on-chrome);
+    --accent: var(--on-chrome);
+    --accent-soft: rgb(255 255 255 / 16%);
+    --on-accent: var(--chrome);
+    --focus: var(--on-chrome);
+    flex-direction: column;
+    justify-content: start;
+    width: 88px;
+    height: auto;
+    padding-top: calc(56px + var(--safe-top));
+    background: url('/mark.svg') center calc(10px + var(--safe-top)) / 36px no-repeat var(--chrome);
+  }
+  .home-wide ion-tab-button {
+    flex: none;
+    width: 100%;
+    height: 72px;
+  }
+  .home-wide .tab-selected .tab-mark {
+    background: var(--accent-soft);
+  }
+}
+
+.keyboard-open {
+  --safe-bottom: 0px;
+}
+
+.toasts {
+  position: fixed;
+  z-index: 1000;
+  inset: auto var(--gutter) calc(136px + var(--safe-bottom));
+  display: grid;
+  justify-content: center;
+  pointer-events: none;
+}
+.toast {
+  --accent: var(--accent-soft);
+  --focus: var(--surface);
+  display: flex;
+  align-items: center;
+  max-width: 30rem;
+  min-height: 48px;
+  padding-inline-end: 2px;
+  border-radius: var(--radius-control);
+  background: var(--ink);
+  box-shadow: var(--shadow);
+  color: var(--surface);
+  font-size: var(--text-small);
+  font-weight: 500;
+}
+.toast > span {
+  padding: 10px var(--gutter);
+}
+.toast button {
+  flex: none;
+  pointer-events: auto;
+}
+.toast-failure {
+  background: var(--danger);
+}
