@@ -111,3 +111,48 @@ language sql security definer set search_path = public, pg_temp as $$
   update thread set patient_id = new_patient
     where practice_id = current_practice_id() and patient_id = old_patient
 $$;
+
+-- Everything that sending does, in one call. It runs as the sender, under the policies above.
+-- push_device comes in the next migration, which a function body may anticipate.
+create function send_message(message_id uuid, to_thread uuid, words text, is_urgent boolean)
+returns message language plpgsql as $$
+declare
+  sender uuid := current_user_id();
+  taken record;
+  alerted uuid[];
+  sent message;
+begin
+  update thread set seq = seq + 1, active_at = clock_timestamp() where id = to_thread
+    returning practice_id, patient_id, seq, active_at into taken;
+  if not found then
+    raise exception 'Conversation not found' using errcode = 'PP404', hint = 'not_found';
+  end if;
+
+  with counted as (
+    update thread_member m set
+      unread_count = unread_count + 1,
+      unread_urgent = unread_urgent + is_urgent::int,
+      alert_due_at = case
+        when is_urgent or exists (
+          select from push_device d where d.user_id = m.user_id and d.fault is distinct from 'refused')
+        then taken.active_at else alert_due_at end
+    where thread_id = to_thread and user_id <> sender
+    returning user_id, alert_due_at
+  )
+  select coalesce(array_agg(user_id), '{}') into alerted from counted c
+    where alert_due_at = taken.active_at
+      and exists (select from push_device d where d.user_id = c.user_id and d.fault is distinct from 'refused');
+
+  insert into message (id, practice_id, thread_id, seq, sender_id, body, urgent, alerted_ids, sent_at)
+    values (message_id, taken.practice_id, to_thread, taken.seq, sender, words, is_urgent, alerted, taken.active_at)
+    on conflict (practice_id, id) do nothing
+    returning * into sent;
+  if not found then
+    -- Failing gives the number back and withdraws the signal, so a retry is not delivered twice.
+    raise exception 'That id belongs to another message' using errcode = 'PP409', hint = 'id_in_use';
+  end if;
+
+  insert into audit_event (practice_id, actor_id, entity, entity_id, patient_id, action)
+    values (taken.practice_id, sender, 'message', message_id, taken.patient_id, 'send');
+  return sent;
+end $$;
