@@ -62,7 +62,8 @@ export function createApnsSender({ key, keyId, teamId, topic, urls, ca }: ApnsOp
       return failed[0] ? outcomeOf(failed[0], attempt) : { result: 'accepted' };
     },
     async close() {
-      await Promise.all(Object.values(providers).map((each) => new Promise<void>((done) => void each.shutdown(done))));
+      // Not awaited: after a failed connection the library never reports that it has closed.
+      for (const provider of Object.values(providers)) void provider.shutdown();
     },
   };
 }
