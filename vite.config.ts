@@ -17,7 +17,7 @@ export default defineConfig({
     proxy: Object.fromEntries(
       ['/api', '/socket.io'].map((path) => [
         path,
-        { target: process.env.DEMO_URL ?? 'http://localhost:3000', ws: true },
+        { target: process.env.DEMO_URL ?? 'http://localhost:8100', ws: true },
       ]),
     ),
   },
