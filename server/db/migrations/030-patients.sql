@@ -122,10 +122,6 @@ create table name_variant (
 );
 call protect_table('name_variant');
 
--- A user's recent patients are read from the audit trail, which spares opening a chart a write.
-create index recent_patients on audit_event (practice_id, actor_id, at) include (patient_id)
-  where entity = 'patient' and action = 'view';
-
 -- The largest table and the one that imports fill, so it has two indexes and no trigger.
 create table clinical_item (
   id uuid not null default gen_random_uuid(),

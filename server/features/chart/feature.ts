@@ -1,3 +1,48 @@
+import {
+  createClinicalItem,
+  createClinicalItems,
+  endClinicalItem,
+  getChart,
+  listClinicalItems,
+  restoreClinicalItem,
+} from '../../../src/interfaces/contract/chart';
+import type { UserTx } from '../../db/database';
 import type { Feature } from '../../http/feature';
+import { route } from '../../http/route';
+import { auditView, readChartHolder } from '../patients/service';
+import { pageOfItems } from './queries';
+import { addClinicalItem, readChart, reviveClinicalItem, stopClinicalItem } from './service';
 
-export const chartFeature: Feature = { routes: [] };
+/** The read, its audit event and the commit travel together. */
+async function viewed<T>(
+  tx: UserTx,
+  patient_id: string,
+  reading: Promise<T>,
+  detail?: { part: string },
+): Promise<T> {
+  const [result] = await tx.finish(Promise.all([reading, auditView(tx, patient_id, detail)]));
+  return result;
+}
+
+export const chartFeature: Feature = {
+  routes: [
+    route(getChart, ({ tx, params: { id } }) => viewed(tx, id, readChart(tx, id))),
+
+    route(listClinicalItems, async ({ tx, query }) => {
+      const reading = Promise.all([pageOfItems(tx, query), readChartHolder(tx, query.patient_id)]);
+      const [page] = await viewed(tx, query.patient_id, reading, { part: query.kind ?? 'items' });
+      return page;
+    }),
+
+    route(createClinicalItem, ({ tx, body }) => addClinicalItem(tx, body)),
+
+    route(createClinicalItems, async ({ tx, body }) => {
+      const items = [];
+      for (const item of body.items) items.push(await addClinicalItem(tx, item));
+      return { items };
+    }),
+
+    route(endClinicalItem, ({ tx, params, body }) => stopClinicalItem(tx, params.id, body.reason)),
+    route(restoreClinicalItem, ({ tx, params }) => reviveClinicalItem(tx, params.id)),
+  ],
+};

@@ -54,7 +54,7 @@ export async function pageOfItems(
   const items = await selectItems(
     tx,
     sql`from clinical_item
-      where patient_id = any((select chart_ids(current_chart(${patient_id})))::uuid[])
+      where ${inChart(patient_id)}
         and asserts_none is null and kind = coalesce(${kind ?? null}, kind)
         and not exists (
           select from unnest(${searchWords(q)}::text[]) word

@@ -12,6 +12,7 @@ import {
 import { checkedContent, sameContent, type CheckedContent } from '../../../src/models/chart/itemEntry';
 import { conflict, found, invalid, type AppError } from '../../../src/models/common/errors';
 import type { Tx } from '../../db/database';
+import { NOW } from '../../db/values';
 import { announce } from '../../realtime/announce';
 import { audit } from '../audit/record';
 import { readChartHolder, requirePatient } from '../patients/service';
@@ -76,7 +77,7 @@ async function setEnd(tx: Tx, item: ClinicalItem, reason: EndReason | null): Pro
     .set({
       active: reason === null,
       end_reason: reason,
-      ended_at: reason && sql<string>`now()`,
+      ended_at: reason && NOW,
       ended_by: reason && tx.user_id,
       edited_at: sql`case when source is not null then now() end`,
     })

@@ -1,21 +1,26 @@
 import { sql } from 'kysely';
 import { plainDate } from '../../../src/models/common/fields';
 import { mayBeSamePerson, withMonthAndDaySwapped } from '../../../src/models/patients/duplicates';
-import { SEARCH_LIMIT, type ListedPatient, type Patient, type PatientList } from '../../../src/models/patients/patient';
+import {
+  SEARCH_LIMIT,
+  type ListedPatient,
+  type Patient,
+  type PatientList,
+} from '../../../src/models/patients/patient';
 import type { Tx } from '../../db/database';
 import { LISTED_PATIENT, PATIENT_COLUMNS } from './columns';
 
 const RECENT_PATIENTS = 6;
-const RECENT_VIEWS = 100;
+const RECENT_EVENTS = 300;
 
+// Read from the audit trail, which spares opening a chart a second write.
 async function recentPatients(tx: Tx): Promise<ListedPatient[]> {
   const { rows } = await sql<ListedPatient>`
     select listed.* from (
       select patient_id, max(at) as at from (
-        select patient_id, at from audit_event
-        where entity = 'patient' and action = 'view' and actor_id = ${tx.user_id}
-        order by at desc limit ${sql.lit(RECENT_VIEWS)}
-      ) viewed group by patient_id
+        select patient_id, entity, action, at from audit_event where actor_id = ${tx.user_id}
+        order by at desc limit ${sql.lit(RECENT_EVENTS)}
+      ) event where entity = 'patient' and action in ('view', 'create') group by patient_id
     ) recent, lateral (
       select ${LISTED_PATIENT} from patient where id = recent.patient_id and merged_into is null offset 0
     ) listed
@@ -38,7 +43,12 @@ export async function browsePatients(tx: Tx, after?: string): Promise<PatientLis
   const [recent, byName] = await Promise.all([recentPatients(tx), alphabetical(tx, after)]);
   const first = after ? [] : recent;
   const all = [...first, ...byName.filter(({ id }) => !recent.some((patient) => patient.id === id))];
-  return { items: all.slice(0, SEARCH_LIMIT), more: all.length > SEARCH_LIMIT, approximate: false, recent: first.length };
+  return {
+    items: all.slice(0, SEARCH_LIMIT),
+    more: all.length > SEARCH_LIMIT,
+    approximate: false,
+    recent: first.length,
+  };
 }
 
 const MAX_CANDIDATES = 500;
@@ -50,7 +60,11 @@ export async function possibleDuplicates(
   except?: string,
 ): Promise<Patient[]> {
   const swapped = plainDate.safeParse(withMonthAndDaySwapped(person.date_of_birth)).data;
-  const current = tx.db.selectFrom('patient').select(PATIENT_COLUMNS).where('merged_into', 'is', null).limit(MAX_CANDIDATES);
+  const current = tx.db
+    .selectFrom('patient')
+    .select(PATIENT_COLUMNS)
+    .where('merged_into', 'is', null)
+    .limit(MAX_CANDIDATES);
   const nameKey = sql<string>`(select plain_key(${person.last_name}) || ' ' || plain_key(${person.first_name}))`;
   const candidates = await Promise.all([
     current.where('date_of_birth', 'in', [person.date_of_birth, swapped ?? person.date_of_birth]).execute(),
@@ -58,7 +72,9 @@ export async function possibleDuplicates(
   ]);
   const unique = new Map(candidates.flat().map((patient) => [patient.id, patient]));
   const agreement = (patient: Patient): number =>
-    (['first_name', 'last_name', 'date_of_birth'] as const).filter((field) => patient[field] === person[field]).length;
+    (['first_name', 'last_name', 'date_of_birth'] as const).filter(
+      (field) => patient[field] === person[field],
+    ).length;
   return [...unique.values()]
     .filter((patient) => patient.id !== except && mayBeSamePerson(person, patient))
     .sort((a, b) => agreement(b) - agreement(a))

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import { dateIn } from '../../../src/models/common/calendar';
 import { conflict, found, invalid, validated, type AppError } from '../../../src/models/common/errors';
 import type { Patient } from '../../../src/models/patients/patient';
 import { patientEntry, type PatientDetails } from '../../../src/models/patients/patientEntry';
@@ -11,6 +12,11 @@ import { PATIENT_COLUMNS } from './columns';
 import { indexPatients } from './indexing';
 import { insertPatients, readPatient } from './service';
 
+async function practiceToday(tx: Tx): Promise<string> {
+  const { timezone } = await tx.db.selectFrom('practice').select('timezone').executeTakeFirstOrThrow();
+  return dateIn(Date.now(), timezone);
+}
+
 function chartNumberTaken(): AppError {
   return invalid({ chart_number: 'Another patient has this chart number' });
 }
@@ -21,9 +27,9 @@ function differences(stored: Patient, details: PatientDetails): (keyof PatientDe
   return (Object.keys(wanted) as (keyof PatientDetails)[]).filter((field) => wanted[field] !== stored[field]);
 }
 
-export async function addPatient(tx: Tx, input: NewPatient, today: string): Promise<Patient> {
+export async function addPatient(tx: Tx, input: NewPatient): Promise<Patient> {
   const id = input.id ?? randomUUID();
-  const details = validated(patientEntry(today), input);
+  const details = validated(patientEntry(await practiceToday(tx)), input);
   const [patient] = await insertPatients(tx, [{ ...details, id }]);
   if (patient) {
     await Promise.all([
@@ -60,11 +66,11 @@ async function isChartNumberTaken(tx: Tx, chart_number: string): Promise<boolean
   return (await holder.executeTakeFirst()) !== undefined;
 }
 
-export async function changePatient(tx: Tx, id: string, change: PatientChange, today: string): Promise<Patient> {
+export async function changePatient(tx: Tx, id: string, change: PatientChange): Promise<Patient> {
   const stored = await lockPatient(tx, id);
   if (stored.merged_into) throw conflict('merged', 'This chart was merged into another');
 
-  const details = validated(patientEntry(today), {
+  const details = validated(patientEntry(await practiceToday(tx)), {
     ...stored,
     // The old extension does not belong to a new number, and a date of death implies the death.
     ...(change.phone !== undefined && change.phone !== stored.phone && { phone_extension: null }),
@@ -74,13 +80,17 @@ export async function changePatient(tx: Tx, id: string, change: PatientChange, t
   const fields = differences(stored, details);
   // Checked first, so that a retry after a lost reply is not taken for a conflict.
   if (fields.length === 0) return stored;
-  if (change.version !== stored.version) throw conflict('version_conflict', 'Someone else changed this patient');
+  if (change.version !== stored.version)
+    throw conflict('version_conflict', 'Someone else changed this patient');
 
   const chart_number = details.chart_number ?? stored.chart_number;
-  if (fields.includes('chart_number') && (await isChartNumberTaken(tx, chart_number))) throw chartNumberTaken();
+  if (fields.includes('chart_number') && (await isChartNumberTaken(tx, chart_number)))
+    throw chartNumberTaken();
 
   const patient = await writePatient(tx, id, { ...details, chart_number });
-  const changes = Object.fromEntries(fields.map((field) => [field, { from: stored[field], to: patient[field] }]));
+  const changes = Object.fromEntries(
+    fields.map((field) => [field, { from: stored[field], to: patient[field] }]),
+  );
   await Promise.all([
     indexPatients(tx, [patient]),
     audit(tx, { entity: 'patient', entity_id: id, patient_id: id, action: 'edit', detail: { changes } }),

@@ -43,7 +43,7 @@ export function vitalSeries(items: readonly ClinicalItem[]): VitalSeries[] {
     const name = vitalNameOf(item);
     const type = name && VITALS[name];
     const title = type?.title ?? item.title;
-    const group = groups.get(title) ?? { type, readings: [] };
+    const group = groups.get(title) ?? { type, readings: new Array<ClinicalItem>() };
     group.readings.push(item);
     groups.set(title, group);
   }
