@@ -105,3 +105,20 @@ export function identify(text: DrugText, practiceList: PracticeList = []): Drug 
 export function treatmentKey(drug: Drug): string {
   return `${drug.ingredient}${drug.slow_release ? ' slow' : ''}`;
 }
+
+/** Brands and generics of one treatment at one strength share this key. */
+export function doseKey(drug: Drug, strength: string): string {
+  return `${treatmentKey(drug)} ${strengthKey(strength)}`;
+}
+
+/** A class that two drugs share through their controlled ingredients; partners such as aspirin do not count. */
+export function sharedClass(a: Drug, b: Drug): DrugClass | undefined {
+  const controlled = (drug: Drug): DrugClass[] => INGREDIENTS.get(drug.ingredient)?.classes ?? drug.classes;
+  return controlled(a).find((name) => controlled(b).includes(name));
+}
+
+/** Whether two prescriptions are for the same ingredient or class. */
+export function isSimilar(a: DrugText, b: DrugText): boolean {
+  const [first, second] = [identify(a), identify(b)];
+  return first.ingredient === second.ingredient || sharedClass(first, second) !== undefined;
+}

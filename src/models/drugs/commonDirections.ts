@@ -1,0 +1,54 @@
+import { unitOfForm } from './forms';
+import type { Drug } from './identify';
+
+function timings({ classes, slow_release }: Drug): string[] {
+  if (classes.includes('z-drug hypnotic') || classes.includes('orexin antagonist')) {
+    return ['at bedtime as needed for sleep', 'at bedtime'];
+  }
+  if (classes.includes('stimulant') || classes.includes('wakefulness agent')) {
+    return slow_release
+      ? ['every morning']
+      : ['every morning', 'in the morning and at noon', 'three times daily'];
+  }
+  if (slow_release) return ['once daily', 'every 12 hours'];
+  if (classes.includes('benzodiazepine')) {
+    return [
+      'once daily as needed for anxiety',
+      'twice daily as needed for anxiety',
+      'twice daily',
+      'at bedtime',
+    ];
+  }
+  if (classes.includes('opioid')) {
+    return [
+      'every 6 hours as needed for pain',
+      'every 8 hours as needed for pain',
+      'twice daily',
+      'once daily',
+    ];
+  }
+  return ['once daily', 'twice daily', 'three times daily', 'at bedtime'];
+}
+
+const PATCH_TIMINGS: Readonly<Record<string, string>> = {
+  fentanyl: 'every 72 hours',
+  buprenorphine: 'every 7 days',
+  testosterone: 'at bedtime',
+};
+
+/** Wordings to tap instead of typing. They are not dosing advice, and a liquid, whose amount varies, has none. */
+export function commonDirections(drug: Drug, dosageForm: string): string[] {
+  const unit = unitOfForm(dosageForm);
+  if (unit === 'patch') {
+    return [
+      `Apply 1 patch to the skin ${PATCH_TIMINGS[drug.ingredient] ?? 'every morning and remove it after 9 hours'}`,
+    ];
+  }
+  if (unit !== 'tablet' && unit !== 'capsule' && unit !== 'film') return [];
+  if (/sublingual|buccal/i.test(dosageForm)) {
+    const place = /buccal/i.test(dosageForm) ? 'inside the cheek' : 'under the tongue';
+    const when = drug.ingredient === 'buprenorphine' ? ['once daily', 'twice daily'] : timings(drug);
+    return when.map((timing) => `Place 1 ${unit} ${place} ${timing}`);
+  }
+  return timings(drug).map((timing) => `Take 1 ${unit} by mouth ${timing}`);
+}

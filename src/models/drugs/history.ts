@@ -1,0 +1,19 @@
+import * as z from 'zod';
+import { prescription } from '../prescriptions/prescription';
+
+/** Long enough to hold the start of any supply that reaches into the last twelve months. */
+export const HISTORY_MONTHS = 30;
+export const MAX_HISTORY = 500;
+
+/** A prescription that is pending or that a pharmacy may have filled. */
+export const pastPrescription = prescription.extend({
+  provider_name: z.string(),
+  /** Whether its entry in the medication list is active; null when it has none. */
+  on_list: z.boolean().nullable(),
+});
+export type PastPrescription = z.infer<typeof pastPrescription>;
+
+/** A few days that carry a regular prescription on to a visit. */
+export function isBridge({ one_off, renews_id }: Pick<PastPrescription, 'one_off' | 'renews_id'>): boolean {
+  return one_off && renews_id !== null;
+}

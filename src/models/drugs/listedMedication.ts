@@ -1,0 +1,34 @@
+import type { ClinicalItem } from '../chart/clinicalItem';
+import { unitOfForm } from './forms';
+import { type Drug, identify, type PracticeList } from './identify';
+import { strengthKey } from './strength';
+
+export type MedicationItem = Pick<ClinicalItem, 'id' | 'title' | 'detail' | 'recorded_at'>;
+
+/** An entry of the medication list, typed or imported, read as far as its free text allows. */
+export interface ListedMedication {
+  item: MedicationItem;
+  drug: Drug;
+  strength: string;
+  dosage_form: string;
+  directions: string;
+}
+
+// RxNorm names a slow-release tablet by its hours: "12 HR Oxycodone 10 MG Oral Tablet".
+const HOURS_PREFIX = /^\s*(?:8|12|24) HR\b/i;
+
+export function readMedication(item: MedicationItem, list: PracticeList = []): ListedMedication {
+  const drug = identify({ drug_name: item.title.replace(HOURS_PREFIX, 'ER') }, list);
+  const unit = unitOfForm(item.title);
+  const forms = drug.products.filter(
+    ({ dosage_form }) => unit === 'each' || unitOfForm(dosage_form) === unit,
+  );
+  const listed = forms.flatMap(({ strengths }) => strengths);
+  return {
+    item,
+    drug,
+    strength: listed.find((strength) => strengthKey(strength) === strengthKey(item.title)) ?? item.title,
+    dosage_form: forms[0]?.dosage_form ?? item.title,
+    directions: item.detail ?? '',
+  };
+}

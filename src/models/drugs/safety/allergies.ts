@@ -1,0 +1,74 @@
+import { ALLERGIES_NOT_RECORDED } from '../../chart/allergies';
+import { namedIn, wordsOf } from '../names';
+import type { Warning } from '../warning';
+import type { SafetyContext, Subject } from './subject';
+
+type Allergy = SafetyContext['allergies'][number];
+
+// Common allergens with no relative in the drug table. Any other unknown name is reported as unchecked.
+const UNRELATED =
+  /\b(\w*cillins?|pcn|augmentin|ce(f|ph)\w+|keflex|\w+mycin|\w+floxacin|cipro|\w+cycline|\w+pril|\w+statin|metformin|iodine|contrast|latex|adhesive|tape|nickel|pollen|dander|mou?ld|dust|mites?|ragweed|grass|bees?|wasps?|venom|cats?|dogs?|seasonal|shellfish|shrimp|fish|eggs?|wheat|strawberr(y|ies)|nuts?)\b/;
+
+function isUnrelated({ title }: Allergy): boolean {
+  return title.split(/[,;/+&]| and /i).every((part) => UNRELATED.test(wordsOf(part).join(' ')));
+}
+
+function match({ drug, draft }: Subject, allergy: Allergy): Warning | 'clear' | 'unknown' {
+  const inTitle = namedIn(allergy.title);
+  const titled = inTitle.ingredients.length + inTitle.classes.length > 0;
+  // "Drug allergy" may name its drug only in the detail; otherwise the detail is the reaction.
+  const named = titled || isUnrelated(allergy) ? inTitle : namedIn(allergy.detail ?? '');
+  const ingredient = named.ingredients.find((name) => drug.ingredients.includes(name));
+  const family = named.classes.find((name) => drug.classes.includes(name));
+  const [firstWord = ''] = wordsOf(draft.drug_name);
+  const sameName =
+    drug.ingredients.length === 0 && firstWord.length > 3 && wordsOf(allergy.title).includes(firstWord);
+  if (!ingredient && !family && !sameName) {
+    return named.ingredients.length + named.classes.length > 0 || isUnrelated(allergy) ? 'clear' : 'unknown';
+  }
+
+  const link = ingredient
+    ? `${draft.drug_name} contains ${ingredient}.`
+    : family
+      ? `${draft.drug_name} is in the same class (${family}).`
+      : `${draft.drug_name} has the same name.`;
+  return {
+    key: `allergy:${allergy.id}`,
+    kind: 'allergy',
+    severity: 'serious',
+    title: `Allergy: ${allergy.title}`,
+    detail: allergy.detail ? `${link} Recorded reaction: ${allergy.detail.slice(0, 300)}` : link,
+  };
+}
+
+export function allergyWarnings(subject: Subject): Warning[] {
+  const { allergy_state, allergies } = subject.context;
+  const unchecked = (key: string, title: string, detail: string): Warning => ({
+    key,
+    kind: 'allergy',
+    severity: 'unchecked',
+    title,
+    detail,
+  });
+  if (allergy_state === 'not-recorded') {
+    return [
+      unchecked(
+        'allergy:not-recorded',
+        ALLERGIES_NOT_RECORDED,
+        'No allergy check was possible. Ask the patient and record the answer.',
+      ),
+    ];
+  }
+  const results = allergies.map((allergy) => match(subject, allergy));
+  const unknown = allergies.filter((_, index) => results[index] === 'unknown').map(({ title }) => title);
+  const matches = results.filter((result) => typeof result !== 'string');
+  if (unknown.length === 0) return matches;
+  return [
+    ...matches,
+    unchecked(
+      'allergy:unknown',
+      `Allergy not checked: ${unknown.join(', ')}`,
+      'The drug table does not know this name. Compare it with the drug and its inactive ingredients yourself.',
+    ),
+  ];
+}

@@ -1,0 +1,51 @@
+import { identify } from '../identify';
+import { readMedication } from '../listedMedication';
+import { overlaps, supplyOf } from '../supply';
+import { coursesOf } from '../treatments';
+import { type Warning, worstFirst } from '../warning';
+import { allergyWarnings } from './allergies';
+import { duplicationWarnings } from './duplication';
+import { morphineWarnings, sedationWarnings } from './opioids';
+import type { Draft, SafetyContext, Subject } from './subject';
+import { abbreviationWarnings, drugWarnings, quantityWarnings, refillWarnings } from './wording';
+
+const CHECKS: readonly ((subject: Subject) => Warning[])[] = [
+  allergyWarnings,
+  sedationWarnings,
+  morphineWarnings,
+  duplicationWarnings,
+  quantityWarnings,
+  refillWarnings,
+  abbreviationWarnings,
+  drugWarnings,
+];
+
+/** Prepares one patient's record once, and returns what checks a request against it, worst finding first. */
+export function safetyChecker(context: SafetyContext): (draft: Draft) => Warning[] {
+  const { today, history, practice_drugs } = context;
+  const courses = coursesOf(history, today, practice_drugs);
+  const prescribedHere = new Set(courses.map(({ prescription }) => prescription.medication_id));
+  const listed = context.medications
+    .filter(({ id }) => !prescribedHere.has(id))
+    .map((item) => readMedication(item, practice_drugs));
+
+  return (draft) => {
+    // A form with no days' supply yet is still checked against what is being taken on its first day.
+    const span = supplyOf({ ...draft, days_supply: draft.days_supply || 1 }, today);
+    const others = courses.filter(
+      ({ prescription: { id, series_id } }) =>
+        id !== draft.id && id !== draft.replaces_id && !(series_id && series_id === draft.series_id),
+    );
+    const concurrent = others.filter((course) => overlaps(course, span));
+    const subject = {
+      draft,
+      drug: identify(draft, practice_drugs),
+      span,
+      context,
+      others,
+      concurrent,
+      listed,
+    };
+    return worstFirst(CHECKS.flatMap((check) => check(subject)));
+  };
+}

@@ -1,0 +1,46 @@
+import type { AllergyState } from '../../chart/allergies';
+import type { ClinicalItem } from '../../chart/clinicalItem';
+import type { Dosing } from '../dosing';
+import type { PastPrescription } from '../history';
+import type { Drug, PracticeList } from '../identify';
+import type { ListedMedication, MedicationItem } from '../listedMedication';
+import type { Span, Supplied } from '../supply';
+import type { Course } from '../treatments';
+
+/** A request being checked: a stored one, or what the form holds so far. */
+export interface Draft extends Dosing, Supplied {
+  id?: string;
+  drug_name: string;
+  quantity: number;
+  series_id?: string | null;
+  renews_id?: string | null;
+  replaces_id?: string | null;
+}
+
+/** What is known about the patient. */
+export interface SafetyContext {
+  today: string;
+  allergy_state: AllergyState;
+  allergies: readonly Pick<ClinicalItem, 'id' | 'title' | 'detail'>[];
+  medications: readonly MedicationItem[];
+  history: readonly PastPrescription[];
+  practice_drugs: PracticeList;
+}
+
+/** What each check is given. */
+export interface Subject {
+  draft: Draft;
+  drug: Drug;
+  span: Span;
+  context: SafetyContext;
+  /** The patient's other prescriptions, apart from the rest of this series and the one being replaced. */
+  others: Course[];
+  /** Those of them that cover some of the same days. */
+  concurrent: Course[];
+  /** Entries of the medication list that no prescription here accounts for. */
+  listed: ListedMedication[];
+}
+
+export function nameOf({ prescription }: Course): string {
+  return `${prescription.drug_name} ${prescription.strength}`;
+}

@@ -1,0 +1,107 @@
+import { daysBetween } from '../common/calendar';
+import { formatCount, formatDate, formatNumber } from '../common/formats';
+import { isBridge } from '../drugs/history';
+import { treatmentKey } from '../drugs/identify';
+import { wordsOf } from '../drugs/names';
+import { GRACE_DAYS } from '../drugs/safety/duplication';
+import { strengthKey } from '../drugs/strength';
+import { laterOf } from '../drugs/supply';
+import type { Course } from '../drugs/treatments';
+import type { Comparison } from './views';
+
+type Part = Comparison['parts'][number];
+
+const part = (text: string, notable = true): Part => ({ text, notable });
+const sameWords = (a: string, b: string): boolean => wordsOf(a).join(' ') === wordsOf(b).join(' ');
+
+/** A patient not seen for this long is worth a second look. */
+const LONG_UNSEEN_DAYS = 180;
+
+function ago(days: number): string {
+  if (days < 2) return days < 1 ? 'today' : 'yesterday';
+  if (days < 14) return `${days} days ago`;
+  if (days < 63) return `${Math.floor(days / 7)} weeks ago`;
+  return days < 730 ? `${Math.floor(days / 30.4)} months ago` : `${Math.floor(days / 365)} years ago`;
+}
+
+function seen(lastSeen: string | null, today: string): Part {
+  if (!lastSeen) return part('no visit on record');
+  const days = daysBetween(lastSeen, today);
+  return part(`seen ${ago(days)}`, days > LONG_UNSEEN_DAYS);
+}
+
+/** `20 → 30 mg`, naming a shared unit once. */
+function strengthChange(from: string, to: string): string {
+  const unit = / [a-z].*$/i.exec(from)?.[0];
+  return `${unit && to.endsWith(unit) ? from.slice(0, -unit.length) : from} → ${to}`;
+}
+
+function differences({ prescription: was }: Course, { prescription: now }: Course): Part[] {
+  const numbers = (label: string, from: number, to: number): string | false =>
+    from !== to && `${label} ${formatNumber(from)} → ${formatNumber(to)}`;
+  const renamed = !sameWords(was.drug_name, now.drug_name);
+  const bridge = isBridge(now);
+  return [
+    bridge && `${now.days_supply}-day bridge`,
+    renamed && `${was.drug_name} → ${now.drug_name}`,
+    strengthKey(was.strength) !== strengthKey(now.strength) && strengthChange(was.strength, now.strength),
+    !renamed && !sameWords(was.dosage_form, now.dosage_form) && `${was.dosage_form} → ${now.dosage_form}`,
+    !sameWords(was.directions, now.directions) && 'new directions',
+    !bridge && numbers('quantity', was.quantity, now.quantity),
+    !bridge && numbers('days’ supply', was.days_supply, now.days_supply),
+    !bridge && numbers('refills', was.refills, now.refills),
+    was.substitution_allowed !== now.substitution_allowed &&
+      (now.substitution_allowed ? 'substitution now allowed' : 'now dispense as written'),
+  ].flatMap((text) => (text ? [part(text)] : []));
+}
+
+function timing(start: string, due: string, today: string): Part {
+  const early = daysBetween(start, due);
+  if (early > 0) return part(`${formatCount(early, 'day')} early`, early > GRACE_DAYS);
+  if (early < 0) return part(`${formatCount(-early, 'day')} late`, -early > GRACE_DAYS);
+  return part(start === today ? 'due today' : `due ${formatDate(start, 'MMM D')}`, false);
+}
+
+/** Compares a pending request with the last prescription of its ingredient. `courses` is oldest first. */
+export function compareWithLast(
+  request: Course,
+  courses: readonly Course[],
+  lastSeen: string | null,
+  today: string,
+): Part[] {
+  const now = request.prescription;
+  const before = courses.filter((course) => {
+    const { id, series_id } = course.prescription;
+    if (id === now.id || course.drug.ingredient !== request.drug.ingredient) return false;
+    return series_id && series_id === now.series_id ? course.start < request.start : !course.pending;
+  });
+  // A booster is compared with the last booster, and not with the slow-release drug taken beside it.
+  const alike = before.filter(({ drug }) => treatmentKey(drug) === treatmentKey(request.drug));
+  const pool = alike.length > 0 ? alike : before;
+  const regular = pool.filter(({ prescription }) => !isBridge(prescription));
+  const newest = regular.at(-1) ?? pool.at(-1);
+  if (!newest) return [part(`First ${request.drug.ingredient} prescribed here`), seen(lastSeen, today)];
+
+  const issuedWithNewest = regular.filter(
+    ({ prescription }) => prescription.issue_date === newest.prescription.issue_date,
+  );
+  const last = issuedWithNewest.findLast(({ dose }) => dose === request.dose) ?? newest;
+  const was = last.prescription;
+  const changes = differences(last, request);
+  const moved =
+    was.pharmacy_id && now.pharmacy_id
+      ? was.pharmacy_id !== now.pharmacy_id
+      : !sameWords(was.pharmacy_name, now.pharmacy_name);
+  const handling = [
+    ...(moved ? [part('new pharmacy')] : []),
+    ...(was.provider_id === now.provider_id ? [] : [part(`last prescribed by ${was.provider_name}`)]),
+  ];
+  const same = last.pending ? 'Next in the series' : moved ? 'Same dose' : 'Same as last time';
+  const due = laterOf(last.end, ...pool.filter(({ dose }) => dose === last.dose).map(({ end }) => end));
+  return [
+    ...(changes.length > 0 ? changes : [part(same, false)]),
+    timing(request.start, due, today),
+    ...handling,
+    seen(lastSeen, today),
+  ];
+}

@@ -1,0 +1,95 @@
+import { addMonths, daysBetween } from '../common/calendar';
+import type { FieldErrors } from '../common/errors';
+import { formatDate } from '../common/formats';
+import type { PastPrescription } from '../drugs/history';
+import { doseKey, type Drug, identify, type PracticeList } from '../drugs/identify';
+import { type DrugSchedule, isStricter } from '../drugs/schedule';
+import { laterOf } from '../drugs/supply';
+import { coursesOf } from '../drugs/treatments';
+import { MESSAGE_LIMITS } from '../prescriptions/limits';
+import { drugDescription } from '../prescriptions/prescription';
+import { MAX_DAYS_SUPPLY, NO_REFILLS_FOR_II, REFILLS_RANGE, SERIES_TOO_LONG } from './requestInput';
+
+/** A request as far as it has been filled in. */
+export interface RuledRequest {
+  id?: string;
+  drug_name: string;
+  strength: string;
+  dosage_form: string;
+  schedule?: DrugSchedule;
+  refills: number;
+  days_supply: number;
+  series_count?: number;
+  earliest_fill_date?: string | null;
+  replaces_id?: string | null;
+}
+
+export interface RuleContext {
+  today: string;
+  history: readonly PastPrescription[];
+  practice_drugs: PracticeList;
+}
+
+/** The drug sets the schedule. A stricter one stands, since state law may demand it. */
+export function scheduleFor(drug: Drug, entered: DrugSchedule | undefined): DrugSchedule | undefined {
+  return drug.schedule && (!entered || isStricter(drug.schedule, entered)) ? drug.schedule : entered;
+}
+
+/**
+ * 21 CFR 1306.12(b): prescriptions written ahead may total 90 days. The last days of one that is
+ * already running do not count, so the next series can be signed before the last one ends.
+ */
+function exceedsCap(
+  request: RuledRequest,
+  drug: Drug,
+  { today, history, practice_drugs }: RuleContext,
+): boolean {
+  const { days_supply, series_count = 1, earliest_fill_date } = request;
+  const dose = doseKey(drug, request.strength);
+  const courses = coursesOf(history, today, practice_drugs).filter(
+    ({ prescription: { id, status }, ...course }) =>
+      course.dose === dose &&
+      course.end > today &&
+      status !== 'cancel_requested' &&
+      id !== request.id &&
+      id !== request.replaces_id,
+  );
+  const ahead = courses.filter(({ start }) => start > today);
+  if (series_count === 1 && ahead.length === 0 && (earliest_fill_date ?? today) <= today) return false;
+
+  const openSeries = new Set(ahead.flatMap(({ prescription }) => prescription.series_id ?? []));
+  const outstanding = courses
+    .filter(({ start, prescription }) => start >= today || openSeries.has(prescription.series_id ?? ''))
+    .reduce((days, { start, end }) => days + daysBetween(laterOf(start, today), end), 0);
+  return outstanding + series_count * days_supply > MAX_DAYS_SUPPLY;
+}
+
+/** What makes a request invalid beyond the range of each field. The form and the server both apply it. */
+export function requestProblems(request: RuledRequest, context: RuleContext): FieldErrors {
+  const { refills, series_count = 1, earliest_fill_date } = request;
+  const drug = identify(request, context.practice_drugs);
+  const schedule = scheduleFor(drug, request.schedule);
+  const problems: FieldErrors = {};
+
+  if (schedule === 'II' && refills > 0) {
+    problems.refills = NO_REFILLS_FOR_II;
+    if (request.schedule && request.schedule !== 'II')
+      problems.schedule = `${request.drug_name} is schedule II`;
+  } else if (refills > 5) problems.refills = REFILLS_RANGE;
+
+  if (!schedule) problems.schedule = 'Choose a schedule';
+  else if (schedule !== 'II' && series_count > 1) {
+    problems.series_count = 'Only schedule II is written as a series; use refills';
+  } else if (schedule === 'II' && exceedsCap(request, drug, context)) {
+    problems[series_count > 1 ? 'series_count' : 'days_supply'] = SERIES_TOO_LONG;
+  }
+
+  const latestFill = addMonths(context.today, 6);
+  if (earliest_fill_date && earliest_fill_date > latestFill) {
+    problems.earliest_fill_date = `The earliest fill date can be no later than ${formatDate(latestFill)}`;
+  }
+  if (drugDescription(request).length > MESSAGE_LIMITS.drugDescription) {
+    problems.drug_name = `Drug, strength and form together can be at most ${MESSAGE_LIMITS.drugDescription} characters`;
+  }
+  return problems;
+}
