@@ -1,0 +1,88 @@
+import { sql, type RawBuilder } from 'kysely';
+import { patientIdentity } from '../../../src/models/patients/patient';
+import {
+  appointment,
+  type ListedAppointment,
+  type PatientVisits,
+} from '../../../src/models/schedule/appointment';
+import { MAX_WEEKS } from '../../../src/models/schedule/appointmentInput';
+import type { Booking } from '../../../src/models/schedule/timing';
+import type { Tx } from '../../db/database';
+
+export const APPOINTMENT_COLUMNS = appointment.keyof().options;
+const MAX_VISITS_A_DAY = 5000;
+
+const LISTED = sql.raw(`
+  select ${APPOINTMENT_COLUMNS.map((column) => `a.${column}`).join(', ')},
+    (select row_to_json(p) from (select ${patientIdentity.keyof().options.join(', ')} from patient where id = a.patient_id) p) as patient,
+    (select full_name from app_user where id = a.provider_id) as provider_name
+  from appointment a`);
+
+async function listed(tx: Tx, rest: RawBuilder<unknown>): Promise<ListedAppointment[]> {
+  return (await sql<ListedAppointment>`${LISTED} ${rest}`.execute(tx.db)).rows;
+}
+
+/** The moment at which the practice's day begins, `days` after a date or after today. */
+function dayStart(date: string | undefined, days: number): RawBuilder<string> {
+  return sql`(
+    select (coalesce(${date ?? null}::date, (now() at time zone timezone)::date) + ${days}::int)::timestamp
+      at time zone timezone
+    from practice)`;
+}
+
+export function visitsOn(tx: Tx, date?: string, provider_id?: string): Promise<ListedAppointment[]> {
+  return listed(
+    tx,
+    sql`where a.starts_at >= ${dayStart(date, 0)} and a.starts_at < ${dayStart(date, 1)}
+      ${provider_id ? sql`and a.provider_id = ${provider_id}` : sql``}
+      order by a.starts_at, a.id limit ${sql.lit(MAX_VISITS_A_DAY)}`,
+  );
+}
+
+export async function visitById(tx: Tx, id: string): Promise<ListedAppointment | undefined> {
+  return (await listed(tx, sql`where a.id = ${id}`))[0];
+}
+
+export async function visitsOfPatient(tx: Tx, patient_id: string): Promise<PatientVisits> {
+  const [[last = null], items] = await Promise.all([
+    listed(
+      tx,
+      sql`where a.patient_id = (select current_chart(${patient_id})) and a.status = 'completed'
+        order by a.starts_at desc limit 1`,
+    ),
+    listed(
+      tx,
+      sql`where a.patient_id = (select current_chart(${patient_id})) and a.status in ('scheduled', 'checked_in')
+        and a.starts_at >= ${dayStart(undefined, 0)} order by a.starts_at limit ${sql.lit(MAX_WEEKS)}`,
+    ),
+  ]);
+  return { last, items };
+}
+
+/** The provider's and the patient's visits that start within the longest visit's length of any of `starts`. */
+export function visitsNear(
+  tx: Tx,
+  starts: string[],
+  { provider_id, patient_id }: { provider_id: string; patient_id?: string },
+): Promise<ListedAppointment[]> {
+  const near = (who: RawBuilder<unknown>): RawBuilder<unknown> => sql`
+    select id from unnest(${starts}::timestamptz[]) wanted, lateral (
+      select id from appointment
+      where ${who} and starts_at > wanted - interval '4 hours' and starts_at < wanted + interval '4 hours'
+      offset 0) visit`;
+  return listed(
+    tx,
+    sql`where a.id = any(array(${near(sql`provider_id = ${provider_id}`)} union ${near(sql`patient_id = ${patient_id ?? null}`)}))
+      order by a.starts_at`,
+  );
+}
+
+export function bookingsOf(tx: Tx, provider_id: string, from: string, days: number): Promise<Booking[]> {
+  return tx.db
+    .selectFrom('appointment')
+    .select(['starts_at', 'duration_min', 'status'])
+    .where('provider_id', '=', provider_id)
+    .where('starts_at', '>=', dayStart(from, 0))
+    .where('starts_at', '<', dayStart(from, days))
+    .execute();
+}

@@ -1,0 +1,67 @@
+import * as z from 'zod';
+import { id, instant } from '../common/fields';
+import { patientIdentity } from '../patients/patient';
+
+export const appointmentStatus = z.enum(
+  ['scheduled', 'checked_in', 'completed', 'cancelled', 'no_show'],
+  'Not an appointment status',
+);
+export type AppointmentStatus = z.infer<typeof appointmentStatus>;
+
+export const STATUS_LABELS: Record<AppointmentStatus, string> = {
+  scheduled: 'Scheduled',
+  checked_in: 'Checked in',
+  completed: 'Completed',
+  cancelled: 'Cancelled',
+  no_show: 'No-show',
+};
+
+export const appointment = z.object({
+  id,
+  practice_id: id,
+  patient_id: id,
+  provider_id: id,
+  starts_at: instant,
+  duration_min: z.int(),
+  type: z.string(),
+  reason: z.string().nullable(),
+  room: z.string().nullable(),
+  status: appointmentStatus,
+  checked_in_at: instant.nullable(),
+  created_by: id.nullable(),
+});
+export type Appointment = z.infer<typeof appointment>;
+
+/** An appointment with the names that a list shows. */
+export const listedAppointment = appointment.extend({ patient: patientIdentity, provider_name: z.string() });
+export type ListedAppointment = z.infer<typeof listedAppointment>;
+
+export const patientVisits = z.object({
+  /** The latest visit that took place. */
+  last: listedAppointment.nullable(),
+  /** Visits still to come or under way, soonest first. */
+  items: z.array(listedAppointment),
+});
+export type PatientVisits = z.infer<typeof patientVisits>;
+
+/** Whether the visit is still to be seen. */
+export function isOpen({ status }: Pick<Appointment, 'status'>): boolean {
+  return status === 'scheduled' || status === 'checked_in';
+}
+
+/** Whole minutes since the patient arrived, while they are checked in. */
+export function minutesWaited({ status, checked_in_at }: Appointment, now: number): number | null {
+  if (status !== 'checked_in' || !checked_in_at) return null;
+  return Math.max(0, Math.floor((now - Date.parse(checked_in_at)) / 60_000));
+}
+
+/** `25 min`, `1 h`, `1 h 30 min`. */
+export function formatMinutes(minutes: number): string {
+  const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
+  return [hours > 0 && `${hours} h`, (rest > 0 || hours === 0) && `${rest} min`].filter(Boolean).join(' ');
+}
+
+/** A bare number reads better as "Room 2"; "Exam A" already says what it is. */
+export function formatRoom(room: string): string {
+  return /^\d/.test(room) ? `Room ${room}` : room;
+}

@@ -1,0 +1,45 @@
+import * as z from 'zod';
+import { id, instant, optionalText, plainDate, requiredText } from '../common/fields';
+import { appointmentStatus } from './appointment';
+
+export const MAX_WEEKS = 52;
+export const COMMON_TYPES = ['Follow-up', 'New patient', 'Medication check', 'Annual physical', 'Telehealth'];
+
+const DURATION_RULE = 'Duration must be 5 to 240 minutes';
+export const duration = z.int(DURATION_RULE).min(5, DURATION_RULE).max(240, DURATION_RULE);
+
+const WEEKS_RULE = `Repeat for 1 to ${MAX_WEEKS} weeks`;
+export const weeks = z.int(WEEKS_RULE).min(1, WEEKS_RULE).max(MAX_WEEKS, WEEKS_RULE);
+
+const chosen = (what: string): z.ZodType<string, string> =>
+  z.string(`Choose a ${what}`).min(1, `Choose a ${what}`).pipe(id);
+
+/** The rules for a visit, whether it is typed or imported. */
+export const appointmentDetails = z.object({
+  patient_id: chosen('patient'),
+  provider_id: chosen('provider'),
+  starts_at: instant,
+  duration_min: duration,
+  type: requiredText('Type', 100),
+  reason: optionalText('Reason', 500),
+  room: optionalText('Room', 40),
+});
+
+export const newAppointment = appointmentDetails.extend({
+  id: id.optional(),
+  /** Books this many visits, a week apart, at the same time on the practice's clock. */
+  weeks: weeks.optional(),
+});
+export type NewAppointment = z.output<typeof newAppointment>;
+
+export const appointmentChange = appointmentDetails
+  .omit({ patient_id: true })
+  .extend({ status: appointmentStatus })
+  .partial();
+export type AppointmentChange = z.output<typeof appointmentChange>;
+
+/** The form asks for the start as a day and a time on the practice's clock. */
+export const appointmentForm = appointmentDetails
+  .omit({ starts_at: true })
+  .extend({ date: plainDate, time: z.iso.time({ precision: -1, error: 'Choose a start time' }), weeks });
+export type AppointmentFormValues = z.input<typeof appointmentForm>;

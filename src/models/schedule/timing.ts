@@ -1,0 +1,63 @@
+import { addDays, clockIn, dateIn, instantAt, weekdayOf } from '../common/calendar';
+import type { Appointment } from './appointment';
+
+export type Span = Pick<Appointment, 'starts_at' | 'duration_min'>;
+export type Booking = Span & Pick<Appointment, 'status'>;
+
+const MINUTE = 60_000;
+const OFFICE_HOURS = { opens: '08:00', closes: '17:00' };
+const STEP_MINUTES = 15;
+const SUGGESTIONS = 8;
+export const FREE_TIME_DAYS = 28;
+
+export function endOf({ starts_at, duration_min }: Span): number {
+  return Date.parse(starts_at) + duration_min * MINUTE;
+}
+
+/** A cancelled or missed visit holds no time, and one visit may start as another ends. */
+export function overlaps(wanted: Span, booked: Booking): boolean {
+  if (booked.status === 'cancelled' || booked.status === 'no_show') return false;
+  return Date.parse(wanted.starts_at) < endOf(booked) && Date.parse(booked.starts_at) < endOf(wanted);
+}
+
+/** The same time on the practice's clock some days on, whatever daylight saving does in between. */
+export function daysLater(starts_at: string, days: number, timeZone: string): string {
+  if (days === 0) return new Date(starts_at).toISOString();
+  return instantAt(addDays(dateIn(starts_at, timeZone), days), clockIn(starts_at, timeZone), timeZone);
+}
+
+export function weeklyStarts(starts_at: string, weeks: number, timeZone: string): string[] {
+  return Array.from({ length: weeks }, (_, week) => daysLater(starts_at, week * 7, timeZone));
+}
+
+/** Sunday to Saturday. */
+export function weekOf(date: string): string[] {
+  return Array.from({ length: 7 }, (_, day) => addDays(date, day - weekdayOf(date)));
+}
+
+interface FreeTimeSearch {
+  from: string;
+  duration_min: number;
+  booked: readonly Booking[];
+  timeZone: string;
+  now: number;
+}
+
+/** The next starts in office hours that clash with nothing. A weekend day is offered only when it is `from`. */
+export function freeTimes({ from, duration_min, booked, timeZone, now }: FreeTimeSearch): string[] {
+  const found: string[] = [];
+  for (let day = 0; day < FREE_TIME_DAYS; day++) {
+    const date = addDays(from, day);
+    if (day > 0 && weekdayOf(date) % 6 === 0) continue;
+    const opens = Date.parse(instantAt(date, OFFICE_HOURS.opens, timeZone));
+    const closes = Date.parse(instantAt(date, OFFICE_HOURS.closes, timeZone));
+    const thatDay = booked.filter((visit) => endOf(visit) > opens && Date.parse(visit.starts_at) < closes);
+
+    for (let at = opens; at + duration_min * MINUTE <= closes; at += STEP_MINUTES * MINUTE) {
+      const wanted = { starts_at: new Date(at).toISOString(), duration_min };
+      if (at < now || thatDay.some((visit) => overlaps(wanted, visit))) continue;
+      if (found.push(wanted.starts_at) === SUGGESTIONS) return found;
+    }
+  }
+  return found;
+}
