@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { conflict, found, invalid } from '../../../src/models/common/errors';
 import type { Appointment } from '../../../src/models/schedule/appointment';
-import type { AppointmentChange, NewAppointment } from '../../../src/models/schedule/appointmentInput';
+import {
+  differences,
+  type AppointmentChange,
+  type NewAppointment,
+} from '../../../src/models/schedule/appointmentInput';
 import { weeklyStarts } from '../../../src/models/schedule/timing';
 import type { Tx } from '../../db/database';
 import { practiceTimeZone } from '../../db/practiceClock';
@@ -28,17 +32,6 @@ function lockVisit(tx: Tx, id: string): Promise<Appointment | undefined> {
     .where('id', '=', id)
     .forUpdate()
     .executeTakeFirst();
-}
-
-/** The fields of `wanted` that differ from the visit. */
-function differences<Wanted extends Partial<Appointment>>(
-  visit: Appointment,
-  wanted: Wanted,
-): Partial<Wanted> {
-  const differing = Object.entries(wanted).filter(
-    ([field, value]) => value !== undefined && value !== visit[field as keyof Appointment],
-  );
-  return Object.fromEntries(differing) as Partial<Wanted>;
 }
 
 function record(tx: Tx, { id, patient_id }: Appointment, action: string, detail?: object): Promise<void> {

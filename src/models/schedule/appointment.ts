@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { id, instant } from '../common/fields';
+import { formatCount } from '../common/formats';
 import { patientIdentity } from '../patients/patient';
 
 export const appointmentStatus = z.enum(
@@ -64,4 +65,17 @@ export function formatMinutes(minutes: number): string {
 /** A bare number reads better as "Room 2"; "Exam A" already says what it is. */
 export function formatRoom(room: string): string {
   return /^\d/.test(room) ? `Room ${room}` : room;
+}
+
+/** `12 visits · 2 checked in · 5 to come`. Cancelled visits are not counted. */
+export function summarizeDay(visits: readonly Appointment[]): string {
+  const count = (wanted: AppointmentStatus): number =>
+    visits.filter(({ status }) => status === wanted).length;
+  return [
+    formatCount(visits.length - count('cancelled'), 'visit'),
+    count('checked_in') && `${count('checked_in')} checked in`,
+    count('scheduled') && `${count('scheduled')} to come`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { id, instant, optionalText, plainDate, requiredText } from '../common/fields';
-import { appointmentStatus } from './appointment';
+import { appointmentStatus, type Appointment } from './appointment';
 
 export const MAX_WEEKS = 52;
 export const COMMON_TYPES = ['Follow-up', 'New patient', 'Medication check', 'Annual physical', 'Telehealth'];
@@ -43,3 +43,14 @@ export const appointmentForm = appointmentDetails
   .omit({ starts_at: true })
   .extend({ date: plainDate, time: z.iso.time({ precision: -1, error: 'Choose a start time' }), weeks });
 export type AppointmentFormValues = z.input<typeof appointmentForm>;
+
+/** The fields of `wanted` that differ from the visit. */
+export function differences<Wanted extends Partial<Appointment>>(
+  visit: Appointment,
+  wanted: Wanted,
+): Partial<Wanted> {
+  const differing = Object.entries(wanted).filter(
+    ([field, value]) => value !== undefined && value !== visit[field as keyof Appointment],
+  );
+  return Object.fromEntries(differing) as Partial<Wanted>;
+}

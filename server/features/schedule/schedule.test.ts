@@ -1,0 +1,137 @@
+import { afterAll, afterEach, expect, test, vi } from 'vitest';
+import * as api from '../../../src/interfaces/contract/schedule';
+import { addTestPatient } from '../../testing/patients';
+import { startTestServer } from '../../testing/server';
+
+const server = await startTestServer();
+afterAll(server.close);
+afterEach(() => vi.unstubAllEnvs());
+
+async function clinic() {
+  const practice = await server.newPractice();
+  const { staff, provider } = practice;
+  const patient = await addTestPatient(staff);
+  const usual = { patient_id: patient.id, provider_id: provider.id, duration_min: 30, type: 'Follow-up' };
+  return {
+    ...practice,
+    patient,
+    usual,
+    book: (starts_at, more = {}) =>
+      staff.call(api.createAppointment, { body: { ...usual, starts_at, ...more } }),
+    change: ({ id }, body) => staff.call(api.changeAppointment, { params: { id }, body }),
+    day: async (date, provider_id?) =>
+      (await staff.call(api.listAppointments, { query: { date, provider_id } })).items,
+  };
+}
+
+test('a day is listed by time, with names, and can be narrowed to a provider', async () => {
+  const { book, day, provider2, patient } = await clinic();
+  const late = await book('2027-02-01T15:00:00-05:00');
+  const early = await book('2027-02-01T09:00:00-05:00', { provider_id: provider2.id });
+
+  expect(await day('2027-02-01')).toMatchObject([
+    {
+      id: early.id,
+      status: 'scheduled',
+      provider_name: provider2.user.full_name,
+      patient: { last_name: patient.last_name },
+    },
+    { id: late.id },
+  ]);
+  expect(await day('2027-02-01', provider2.id)).toMatchObject([{ id: early.id }]);
+});
+
+test.each(['UTC', 'America/Los_Angeles', 'Pacific/Tongatapu'])(
+  "cases 7 and 8: days are the practice's on a server in %s",
+  async (host) => {
+    vi.stubEnv('TZ', host);
+    const { book, day } = await clinic();
+    await book('2027-01-15T19:30:00-05:00');
+    await book('2027-11-07T23:30:00-05:00');
+    await book('2027-03-08T09:00:00-05:00', { weeks: 2 });
+
+    const counts = await Promise.all(
+      ['2027-01-15', '2027-01-16', '2027-11-07', '2027-11-08'].map(async (date) => (await day(date)).length),
+    );
+    expect(counts).toEqual([1, 0, 1, 0]);
+    expect(await day('2027-03-15')).toMatchObject([{ starts_at: '2027-03-15T13:00:00.000Z' }]);
+  },
+);
+
+test('case 10: a cancelled visit is no overlap, and one patient with two providers is', async () => {
+  const { book, change, staff, usual, provider2 } = await clinic();
+  const starts_at = '2027-02-01T14:00:00.000Z';
+  const overlapping = async (more) =>
+    (await staff.call(api.listOverlaps, { query: { ...usual, starts_at, ...more } })).items.map(
+      ({ id }) => id,
+    );
+  const visit = await book(starts_at);
+
+  expect(await overlapping({ patient_id: undefined })).toEqual([visit.id]);
+  expect(await overlapping({ provider_id: provider2.id })).toEqual([visit.id]);
+  expect(await overlapping({ provider_id: provider2.id, patient_id: undefined })).toEqual([]);
+  expect(await overlapping({ starts_at: '2027-01-18T14:15:00Z', weeks: 3 })).toEqual([visit.id]);
+  expect(await overlapping({ except: visit.id })).toEqual([]);
+  await change(visit, { status: 'cancelled' });
+  expect(await overlapping({})).toEqual([]);
+});
+
+test('case 28: a retried series is booked once, and its id is not reused for another', async () => {
+  const { book, day, staff, usual } = await clinic();
+  const again = { id: crypto.randomUUID(), weeks: 2 };
+  await Promise.all([1, 2, 3].map(() => book('2027-02-01T09:00:00-05:00', again)));
+  expect([await day('2027-02-01'), await day('2027-02-08')].map(({ length }) => length)).toEqual([1, 1]);
+
+  const body = { ...usual, ...again, starts_at: '2027-02-02T14:00:00Z' };
+  expect((await staff.attempt(api.createAppointment, { body })).status).toBe(409);
+});
+
+test('bad bookings name the field at fault', async () => {
+  const { staff, usual, other_practice_staff } = await clinic();
+  const attempt = (more, as = staff) =>
+    as.attempt(api.createAppointment, { body: { ...usual, starts_at: '2027-02-01T14:00:00Z', ...more } });
+
+  for (const duration_min of [4, 241, 7.5]) {
+    expect((await attempt({ duration_min })).body.fields).toEqual({
+      duration_min: 'Duration must be 5 to 240 minutes',
+    });
+  }
+  expect((await attempt({ provider_id: staff.id })).body.fields).toEqual({
+    provider_id: 'Choose an active provider',
+  });
+  expect((await attempt({}, other_practice_staff)).status).toBe(404);
+});
+
+test('checking in starts the wait, tells colleagues, is audited, and can be undone', async () => {
+  const { book, change, provider, transact } = await clinic();
+  const visit = await book('2027-02-01T14:00:00Z');
+  const socket = await provider.connect();
+  const heard = new Promise((resolve) => socket.once('changed', resolve));
+
+  const { checked_in_at } = await change(visit, { status: 'checked_in' });
+  expect(checked_in_at).not.toBeNull();
+  expect((await heard).topics).toContain('schedule');
+  socket.close();
+
+  await change(visit, { status: 'completed' });
+  expect(await change(visit, { status: 'checked_in' })).toMatchObject({ checked_in_at });
+  expect(await change(visit, { status: 'scheduled' })).toMatchObject({ checked_in_at: null });
+  const events = await transact((tx) =>
+    tx.db.selectFrom('audit_event').select('action').where('entity_id', '=', visit.id).execute(),
+  );
+  expect(events.map(({ action }) => action).sort()).toEqual(['create', 'edit', 'edit', 'edit', 'edit']);
+});
+
+test("a patient's visits are the last one seen and those to come", async () => {
+  const { book, change, staff, patient } = await clinic();
+  const inDays = (days) => new Date(Date.now() + days * 86_400_000).toISOString();
+  const seen = await change(await book(inDays(-30)), { status: 'completed' });
+  await change(await book(inDays(-10)), { status: 'no_show' });
+  await change(await book(inDays(5)), { status: 'cancelled' });
+  const next = await book(inDays(20));
+
+  expect(await staff.call(api.getPatientVisits, { params: { id: patient.id } })).toMatchObject({
+    last: { id: seen.id },
+    items: [{ id: next.id }],
+  });
+});

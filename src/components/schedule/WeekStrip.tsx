@@ -1,0 +1,48 @@
+import { chevronBack, chevronForward } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { addDays } from '../../models/common/calendar';
+import { formatDate } from '../../models/common/formats';
+import { weekOf } from '../../models/schedule/timing';
+import { IconButton } from '../kit/Button';
+import './schedule.css';
+
+interface WeekStripProps {
+  date: string;
+  today: string;
+  onChange: (date: string) => void;
+}
+
+export function WeekStrip({ date, today, onChange }: WeekStripProps): ReactNode {
+  return (
+    <div className="week-strip">
+      <div className="week-month">
+        <IconButton icon={chevronBack} label="Previous week" onClick={() => onChange(addDays(date, -7))} />
+        <label className="week-picker">
+          <span aria-hidden="true">{formatDate(date, 'MMMM YYYY')}</span>
+          <input
+            type="date"
+            aria-label="Go to date"
+            value={date}
+            onClick={({ currentTarget }) => currentTarget.showPicker()}
+            onChange={({ target }) => /^2\d{3}-/.test(target.value) && onChange(target.value)}
+          />
+        </label>
+        <IconButton icon={chevronForward} label="Next week" onClick={() => onChange(addDays(date, 7))} />
+      </div>
+      <div className="week-days" role="group" aria-label="Day">
+        {weekOf(date).map((day) => (
+          <button
+            key={day}
+            type="button"
+            aria-label={formatDate(day, 'ddd D MMMM')}
+            aria-pressed={day === date}
+            aria-current={day === today ? 'date' : undefined}
+            onClick={() => onChange(day)}
+          >
+            <small>{formatDate(day, 'ddd')}</small> {formatDate(day, 'D')}
+          </button>
+        ))}
+      </div>
+    </div>
+  );
+}

@@ -1,0 +1,158 @@
+.week-strip {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  padding: 0 6px 4px;
+}
+.week-month {
+  display: flex;
+  flex: 1 1 14rem;
+  align-items: center;
+  justify-content: space-between;
+}
+.week-picker {
+  position: relative;
+  display: grid;
+  place-items: center;
+  min-height: var(--target);
+  padding: 0 var(--space-3);
+  border-radius: var(--radius-control);
+  color: var(--accent);
+  font-weight: 600;
+}
+.week-picker:focus-within {
+  outline: 2px solid var(--focus);
+}
+.week-picker input {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  opacity: 0;
+  cursor: pointer;
+}
+.week-days {
+  display: flex;
+  flex: 3 1 20rem;
+  min-width: 0;
+}
+.week-days button {
+  flex: 1;
+  min-width: 0;
+  min-height: 48px;
+  padding: 4px 0;
+  border-radius: var(--radius-control);
+  background: none;
+  color: var(--ink);
+  /* Seven days must fit across the narrowest phone at any text size. */
+  font: 600 min(var(--text-body), 7vw) / 1.25 var(--font);
+  white-space: nowrap;
+  cursor: pointer;
+}
+.week-days small {
+  display: block;
+  color: var(--ink-soft);
+  font-size: min(0.75rem, 5vw);
+  font-weight: 500;
+}
+.week-days button:active {
+  background: var(--pressed);
+}
+.week-days [aria-current] {
+  box-shadow: inset 0 0 0 1.5px var(--accent);
+}
+.week-days [aria-pressed='true'] {
+  background: var(--accent);
+}
+.week-days [aria-pressed='true'],
+.week-days [aria-pressed='true'] small {
+  color: var(--on-accent);
+}
+
+.swipe-area {
+  min-height: 50vh;
+}
+
+.visit-time {
+  width: min(3.9rem, 22vw);
+  font-size: var(--text-small);
+  font-weight: 650;
+  line-height: 1.35;
+  overflow-wrap: normal;
+}
+.visit-time small {
+  display: block;
+  color: var(--ink-soft);
+  font-size: var(--text-caption);
+  font-weight: 400;
+}
+.visit .row-body {
+  align-items: baseline;
+  gap: var(--space-2);
+  padding-inline-end: 4px;
+}
+.visit-chips {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 4px;
+  margin-top: 4px;
+}
+.visit-actions {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: flex-end;
+}
+.visit-actions .button {
+  padding-inline: 10px;
+}
+
+.now-marker {
+  display: flex;
+  align-items: center;
+  gap: var(--space-2);
+  padding: 2px 0 2px var(--gutter);
+  color: var(--accent);
+  font-size: var(--text-caption);
+  font-weight: 650;
+}
+.now-marker::after {
+  content: '';
+  flex: 1;
+  border-top: 2px solid var(--accent);
+}
+
+.day-summary {
+  padding: var(--space-3) var(--gutter) 0;
+  color: var(--ink-soft);
+  font-size: var(--text-small);
+}
+.day-summary + .section {
+  margin-top: var(--space-2);
+}
+.provider-filter {
+  padding: var(--space-3) var(--gutter) 0;
+}
+
+/* With nothing open beside it, the schedule takes the whole window. */
+.list-pane:has(.schedule-board) {
+  width: 100%;
+}
+.schedule-board .page-body,
+.schedule-board .page-pinned > * {
+  max-width: none;
+}
+.provider-days {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(21rem, 1fr));
+  align-items: start;
+  gap: 0 var(--space-4);
+}
+
+.room-entry {
+  display: flex;
+  gap: var(--space-2);
+}
+.room-entry .button {
+  flex: none;
+}
