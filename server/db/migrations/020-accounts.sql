@@ -14,8 +14,6 @@ create table prescriber_credential (
   grant_entered_at timestamptz(3),
   grant_completed_by uuid,
   grant_completed_at timestamptz(3),
-  -- The prescriber's word that their authenticator is not the device they sign on.
-  token_attested_at timestamptz(3),
   check ((suspended_at is null) = (suspended_reason is null)),
   constraint grant_takes_two_people check (
     grant_completed_by is null or (grant_entered_by is not null and grant_entered_by <> grant_completed_by)

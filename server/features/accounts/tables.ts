@@ -11,7 +11,6 @@ export interface CredentialRow extends Pick<
   | 'grant_entered_at'
   | 'grant_completed_by'
   | 'grant_completed_at'
-  | 'token_attested_at'
 > {
   practice_id: string;
   looked_up_at: string | null;

@@ -9,7 +9,7 @@ export const requestDeletion = endpoint({
   topic: 'accounts',
   summary: 'Ask for one’s own data to be deleted. While a request is open, that one is returned.',
   access: 'member',
-  body: z.object({ id: id.optional() }).nullish(),
+  body: z.object({ id: id.optional() }),
   status: 201,
   reply: deletionRequest,
   errors: { 409: 'The id belongs to another request' },

@@ -68,6 +68,17 @@ export const changeUser = endpoint({
   errors: { 409: 'The user is the last administrator or was erased, or the address is taken' },
 });
 
+export const resetUserPassword = endpoint({
+  method: 'POST',
+  path: '/users/:id/password-reset',
+  topic: 'accounts',
+  summary: 'Issue a link with which the user, and their one-time code, can set a new password',
+  access: 'admin',
+  params: byId,
+  reply: handover,
+  errors: { 409: 'The account is the caller’s own, is deactivated, or has never been set up' },
+});
+
 export const resetUserSecondFactor = endpoint({
   method: 'POST',
   path: '/users/:id/second-factor-reset',

@@ -32,8 +32,9 @@ export const credentials = z.object({
   grant_entered_at: instant.nullable(),
   grant_completed_by: id.nullable(),
   grant_completed_at: instant.nullable(),
-  token_attested_at: instant.nullable(),
-  /** Prescriptions go to real pharmacies, so signing also needs the grant and the attestation. */
+  /** The prescriber has attested to an authenticator other than the device they sign on. */
+  separate_authenticator: z.boolean(),
+  /** Prescriptions go to real pharmacies, so signing also needs the two-person grant and that attestation. */
   live_pharmacy: z.boolean(),
   /** What stands between this person and signing; empty when they can sign. */
   missing: z.array(z.string()),
@@ -61,7 +62,9 @@ export function missingAsRegistrant(facts: CredentialFacts, today: string): stri
 
   if (facts.registrations.length === 0) missing.push('No DEA registration is recorded');
   else if (facts.registrations.every((registration) => isExpired(registration, today))) {
-    const last = facts.registrations.map(({ expires_on }) => expires_on ?? '').reduce((a, b) => (a > b ? a : b));
+    const last = facts.registrations
+      .map(({ expires_on }) => expires_on ?? '')
+      .reduce((a, b) => (a > b ? a : b));
     missing.push(`The DEA registration expired on ${formatDate(last)}`);
   }
   if (facts.suspended_reason) missing.push(SUSPENSIONS[facts.suspended_reason]);
@@ -73,8 +76,10 @@ export function missingCredentials(facts: CredentialFacts, today: string): strin
   const missing = missingAsRegistrant(facts, today);
   if (!facts.live_pharmacy || facts.role !== 'provider') return missing;
   if (!facts.grant_entered_at) missing.push('Signing rights have not been granted');
-  else if (!facts.grant_completed_at) missing.push('A second person must complete the grant of signing rights');
-  if (!facts.token_attested_at) missing.push('The prescriber has not attested to a separate authenticator');
+  else if (!facts.grant_completed_at)
+    missing.push('A second person must complete the grant of signing rights');
+  if (!facts.separate_authenticator)
+    missing.push('No authenticator is attested as separate from the signing device');
   return missing;
 }
 

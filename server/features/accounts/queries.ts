@@ -1,0 +1,75 @@
+import { sql } from 'kysely';
+import type { AccountStatus } from '../../../src/models/accounts/account';
+import type { Practice } from '../../../src/models/accounts/practice';
+import type { User } from '../../../src/models/accounts/user';
+import { MAX_USERS } from '../../../src/models/accounts/userInput';
+import { found } from '../../../src/models/common/errors';
+import type { Tx } from '../../db/database';
+
+export const PRACTICE_COLUMNS = [
+  'id',
+  'name',
+  'timezone',
+  'address_line',
+  'city',
+  'region',
+  'postal_code',
+  'phone',
+  'pdmp_url',
+  'pdmp_required',
+  'created_at',
+] as const;
+
+export function readPractice(tx: Tx): Promise<Practice> {
+  return tx.db.selectFrom('practice').select(PRACTICE_COLUMNS).executeTakeFirstOrThrow();
+}
+
+export function readUsers(tx: Tx): Promise<User[]> {
+  return tx.db
+    .selectFrom('app_user')
+    .selectAll()
+    .orderBy('full_name')
+    .orderBy('id')
+    .limit(MAX_USERS)
+    .execute();
+}
+
+export async function readUser(tx: Tx, id: string): Promise<User> {
+  return found(
+    await tx.db.selectFrom('app_user').selectAll().where('id', '=', id).executeTakeFirst(),
+    'User',
+  );
+}
+
+/** Reads a user once the practice's other administrative changes have committed, and holds off later ones. */
+export async function lockUser(tx: Tx, id: string): Promise<User> {
+  await tx.db.selectFrom('practice').select('id').forNoKeyUpdate().execute();
+  return readUser(tx, id);
+}
+
+export interface AccountState {
+  id: string;
+  status: AccountStatus;
+  pending_requests: number;
+}
+
+export async function readAccountStates(tx: Tx, id?: string): Promise<AccountState[]> {
+  const { rows } = await sql<AccountState>`
+    select u.id,
+      case
+        when exists (select from deletion_request d where d.user_id = u.id and d.status = 'completed') then 'erased'
+        when not u.active then 'deactivated'
+        when exists (select from user_password p where p.user_id = u.id) then 'active'
+        else 'invited'
+      end as status,
+      (select count(*)::int from prescription_request r
+        where r.provider_id = u.id and r.status = 'pending') as pending_requests
+    from app_user u
+    where ${id ? sql`u.id = ${id}` : sql`true`}`.execute(tx.db);
+  return rows;
+}
+
+export async function readStatus(tx: Tx, id: string): Promise<AccountStatus> {
+  const [state] = await readAccountStates(tx, id);
+  return found(state, 'User').status;
+}

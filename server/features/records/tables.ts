@@ -1,0 +1,14 @@
+import type { ArchivedLog } from '../../../src/models/records/prescriptionLog';
+import type { Table } from '../../db/tables';
+
+export interface MonthlyLogRow extends ArchivedLog {
+  practice_id: string;
+  content: string;
+  signature: string;
+}
+
+declare module '../../db/tables' {
+  interface Tables {
+    monthly_log: Table<MonthlyLogRow, 'id' | 'created_at'>;
+  }
+}
