@@ -31,12 +31,7 @@ export const listSupplyGaps = endpoint({
   topic: 'insights',
   summary: 'Continuing drugs that run out before the next visit, soonest first. A provider sees their own',
   access: 'member',
-  query: z.object({
-    after: z
-      .string()
-      .regex(/^\d{4}-\d\d-\d\d_\d{1,15}$/, 'Not a valid position')
-      .optional(),
-  }),
+  query: z.object({ after_date: plainDate.optional(), after_patient: id.optional() }),
   reply: gapPage,
 });
 

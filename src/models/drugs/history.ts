@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { prescription } from '../prescriptions/prescription';
 
-/** Long enough to hold the start of any supply that reaches into the last twelve months. */
-export const HISTORY_MONTHS = 30;
+/** History is the prescriptions whose supply reaches into this many past days. */
+export const HISTORY_DAYS = 400;
 export const MAX_HISTORY = 500;
 
 /** A prescription that is pending or that a pharmacy may have filled. */

@@ -1,8 +1,9 @@
+import type { FieldErrors } from '../common/errors';
 import type { DrugClass } from './drugClass';
 import { unitOfForm } from './forms';
 import { brandStem, namedIn, RELEASE_WORDS, wordsOf } from './names';
-import type { PracticeDrug } from './practiceDrug';
-import { type DrugSchedule, strictest } from './schedule';
+import type { PracticeDrug, PracticeDrugInput } from './practiceDrug';
+import { type DrugSchedule, isStricter, strictest } from './schedule';
 import { strengthKey } from './strength';
 import { INGREDIENTS } from './table/ingredients';
 import type { Product } from './table/line';
@@ -121,4 +122,16 @@ export function sharedClass(a: Drug, b: Drug): DrugClass | undefined {
 export function isSimilar(a: DrugText, b: DrugText): boolean {
   const [first, second] = [identify(a), identify(b)];
   return first.ingredient === second.ingredient || sharedClass(first, second) !== undefined;
+}
+
+/** A practice may tighten a federal schedule, never loosen it. */
+export function practiceDrugProblems({
+  name,
+  ingredients,
+  schedule,
+}: Pick<PracticeDrugInput, 'name' | 'ingredients' | 'schedule'>): FieldErrors {
+  const federal = identify({ drug_name: `${name} ${ingredients ?? ''}` }).schedule;
+  return federal && isStricter(federal, schedule)
+    ? { schedule: `${name} is schedule ${federal} under federal law. A practice can only be stricter.` }
+    : {};
 }

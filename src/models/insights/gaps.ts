@@ -22,7 +22,8 @@ export function supplyGaps(
     .flatMap(({ latest: { prescription }, runs_out, continuing, waiting }) => {
       if (!continuing || daysBetween(runs_out, today) > LAPSED_DAYS) return [];
       const gap_days = next_visit ? daysBetween(laterOf(runs_out, today), next_visit) : null;
-      const requested = waiting.some(({ end }) => (next_visit ? end >= next_visit : end > runs_out));
+      // While a request waits, more would double it. Once it is signed, any gap that remains is listed again.
+      const requested = waiting.some(({ end }) => end > runs_out);
       if (requested || (gap_days !== null && gap_days <= 0)) return [];
       const { id: prescription_id, provider_id, provider_name, drug_name, strength } = prescription;
       return [

@@ -49,8 +49,8 @@ export type ListedGap = z.infer<typeof listedGap>;
 
 export const gapPage = z.object({
   items: z.array(listedGap),
-  /** Pass as `after` for the next page; null on the last. */
-  next: z.string().nullable(),
+  /** The query for the next page; null on the last. */
+  next: z.object({ after_date: plainDate, after_patient: id }).nullable(),
 });
 export type GapPage = z.infer<typeof gapPage>;
 

@@ -1,0 +1,40 @@
+import { sql } from 'kysely';
+import { dateIn } from '../../../src/models/common/calendar';
+import { HISTORY_DAYS, MAX_HISTORY, type PastPrescription } from '../../../src/models/drugs/history';
+import type { Tx } from '../../db/database';
+import { practiceTimeZone } from '../../db/practiceClock';
+
+export interface PracticeClock {
+  timezone: string;
+  today: string;
+}
+
+export async function practiceClock(tx: Tx): Promise<PracticeClock> {
+  const timezone = await practiceTimeZone(tx);
+  return { timezone, today: dateIn(Date.now(), timezone) };
+}
+
+/** Each patient's pending requests, and the live prescriptions whose supply reaches into the last `days`. */
+export async function readHistories(
+  tx: Tx,
+  patient_ids: readonly string[],
+  days = HISTORY_DAYS,
+): Promise<Map<string, PastPrescription[]>> {
+  const { rows } = await sql<PastPrescription & { asked_for: string }>`
+    select asked_for, past.* from unnest(${patient_ids}::uuid[]) asked_for, chart_ids(asked_for) charts, lateral (
+      select r.*,
+        (select full_name from app_user where id = r.provider_id) as provider_name,
+        (select active from clinical_item where id = r.medication_id) as on_list
+      from prescription_request r
+      where r.patient_id = any (charts) and (r.status = 'pending' or is_live(r.status, r.printed_at)
+        and supply_end(r.issue_date, r.earliest_fill_date, r.days_supply, r.refills, r.schedule) > current_date - ${days}::int)
+      order by r.created_at desc limit ${MAX_HISTORY}
+    ) past`.execute(tx.db);
+  const histories = new Map(patient_ids.map((id): [string, PastPrescription[]] => [id, []]));
+  for (const { asked_for, ...prescription } of rows) histories.get(asked_for)?.push(prescription);
+  return histories;
+}
+
+export async function readHistory(tx: Tx, patient_id: string): Promise<PastPrescription[]> {
+  return (await readHistories(tx, [patient_id])).get(patient_id) ?? [];
+}
