@@ -11,6 +11,7 @@
     <meta name="theme-color" content="#0a464b" />
     <meta name="format-detection" content="telephone=no" />
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <style>
       #root:empty {
         position: fixed;

@@ -1,9 +1,38 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { compression } from 'vite-plugin-compression2';
+import { VitePWA } from 'vite-plugin-pwa';
+import { serverOrigin } from './src/models/common/serverOrigin';
+
+const builtInServer = process.env.VITE_SERVER_URL;
+const refusal = builtInServer && serverOrigin.safeParse(builtInServer).error?.issues[0]?.message;
+if (refusal) throw new Error(`VITE_SERVER_URL: ${refusal}`);
+
+const homeScreenApp = VitePWA({
+  injectRegister: false,
+  manifest: {
+    name: 'Provider Practice Platform',
+    short_name: 'Practice',
+    theme_color: '#0a464b',
+    background_color: '#0a464b',
+    icons: [
+      { src: 'icon-192.png', sizes: '192x192', type: 'image/png' },
+      { src: 'icon-512.png', sizes: '512x512', type: 'image/png' },
+      { src: 'icon-512.png', sizes: '512x512', type: 'image/png', purpose: 'maskable' },
+    ],
+  },
+  // There is no runtime caching: the worker holds the files built here, and never a reply from the API.
+  workbox: {
+    globPatterns: ['**/*.{js,css,html,svg}'],
+    globIgnores: ['assets/{nativeDevice,pdf,html2canvas,purify,index.es}*'],
+    navigateFallbackDenylist: [/^\/(api|socket\.io|metrics)\b/],
+    skipWaiting: true,
+    clientsClaim: true,
+  },
+});
 
 export default defineConfig({
-  plugins: [react(), compression({ algorithms: ['gzip'] })],
+  plugins: [react(), homeScreenApp, compression({ algorithms: ['gzip'] })],
   build: {
     outDir: 'dist/app',
     chunkSizeWarningLimit: 800,

@@ -3,6 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { queryClient } from './hooks/core/queryClient';
 import { AppFrame } from './pages/shell/AppFrame';
+import { ServerGate } from './pages/shell/ServerGate';
 import { Workspace } from './pages/shell/Workspace';
 import { SessionGate } from './pages/signin/SessionGate';
 
@@ -11,7 +12,9 @@ export function App(): ReactNode {
     <QueryClientProvider client={queryClient}>
       <IonApp>
         <AppFrame>
-          <SessionGate>{(session) => <Workspace {...session} />}</SessionGate>
+          <ServerGate>
+            <SessionGate>{(session) => <Workspace {...session} />}</SessionGate>
+          </ServerGate>
         </AppFrame>
       </IonApp>
     </QueryClientProvider>

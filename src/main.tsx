@@ -4,8 +4,13 @@ import { setupIonicReact } from '@ionic/react';
 import { createRoot } from 'react-dom/client';
 import { App } from './App';
 import { startApp } from './hooks/core/startApp';
+import { StartFailure } from './pages/shell/StartFailure';
 
-// The page ends above the keyboard, so Ionic's own scrolling and padding for inputs is not wanted.
-setupIonicReact({ inputShims: false });
+// The shell keeps fields above the keyboard and handles Android's back button, so that the lock can hold it.
+setupIonicReact({ inputShims: false, hardwareBackButton: false });
 
-void startApp().then(() => createRoot(document.getElementById('root') as HTMLElement).render(<App />));
+const root = createRoot(document.getElementById('root') as HTMLElement);
+startApp().then(
+  () => root.render(<App />),
+  () => root.render(<StartFailure />),
+);

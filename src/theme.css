@@ -146,8 +146,13 @@ body {
 .nowrap {
   white-space: nowrap;
 }
-.visually-hidden,
 .print-frame {
+  position: fixed;
+  width: 720px;
+  border: 0;
+  visibility: hidden;
+}
+.visually-hidden {
   position: absolute;
   width: 1px;
   height: 1px;

@@ -12,7 +12,7 @@
   flex: none;
   align-items: center;
   gap: 2px;
-  min-height: calc(56px + var(--safe-top));
+  min-height: calc(62px + var(--safe-top));
   padding: var(--safe-top) 6px 0;
   background: var(--chrome);
   color: var(--on-chrome);

@@ -1,9 +1,14 @@
 import { useEffect, useEffectEvent } from 'react';
 import { device } from '../../interfaces/device/device';
+import { topmostSheet } from './topmostSheet';
 
-/** Takes Android's back button while `active`. The highest priority wins; Ionic's router has 0. */
+/** Takes Android's back button while `active`. An open sheet closes first; then the highest priority wins. */
 export function useBackButton(priority: number, active: boolean, handler: () => void): void {
-  const onPress = useEffectEvent(handler);
+  const onPress = useEffectEvent(() => {
+    const sheet = topmostSheet();
+    if (sheet) sheet.dispatchEvent(new Event('cancel', { cancelable: true }));
+    else handler();
+  });
   useEffect(
     () => (active ? device.backButton.handle(priority, () => onPress()) : undefined),
     [priority, active],

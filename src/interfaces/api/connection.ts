@@ -33,15 +33,17 @@ export function markUnreachable(): void {
   if (device.network.isConnected()) probeTimer = setTimeout(() => void checkConnection(), PROBE_EVERY_MS);
 }
 
-/** Asks the server whether it is there, now rather than at the next probe. */
-export async function checkConnection(): Promise<void> {
-  const answered = await fetch(serverUrl(`${API_PREFIX}/health`), {
-    signal: AbortSignal.timeout(PROBE_TIMEOUT_MS),
-  }).then(
-    ({ status }) => status < 500,
+/** Whether a healthy server of this product answers at an origin. */
+export function answersAt(origin: string): Promise<boolean> {
+  return fetch(`${origin}${API_PREFIX}/health`, { signal: AbortSignal.timeout(PROBE_TIMEOUT_MS) }).then(
+    ({ ok }) => ok,
     () => false,
   );
-  if (answered) markReachable();
+}
+
+/** Asks the server whether it is there, now rather than at the next probe. */
+export async function checkConnection(): Promise<void> {
+  if (await answersAt(serverUrl())) markReachable();
   else markUnreachable();
 }
 

@@ -92,14 +92,14 @@ export interface Haptics {
 export interface Files {
   /** A download in a browser; the share sheet on a phone. */
   save(name: string, content: Blob): Promise<void>;
-  /** Prints a whole HTML document with inline styles. A phone hands it to the share sheet. */
+  /** Prints a whole HTML document with inline styles. A phone hands it to the share sheet as a PDF. */
   print(name: string, html: string): Promise<void>;
   /** Offers a link or short text to other apps. Returns `copied` where the clipboard took it instead. */
   shareText(text: string): Promise<'shared' | 'copied' | 'cancelled'>;
 }
 
 export interface BackButton {
-  /** Handles Android's back button. The highest priority wins; Ionic's overlays are 100, its router 0. */
+  /** Handles Android's back button. The highest priority wins, and among equals the latest. */
   handle(priority: number, handler: () => void): Unsubscribe;
   /** Sends the app to the background. */
   leaveApp(): void;

@@ -6,6 +6,7 @@ import { classes } from '../../components/kit/classes';
 import { Sheet } from '../../components/kit/Sheet';
 import { currentQuestion } from '../../hooks/core/confirm';
 import { currentToast, toastError, type Toast } from '../../hooks/core/toast';
+import { topmostSheet } from '../../hooks/core/topmostSheet';
 import { useStore } from '../../hooks/core/useStore';
 
 const BRIEF_MS = 3_500;
@@ -21,7 +22,7 @@ function useTopmostSheet(toast: Toast | null): Element | undefined {
   const [sheet, setSheet] = useState<Element>();
   useEffect(() => {
     if (!toast) return;
-    const find = (): void => setSheet([...document.querySelectorAll('dialog[open]')].at(-1));
+    const find = (): void => setSheet(topmostSheet());
     const sheets = new MutationObserver(find);
     sheets.observe(document.body, { childList: true });
     queueMicrotask(find);

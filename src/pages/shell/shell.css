@@ -120,8 +120,8 @@ ion-tab-button:active .tab-mark {
     justify-content: start;
     width: 88px;
     height: auto;
-    padding-top: calc(56px + var(--safe-top));
-    background: url('/mark.svg') center calc(10px + var(--safe-top)) / 36px no-repeat var(--chrome);
+    padding-top: calc(62px + var(--safe-top));
+    background: url('/mark.svg') center calc(13px + var(--safe-top)) / 36px no-repeat var(--chrome);
   }
   .home-wide ion-tab-button {
     flex: none;
@@ -169,4 +169,11 @@ ion-tab-button:active .tab-mark {
 }
 .toast-failure {
   background: var(--danger);
+}
+
+.change-server {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: center;
 }

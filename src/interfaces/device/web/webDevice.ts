@@ -1,4 +1,4 @@
-import type { Device, Push } from '../capabilities';
+import type { CrashReports, Device, Push } from '../capabilities';
 import { listen } from '../listen';
 import { createMemoryStore } from './memoryStore';
 import { webAuthnKey, webBiometrics } from './webAuthn';
@@ -17,6 +17,8 @@ export const noPush: Push = {
   onReceive: () => nothing,
 };
 
+export const noCrashReports: CrashReports = { setUser: nothing, record: nothing };
+
 /** The browser. It never uses a plugin's web fallback, since those write to unencrypted storage. */
 export const webDevice: Device = {
   platform: 'web',
@@ -33,7 +35,7 @@ export const webDevice: Device = {
     onChange: (listener) => listen(window, ['online', 'offline'], () => listener(navigator.onLine)),
   },
   push: noPush,
-  crashReports: { setUser: nothing, record: nothing },
+  crashReports: noCrashReports,
   privacyScreen: {
     async enable() {
       listen(document, ['visibilitychange'], () =>

@@ -1,4 +1,5 @@
 import type { Files } from '../capabilities';
+import { openDocumentFrame } from '../documentFrame';
 
 export const webFiles: Files = {
   async save(name, content) {
@@ -11,13 +12,7 @@ export const webFiles: Files = {
   },
 
   async print(name, html) {
-    const frame = Object.assign(document.createElement('iframe'), { title: name, srcdoc: html });
-    frame.className = 'print-frame';
-    frame.setAttribute('sandbox', 'allow-same-origin allow-modals');
-    await new Promise((loaded) => {
-      frame.addEventListener('load', loaded, { once: true });
-      document.body.append(frame);
-    });
+    const frame = Object.assign(await openDocumentFrame(html), { title: name });
     frame.contentWindow?.addEventListener('afterprint', () => frame.remove());
     frame.contentWindow?.print();
   },

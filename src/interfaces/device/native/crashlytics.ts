@@ -1,0 +1,11 @@
+import { FirebaseCrashlytics } from '@capacitor-firebase/crashlytics';
+import { crashReportOf } from '../../../models/common/crashReport';
+import type { CrashReports } from '../capabilities';
+
+// A report that fails must not become an unhandled rejection, which would be reported in its turn.
+const ignore = (): void => undefined;
+
+export const crashlytics: CrashReports = {
+  setUser: (id) => void FirebaseCrashlytics.setUserId({ userId: id ?? '' }).catch(ignore),
+  record: (error) => void FirebaseCrashlytics.recordException(crashReportOf(error)).catch(ignore),
+};

@@ -1,0 +1,41 @@
+import type { BiometricResult, Biometrics, KeyValueStore, PhoneKey } from '../capabilities';
+import { toBase64Url } from './base64';
+
+const ITEM = 'signing-key';
+const ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
+
+export function createPhoneKey(keychain: KeyValueStore, biometrics: Biometrics): PhoneKey {
+  async function afterPrompt(
+    reason: string,
+    act: () => Promise<string | null>,
+  ): Promise<BiometricResult<string>> {
+    const outcome = await biometrics.verify(reason);
+    if (outcome !== 'passed') return { outcome };
+    const value = await act();
+    return value === null ? { outcome: 'unavailable' } : { outcome, value };
+  }
+
+  return {
+    kind: 'phone',
+    exists: async () => (await keychain.keys()).includes(ITEM),
+    create: (reason) =>
+      afterPrompt(reason, async () => {
+        const { privateKey, publicKey } = await crypto.subtle.generateKey(ALGORITHM, true, [
+          'sign',
+          'verify',
+        ]);
+        await keychain.set(ITEM, JSON.stringify(await crypto.subtle.exportKey('jwk', privateKey)));
+        return toBase64Url(await crypto.subtle.exportKey('spki', publicKey));
+      }),
+    sign: (text, reason) =>
+      afterPrompt(reason, async () => {
+        const stored = await keychain.get(ITEM);
+        if (stored === null) return null;
+        const key = await crypto.subtle.importKey('jwk', JSON.parse(stored) as JsonWebKey, ALGORITHM, false, [
+          'sign',
+        ]);
+        return toBase64Url(await crypto.subtle.sign(ALGORITHM, key, new TextEncoder().encode(text)));
+      }),
+    remove: () => keychain.remove(ITEM),
+  };
+}
