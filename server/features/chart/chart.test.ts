@@ -177,7 +177,7 @@ it('opens a chart of 5,000 items with a page of each kind and every allergy, and
     allergies: { length: 250 },
     clinical_items: { length: 450 },
   });
-  expect(await notes({ offset: 200 })).toMatchObject({ more: true, items: { 0: { title: 'Item 201' } } });
-  expect(await notes({ offset: 4600 })).toMatchObject({ more: false, items: { length: 150 } });
+  expect(await notes({ offset: 200 })).toMatchObject({ next: 400, items: { 0: { title: 'Item 201' } } });
+  expect(await notes({ offset: 4600 })).toMatchObject({ next: null, items: { length: 150 } });
   expect((await notes({ q: 'EFFUSION knee' })).items).toMatchObject([{ title: 'Item 4000' }]);
 });

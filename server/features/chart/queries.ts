@@ -61,7 +61,7 @@ export async function pageOfItems(
           where strpos(lower(concat(title, ' ', detail)), word) = 0)
       order by ${ORDER} limit ${sql.lit(ITEM_PAGE + 1)} offset ${offset}`,
   );
-  return { items: items.slice(0, ITEM_PAGE), more: items.length > ITEM_PAGE };
+  return { items: items.slice(0, ITEM_PAGE), next: items.length > ITEM_PAGE ? offset + ITEM_PAGE : null };
 }
 
 export async function readItem(tx: Tx, id: string): Promise<ClinicalItem | undefined> {

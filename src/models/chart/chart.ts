@@ -33,5 +33,9 @@ export const chart = z.object({
 });
 export type Chart = z.infer<typeof chart>;
 
-export const itemPage = z.object({ items: z.array(clinicalItem), more: z.boolean() });
+export const itemPage = z.object({
+  items: z.array(clinicalItem),
+  /** The offset of the next page, if there is one. */
+  next: z.int().nullable(),
+});
 export type ItemPage = z.infer<typeof itemPage>;

@@ -1,7 +1,8 @@
+import { formatDate } from '../common/formats';
 import { SEX_LABELS } from './demographics';
-import type { Patient, Sex } from './patient';
+import type { Patient } from './patient';
+import type { PatientEntry } from './patientEntry';
 import { formatPhone } from './phoneDisplay';
-import { toTypedDate } from './typedDate';
 
 export const PATIENT_LABELS = {
   first_name: 'First name',
@@ -22,28 +23,27 @@ export const PATIENT_LABELS = {
 
 export type PatientField = keyof typeof PATIENT_LABELS;
 
-/** What the form's controls hold. Sex is blank until someone chooses. */
-export type PatientFormValues = Record<Exclude<PatientField, 'sex' | 'deceased'>, string> & {
-  sex: Sex | '';
-  deceased: boolean;
-};
+export const PATIENT_FIELDS = Object.keys(PATIENT_LABELS) as PatientField[];
+
+/** What the form's controls hold. Sex is missing until someone chooses. */
+export type PatientFormValues = Partial<PatientEntry>;
 
 export function formValuesOf(patient: Partial<Patient>): PatientFormValues {
   return {
     first_name: patient.first_name ?? '',
     last_name: patient.last_name ?? '',
-    date_of_birth: toTypedDate(patient.date_of_birth ?? ''),
-    sex: patient.sex ?? '',
+    date_of_birth: patient.date_of_birth ?? '',
+    sex: patient.sex,
     phone: formatPhone(patient.phone ?? '', patient.phone_extension),
     address_line: patient.address_line ?? '',
     city: patient.city ?? '',
-    region: patient.region ?? '',
+    region: patient.region ?? null,
     postal_code: patient.postal_code ?? '',
     insurance_payer: patient.insurance_payer ?? '',
     insurance_member_id: patient.insurance_member_id ?? '',
     chart_number: patient.chart_number ?? '',
     deceased: patient.deceased ?? false,
-    deceased_on: toTypedDate(patient.deceased_on ?? ''),
+    deceased_on: patient.deceased_on ?? null,
   };
 }
 
@@ -55,9 +55,12 @@ export interface TheirChange {
   clashes: boolean;
 }
 
-function inWords(values: PatientFormValues, field: PatientField): string {
+/** One of a stored patient's details as a person reads it; empty when it is not recorded. */
+export function fieldInWords(values: PatientFormValues, field: PatientField): string {
   if (field === 'deceased') return values.deceased ? 'Yes' : 'No';
-  return (field === 'sex' && values.sex ? SEX_LABELS[values.sex] : values[field]) || 'Removed';
+  if (field === 'sex') return values.sex ? SEX_LABELS[values.sex] : '';
+  const value = values[field] ?? '';
+  return value && (field === 'date_of_birth' || field === 'deceased_on') ? formatDate(value) : value;
 }
 
 /** Brings a colleague's changes into an open form without losing anything that was typed. */
@@ -66,15 +69,13 @@ export function rebaseForm(
   typed: PatientFormValues,
   stored: PatientFormValues,
 ): { values: PatientFormValues; changes: TheirChange[] } {
-  const theirs = (Object.keys(PATIENT_LABELS) as PatientField[]).filter(
-    (field) => stored[field] !== opened[field],
-  );
+  const theirs = PATIENT_FIELDS.filter((field) => stored[field] !== opened[field]);
   const untouched = theirs.filter((field) => typed[field] === opened[field]);
   return {
     values: { ...typed, ...Object.fromEntries(untouched.map((field) => [field, stored[field]])) },
     changes: theirs.map((field) => ({
       field,
-      shown: inWords(stored, field),
+      shown: fieldInWords(stored, field) || 'Removed',
       clashes: !untouched.includes(field) && typed[field] !== stored[field],
     })),
   };

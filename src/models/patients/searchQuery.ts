@@ -1,5 +1,6 @@
 import { generatedChartNumber } from './chartNumber';
-import { foldWords } from './names';
+import { foldName, foldWords } from './names';
+import type { Patient } from './patient';
 import { parseTypedDate } from './typedDate';
 
 /** Everything that the text in the search box could mean. `03071985` is a date and a chart number. */
@@ -52,4 +53,14 @@ export function readSearch(typed: string, today: string): SearchQuery {
     chart_numbers: /^\d+$/.test(text) ? [text, generatedChartNumber(text)] : [text],
     phone: phoneStart(text),
   };
+}
+
+/** A plainer search, over patients that are already loaded, for when the server cannot be asked. */
+export function matchesLoaded(patient: Patient, query: SearchQuery): boolean {
+  const { words, birth_dates, chart_numbers, phone } = query;
+  if (chart_numbers.some((number) => foldName(number) === foldName(patient.chart_number))) return true;
+  if (phone && patient.phone?.startsWith(phone)) return true;
+  const own = [patient.first_name, patient.last_name].flatMap((name) => [foldName(name), ...foldWords(name)]);
+  const dated = birth_dates.length > 0 ? birth_dates.includes(patient.date_of_birth) : words.length > 0;
+  return dated && words.every((word) => own.some((name) => name.startsWith(word)));
 }

@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { addDays } from '../common/calendar';
 import { formatDate } from '../common/formats';
+import { typedFromDate } from '../common/typedDate';
 import { readSearch } from './searchQuery';
-import { parseTypedDate, toTypedDate } from './typedDate';
+import { parseTypedDate } from './typedDate';
 
 const TODAY = '2027-01-05';
 
@@ -53,7 +54,7 @@ describe('typed dates', () => {
       const anyDate = fc.integer({ min: 0, max: 45_000 }).map((days) => addDays(TODAY, -days));
       fc.assert(
         fc.property(anyDate, (date) => {
-          expect(parseTypedDate(toTypedDate(date), TODAY)).toBe(date);
+          expect(parseTypedDate(typedFromDate(date), TODAY)).toBe(date);
           expect(parseTypedDate(formatDate(date), TODAY)).toBe(date);
         }),
         { seed: 5 },

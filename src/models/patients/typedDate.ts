@@ -47,8 +47,3 @@ export function parseTypedDate(
   }
   return null;
 }
-
-/** `03/07/1985`, as a form shows a date for editing. */
-export function toTypedDate(date: string): string {
-  return date.replace(/^(\d{4})-(\d{2})-(\d{2})$/, '$2/$3/$1');
-}

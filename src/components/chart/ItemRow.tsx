@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { isRetracted, type ClinicalItem } from '../../models/chart/clinicalItem';
+import { describeEnd, describeOrigin, endLabel } from '../../models/chart/itemText';
+import { formatReading } from '../../models/chart/vitals';
+import { Chip } from '../kit/Chip';
+import { classes } from '../kit/classes';
+import { Row } from '../kit/Row';
+import './items.css';
+
+interface ItemRowProps {
+  item: ClinicalItem;
+  timeZone: string;
+  onOpen: (item: ClinicalItem) => void;
+}
+
+// Enough to fill the two lines that a note's preview shows.
+const PREVIEW_LENGTH = 400;
+
+/** A clinical item with its date and source. */
+export function ItemRow({ item, timeZone, onOpen }: ItemRowProps): ReactNode {
+  const isNote = item.kind === 'note';
+  const ended = describeEnd(item, timeZone);
+  return (
+    <Row
+      className={classes(
+        isRetracted(item) && 'item-retracted',
+        item.kind === 'allergy' && item.active && !item.asserts_none && 'item-allergy',
+      )}
+      title={(item.kind === 'vital' && formatReading(item)) || item.title}
+      muted={!item.active}
+      end={!item.active && <Chip>{endLabel(item)}</Chip>}
+      onClick={() => onOpen(item)}
+    >
+      {item.detail && (
+        <div className={classes('item-detail', isNote && 'item-preview')}>
+          {isNote ? item.detail.slice(0, PREVIEW_LENGTH) : item.detail}
+        </div>
+      )}
+      <div className="item-origin">{describeOrigin(item, timeZone)}</div>
+      {ended && <div className="item-origin">{ended}</div>}
+    </Row>
+  );
+}

@@ -1,0 +1,59 @@
+.patient-banner {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 2px;
+  padding: 10px var(--gutter);
+  background: var(--surface);
+}
+.banner-name,
+.patient-row-name {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 2px var(--space-2);
+}
+.banner-name h2 {
+  font-size: 1.25rem;
+  font-weight: 700;
+  line-height: 1.25;
+}
+.banner-facts {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0 var(--space-3);
+  font-size: var(--text-small);
+  font-weight: 600;
+}
+.banner-label {
+  font-weight: 400;
+}
+.banner-facts .banner-label {
+  color: var(--ink-soft);
+}
+.banner-allergies {
+  display: flex;
+  gap: 6px;
+  margin-top: 6px;
+  padding: 5px var(--space-2);
+  border-radius: var(--radius-mark);
+  font-size: var(--text-small);
+  font-weight: 650;
+}
+.banner-allergies ion-icon {
+  flex: none;
+  width: 1.25em;
+  height: 1.4em;
+}
+.banner-allergies-danger {
+  background: var(--danger-soft);
+  color: var(--danger);
+}
+.banner-allergies-caution {
+  background: var(--caution-soft);
+  color: var(--caution);
+}
+.banner-allergies-neutral {
+  background: var(--ground);
+  color: var(--ink-soft);
+  font-weight: 500;
+}

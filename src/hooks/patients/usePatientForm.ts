@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { call } from '../../interfaces/api/client';
+import { createPatient, getPatient, updatePatient } from '../../interfaces/contract/patients';
+import { AppError, conflict } from '../../models/common/errors';
+import type { Patient } from '../../models/patients/patient';
+import { patientEntry, type PatientDetails, type PatientEntry } from '../../models/patients/patientEntry';
+import { formValuesOf, rebaseForm, type TheirChange } from '../../models/patients/patientForm';
+import { parseTypedDate } from '../../models/patients/typedDate';
+import { useApiMutation } from '../core/useApiMutation';
+import { useAppForm, type AppForm } from '../core/useAppForm';
+import { useClock } from '../core/useClock';
+import { fetchDuplicates, useDuplicates } from './useDuplicates';
+
+export type PatientForm = AppForm<PatientEntry, PatientDetails>;
+
+/** Adding a patient. Nobody saves a likely duplicate without having been shown it. */
+export function useNewPatientForm(onSaved: (patient: Patient) => void): {
+  form: PatientForm;
+  duplicates: Patient[];
+} {
+  const { today } = useClock();
+  const create = useApiMutation(createPatient);
+  const [attempted, setAttempted] = useState<{ id: string; found: Patient[] }>();
+  const form = useAppForm({ schema: patientEntry(today), defaultValues: formValuesOf({}), save, onSaved });
+  const [first_name, last_name, born] = useWatch({
+    control: form.control,
+    name: ['first_name', 'last_name', 'date_of_birth'],
+  });
+  // After a lost reply the patient may exist already, and is no duplicate of itself.
+  const duplicates = useDuplicates(
+    { first_name, last_name, date_of_birth: parseTypedDate(born, today) ?? undefined },
+    attempted?.id,
+  );
+
+  async function save(details: PatientDetails, id: string): Promise<Patient> {
+    const seen = [...duplicates, ...(attempted?.found ?? [])];
+    const found = await fetchDuplicates(details, id);
+    setAttempted({ id, found });
+    if (found.some((patient) => !seen.some((shown) => shown.id === patient.id))) {
+      throw conflict('possible_duplicate', 'Not saved yet. Check the possible duplicate below.');
+    }
+    return create.mutateAsync({ body: { ...details, id } });
+  }
+
+  return { form, duplicates };
+}
+
+/** Editing a patient. When a colleague saved first, their changes join the form and are shown for review. */
+export function useEditPatientForm(
+  patient: Patient,
+  onSaved: () => void,
+): { form: PatientForm; theirs: TheirChange[] } {
+  const { today } = useClock();
+  const update = useApiMutation(updatePatient, { invalidates: ['schedule', 'prescriptions', 'messages'] });
+  const [opened, setOpened] = useState(patient);
+  const [theirs, setTheirs] = useState<TheirChange[]>([]);
+  const form = useAppForm({
+    schema: patientEntry(today),
+    defaultValues: formValuesOf(patient),
+    save,
+    onSaved,
+  });
+  const params = { id: opened.id };
+
+  async function save(details: PatientDetails): Promise<Patient> {
+    try {
+      return await update.mutateAsync({ params, body: { ...details, version: opened.version } });
+    } catch (error) {
+      if (!(error instanceof AppError) || error.code !== 'version_conflict') throw error;
+      const stored = await call(getPatient, { params });
+      const { values, changes } = rebaseForm(formValuesOf(opened), form.getValues(), formValuesOf(stored));
+      form.reset(values, { keepDefaultValues: true, keepSubmitCount: true });
+      setOpened(stored);
+      setTheirs(changes);
+      throw conflict(error.code, 'Not saved yet. Someone else changed this patient while you were editing.');
+    }
+  }
+
+  return { form, theirs };
+}

@@ -1,0 +1,93 @@
+import { add } from 'ionicons/icons';
+import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { ItemRow } from '../../components/chart/ItemRow';
+import { Button } from '../../components/kit/Button';
+import { LoadMore } from '../../components/kit/QueryView';
+import { List } from '../../components/kit/Row';
+import { SearchBox } from '../../components/kit/SearchBox';
+import { Section } from '../../components/kit/Section';
+import { EmptyState, Failure, Skeleton } from '../../components/kit/States';
+import { useChartItems } from '../../hooks/chart/useChartItems';
+import { useClock } from '../../hooks/core/useClock';
+import type { Chart } from '../../models/chart/chart';
+import type { ClinicalItem, ItemKind } from '../../models/chart/clinicalItem';
+import { NoAllergies } from './NoAllergies';
+import { ItemSheet } from './ItemSheet';
+import { KINDS } from './kinds';
+import { VitalsList } from './VitalsList';
+import './chart.css';
+
+const EntrySheet = lazy(async () => ({ default: (await import('./EntrySheet')).EntrySheet }));
+
+export function ClinicalTab({ chart, kind }: { chart: Chart; kind: ItemKind }): ReactNode {
+  const { timeZone } = useClock();
+  const [typed, setTyped] = useState('');
+  const [opened, setOpened] = useState<ClinicalItem>();
+  const [entry, setEntry] = useState<{ old?: ClinicalItem }>();
+  const { items, incomplete, retry, more } = useChartItems(chart, kind, typed);
+  const { tab, noun, empty } = KINDS[kind];
+
+  const rows = (listed: ClinicalItem[]): ReactNode => (
+    <List>
+      {listed.map((item) => (
+        <ItemRow key={item.id} item={item} timeZone={timeZone} onOpen={setOpened} />
+      ))}
+    </List>
+  );
+  const current = kind === 'note' || kind === 'vital' ? items : items.filter(({ active }) => active);
+  const past = items.filter((item) => !current.includes(item));
+
+  function currentItems(): ReactNode {
+    if (current.length > 0)
+      return kind === 'vital' ? <VitalsList items={current} rows={rows} /> : rows(current);
+    if (kind === 'allergy') return <NoAllergies chart={chart} rows={rows} />;
+    if (incomplete) return !retry && <Skeleton rows={2} />;
+    if (typed) return <EmptyState compact title="No notes match." />;
+    return <EmptyState compact title={past.length > 0 ? `No active ${tab.toLowerCase()}.` : empty} />;
+  }
+
+  return (
+    <>
+      {kind === 'note' ? (
+        <Section
+          className="notes"
+          note="Notes come from your practice’s charting system, and are read-only here."
+        >
+          <SearchBox label="Search notes" value={typed} onChange={setTyped} />
+          {currentItems()}
+        </Section>
+      ) : (
+        <Section
+          title={kind === 'vital' ? 'Latest' : 'Active'}
+          action={
+            <Button small kind="quiet" icon={add} onClick={() => setEntry({})}>
+              {kind === 'vital' ? 'Record vitals' : `Add ${noun}`}
+            </Button>
+          }
+        >
+          {currentItems()}
+        </Section>
+      )}
+      {past.length > 0 && <Section title="Past">{rows(past)}</Section>}
+      {retry && <Failure compact title={`Couldn’t load older ${tab.toLowerCase()}`} onRetry={retry} />}
+      <LoadMore query={more}>Show older</LoadMore>
+      {opened && (
+        <ItemSheet
+          item={opened}
+          onClose={() => setOpened(undefined)}
+          onCorrect={(old) => setEntry({ old })}
+        />
+      )}
+      <Suspense>
+        {entry && (
+          <EntrySheet
+            patient={chart.patient}
+            kind={kind}
+            old={entry.old}
+            onClose={() => setEntry(undefined)}
+          />
+        )}
+      </Suspense>
+    </>
+  );
+}

@@ -1,0 +1,142 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { Form, SubmitButton } from '../../components/kit/Form';
+import { NumberField, TextAreaField, TextField } from '../../components/kit/FormFields';
+import { Choices } from '../../components/kit/Segments';
+import { Sheet } from '../../components/kit/Sheet';
+import { useItemForm, useVitalsForm } from '../../hooks/chart/useEntryForms';
+import { toast } from '../../hooks/core/toast';
+import type { ClinicalItem, ItemKind } from '../../models/chart/clinicalItem';
+import { VITAL_NAMES, VITALS, type VitalName } from '../../models/chart/vitals';
+import { correctableVital } from '../../models/chart/vitalsForm';
+import { formatDate } from '../../models/common/formats';
+import { bannerName } from '../../models/patients/names';
+import type { PatientIdentity } from '../../models/patients/patient';
+import { ENTRY, isListed, KINDS, type ListedKind } from './kinds';
+
+interface EntryProps {
+  patient: PatientIdentity;
+  /** The item being corrected, if this is not a new one. */
+  old?: ClinicalItem;
+  onClose: () => void;
+}
+
+function entryOf({ patient, old, onClose }: EntryProps, saved: string) {
+  return {
+    patient_id: patient.id,
+    old,
+    onSaved(): void {
+      toast(saved);
+      onClose();
+    },
+  };
+}
+
+// The sheet may cover the banner, and nobody should chart without seeing whose chart it is.
+function Whose({ patient }: { patient: PatientIdentity }): ReactNode {
+  return (
+    <p className="entry-patient">
+      <strong>{bannerName(patient)}</strong> · {formatDate(patient.date_of_birth)}
+    </p>
+  );
+}
+
+function ItemEntry({ kind, ...props }: EntryProps & { kind: ListedKind }): ReactNode {
+  const form = useItemForm(kind, entryOf(props, 'Saved to the chart'));
+  const wording = ENTRY[kind];
+  return (
+    <Sheet
+      title={`${props.old ? 'Edit' : 'Add'} ${KINDS[kind].noun}`}
+      form={form}
+      onClose={props.onClose}
+      pinned={<Whose patient={props.patient} />}
+      footer={<SubmitButton form={form}>Save</SubmitButton>}
+    >
+      <Form form={form} padded>
+        <TextField
+          form={form}
+          name="title"
+          label={wording.title}
+          hint={`For example, ${wording.example}`}
+          autoFocus
+        />
+        <TextAreaField form={form} name="detail" label={wording.detail} optional rows={2} />
+        {kind === 'problem' && (
+          <TextField form={form} name="code" label="ICD-10 code" optional autoCapitalize="characters" />
+        )}
+        {kind === 'medication' && (
+          <p className="quiet">This records what the patient takes. It does not prescribe it.</p>
+        )}
+      </Form>
+    </Sheet>
+  );
+}
+
+function VitalField({ form, name }: { form: ReturnType<typeof useVitalsForm>; name: VitalName }): ReactNode {
+  const { title, units } = VITALS[name];
+  const { field: unit } = useController({ control: form.control, name: `${name}.unit` });
+  if (name === 'blood_pressure') {
+    return (
+      <>
+        <NumberField
+          form={form}
+          name="blood_pressure.value"
+          label="Systolic"
+          unit={unit.value}
+          inputMode="numeric"
+        />
+        <NumberField
+          form={form}
+          name="blood_pressure.diastolic"
+          label="Diastolic"
+          unit={unit.value}
+          inputMode="numeric"
+        />
+      </>
+    );
+  }
+  if (units.length === 1)
+    return <NumberField form={form} name={`${name}.value`} label={title} unit={unit.value} />;
+  return (
+    <div className="vital-with-units">
+      <NumberField form={form} name={`${name}.value`} label={title} />
+      <Choices
+        label={`${title} unit`}
+        options={units.map((value) => ({ value, label: value }))}
+        value={unit.value}
+        onChange={unit.onChange}
+      />
+    </div>
+  );
+}
+
+function VitalsEntry(props: EntryProps): ReactNode {
+  const form = useVitalsForm(entryOf(props, 'Vitals saved'));
+  const only = props.old && correctableVital(props.old);
+  // Those with a choice of unit take a whole line, so the others go first and pair up.
+  const names = only
+    ? [only]
+    : VITAL_NAMES.toSorted((a, b) => VITALS[a].units.length - VITALS[b].units.length);
+  return (
+    <Sheet
+      title={only ? 'Edit reading' : 'Record vitals'}
+      form={form}
+      onClose={props.onClose}
+      pinned={<Whose patient={props.patient} />}
+      footer={<SubmitButton form={form}>Save</SubmitButton>}
+    >
+      <Form form={form} padded>
+        <div className="vital-fields">
+          {names.map((name) => (
+            <VitalField key={name} form={form} name={name} />
+          ))}
+        </div>
+      </Form>
+    </Sheet>
+  );
+}
+
+/** Bedside entry, and the correction of an earlier one. */
+export function EntrySheet({ kind, ...props }: EntryProps & { kind: ItemKind }): ReactNode {
+  return isListed(kind) ? <ItemEntry kind={kind} {...props} /> : <VitalsEntry {...props} />;
+}

@@ -1,0 +1,40 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { useParams } from 'react-router-dom';
+import { Page } from '../../components/kit/Page';
+import { QueryView } from '../../components/kit/QueryView';
+import { PatientBanner } from '../../components/patients/PatientBanner';
+import { useClock } from '../../hooks/core/useClock';
+import { useChart } from '../../hooks/patients/useChart';
+import type { Chart } from '../../models/chart/chart';
+
+type Frame = (props: Omit<ComponentProps<typeof Page>, 'title' | 'pinned'>) => ReactNode;
+
+interface ChartPageProps {
+  title: string;
+  /** Given the chart, and a function that puts content on a page under the patient's banner. */
+  View: (props: ChartViewProps) => ReactNode;
+}
+
+export interface ChartViewProps {
+  chart: Chart;
+  frame: Frame;
+}
+
+/** A screen about the patient in the address. Nothing of the screen exists until that chart has loaded. */
+export function ChartPage({ title, View }: ChartPageProps): ReactNode {
+  const query = useChart(useParams().id);
+  const { today } = useClock();
+  const chart = query.data;
+  const frame: Frame = ({ children, ...page }) => (
+    <Page
+      {...page}
+      title={title}
+      pinned={chart && <PatientBanner patient={chart.patient} allergies={chart} today={today} />}
+    >
+      <QueryView query={query} what="the chart">
+        {() => children}
+      </QueryView>
+    </Page>
+  );
+  return chart ? <View key={chart.patient.id} chart={chart} frame={frame} /> : frame({ children: null });
+}

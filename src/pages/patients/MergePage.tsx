@@ -1,0 +1,134 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../components/kit/Button';
+import { Callout } from '../../components/kit/Callout';
+import { List } from '../../components/kit/Row';
+import { Section } from '../../components/kit/Section';
+import { PatientRow } from '../../components/patients/PatientRow';
+import { confirm } from '../../hooks/core/confirm';
+import { toast } from '../../hooks/core/toast';
+import { useClock } from '../../hooks/core/useClock';
+import { useNavigation } from '../../hooks/core/useNavigation';
+import { useDuplicates, useMergePatients } from '../../hooks/patients/useDuplicates';
+import { NOT_RECORDED } from '../../models/common/formats';
+import { mayBeSamePerson } from '../../models/patients/duplicates';
+import { detailsGained } from '../../models/patients/merge';
+import { fullName } from '../../models/patients/names';
+import type { Patient } from '../../models/patients/patient';
+import {
+  fieldInWords,
+  formValuesOf,
+  PATIENT_FIELDS,
+  PATIENT_LABELS,
+} from '../../models/patients/patientForm';
+import { ChartPage, type ChartViewProps } from './ChartPage';
+import { PatientPicker } from './PatientPicker';
+import './patientPages.css';
+
+function Comparison({ kept, duplicate }: { kept: Patient; duplicate: Patient }): ReactNode {
+  const [merged, other] = [
+    formValuesOf({ ...kept, ...detailsGained(kept, duplicate) }),
+    formValuesOf(duplicate),
+  ];
+  return (
+    <table className="comparison">
+      <thead>
+        <tr>
+          <td />
+          <th scope="col">After merging</th>
+          <th scope="col">Duplicate</th>
+        </tr>
+      </thead>
+      <tbody>
+        {PATIENT_FIELDS.map((field) => {
+          const [result, theirs] = [fieldInWords(merged, field), fieldInWords(other, field)];
+          return (
+            (result || theirs) && (
+              <tr key={field}>
+                <th scope="row">{PATIENT_LABELS[field]}</th>
+                <td>{result || NOT_RECORDED}</td>
+                <td>{theirs && theirs !== result ? <del>{theirs}</del> : theirs || NOT_RECORDED}</td>
+              </tr>
+            )
+          );
+        })}
+      </tbody>
+    </table>
+  );
+}
+
+function Merge({ chart: { patient }, frame }: ChartViewProps): ReactNode {
+  const navigation = useNavigation();
+  const { today } = useClock();
+  const likely = useDuplicates(patient, patient.id);
+  const merge = useMergePatients();
+  const [chosen, setChosen] = useState<Patient>();
+  const duplicate = chosen?.id === patient.id ? undefined : chosen;
+
+  async function mergeIn(other: Patient): Promise<void> {
+    const sure = await confirm({
+      title: 'Merge these charts?',
+      message: `${fullName(other)} (${other.chart_number}) becomes part of ${fullName(patient)} (${patient.chart_number}). This cannot be undone.`,
+      action: 'Merge',
+      danger: true,
+    });
+    if (!sure) return;
+    const onSuccess = (): void => {
+      toast('Charts merged');
+      navigation.back();
+    };
+    merge.mutate({ params: { id: patient.id }, body: { duplicate_id: other.id } }, { onSuccess });
+  }
+
+  return frame({
+    footer: (
+      <Button
+        kind="primary"
+        needsConnection
+        disabled={!duplicate}
+        busy={merge.isPending}
+        onClick={() => duplicate && void mergeIn(duplicate)}
+      >
+        Merge into this chart
+      </Button>
+    ),
+    children: (
+      <>
+        <Section
+          padded
+          note="This chart is kept, and shows both histories. Signed prescriptions do not change. The duplicate’s chart number leads here afterwards."
+        >
+          <PatientPicker
+            label="Duplicate chart"
+            canAdd={false}
+            value={chosen}
+            onChange={setChosen}
+            error={chosen && !duplicate ? 'That is this chart. Choose its duplicate.' : undefined}
+          />
+        </Section>
+        {duplicate && !mayBeSamePerson(patient, duplicate) && (
+          <Callout alert tone="caution" title="These look like different people">
+            Their names or birth dates differ by more than a slip.
+          </Callout>
+        )}
+        {duplicate && (
+          <Section title="Details">
+            <Comparison kept={patient} duplicate={duplicate} />
+          </Section>
+        )}
+        {!duplicate && likely.length > 0 && (
+          <Section title="Possible duplicates">
+            <List>
+              {likely.map((other) => (
+                <PatientRow key={other.id} patient={other} today={today} onPick={setChosen} />
+              ))}
+            </List>
+          </Section>
+        )}
+      </>
+    ),
+  });
+}
+
+export function MergePage(): ReactNode {
+  return <ChartPage title="Merge a duplicate" View={Merge} />;
+}

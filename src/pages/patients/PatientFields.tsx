@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { FieldRow } from '../../components/kit/Field';
+import {
+  CheckboxField,
+  ChoiceField,
+  DateField,
+  SelectField,
+  TextField,
+} from '../../components/kit/FormFields';
+import { Section } from '../../components/kit/Section';
+import type { PatientForm } from '../../hooks/patients/usePatientForm';
+import { SEX_LABELS } from '../../models/patients/demographics';
+import { PATIENT_LABELS, type PatientField } from '../../models/patients/patientForm';
+import { US_STATES } from '../../models/patients/usStates';
+
+const optionsOf = (labels: Record<string, string>): { value: string; label: string }[] =>
+  Object.entries(labels).map(([value, label]) => ({ value, label }));
+
+const NAME = { autoCapitalize: 'words', autoCorrect: 'off', spellCheck: false };
+
+interface PatientFieldsProps {
+  form: PatientForm;
+  /** Adds what only an existing patient can be: deceased. */
+  existing?: boolean;
+  /** Shown under the name and birth date. */
+  children?: ReactNode;
+}
+
+export function PatientFields({ form, existing, children }: PatientFieldsProps): ReactNode {
+  const [region, deceased] = useWatch({ control: form.control, name: ['region', 'deceased'] });
+  const field = (name: PatientField) => ({ form, name, label: PATIENT_LABELS[name] });
+  // An imported address may lie abroad, and saving the form must not lose its region.
+  const regions = region && !(region in US_STATES) ? { [region]: region, ...US_STATES } : US_STATES;
+  return (
+    <>
+      <Section padded>
+        <FieldRow>
+          <TextField {...field('first_name')} {...NAME} />
+          <TextField {...field('last_name')} {...NAME} />
+        </FieldRow>
+        <DateField {...field('date_of_birth')} />
+        {children}
+        <ChoiceField {...field('sex')} options={optionsOf(SEX_LABELS)} />
+      </Section>
+      <Section padded title="Contact" note="A controlled prescription needs the whole address.">
+        <TextField
+          {...field('phone')}
+          optional
+          type="tel"
+          hint="With its area code, and x45 for an extension"
+        />
+        <TextField {...field('address_line')} optional autoCapitalize="words" />
+        <TextField {...field('city')} optional autoCapitalize="words" />
+        <FieldRow>
+          <SelectField {...field('region')} optional options={optionsOf(regions)} />
+          <TextField {...field('postal_code')} optional inputMode="numeric" />
+        </FieldRow>
+      </Section>
+      <Section padded title="Insurance">
+        <TextField {...field('insurance_payer')} optional autoCapitalize="words" />
+        <TextField {...field('insurance_member_id')} optional autoCapitalize="characters" />
+      </Section>
+      <Section padded title="Record">
+        <TextField
+          {...field('chart_number')}
+          optional={!existing}
+          hint={existing ? undefined : 'Leave it blank to have one generated'}
+          autoCapitalize="characters"
+        />
+        {existing && (
+          <CheckboxField {...field('deceased')} hint="Flags visits and requests, and blocks signing" />
+        )}
+        {deceased && <DateField {...field('deceased_on')} optional />}
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { callOutline, gitMergeOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { Fact, Facts } from '../../components/kit/Facts';
+import { Icon } from '../../components/kit/Icon';
+import { List, Row } from '../../components/kit/Row';
+import { Section } from '../../components/kit/Section';
+import { useClock } from '../../hooks/core/useClock';
+import { useViewer } from '../../hooks/core/useViewer';
+import type { Chart } from '../../models/chart/chart';
+import type { ItemKind } from '../../models/chart/clinicalItem';
+import { formatDate } from '../../models/common/formats';
+import { formatAddress } from '../../models/patients/demographics';
+import type { Patient } from '../../models/patients/patient';
+import { formatPhone, phoneLink } from '../../models/patients/phoneDisplay';
+import { AtAGlance } from '../chart/AtAGlance';
+
+function Demographics({ patient }: { patient: Patient }): ReactNode {
+  const { phone, phone_extension, deceased_on } = patient;
+  return (
+    <Section title="Demographics">
+      <Facts>
+        <Fact wide label="Phone">
+          {phone && (
+            <a className="call-link" href={phoneLink(phone, phone_extension)}>
+              {formatPhone(phone, phone_extension)}
+              <Icon icon={callOutline} />
+            </a>
+          )}
+        </Fact>
+        <Fact wide label="Address">
+          {formatAddress(patient)}
+        </Fact>
+        <Fact label="Insurance">{patient.insurance_payer}</Fact>
+        <Fact label="Member ID">{patient.insurance_member_id}</Fact>
+        {patient.deceased && <Fact label="Date of death">{deceased_on && formatDate(deceased_on)}</Fact>}
+      </Facts>
+    </Section>
+  );
+}
+
+/** The chart's first tab: who the patient is, and what is going on with them. */
+export function PatientInfo({
+  chart,
+  onShow,
+}: {
+  chart: Chart;
+  onShow: (kind: ItemKind) => void;
+}): ReactNode {
+  const { patient, merged_chart_numbers } = chart;
+  const clock = useClock();
+  const { me } = useViewer();
+  return (
+    <>
+      <Demographics patient={patient} />
+      <AtAGlance chart={chart} onShow={onShow} />
+      <Section title="Record">
+        <Facts>
+          <Fact label="Added">{clock.date(patient.created_at)}</Fact>
+          <Fact label="Source">{patient.source ?? 'Entered here'}</Fact>
+          {merged_chart_numbers.length > 0 && (
+            <Fact label="Merged charts">{merged_chart_numbers.join(', ')}</Fact>
+          )}
+        </Facts>
+        {me.is_admin && (
+          <List>
+            <Row icon={gitMergeOutline} title="Merge a duplicate" to={`patient/${patient.id}/merge`} />
+          </List>
+        )}
+      </Section>
+    </>
+  );
+}

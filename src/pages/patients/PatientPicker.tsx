@@ -1,0 +1,93 @@
+import { personAddOutline, searchOutline } from 'ionicons/icons';
+import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { Button } from '../../components/kit/Button';
+import { Field } from '../../components/kit/Field';
+import { Icon } from '../../components/kit/Icon';
+import { Sheet } from '../../components/kit/Sheet';
+import { PatientFlags } from '../../components/patients/PatientFlags';
+import { useViewer } from '../../hooks/core/useViewer';
+import { formatDate } from '../../models/common/formats';
+import { listName } from '../../models/patients/names';
+import type { Patient, PatientIdentity } from '../../models/patients/patient';
+import { PatientResults, PatientSearchBox } from './PatientResults';
+import './patientPages.css';
+
+const NewPatientSheet = lazy(async () => ({ default: (await import('./NewPatientSheet')).NewPatientSheet }));
+
+interface PatientPickerProps {
+  value: PatientIdentity | null | undefined;
+  onChange: (patient: Patient) => void;
+  error?: string;
+  label?: string;
+  /** The form's name for the field, by which its error summary finds it. */
+  name?: string;
+  optional?: boolean;
+  /** False where a patient who is not yet known would make no sense. */
+  canAdd?: boolean;
+}
+
+/** A form field that chooses a patient by search. Staff can add a new one without leaving the form. */
+export function PatientPicker({
+  value,
+  onChange,
+  label = 'Patient',
+  name = 'patient_id',
+  canAdd = true,
+  ...field
+}: PatientPickerProps): ReactNode {
+  const [step, setStep] = useState<'closed' | 'searching' | 'adding'>('closed');
+  const [typed, setTyped] = useState('');
+  const mayAdd = useViewer().me.role === 'staff' && canAdd;
+
+  function pick(patient: Patient): void {
+    setStep('closed');
+    setTyped('');
+    onChange(patient);
+  }
+
+  return (
+    <>
+      <Field {...{ label, name }} {...field}>
+        {({ className, ...control }) => (
+          <button
+            type="button"
+            {...control}
+            className={`${className} patient-picker`}
+            aria-haspopup="dialog"
+            aria-label={value ? `${label}: ${listName(value)}` : undefined}
+            onClick={() => setStep('searching')}
+          >
+            {value ? (
+              <span>
+                <strong>{listName(value)}</strong> <PatientFlags patient={value} />
+                <small className="quiet">{`${formatDate(value.date_of_birth)} · ${value.chart_number}`}</small>
+              </span>
+            ) : (
+              <span className="patient-picker-blank">Choose a patient</span>
+            )}
+            <Icon icon={searchOutline} />
+          </button>
+        )}
+      </Field>
+      <Sheet
+        tall
+        title="Choose a patient"
+        open={step === 'searching'}
+        onClose={() => setStep('closed')}
+        pinned={<PatientSearchBox autoFocus value={typed} onChange={setTyped} />}
+        footer={
+          mayAdd && (
+            <Button icon={personAddOutline} needsConnection onClick={() => setStep('adding')}>
+              Add new patient
+            </Button>
+          )
+        }
+      >
+        <PatientResults typed={typed} onPick={pick} />
+      </Sheet>
+      <Suspense>
+        {step === 'adding' && <NewPatientSheet onPick={pick} onClose={() => setStep('searching')} />}
+      </Suspense>
+    </>
+  );
+}

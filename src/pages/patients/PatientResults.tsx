@@ -1,0 +1,90 @@
+import { peopleOutline, searchOutline } from 'ionicons/icons';
+import type { ComponentProps, ReactNode } from 'react';
+import { LoadMore, QueryView } from '../../components/kit/QueryView';
+import { List } from '../../components/kit/Row';
+import { SearchBox } from '../../components/kit/SearchBox';
+import { Section } from '../../components/kit/Section';
+import { EmptyState } from '../../components/kit/States';
+import { PatientRow } from '../../components/patients/PatientRow';
+import { useClock } from '../../hooks/core/useClock';
+import { useViewer } from '../../hooks/core/useViewer';
+import { usePatientSearch } from '../../hooks/patients/usePatientSearch';
+import { formatCount } from '../../models/common/formats';
+import {
+  SEARCH_LIMIT,
+  type ListedPatient,
+  type Patient,
+  type PatientList,
+} from '../../models/patients/patient';
+
+export function PatientSearchBox(props: Omit<ComponentProps<typeof SearchBox>, 'label'>): ReactNode {
+  return <SearchBox label="Search patients" placeholder="Name, birth date, chart or phone" {...props} />;
+}
+
+function summaryOf({ items, more, approximate }: PatientList, loadedOnly: boolean): string {
+  if (loadedOnly) return 'Among the patients already loaded';
+  if (more)
+    return `First ${SEARCH_LIMIT} ${approximate ? 'similar names' : 'matches'}. There are more, so keep typing.`;
+  return approximate ? 'No exact match. Similar names:' : formatCount(items.length, 'match', 'matches');
+}
+
+interface PatientResultsProps {
+  typed: string;
+  /** Without it, a row opens the chart. */
+  onPick?: (patient: Patient) => void;
+}
+
+export function PatientResults({ typed, onPick }: PatientResultsProps): ReactNode {
+  const { q, query, rest, loadedOnly } = usePatientSearch(typed);
+  const { today } = useClock();
+  const { me } = useViewer();
+
+  const group = (title: ReactNode, patients: ListedPatient[]): ReactNode =>
+    patients.length > 0 && (
+      <Section title={title}>
+        <List>
+          {patients.map((patient) => (
+            <PatientRow key={patient.id} {...{ patient, today, onPick }} />
+          ))}
+        </List>
+      </Section>
+    );
+
+  const empty = q ? (
+    <EmptyState
+      icon={searchOutline}
+      title={loadedOnly ? 'Needs a connection' : 'No patients match.'}
+      hint={
+        loadedOnly
+          ? 'Nobody matches among the patients already loaded.'
+          : 'Try part of the name, the birth date or the phone number.'
+      }
+    />
+  ) : (
+    <EmptyState
+      icon={peopleOutline}
+      title="No patients yet."
+      hint={
+        me.role === 'staff'
+          ? 'Add one, or have an administrator import your charts in Settings.'
+          : 'Staff can add patients, and an administrator can import your charts.'
+      }
+    />
+  );
+
+  return (
+    <QueryView query={query} what="patients" empty={empty}>
+      {(list) =>
+        q ? (
+          group(<span role="status">{summaryOf(list, loadedOnly)}</span>, list.items)
+        ) : (
+          <>
+            {group('Recent', list.items.slice(0, list.recent))}
+            {group('A to Z', list.items.slice(list.recent))}
+            <LoadMore query={rest} />
+          </>
+        )
+      }
+    </QueryView>
+  );
+}

@@ -1,0 +1,75 @@
+.chart-tabs {
+  position: sticky;
+  top: 0;
+  z-index: 2;
+  border: solid var(--line);
+  border-width: 0 var(--sheet-edge) 1px;
+}
+.chart-tabs .segments button {
+  padding-inline: 4px;
+}
+.patient-detail > .page-footer > .button {
+  flex: 1 1 auto;
+  padding-inline: var(--space-2);
+}
+
+.call-link {
+  display: inline-flex;
+  align-items: center;
+  gap: var(--space-2);
+  /* A thumb-sized target that takes the room of one line. */
+  min-height: var(--target);
+  margin-block: -11px;
+  font-weight: 600;
+  text-decoration: none;
+}
+.call-link:active {
+  opacity: 0.6;
+}
+
+.patient-picker {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: var(--space-2);
+  cursor: pointer;
+}
+.patient-picker small {
+  display: block;
+}
+.patient-picker > ion-icon {
+  flex: none;
+  color: var(--accent);
+  font-size: 20px;
+}
+.patient-picker-blank {
+  color: var(--ink-soft);
+}
+
+.duplicates {
+  overflow: clip;
+  border: 1px solid var(--caution);
+  border-radius: var(--radius-control);
+}
+.duplicates .callout {
+  margin: 0;
+  border-radius: 0;
+}
+
+.comparison {
+  width: 100%;
+  table-layout: fixed;
+  font-size: var(--text-small);
+}
+.comparison :is(th, td) {
+  padding: var(--space-2) 0 var(--space-2) var(--gutter);
+  text-align: start;
+  vertical-align: top;
+}
+.comparison tbody tr {
+  border-top: 1px solid var(--line);
+}
+.comparison :is(tbody th, del) {
+  color: var(--ink-soft);
+  font-weight: 400;
+}
