@@ -1,3 +1,22 @@
+import { receivePharmacyReply } from '../../../src/interfaces/contract/transmission';
+import { pharmacyConnection } from '../../gateways/pharmacy/settings';
 import type { Feature } from '../../http/feature';
+import { manualRoute } from '../../http/route';
+import { scheduled, worker } from '../../jobs/worker';
+import { resumeSending, sendDue } from './dispatch';
+import { receiveReply } from './inbound';
+import { sendDueJob } from './outbox';
 
-export const transmissionFeature: Feature = { routes: [] };
+export const transmissionFeature: Feature = {
+  routes: [manualRoute(receivePharmacyReply, ({ platform, request }) => receiveReply(platform, request))],
+  workers: [
+    worker(sendDueJob, ({ platform, data, signal }) => sendDue(platform, data.practice_id, signal), { localConcurrency: 3 }),
+    scheduled('pharmacy-resume', '* * * * *', resumeSending),
+  ],
+  async start(platform) {
+    if (platform.settings.PHARMACY_URL && pharmacyConnection(platform.settings) === 'none') {
+      platform.say('Prescriptions will not be sent: PHARMACY_URL needs PHARMACY_CERTIFICATION, or a simulator on this machine.');
+    }
+    await resumeSending(platform);
+  },
+};

@@ -77,14 +77,17 @@ export type Progress = Pick<
   'status' | 'delivery' | 'failure_reason' | 'needs_attention' | 'transmitted_at' | 'closed_at'
 >;
 
-const CLEAR = { failure_reason: null, needs_attention: false };
-
 export function trouble(reason: string): Pick<Progress, 'failure_reason' | 'needs_attention'> {
   return { failure_reason: reason, needs_attention: true };
 }
 
 export const RECEIVED_AFTER_ALL =
   'The pharmacy confirmed that it has a copy that was thought not to have arrived. Call it, so that only one is filled.';
+
+/** Good news ends the trouble that came before it, but only a person can deal with a second copy. */
+function cleared({ failure_reason }: Progress): Partial<Progress> {
+  return failure_reason === RECEIVED_AFTER_ALL ? {} : { failure_reason: null, needs_attention: false };
+}
 
 interface News {
   /** The message as the outcome left it. */
@@ -98,32 +101,32 @@ function afterNewRx(request: Progress, { message, outcome, now }: News): Partial
   const reason = 'reason' in outcome ? outcome.reason : '';
   if (message.state === 'delivered') {
     const arrival = { delivery: 'delivered', transmitted_at: now } as const;
-    if (status === 'approved') return { status: 'transmitted', ...arrival, ...CLEAR };
+    if (status === 'approved') return { status: 'transmitted', ...arrival, ...cleared(request) };
     if (status === 'cancel_requested') return arrival;
     return status === 'transmitted' ? {} : trouble(RECEIVED_AFTER_ALL);
   }
   if (message.state === 'refused') {
     const refusal = { delivery: 'refused', closed_at: now } as const;
-    if (status === 'cancel_requested') return { status: 'cancelled', ...refusal, ...CLEAR };
+    if (status === 'cancel_requested') return { status: 'cancelled', ...refusal, ...cleared(request) };
     const failing = status === 'approved' || status === 'transmitted';
     return failing ? { status: 'failed', ...refusal, ...trouble(reason) } : {};
   }
   if (status !== 'approved') return {};
-  if (message.state === 'relayed') return { delivery: 'relayed', ...CLEAR };
+  if (message.state === 'relayed') return { delivery: 'relayed', ...cleared(request) };
   return message.attempts > message.misses
     ? { delivery: 'unknown', ...trouble(`${reason} The pharmacy may already have it.`) }
     : { delivery: 'queued', failure_reason: reason };
 }
 
 function afterCancelRx(request: Progress, { message, outcome, now }: News): Partial<Progress> {
-  if (outcome.kind === 'cancel_denied') {
+  if (outcome.kind === 'cancel_denied' && request.delivery !== 'refused') {
     const denial = trouble(`The pharmacy did not cancel it. ${outcome.reason}`);
     const stands = request.status === 'cancel_requested' && request.delivery === 'delivered';
     return stands ? { status: 'transmitted', ...denial } : denial;
   }
   if (request.status !== 'cancel_requested') return {};
-  if (outcome.kind === 'cancel_approved') return { status: 'cancelled', closed_at: now, ...CLEAR };
-  if (message.state === 'delivered' || message.state === 'relayed') return CLEAR;
+  if (outcome.kind === 'cancel_approved') return { status: 'cancelled', closed_at: now, ...cleared(request) };
+  if (message.state === 'delivered' || message.state === 'relayed') return cleared(request);
   const reason = 'reason' in outcome ? outcome.reason : '';
   return trouble(`The cancellation is not confirmed. ${reason} Call the pharmacy.`);
 }

@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { id, requiredText } from '../common/fields';
 import { requestFields } from '../requests/requestInput';
+import { twoFactors } from '../signin/factors';
+import { MAX_SIGNED_TOGETHER } from './blockers';
 
 export const version = z.int('The version is required').min(1).max(1_000_000);
 
@@ -19,7 +21,21 @@ export const approval = z.object({
 });
 export type Approval = z.output<typeof approval>;
 
+export const stepUpInput = twoFactors.extend({
+  /** Listing a version marks it ready to sign. `digest` is the review's, to prove what was on screen. */
+  prescriptions: z
+    .array(z.object({ id, version, digest: z.string().max(100).optional() }))
+    .min(1, 'Mark a prescription ready to sign')
+    .max(MAX_SIGNED_TOGETHER),
+  /** Which registration to sign under, for a prescriber who has several. */
+  dea_number: z.string().max(30).optional(),
+});
+export type StepUpInput = z.output<typeof stepUpInput>;
+
+/** Another prescriber, for when the first has left. */
+export const successor = requestFields.pick({ provider_id: true }).partial();
+
 export const outOfStockInput = requestFields
   .pick({ pharmacy_id: true, pharmacy_name: true })
-  .extend({ id: id.optional() });
+  .extend({ ...successor.shape, id: id.optional() });
 export type OutOfStockInput = z.output<typeof outOfStockInput>;

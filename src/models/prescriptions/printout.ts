@@ -1,18 +1,13 @@
 import { formatCount, formatDate, formatDateTime, formatNumber } from '../common/formats';
 import { escapeHtml } from '../common/html';
 import { unitWord } from '../drugs/forms';
+import { formatAddress } from '../patients/demographics';
 import { fullName } from '../patients/names';
 import { formatPhone } from '../patients/phoneDisplay';
 import { drugDescription } from './prescription';
-import type { Contact } from './signedContent';
 import type { Printout } from './views';
 
 export const COPY_ONLY = 'Copy only—not valid for dispensing.';
-
-/** `12 Elm St, Albany, NY 12207`, from whichever parts there are. */
-export function formatAddress({ address_line, city, region, postal_code }: Contact): string {
-  return [address_line, city, [region, postal_code].filter(Boolean).join(' ')].filter(Boolean).join(', ');
-}
 
 const STYLE = `body{font:12pt/1.4 system-ui,sans-serif;color:#000;max-width:6.5in;margin:.5in auto}
 h1{font-size:16pt;margin:0}h2{font-size:15pt}header{border-bottom:2px solid;padding-bottom:8pt}

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import type { Role } from '../accounts/user';
 
 export const ALREADY_HANDLED = 'This request was already handled';
+export const CHANGED_IN_REVIEW = 'This request changed while you were reviewing it';
 
 export const prescriptionStatus = z.enum([
   'pending',

@@ -44,6 +44,7 @@ export const approvalQueue = z.object({
   /** The provider's signed prescriptions that have a problem nobody has handled. */
   needing_attention: z.int(),
 });
+export type ApprovalQueue = z.infer<typeof approvalQueue>;
 
 export const pdmpCheck = z.object({
   id,
@@ -59,6 +60,8 @@ export const reviewItem = z.object({
   pharmacy: destination,
   warnings: z.array(warning),
   blockers: z.array(blocker),
+  /** Changes whenever anything that would be signed does, the patient's address included. */
+  digest: z.string(),
   /** Prescriptions of the same ingredient or class that were issued in the last 30 days. */
   similar: z.array(listedPrescription),
 });
@@ -81,11 +84,12 @@ export const tracking = z.object({
   pharmacy: destination,
   /** What was signed, for the current version. */
   signed: signedContent.nullable(),
+  /** The rest of its series, and those signed together with it. */
+  related: z.array(listedPrescription),
 });
 export type Tracking = z.infer<typeof tracking>;
 
 export const signatureCheck = z.object({
-  id,
   prescription_id: id,
   version: z.int(),
   signed_at: instant,

@@ -1,0 +1,86 @@
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import type { Prescription } from '../../../src/models/prescriptions/prescription';
+import {
+  type ListedPrescription,
+  type RequestFilter,
+  REQUESTS_PAGE,
+} from '../../../src/models/prescriptions/views';
+import type { Tx } from '../../db/database';
+
+type Condition = RawBuilder<SqlBool>;
+
+// A literal, so that a prepared statement still matches the partial index.
+export const PENDING: Condition = sql`status = 'pending'`;
+
+/** More unhandled problems than this are listed as the earlier ones are dealt with. */
+const MAX_NEEDING_ATTENTION = 200;
+
+export const OLDEST_FIRST = sql`created_at, series_index, id`;
+export const NEWEST_FIRST = sql`created_at desc, id desc`;
+
+/** Requests with what a list shows beside them. `where` and `order` name columns of prescription_request. */
+export async function selectListed(
+  tx: Tx,
+  where: Condition,
+  { order = NEWEST_FIRST, limit }: { order?: RawBuilder<unknown>; limit: number },
+): Promise<ListedPrescription[]> {
+  const { rows } = await sql<ListedPrescription>`
+    select r.*,
+      (select json_build_object('id', p.id, 'chart_number', p.chart_number, 'first_name', p.first_name,
+          'last_name', p.last_name, 'date_of_birth', p.date_of_birth, 'sex', p.sex, 'deceased', p.deceased)
+        from patient filed join patient p on p.id = coalesce(filed.merged_into, filed.id)
+        where filed.id = r.patient_id) as patient,
+      (select full_name from app_user where id = r.provider_id) as provider_name,
+      (select full_name from app_user where id = r.requested_by) as requested_by_name,
+      case when r.status = 'pending' then (
+        select max(ends_at) from appointment a, lateral (select a.starts_at + a.duration_min * interval '1 minute') e(ends_at)
+        where a.provider_id = r.provider_id and a.status in ('scheduled', 'checked_in')
+          and a.starts_at between (select now() - interval '4 hours') and now() and e.ends_at > now()
+      ) end as provider_busy_until,
+      successor.replaced_by_id,
+      (r.status in ('approved', 'transmitted', 'cancel_requested') and successor.replaced_by_id is not null)
+        or (r.replaces_id is not null and r.status in ('pending', 'approved', 'transmitted', 'failed') and exists (
+          select from prescription_request first where first.id = r.replaces_id
+            and first.status in ('approved', 'transmitted', 'cancel_requested'))) as two_copies
+    from (select * from prescription_request where ${where} order by ${order} limit ${limit}) r
+    left join lateral (
+      select id as replaced_by_id from prescription_request
+      where replaces_id = r.id and status not in ('rejected', 'withdrawn') limit 1
+    ) successor on true
+    order by ${order}`.execute(tx.db);
+  return rows;
+}
+
+export function ofPatient(patient_id: string): Condition {
+  return sql`patient_id = any ((select chart_ids(${patient_id}))::uuid[])`;
+}
+
+const SHOWN: Record<RequestFilter, Condition> = {
+  all: sql`true`,
+  pending: PENDING,
+  signed: sql`status in ('approved', 'transmitted', 'failed', 'cancel_requested')`,
+  closed: sql`status in ('rejected', 'withdrawn', 'cancelled')`,
+};
+
+interface RequestQuery extends Partial<Pick<Prescription, 'patient_id' | 'provider_id'>> {
+  show: RequestFilter;
+  after?: string;
+}
+
+/** Unhandled problems head the first page whatever is shown, so that no filter can hide one. */
+export async function pageOfRequests(
+  tx: Tx,
+  { patient_id, provider_id, show, after }: RequestQuery,
+): Promise<{ items: ListedPrescription[]; next: string | null }> {
+  const scope = sql`${patient_id ? ofPatient(patient_id) : sql`true`}
+    ${provider_id ? sql`and provider_id = ${provider_id}` : sql``}`;
+  const older = after
+    ? sql`and (created_at, id) < ((select created_at from prescription_request where id = ${after}), ${after}::uuid)`
+    : sql``;
+  const [problems, others] = await Promise.all([
+    after ? [] : selectListed(tx, sql`${scope} and needs_attention`, { order: OLDEST_FIRST, limit: MAX_NEEDING_ATTENTION }),
+    selectListed(tx, sql`${scope} and not needs_attention and ${SHOWN[show]} ${older}`, { limit: REQUESTS_PAGE + 1 }),
+  ]);
+  const page = others.slice(0, REQUESTS_PAGE);
+  return { items: [...problems, ...page], next: others.length > page.length ? (page.at(-1)?.id ?? null) : null };
+}

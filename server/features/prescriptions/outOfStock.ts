@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { dateIn } from '../../../src/models/common/calendar';
+import { invalid } from '../../../src/models/common/errors';
+import { isAllowed, isPossible } from '../../../src/models/prescriptions/actions';
+import type { OutOfStockInput } from '../../../src/models/prescriptions/inputs';
+import { isSamePharmacy, planMove, replacementFor } from '../../../src/models/prescriptions/outOfStock';
+import type { Prescription } from '../../../src/models/prescriptions/prescription';
+import type { StockReport } from '../../../src/models/prescriptions/views';
+import type { Tx, UserTx } from '../../db/database';
+import type { Platform } from '../../platform';
+import { requirePatient } from '../patients/service';
+import { alreadyHandled, auditRequest, changeRequest, lockLaterMonths, lockRequest, notYours, practiceOf } from './queries';
+import { notifyQueueChanged, requireProvider } from './queue';
+import { cancelLocked } from './signed';
+
+const MAX_REPORTS = 500;
+
+type PharmacyChoice = Pick<Prescription, 'pharmacy_id' | 'pharmacy_name'>;
+
+async function chosenPharmacy(tx: Tx, { pharmacy_id, pharmacy_name }: OutOfStockInput): Promise<PharmacyChoice> {
+  if (!pharmacy_id) return { pharmacy_id: null, pharmacy_name };
+  const listed = await tx.db.selectFrom('pharmacy').select(['name', 'active']).where('id', '=', pharmacy_id).executeTakeFirst();
+  if (!listed?.active) throw invalid({ pharmacy_name: 'Choose a pharmacy from the list' });
+  return { pharmacy_id, pharmacy_name: listed.name };
+}
+
+function replacementsOf(tx: Tx, months: Prescription[]): Promise<Prescription[]> {
+  return tx.db
+    .selectFrom('prescription_request')
+    .selectAll()
+    .where('replaces_id', 'in', months.map(({ id }) => id))
+    .where('status', 'not in', ['rejected', 'withdrawn'])
+    .orderBy('series_index')
+    .execute();
+}
+
+/** Cancels a prescription and its later months, and returns their replacements, which wait for a signature. */
+export async function moveToPharmacy(platform: Platform, tx: UserTx, id: string, input: OutOfStockInput): Promise<Prescription[]> {
+  const request = await lockRequest(tx, id);
+  const user = { ...tx.actor, id: tx.user_id };
+  if (!isAllowed('out_of_stock', request, user)) throw notYours();
+  const months = [request, ...(await lockLaterMonths(tx, request))];
+  const [pharmacy, earlier, patient, { timezone }] = await Promise.all([
+    chosenPharmacy(tx, input),
+    replacementsOf(tx, months),
+    requirePatient(tx, request.patient_id),
+    practiceOf(tx),
+  ]);
+  const replacement = earlier.find(({ replaces_id }) => replaces_id === id);
+  if (replacement && replacement.id === input.id && isSamePharmacy(replacement, pharmacy)) return earlier;
+  if (replacement || !isPossible('out_of_stock', request)) throw alreadyHandled();
+  if (isSamePharmacy(request, pharmacy)) throw invalid({ pharmacy_name: 'Choose a different pharmacy' });
+
+  const provider_id = input.provider_id ?? request.provider_id;
+  await requireProvider(tx, provider_id);
+  const { replace, redirect } = planMove(request, months, earlier);
+  const today = dateIn(Date.now(), timezone);
+  const drafts = await tx.db
+    .insertInto('prescription_request')
+    .values(
+      replace.map((month) => ({
+        ...replacementFor(month, today),
+        ...pharmacy,
+        id: (month === request ? input.id : undefined) ?? randomUUID(),
+        practice_id: tx.practice_id,
+        requested_by: tx.user_id,
+        patient_id: patient.id,
+        provider_id,
+      })),
+    )
+    .onConflict((taken) => taken.doNothing())
+    .returningAll()
+    .execute();
+  if (drafts.length < replace.length) throw alreadyHandled();
+
+  for (const month of replace) await cancelLocked(platform, tx, month, `Out of stock at ${month.pharmacy_name}`);
+  await Promise.all([
+    tx.db.insertInto('stock_report').values({ practice_id: tx.practice_id, prescription_id: id, reported_by: tx.user_id }).execute(),
+    ...drafts.map((draft) => auditRequest(tx, draft, { action: 'create', detail: { replaces_id: draft.replaces_id } })),
+    ...redirect.map((month) => changeRequest(tx, month, pharmacy, { action: 'edit', detail: pharmacy })),
+  ]);
+  await notifyQueueChanged(platform, tx, provider_id, { alert: drafts[0]?.id });
+  return drafts;
+}
+
+export function recentStockReports(tx: Tx): Promise<StockReport[]> {
+  return tx.db
+    .selectFrom('stock_report')
+    .innerJoin('prescription_request', 'prescription_request.id', 'prescription_id')
+    .select(['pharmacy_id', 'pharmacy_name', 'drug_name', 'strength', 'ingredient', 'reported_at'])
+    .where('reported_at', '>', sql<string>`now() - interval '7 days'`)
+    .orderBy('reported_at', 'desc')
+    .limit(MAX_REPORTS)
+    .execute();
+}

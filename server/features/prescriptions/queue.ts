@@ -1,0 +1,101 @@
+import { invalid } from '../../../src/models/common/errors';
+import { platformActor } from '../../db/actor';
+import type { Tx } from '../../db/database';
+import type { Platform } from '../../platform';
+import { announce } from '../../realtime/announce';
+import { userRoom } from '../../realtime/rooms';
+import { defineSignal, publish } from '../../realtime/signals';
+import { alertUser } from '../push/alerts';
+import { auditRequest } from './queries';
+import { PENDING } from './listing';
+
+const queueChanged = defineSignal<{ provider_id: string }>('approvals');
+
+export async function countPending(tx: Tx, provider_id: string): Promise<number> {
+  const { count } = await tx.db
+    .selectFrom('prescription_request')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('provider_id', '=', provider_id)
+    .where(PENDING)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** Sends `approvals:count` to a provider's sockets on this process whenever their queue changes. */
+export function relayQueueCounts({ signals, sockets, database }: Platform): void {
+  signals.on(queueChanged, async ({ provider_id }, practice_id) => {
+    const room = userRoom(provider_id);
+    if (!sockets.io.sockets.adapter.rooms.has(room)) return;
+    const count = await database.withActor(platformActor(practice_id), (tx) => countPending(tx, provider_id));
+    sockets.io.to(room).emit('approvals:count', count);
+  });
+}
+
+async function refreshQueue(tx: Tx, provider_id: string): Promise<void> {
+  await Promise.all([publish(tx, queueChanged, { provider_id }), announce(tx, 'prescriptions', 'insights')]);
+}
+
+/**
+ * Updates a provider's badge and queue. `alert` also sends a notification, unless the provider made
+ * the change: give a request's id, or true, for what tapping it opens.
+ */
+export async function notifyQueueChanged(
+  platform: Platform,
+  tx: Tx,
+  provider_id: string,
+  { alert = false }: { alert?: string | boolean } = {},
+): Promise<void> {
+  await refreshQueue(tx, provider_id);
+  if (!alert || provider_id === tx.user_id) return;
+  await alertUser(platform, tx, provider_id, 'approval', alert === true ? await newestPending(tx, provider_id) : alert);
+}
+
+async function newestPending(tx: Tx, provider_id: string): Promise<string> {
+  const { id } = await tx.db
+    .selectFrom('prescription_request')
+    .select('id')
+    .where('provider_id', '=', provider_id)
+    .where(PENDING)
+    .orderBy('created_at', 'desc')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+/** Refuses someone who cannot take a request, since it would wait in a queue that nobody opens. */
+export async function requireProvider(tx: Tx, id: string): Promise<void> {
+  const user = await tx.db.selectFrom('app_user').select(['role', 'active']).where('id', '=', id).executeTakeFirst();
+  if (user?.role !== 'provider' || !user.active) throw invalid({ provider_id: 'Choose a prescriber who is active' });
+}
+
+/** Gives all of a provider's pending requests to another, and returns how many there were. */
+export async function reassignPending(tx: Tx, from: string, to: string): Promise<number> {
+  await requireProvider(tx, to);
+  const moved = await tx.db
+    .updateTable('prescription_request')
+    .set({ provider_id: to })
+    .where('provider_id', '=', from)
+    .where(PENDING)
+    .returning(['id', 'patient_id'])
+    .execute();
+  await Promise.all([
+    ...moved.map((request) => auditRequest(tx, request, { action: 'reassign', detail: { from, to } })),
+    refreshQueue(tx, from),
+    refreshQueue(tx, to),
+  ]);
+  return moved.length;
+}
+
+/** Moves a merged chart's pending requests. Each becomes a new version, to be reviewed against the whole chart. */
+export async function movePendingRequests(tx: Tx, from_patient: string, to_patient: string): Promise<void> {
+  const moved = await tx.db
+    .updateTable('prescription_request')
+    .set({ patient_id: to_patient })
+    .where('patient_id', '=', from_patient)
+    .where(PENDING)
+    .returning(['id', 'patient_id'])
+    .execute();
+  await Promise.all([
+    ...moved.map((request) => auditRequest(tx, request, { action: 'move', detail: { from_patient } })),
+    announce(tx, 'prescriptions'),
+  ]);
+}

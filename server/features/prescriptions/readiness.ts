@@ -1,0 +1,84 @@
+import { formatDeaNumber } from '../../../src/models/accounts/identifiers';
+import type { Practice } from '../../../src/models/accounts/practice';
+import { AppError, conflict } from '../../../src/models/common/errors';
+import type { Patient } from '../../../src/models/patients/patient';
+import { type Blocker, signingBlockers } from '../../../src/models/prescriptions/blockers';
+import type { PharmacyConnection } from '../../../src/models/prescriptions/connection';
+import type { Prescription } from '../../../src/models/prescriptions/prescription';
+import type { Prescriber, PrescriptionContent } from '../../../src/models/prescriptions/signedContent';
+import { CHANGED_IN_REVIEW } from '../../../src/models/prescriptions/status';
+import type { PdmpCheck, Review } from '../../../src/models/prescriptions/views';
+import type { UserTx } from '../../db/database';
+import { pharmacyConnection } from '../../gateways/pharmacy/settings';
+import type { Platform } from '../../platform';
+import { signingStanding } from '../accounts/standing';
+import { requirePatient } from '../patients/service';
+import { contentOf, destinationOf, digestOf, prescriberAt } from './content';
+import { currentPdmpCheck } from './pdmp';
+import { alreadyHandled, practiceOf } from './queries';
+
+/** What is the same for every prescription that the caller would sign for one patient. */
+export interface SigningContext {
+  practice: Practice;
+  patient: Patient;
+  /** Its DEA number is null: the signer has yet to choose from `dea_numbers`. */
+  prescriber: Prescriber;
+  dea_numbers: Review['dea_numbers'];
+  missingCredentials: string[];
+  pdmpCheck: PdmpCheck | null;
+  connection: PharmacyConnection;
+}
+
+export async function signingContext(platform: Platform, tx: UserTx, patient_id: string): Promise<SigningContext> {
+  const [practice, patient, standing, pdmpCheck] = await Promise.all([
+    practiceOf(tx),
+    requirePatient(tx, patient_id),
+    signingStanding(platform, tx, tx.user_id),
+    currentPdmpCheck(tx, patient_id),
+  ]);
+  return {
+    practice,
+    patient,
+    prescriber: prescriberAt(practice, { ...standing, id: tx.user_id, dea_number: null }),
+    dea_numbers: standing.registrations.map((registration) => ({
+      dea_number: formatDeaNumber(registration),
+      state: registration.state,
+    })),
+    missingCredentials: standing.missing,
+    pdmpCheck,
+    connection: pharmacyConnection(platform.settings),
+  };
+}
+
+export interface Readiness {
+  content: PrescriptionContent;
+  digest: string;
+  blockers: Blocker[];
+}
+
+export async function readinessOf(tx: UserTx, context: SigningContext, request: Prescription): Promise<Readiness> {
+  const { patient, prescriber, practice, pdmpCheck } = context;
+  const content = contentOf(request, { patient, prescriber, pharmacy: await destinationOf(tx, request) });
+  const blockers = signingBlockers({
+    ...context,
+    content,
+    deceased: patient.deceased,
+    pdmpOutstanding: practice.pdmp_required && !pdmpCheck,
+  });
+  return { content, digest: digestOf(content), blockers };
+}
+
+export function changedInReview(): AppError {
+  return conflict('changed', CHANGED_IN_REVIEW);
+}
+
+export function assertReviewed(request: Prescription, version: number): void {
+  if (request.status !== 'pending') throw alreadyHandled();
+  if (request.version !== version) throw changedInReview();
+}
+
+export function assertUnblocked([first]: Blocker[]): void {
+  if (!first) return;
+  if (first.code === 'credentials_incomplete') throw new AppError(403, first.code, first.title);
+  throw conflict(first.code, [first.title, ...first.details].join('. '));
+}

@@ -1,0 +1,81 @@
+import { sql } from 'kysely';
+import { addDays, dateIn } from '../../../src/models/common/calendar';
+import { seriousAmong } from '../../../src/models/drugs/warning';
+import { MAX_SIGNED_TOGETHER } from '../../../src/models/prescriptions/blockers';
+import { isSimilar } from '../../../src/models/prescriptions/similar';
+import { type ApprovalQueue, MAX_QUEUE, type Review, SIMILAR_DAYS } from '../../../src/models/prescriptions/views';
+import type { UserTx } from '../../db/database';
+import type { Platform } from '../../platform';
+import { audit } from '../audit/record';
+import { clinicalSummary } from '../chart/reading';
+import { assessPrescriptions } from '../drugs/assess';
+import { ofPatient, OLDEST_FIRST, PENDING, selectListed } from './listing';
+import { notYours, readRequest } from './queries';
+import { countPending } from './queue';
+import { readinessOf, signingContext } from './readiness';
+
+const MAX_RECENT = 200;
+
+export async function readQueue(tx: UserTx): Promise<ApprovalQueue> {
+  const [waiting, count, problems] = await Promise.all([
+    selectListed(tx, sql`provider_id = ${tx.user_id} and ${PENDING}`, { order: OLDEST_FIRST, limit: MAX_QUEUE }),
+    countPending(tx, tx.user_id),
+    tx.db
+      .selectFrom('prescription_request')
+      .select(({ fn }) => fn.countAll<number>().as('count'))
+      .where('provider_id', '=', tx.user_id)
+      .where(sql<boolean>`needs_attention`)
+      .executeTakeFirstOrThrow(),
+  ]);
+  const warnings = await assessPrescriptions(tx, waiting);
+  return {
+    items: waiting.map((request) => ({
+      ...request,
+      serious_warnings: seriousAmong(warnings.get(request.id) ?? []).length,
+    })),
+    count,
+    needing_attention: problems.count,
+  };
+}
+
+/** The caller's pending requests for the patient of request `id`, with all that bears on signing them. */
+export async function readReview(platform: Platform, tx: UserTx, id: string): Promise<Review> {
+  const { provider_id, patient_id } = await readRequest(tx, id);
+  if (provider_id !== tx.user_id) throw notYours();
+
+  const [context, summary, waiting] = await Promise.all([
+    signingContext(platform, tx, patient_id),
+    clinicalSummary(tx, patient_id),
+    selectListed(tx, sql`${ofPatient(patient_id)} and provider_id = ${provider_id} and ${PENDING}`, {
+      order: OLDEST_FIRST,
+      limit: MAX_QUEUE,
+    }),
+    audit(tx, { entity: 'patient', entity_id: patient_id, patient_id, action: 'view', detail: { prescription_id: id } }),
+  ]);
+  const { practice, prescriber, dea_numbers, connection } = context;
+  const opened = waiting.findIndex((request) => request.id === id);
+  const shown = waiting.slice(Math.max(0, opened + 1 - MAX_SIGNED_TOGETHER)).slice(0, MAX_SIGNED_TOGETHER);
+  const issue_date = dateIn(Date.now(), practice.timezone);
+  const [warnings, recent] = await Promise.all([
+    assessPrescriptions(tx, shown),
+    selectListed(tx, sql`${ofPatient(patient_id)} and issue_date >= ${addDays(issue_date, -SIMILAR_DAYS)}`, {
+      limit: MAX_RECENT,
+    }),
+  ]);
+
+  const items = await Promise.all(
+    shown.map(async (prescription) => {
+      const { content, digest, blockers } = await readinessOf(tx, context, prescription);
+      return {
+        prescription,
+        pharmacy: content.pharmacy,
+        digest,
+        blockers,
+        warnings: warnings.get(prescription.id) ?? [],
+        similar: recent.filter((other) => isSimilar(prescription, other)),
+      };
+    }),
+  );
+  const pdmp = { url: practice.pdmp_url, required: practice.pdmp_required, check: context.pdmpCheck };
+  return { summary, prescriber, dea_numbers, issue_date, connection, pdmp, items };
+}

@@ -1,0 +1,25 @@
+import { sql } from 'kysely';
+import { found } from '../../../src/models/common/errors';
+import { MAX_SIGNED_TOGETHER } from '../../../src/models/prescriptions/blockers';
+import type { Tracking } from '../../../src/models/prescriptions/views';
+import type { Tx } from '../../db/database';
+import { readSigned } from './archive';
+import { destinationOf } from './content';
+import { ofPatient, OLDEST_FIRST, selectListed } from './listing';
+import { auditRequest } from './queries';
+
+export async function readTracking(tx: Tx, id: string): Promise<Tracking> {
+  const prescription = found((await selectListed(tx, sql`id = ${id}`, { limit: 1 }))[0], 'Prescription');
+  const { patient_id, series_id, second_factor_at } = prescription;
+  const [signed, listed, related] = await Promise.all([
+    readSigned(tx, prescription),
+    destinationOf(tx, prescription),
+    selectListed(
+      tx,
+      sql`${ofPatient(patient_id)} and id <> ${id} and (series_id = ${series_id} or second_factor_at = ${second_factor_at})`,
+      { order: OLDEST_FIRST, limit: MAX_SIGNED_TOGETHER },
+    ),
+    auditRequest(tx, prescription, { action: 'view' }),
+  ]);
+  return { prescription, signed, pharmacy: signed?.pharmacy ?? listed, related };
+}

@@ -1,0 +1,61 @@
+import type { Prescription } from '../../../src/models/prescriptions/prescription';
+import type { UserTx } from '../../db/database';
+import { NOW } from '../../db/values';
+import type { Platform } from '../../platform';
+import { requirePatient } from '../patients/service';
+import { changeRequest, lockFor, lockLaterMonths } from './queries';
+import { notifyQueueChanged, requireProvider } from './queue';
+
+export async function rejectRequest(platform: Platform, tx: UserTx, id: string, reason: string): Promise<Prescription> {
+  const request = await lockFor(tx, id, 'reject');
+  await notifyQueueChanged(platform, tx, request.provider_id);
+  // Whoever asked for it has a patient waiting, and must hear.
+  const needs_attention = request.needs_attention || request.requested_by !== tx.user_id;
+  const change = { status: 'rejected', reject_reason: reason, closed_at: NOW, needs_attention } as const;
+  return changeRequest(tx, request, change, { action: 'reject', detail: { reason } });
+}
+
+export async function withdrawRequest(platform: Platform, tx: UserTx, id: string, reason?: string): Promise<Prescription> {
+  const request = await lockFor(tx, id, 'withdraw');
+  await notifyQueueChanged(platform, tx, request.provider_id);
+  const change = { status: 'withdrawn', cancel_reason: reason ?? null, closed_at: NOW } as const;
+  return changeRequest(tx, request, change, { action: 'withdraw', detail: { reason } });
+}
+
+export async function reassignRequest(platform: Platform, tx: UserTx, id: string, to: string): Promise<Prescription> {
+  const request = await lockFor(tx, id, 'reassign');
+  const from = request.provider_id;
+  if (from === to) return request;
+  await requireProvider(tx, to);
+
+  const event = { action: 'reassign', detail: { from, to } };
+  for (const month of await lockLaterMonths(tx, request)) {
+    if (month.status === 'pending' && month.provider_id === from) await changeRequest(tx, month, { provider_id: to }, event);
+  }
+  await notifyQueueChanged(platform, tx, from);
+  await notifyQueueChanged(platform, tx, to, { alert: id });
+  return changeRequest(tx, request, { provider_id: to }, event);
+}
+
+const UNSIGNED = {
+  status: 'pending',
+  approved_at: null,
+  second_factor_at: null,
+  issue_date: null,
+  simulated: false,
+  delivery: null,
+  transmitted_at: null,
+  closed_at: null,
+  medication_id: null,
+  needs_attention: false,
+} as const;
+
+/** The failed version stays in the archive, and its reason stays on the request for the signer to see. */
+export async function resubmitRequest(platform: Platform, tx: UserTx, id: string, successor?: string): Promise<Prescription> {
+  const request = await lockFor(tx, id, 'resubmit');
+  const provider_id = successor ?? request.provider_id;
+  const [patient] = await Promise.all([requirePatient(tx, request.patient_id), requireProvider(tx, provider_id)]);
+  await notifyQueueChanged(platform, tx, provider_id, { alert: id });
+  const event = { action: 'resubmit', detail: { failed_version: request.version, provider_id } };
+  return changeRequest(tx, request, { ...UNSIGNED, provider_id, patient_id: patient.id }, event);
+}

@@ -1,0 +1,96 @@
+import { type Outcome, trouble } from '../../../src/models/prescriptions/delivery';
+import type { Prescription } from '../../../src/models/prescriptions/prescription';
+import { platformActor, SYSTEM } from '../../db/actor';
+import type { Tx } from '../../db/database';
+import { NOW } from '../../db/values';
+import { sendMessage } from '../../gateways/pharmacy/send';
+import { pharmacyConnection } from '../../gateways/pharmacy/settings';
+import type { Platform } from '../../platform';
+import { recordProgress } from '../prescriptions/progress';
+import { inMs, leaseMs, wake } from './outbox';
+import { ANSWER_MINUTES, lockMessage, type MessageKey, recordOutcome } from './outcomes';
+import type { Transmission } from './tables';
+
+const SENT_AT_ONCE = 4;
+
+async function noticeSilence(tx: Tx, request: Prescription, message: Transmission): Promise<void> {
+  await tx.db.updateTable('transmission').set({ due_at: null }).where('id', '=', message.id).execute();
+  const awaited = message.kind === 'NewRx' ? 'approved' : 'cancel_requested';
+  if (request.status !== awaited || request.version !== message.version) return;
+  const reason = `The pharmacy has not answered in ${ANSWER_MINUTES} minutes. Call it.`;
+  await recordProgress(tx, request, trouble(reason), { kind: message.kind, message_id: message.message_id });
+}
+
+/**
+ * Takes a due message for one attempt. The attempt is committed first, so if the process dies
+ * mid-way the message stands as possibly delivered, and is sent again when the lease ends.
+ */
+async function claim(platform: Platform, tx: Tx, key: MessageKey): Promise<Transmission | undefined> {
+  const [request] = await lockMessage(tx, key);
+  const message = await tx.db
+    .updateTable('transmission')
+    .set((row) => ({
+      attempts: row.case().when('state', '=', 'open').then(row('attempts', '+', 1)).else(row.ref('attempts')).end(),
+      due_at: inMs(leaseMs(platform)),
+    }))
+    .where('id', '=', key.id)
+    .where('due_at', '<=', NOW)
+    .returningAll()
+    .executeTakeFirst();
+  if (!message) return undefined;
+  if (message.state !== 'open') return void (await noticeSilence(tx, request, message));
+
+  const { kind, message_id, attempts } = message;
+  if (kind === 'NewRx') await recordProgress(tx, request, { delivery: 'unknown' }, { kind, message_id, attempts });
+  return message;
+}
+
+async function attempt({ settings }: Platform, message: Transmission): Promise<Outcome> {
+  const { PHARMACY_URL } = settings;
+  // What was signed for a simulator must never reach a real pharmacy, nor the reverse.
+  if (!PHARMACY_URL || pharmacyConnection(settings) !== (message.simulated ? 'simulated' : 'live')) {
+    return { kind: 'fault', reason: 'The pharmacy connection has changed since this was signed.' };
+  }
+  return sendMessage({ ...settings, PHARMACY_URL }, message);
+}
+
+/** Sends what is due in one practice, then arranges to run again when the next message is. */
+export async function sendDue(platform: Platform, practice_id: string, signal?: AbortSignal): Promise<void> {
+  const inPractice = <T>(work: (tx: Tx) => Promise<T>): Promise<T> =>
+    platform.database.withActor(platformActor(practice_id), work);
+
+  async function send(key: MessageKey): Promise<void> {
+    const message = await inPractice((tx) => claim(platform, tx, key));
+    if (!message) return;
+    const outcome = await attempt(platform, message);
+    await inPractice((tx) => recordOutcome(platform, tx, key, { outcome, own: true }));
+  }
+
+  while (!signal?.aborted) {
+    const due = await inPractice(async (tx) => {
+      const waiting = await tx.db
+        .selectFrom('transmission')
+        .select((row) => ['id', 'prescription_id', 'due_at', row('due_at', '<=', NOW).as('is_due')])
+        .where('due_at', 'is not', null)
+        .orderBy('due_at')
+        .limit(SENT_AT_ONCE)
+        .execute();
+      const [first] = waiting;
+      if (first?.due_at && !first.is_due) await wake(platform, tx, first.due_at);
+      return waiting.filter(({ is_due }) => is_due);
+    });
+    if (due.length === 0) return;
+    const failure = (await Promise.allSettled(due.map(send))).find((result) => result.status === 'rejected');
+    if (failure) throw failure.reason;
+  }
+}
+
+/** Picks up after a crash or a lost job. */
+export async function resumeSending(platform: Platform): Promise<void> {
+  const practices = await platform.database.withActor(SYSTEM, (tx) =>
+    tx.db.selectFrom('transmission').select('practice_id').distinct().where('due_at', 'is not', null).execute(),
+  );
+  for (const { practice_id } of practices) {
+    await platform.database.withActor(platformActor(practice_id), (tx) => wake(platform, tx));
+  }
+}

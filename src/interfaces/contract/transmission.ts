@@ -1,0 +1,12 @@
+import { endpoint } from './endpoint';
+
+export const receivePharmacyReply = endpoint({
+  method: 'POST',
+  path: '/pharmacy/replies',
+  topic: 'prescriptions',
+  summary: 'Take a later SCRIPT Status, Verify, Error or CancelRxResponse from the pharmacy network',
+  access: 'public',
+  upload: { maxBytes: 100_000 },
+  download: 'application/xml',
+  errors: { 401: 'The bearer token is not PHARMACY_REPLY_TOKEN', 404: 'It relates to no message sent from here' },
+});
