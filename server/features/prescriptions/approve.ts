@@ -28,7 +28,8 @@ async function spendProof(tx: UserTx, request: Prescription, proof: string): Pro
     .where('second_factor_at', '>=', proofCutoff())
     .returningAll()
     .executeTakeFirst();
-  if (!spent) throw new AppError(403, 'proof_invalid', 'Confirm your identity again to sign this prescription');
+  if (!spent)
+    throw new AppError(403, 'proof_invalid', 'Confirm your identity again to sign this prescription');
   return spent;
 }
 
@@ -48,7 +49,12 @@ async function overriddenWarnings(
 }
 
 /** The signature, the status, the audit event and the outgoing message commit together. */
-export async function approveRequest(platform: Platform, tx: UserTx, id: string, input: Approval): Promise<Prescription> {
+export async function approveRequest(
+  platform: Platform,
+  tx: UserTx,
+  id: string,
+  input: Approval,
+): Promise<Prescription> {
   const request = await lockRequest(tx, id);
   if (request.provider_id !== tx.user_id) throw notYours();
   const context = await signingContext(platform, tx, request.patient_id);
@@ -57,7 +63,11 @@ export async function approveRequest(platform: Platform, tx: UserTx, id: string,
   await assertBiometricsNotBlocked(tx);
   assertReviewed(request, input.version);
 
-  const { dea_number, factors, second_factor_at, content_digest } = await spendProof(tx, request, input.proof);
+  const { dea_number, factors, second_factor_at, content_digest } = await spendProof(
+    tx,
+    request,
+    input.proof,
+  );
   assertUnblocked(blockers);
   const registered = context.dea_numbers.some((registration) => registration.dea_number === dea_number);
   if (content_digest !== digest || !registered) throw changedInReview();

@@ -2,7 +2,11 @@ import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import { conflict, found } from '../../../src/models/common/errors';
 import type { Prescription } from '../../../src/models/prescriptions/prescription';
-import { prescribedMedication, type SignedContent, signedContent } from '../../../src/models/prescriptions/signedContent';
+import {
+  prescribedMedication,
+  type SignedContent,
+  signedContent,
+} from '../../../src/models/prescriptions/signedContent';
 import type { SignatureCheck } from '../../../src/models/prescriptions/views';
 import { platformActor } from '../../db/actor';
 import type { Database, Tx } from '../../db/database';
@@ -15,7 +19,15 @@ export function signatureRow(keys: Keyring, signed: SignedContent): Omit<Signatu
   const content = JSON.stringify(signedContent.parse(signed));
   const { practice_id, prescription_id, version, signed_at } = signed;
   const provider_id = signed.prescriber.id;
-  return { practice_id, prescription_id, version, provider_id, signed_at, content, signature: keys.sign(content) };
+  return {
+    practice_id,
+    prescription_id,
+    version,
+    provider_id,
+    signed_at,
+    content,
+    signature: keys.sign(content),
+  };
 }
 
 const contentIn = (row: SignatureRow): SignedContent => signedContent.parse(JSON.parse(row.content));
@@ -53,14 +65,24 @@ function checksOf(keys: Keyring, request: Prescription, rows: SignatureRow[]): S
 }
 
 /** Verifies every archived signature of these requests, and that each signed request has one. */
-export async function checkSignatures(keys: Keyring, tx: Tx, requests: Prescription[]): Promise<SignatureCheck[]> {
+export async function checkSignatures(
+  keys: Keyring,
+  tx: Tx,
+  requests: Prescription[],
+): Promise<SignatureCheck[]> {
   const rows = await tx.db
     .selectFrom('prescription_signature')
     .selectAll()
     .where('prescription_id', '=', sql<string>`any (${requests.map(({ id }) => id)}::uuid[])`)
     .orderBy('version')
     .execute();
-  return requests.flatMap((request) => checksOf(keys, request, rows.filter((row) => row.prescription_id === request.id)));
+  return requests.flatMap((request) =>
+    checksOf(
+      keys,
+      request,
+      rows.filter((row) => row.prescription_id === request.id),
+    ),
+  );
 }
 
 export interface ArchiveReport {
@@ -69,7 +91,13 @@ export interface ArchiveReport {
 }
 
 /** Verifies the whole archive of every practice, as after a restore. */
-export async function verifyArchive({ database, keys }: { database: Database; keys: Keyring }): Promise<ArchiveReport> {
+export async function verifyArchive({
+  database,
+  keys,
+}: {
+  database: Database;
+  keys: Keyring;
+}): Promise<ArchiveReport> {
   const report: ArchiveReport = { checked: 0, invalid: [] };
   for (const practice_id of await database.practiceIds()) {
     let after: string | undefined;

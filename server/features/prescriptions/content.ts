@@ -15,14 +15,24 @@ export function sha256(text: string): string {
   return createHash('sha256').update(text).digest('base64url');
 }
 
-const UNLISTED = { address_line: null, city: null, region: null, postal_code: null, phone: null, ncpdp_id: null, npi: null };
+const UNLISTED = {
+  address_line: null,
+  city: null,
+  region: null,
+  postal_code: null,
+  phone: null,
+  ncpdp_id: null,
+  npi: null,
+};
 
 /** The pharmacy as the practice's list has it now, or just its name. */
 export async function destinationOf(
   tx: Tx,
   { pharmacy_id, pharmacy_name }: Pick<Prescription, 'pharmacy_id' | 'pharmacy_name'>,
 ): Promise<Destination> {
-  const listed = pharmacy_id && (await tx.db.selectFrom('pharmacy').selectAll().where('id', '=', pharmacy_id).executeTakeFirst());
+  const listed =
+    pharmacy_id &&
+    (await tx.db.selectFrom('pharmacy').selectAll().where('id', '=', pharmacy_id).executeTakeFirst());
   return destination.parse(listed ?? { ...UNLISTED, name: pharmacy_name });
 }
 
@@ -31,14 +41,30 @@ export function prescriberAt(
   person: Pick<Prescriber, 'id' | 'full_name' | 'npi' | 'dea_number'>,
 ): Prescriber {
   const { id, full_name, npi, dea_number } = person;
-  return { id, full_name, npi, dea_number, practice_name: name, address_line, city, region, postal_code, phone };
+  return {
+    id,
+    full_name,
+    npi,
+    dea_number,
+    practice_name: name,
+    address_line,
+    city,
+    region,
+    postal_code,
+    phone,
+  };
 }
 
 export function contentOf(
   request: Pick<Prescription, 'id' | 'version'> & PrescriptionContent['medication'],
   parties: { patient: Patient; prescriber: Prescriber; pharmacy: Destination },
 ): PrescriptionContent {
-  return prescriptionContent.parse({ prescription_id: request.id, version: request.version, medication: request, ...parties });
+  return prescriptionContent.parse({
+    prescription_id: request.id,
+    version: request.version,
+    medication: request,
+    ...parties,
+  });
 }
 
 export function digestOf(content: PrescriptionContent): string {

@@ -46,16 +46,28 @@ const signing = [
   route(contract.reviewPrescription, ({ platform, tx, params }) => readReview(platform, tx, params.id)),
   route(contract.recordPdmpCheck, ({ tx, body }) => addPdmpCheck(tx, body)),
   manualRoute(contract.stepUp, ({ platform, actor, body }) => issueProof(platform, actor, body)),
-  route(contract.approvePrescription, ({ platform, tx, params, body }) => approveRequest(platform, tx, params.id, body)),
-  route(contract.rejectPrescription, ({ platform, tx, params, body }) => rejectRequest(platform, tx, params.id, body.reason)),
-  route(contract.withdrawPrescription, ({ platform, tx, params, body }) => withdrawRequest(platform, tx, params.id, body.reason)),
-  route(contract.reassignPrescription, ({ platform, tx, params, body }) => reassignRequest(platform, tx, params.id, body.provider_id)),
+  route(contract.approvePrescription, ({ platform, tx, params, body }) =>
+    approveRequest(platform, tx, params.id, body),
+  ),
+  route(contract.rejectPrescription, ({ platform, tx, params, body }) =>
+    rejectRequest(platform, tx, params.id, body.reason),
+  ),
+  route(contract.withdrawPrescription, ({ platform, tx, params, body }) =>
+    withdrawRequest(platform, tx, params.id, body.reason),
+  ),
+  route(contract.reassignPrescription, ({ platform, tx, params, body }) =>
+    reassignRequest(platform, tx, params.id, body.provider_id),
+  ),
 ];
 
 const followingUp = [
-  route(contract.resubmitPrescription, ({ platform, tx, params, body }) => resubmitRequest(platform, tx, params.id, body.provider_id)),
+  route(contract.resubmitPrescription, ({ platform, tx, params, body }) =>
+    resubmitRequest(platform, tx, params.id, body.provider_id),
+  ),
   route(contract.resendPrescription, ({ platform, tx, params }) => resendRequest(platform, tx, params.id)),
-  route(contract.cancelPrescription, ({ platform, tx, params, body }) => cancelRequest(platform, tx, params.id, body.reason)),
+  route(contract.cancelPrescription, ({ platform, tx, params, body }) =>
+    cancelRequest(platform, tx, params.id, body.reason),
+  ),
   route(contract.confirmCancellation, ({ tx, params, body }) => confirmCancelled(tx, params.id, body.reason)),
   route(contract.markHandled, ({ tx, params }) => markRequestHandled(tx, params.id)),
   route(contract.printPrescription, ({ platform, tx, params }) => printRequest(platform, tx, params.id)),

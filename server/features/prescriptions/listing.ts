@@ -78,9 +78,19 @@ export async function pageOfRequests(
     ? sql`and (created_at, id) < ((select created_at from prescription_request where id = ${after}), ${after}::uuid)`
     : sql``;
   const [problems, others] = await Promise.all([
-    after ? [] : selectListed(tx, sql`${scope} and needs_attention`, { order: OLDEST_FIRST, limit: MAX_NEEDING_ATTENTION }),
-    selectListed(tx, sql`${scope} and not needs_attention and ${SHOWN[show]} ${older}`, { limit: REQUESTS_PAGE + 1 }),
+    after
+      ? []
+      : selectListed(tx, sql`${scope} and needs_attention`, {
+          order: OLDEST_FIRST,
+          limit: MAX_NEEDING_ATTENTION,
+        }),
+    selectListed(tx, sql`${scope} and not needs_attention and ${SHOWN[show]} ${older}`, {
+      limit: REQUESTS_PAGE + 1,
+    }),
   ]);
   const page = others.slice(0, REQUESTS_PAGE);
-  return { items: [...problems, ...page], next: others.length > page.length ? (page.at(-1)?.id ?? null) : null };
+  return {
+    items: [...problems, ...page],
+    next: others.length > page.length ? (page.at(-1)?.id ?? null) : null,
+  };
 }

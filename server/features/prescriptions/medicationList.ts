@@ -12,7 +12,11 @@ async function takeTurn(tx: Tx, { patient_id }: Prescription): Promise<void> {
 }
 
 function prescriptionsBehind(tx: Tx, medication_id: string): Promise<Prescription[]> {
-  return tx.db.selectFrom('prescription_request').selectAll().where('medication_id', '=', medication_id).execute();
+  return tx.db
+    .selectFrom('prescription_request')
+    .selectAll()
+    .where('medication_id', '=', medication_id)
+    .execute();
 }
 
 /**
@@ -27,12 +31,19 @@ export async function listMedication(tx: Tx, request: Prescription): Promise<Pre
     medications.find(({ title, detail }) => title === entry.title && detail === entry.detail) ??
     (await addClinicalItem(tx, { ...entry, patient_id: patient.id, kind: 'medication' }));
 
-  const renewed = request.renews_id && (await tx.db
-    .selectFrom('prescription_request')
-    .select(['medication_id', 'ingredient'])
-    .where('id', '=', request.renews_id)
-    .executeTakeFirst());
-  if (renewed && renewed.medication_id && renewed.medication_id !== id && renewed.ingredient === request.ingredient) {
+  const renewed =
+    request.renews_id &&
+    (await tx.db
+      .selectFrom('prescription_request')
+      .select(['medication_id', 'ingredient'])
+      .where('id', '=', request.renews_id)
+      .executeTakeFirst());
+  if (
+    renewed &&
+    renewed.medication_id &&
+    renewed.medication_id !== id &&
+    renewed.ingredient === request.ingredient
+  ) {
     await stopClinicalItem(tx, renewed.medication_id);
   }
   return updateRequest(tx, request.id, { medication_id: id });

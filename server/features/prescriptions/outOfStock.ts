@@ -10,7 +10,15 @@ import type { StockReport } from '../../../src/models/prescriptions/views';
 import type { Tx, UserTx } from '../../db/database';
 import type { Platform } from '../../platform';
 import { requirePatient } from '../patients/service';
-import { alreadyHandled, auditRequest, changeRequest, lockLaterMonths, lockRequest, notYours, practiceOf } from './queries';
+import {
+  alreadyHandled,
+  auditRequest,
+  changeRequest,
+  lockLaterMonths,
+  lockRequest,
+  notYours,
+  practiceOf,
+} from './queries';
 import { notifyQueueChanged, requireProvider } from './queue';
 import { cancelLocked } from './signed';
 
@@ -18,9 +26,16 @@ const MAX_REPORTS = 500;
 
 type PharmacyChoice = Pick<Prescription, 'pharmacy_id' | 'pharmacy_name'>;
 
-async function chosenPharmacy(tx: Tx, { pharmacy_id, pharmacy_name }: OutOfStockInput): Promise<PharmacyChoice> {
+async function chosenPharmacy(
+  tx: Tx,
+  { pharmacy_id, pharmacy_name }: OutOfStockInput,
+): Promise<PharmacyChoice> {
   if (!pharmacy_id) return { pharmacy_id: null, pharmacy_name };
-  const listed = await tx.db.selectFrom('pharmacy').select(['name', 'active']).where('id', '=', pharmacy_id).executeTakeFirst();
+  const listed = await tx.db
+    .selectFrom('pharmacy')
+    .select(['name', 'active'])
+    .where('id', '=', pharmacy_id)
+    .executeTakeFirst();
   if (!listed?.active) throw invalid({ pharmacy_name: 'Choose a pharmacy from the list' });
   return { pharmacy_id, pharmacy_name: listed.name };
 }
@@ -29,14 +44,23 @@ function replacementsOf(tx: Tx, months: Prescription[]): Promise<Prescription[]>
   return tx.db
     .selectFrom('prescription_request')
     .selectAll()
-    .where('replaces_id', 'in', months.map(({ id }) => id))
+    .where(
+      'replaces_id',
+      'in',
+      months.map(({ id }) => id),
+    )
     .where('status', 'not in', ['rejected', 'withdrawn'])
     .orderBy('series_index')
     .execute();
 }
 
 /** Cancels a prescription and its later months, and returns their replacements, which wait for a signature. */
-export async function moveToPharmacy(platform: Platform, tx: UserTx, id: string, input: OutOfStockInput): Promise<Prescription[]> {
+export async function moveToPharmacy(
+  platform: Platform,
+  tx: UserTx,
+  id: string,
+  input: OutOfStockInput,
+): Promise<Prescription[]> {
   const request = await lockRequest(tx, id);
   const user = { ...tx.actor, id: tx.user_id };
   if (!isAllowed('out_of_stock', request, user)) throw notYours();
@@ -74,10 +98,16 @@ export async function moveToPharmacy(platform: Platform, tx: UserTx, id: string,
     .execute();
   if (drafts.length < replace.length) throw alreadyHandled();
 
-  for (const month of replace) await cancelLocked(platform, tx, month, `Out of stock at ${month.pharmacy_name}`);
+  for (const month of replace)
+    await cancelLocked(platform, tx, month, `Out of stock at ${month.pharmacy_name}`);
   await Promise.all([
-    tx.db.insertInto('stock_report').values({ practice_id: tx.practice_id, prescription_id: id, reported_by: tx.user_id }).execute(),
-    ...drafts.map((draft) => auditRequest(tx, draft, { action: 'create', detail: { replaces_id: draft.replaces_id } })),
+    tx.db
+      .insertInto('stock_report')
+      .values({ practice_id: tx.practice_id, prescription_id: id, reported_by: tx.user_id })
+      .execute(),
+    ...drafts.map((draft) =>
+      auditRequest(tx, draft, { action: 'create', detail: { replaces_id: draft.replaces_id } }),
+    ),
     ...redirect.map((month) => changeRequest(tx, month, pharmacy, { action: 'edit', detail: pharmacy })),
   ]);
   await notifyQueueChanged(platform, tx, provider_id, { alert: drafts[0]?.id });

@@ -27,9 +27,15 @@ export async function currentPdmpCheck(tx: Tx, patient_id: string): Promise<Pdmp
   return check ?? null;
 }
 
-export async function addPdmpCheck(tx: UserTx, input: { id?: string; patient_id: string }): Promise<PdmpCheck> {
+export async function addPdmpCheck(
+  tx: UserTx,
+  input: { id?: string; patient_id: string },
+): Promise<PdmpCheck> {
   const { id = randomUUID() } = input;
-  const [{ id: patient_id }, { pdmp_url }] = await Promise.all([requirePatient(tx, input.patient_id), practiceOf(tx)]);
+  const [{ id: patient_id }, { pdmp_url }] = await Promise.all([
+    requirePatient(tx, input.patient_id),
+    practiceOf(tx),
+  ]);
   const inserted = await tx.db
     .insertInto('pdmp_check')
     .values({ id, practice_id: tx.practice_id, patient_id, checked_by: tx.user_id, url: pdmp_url })

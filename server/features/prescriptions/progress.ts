@@ -22,7 +22,12 @@ export async function recordProgress(
   const changed = await changeRequest(tx, request, progress, {
     action: denied ? 'cancel_denied' : ((progress.status && ACTIONS[progress.status]) ?? 'delivery'),
     outcome: progress.failure_reason ? 'failure' : 'success',
-    detail: { ...detail, delivery: progress.delivery, reason: progress.failure_reason, simulated: request.simulated },
+    detail: {
+      ...detail,
+      delivery: progress.delivery,
+      reason: progress.failure_reason,
+      simulated: request.simulated,
+    },
   });
   if (progress.status === 'transmitted') await listMedication(tx, changed);
   else if (progress.status) await unlistMedication(tx, changed);

@@ -17,7 +17,8 @@ export function notYours(): AppError {
   return forbidden('This request is assigned to another provider');
 }
 
-const selectRequest = (tx: Tx, id: string) => tx.db.selectFrom('prescription_request').selectAll().where('id', '=', id);
+const selectRequest = (tx: Tx, id: string) =>
+  tx.db.selectFrom('prescription_request').selectAll().where('id', '=', id);
 
 export async function readRequest(tx: Tx, id: string): Promise<Prescription> {
   return found(await selectRequest(tx, id).executeTakeFirst(), 'Prescription');
@@ -51,14 +52,28 @@ export function lockLaterMonths(tx: Tx, { series_id, series_index }: Prescriptio
 
 type Event = Pick<AuditEntry, 'action' | 'detail' | 'outcome'>;
 
-export function auditRequest(tx: Tx, request: Pick<Prescription, 'id' | 'patient_id'>, event: Event): Promise<void> {
-  return audit(tx, { entity: 'prescription', entity_id: request.id, patient_id: request.patient_id, ...event });
+export function auditRequest(
+  tx: Tx,
+  request: Pick<Prescription, 'id' | 'patient_id'>,
+  event: Event,
+): Promise<void> {
+  return audit(tx, {
+    entity: 'prescription',
+    entity_id: request.id,
+    patient_id: request.patient_id,
+    ...event,
+  });
 }
 
 export type RequestChange = UpdateObject<Tables, 'prescription_request'>;
 
 export function updateRequest(tx: Tx, id: string, change: RequestChange): Promise<Prescription> {
-  return tx.db.updateTable('prescription_request').set(change).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
+  return tx.db
+    .updateTable('prescription_request')
+    .set(change)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
 
 /** Changes a request, audits that, and tells colleagues' screens. */

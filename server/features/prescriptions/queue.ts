@@ -47,7 +47,13 @@ export async function notifyQueueChanged(
 ): Promise<void> {
   await refreshQueue(tx, provider_id);
   if (!alert || provider_id === tx.user_id) return;
-  await alertUser(platform, tx, provider_id, 'approval', alert === true ? await newestPending(tx, provider_id) : alert);
+  await alertUser(
+    platform,
+    tx,
+    provider_id,
+    'approval',
+    alert === true ? await newestPending(tx, provider_id) : alert,
+  );
 }
 
 async function newestPending(tx: Tx, provider_id: string): Promise<string> {
@@ -63,8 +69,13 @@ async function newestPending(tx: Tx, provider_id: string): Promise<string> {
 
 /** Refuses someone who cannot take a request, since it would wait in a queue that nobody opens. */
 export async function requireProvider(tx: Tx, id: string): Promise<void> {
-  const user = await tx.db.selectFrom('app_user').select(['role', 'active']).where('id', '=', id).executeTakeFirst();
-  if (user?.role !== 'provider' || !user.active) throw invalid({ provider_id: 'Choose a prescriber who is active' });
+  const user = await tx.db
+    .selectFrom('app_user')
+    .select(['role', 'active'])
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (user?.role !== 'provider' || !user.active)
+    throw invalid({ provider_id: 'Choose a prescriber who is active' });
 }
 
 /** Gives all of a provider's pending requests to another, and returns how many there were. */

@@ -29,7 +29,11 @@ export interface SigningContext {
   connection: PharmacyConnection;
 }
 
-export async function signingContext(platform: Platform, tx: UserTx, patient_id: string): Promise<SigningContext> {
+export async function signingContext(
+  platform: Platform,
+  tx: UserTx,
+  patient_id: string,
+): Promise<SigningContext> {
   const [practice, patient, standing, pdmpCheck] = await Promise.all([
     practiceOf(tx),
     requirePatient(tx, patient_id),
@@ -56,7 +60,11 @@ export interface Readiness {
   blockers: Blocker[];
 }
 
-export async function readinessOf(tx: UserTx, context: SigningContext, request: Prescription): Promise<Readiness> {
+export async function readinessOf(
+  tx: UserTx,
+  context: SigningContext,
+  request: Prescription,
+): Promise<Readiness> {
   const { patient, prescriber, practice, pdmpCheck } = context;
   const content = contentOf(request, { patient, prescriber, pharmacy: await destinationOf(tx, request) });
   const blockers = signingBlockers({

@@ -3,7 +3,12 @@ import { addDays, dateIn } from '../../../src/models/common/calendar';
 import { seriousAmong } from '../../../src/models/drugs/warning';
 import { MAX_SIGNED_TOGETHER } from '../../../src/models/prescriptions/blockers';
 import { isSimilar } from '../../../src/models/prescriptions/similar';
-import { type ApprovalQueue, MAX_QUEUE, type Review, SIMILAR_DAYS } from '../../../src/models/prescriptions/views';
+import {
+  type ApprovalQueue,
+  MAX_QUEUE,
+  type Review,
+  SIMILAR_DAYS,
+} from '../../../src/models/prescriptions/views';
 import type { UserTx } from '../../db/database';
 import type { Platform } from '../../platform';
 import { audit } from '../audit/record';
@@ -18,7 +23,10 @@ const MAX_RECENT = 200;
 
 export async function readQueue(tx: UserTx): Promise<ApprovalQueue> {
   const [waiting, count, problems] = await Promise.all([
-    selectListed(tx, sql`provider_id = ${tx.user_id} and ${PENDING}`, { order: OLDEST_FIRST, limit: MAX_QUEUE }),
+    selectListed(tx, sql`provider_id = ${tx.user_id} and ${PENDING}`, {
+      order: OLDEST_FIRST,
+      limit: MAX_QUEUE,
+    }),
     countPending(tx, tx.user_id),
     tx.db
       .selectFrom('prescription_request')
@@ -50,7 +58,13 @@ export async function readReview(platform: Platform, tx: UserTx, id: string): Pr
       order: OLDEST_FIRST,
       limit: MAX_QUEUE,
     }),
-    audit(tx, { entity: 'patient', entity_id: patient_id, patient_id, action: 'view', detail: { prescription_id: id } }),
+    audit(tx, {
+      entity: 'patient',
+      entity_id: patient_id,
+      patient_id,
+      action: 'view',
+      detail: { prescription_id: id },
+    }),
   ]);
   const { practice, prescriber, dea_numbers, connection } = context;
   const opened = waiting.findIndex((request) => request.id === id);

@@ -13,7 +13,12 @@ import { auditRequest, changeRequest, lockFor } from './queries';
 const CANCELLED = { status: 'cancelled', closed_at: NOW, needs_attention: false } as const;
 
 /** Cancels a locked, signed request: at once if no pharmacy can have it, and otherwise by asking. */
-export async function cancelLocked(platform: Platform, tx: UserTx, request: Prescription, reason: string): Promise<Prescription> {
+export async function cancelLocked(
+  platform: Platform,
+  tx: UserTx,
+  request: Prescription,
+  reason: string,
+): Promise<Prescription> {
   const event = { action: 'cancel', detail: { reason } };
   if (mayBeAtPharmacy(request)) {
     await queueCancelRx(platform, tx, found(await readSigned(tx, request), 'Signature'));
@@ -26,7 +31,12 @@ export async function cancelLocked(platform: Platform, tx: UserTx, request: Pres
   return cancelled;
 }
 
-export async function cancelRequest(platform: Platform, tx: UserTx, id: string, reason: string): Promise<Prescription> {
+export async function cancelRequest(
+  platform: Platform,
+  tx: UserTx,
+  id: string,
+  reason: string,
+): Promise<Prescription> {
   return cancelLocked(platform, tx, await lockFor(tx, id, 'cancel'), reason);
 }
 
@@ -35,7 +45,12 @@ export async function confirmCancelled(tx: UserTx, id: string, confirmation: str
   const request = await lockFor(tx, id, 'confirm_cancelled');
   const cancel_reason = `${request.cancel_reason} (confirmed by phone: ${confirmation})`;
   const event = { action: 'cancelled', detail: { confirmation } };
-  const cancelled = await changeRequest(tx, request, { ...CANCELLED, failure_reason: null, cancel_reason }, event);
+  const cancelled = await changeRequest(
+    tx,
+    request,
+    { ...CANCELLED, failure_reason: null, cancel_reason },
+    event,
+  );
   await unlistMedication(tx, cancelled);
   return cancelled;
 }
@@ -47,7 +62,12 @@ export async function resendRequest(platform: Platform, tx: UserTx, id: string):
 }
 
 export async function markRequestHandled(tx: UserTx, id: string): Promise<Prescription> {
-  return changeRequest(tx, await lockFor(tx, id, 'mark_handled'), { needs_attention: false }, { action: 'handled' });
+  return changeRequest(
+    tx,
+    await lockFor(tx, id, 'mark_handled'),
+    { needs_attention: false },
+    { action: 'handled' },
+  );
 }
 
 /** Only the first printout is a prescription. Every later one is a copy. */
@@ -57,7 +77,15 @@ export async function printRequest({ keys }: Platform, tx: UserTx, id: string): 
   const copy = request.printed_at !== null;
   const event = { action: 'print', detail: { copy } };
   if (copy) await auditRequest(tx, request, event);
-  else await listMedication(tx, await changeRequest(tx, request, { printed_at: NOW, needs_attention: false }, event));
+  else
+    await listMedication(
+      tx,
+      await changeRequest(tx, request, { printed_at: NOW, needs_attention: false }, event),
+    );
   const failed = request.status === 'failed';
-  return { content, copy, failure: failed ? { at: content.signed_at, reason: request.failure_reason ?? '' } : null };
+  return {
+    content,
+    copy,
+    failure: failed ? { at: content.signed_at, reason: request.failure_reason ?? '' } : null,
+  };
 }

@@ -26,7 +26,8 @@ export function proofCutoff(): string {
 
 function chosenRegistration({ dea_numbers }: SigningContext, chosen: string | undefined): string {
   const [match, another] = dea_numbers.filter(({ dea_number }) => !chosen || dea_number === chosen);
-  if (!match || (another && !chosen)) throw invalid({ dea_number: 'Choose the DEA registration to sign under' });
+  if (!match || (another && !chosen))
+    throw invalid({ dea_number: 'Choose the DEA registration to sign under' });
   return match.dea_number;
 }
 
@@ -41,7 +42,8 @@ async function markReady(platform: Platform, tx: UserTx, input: StepUpInput): Pr
   );
   if (listed.some(({ request }) => request.provider_id !== tx.user_id)) throw notYours();
   const [patient_id, another] = new Set(listed.map(({ request }) => request.patient_id));
-  if (!patient_id || another) throw invalid({ prescriptions: 'One check covers one patient’s prescriptions' });
+  if (!patient_id || another)
+    throw invalid({ prescriptions: 'One check covers one patient’s prescriptions' });
 
   const context = await signingContext(platform, tx, patient_id);
   const ready = new Map<string, Marked['ready'][number]>();
@@ -62,15 +64,28 @@ export async function issueProof(
   actor: UserActor,
   input: StepUpInput,
 ): Promise<{ proof: string; second_factor_at: string }> {
-  const { dea_number, ready } = await platform.database.withActor(actor, (tx) => markReady(platform, tx, input));
+  const { dea_number, ready } = await platform.database.withActor(actor, (tx) =>
+    markReady(platform, tx, input),
+  );
 
   const live = isLivePharmacy(platform.settings);
-  const { factors } = await verifyTwoFactors(platform, actor, input, { requirePassword: live, requireSeparateToken: live });
+  const { factors } = await verifyTwoFactors(platform, actor, input, {
+    requirePassword: live,
+    requireSeparateToken: live,
+  });
 
   const proof = randomBytes(32).toString('base64url');
   const second_factor_at = new Date().toISOString();
   const { practice_id, user_id, session_id } = actor;
-  const shared = { practice_id, user_id, session_id, dea_number, factors, second_factor_at, proof_hash: sha256(proof) };
+  const shared = {
+    practice_id,
+    user_id,
+    session_id,
+    dea_number,
+    factors,
+    second_factor_at,
+    proof_hash: sha256(proof),
+  };
   const rows = ready.map(({ request, digest }) => ({
     ...shared,
     prescription_id: request.id,

@@ -6,7 +6,12 @@ import { requirePatient } from '../patients/service';
 import { changeRequest, lockFor, lockLaterMonths } from './queries';
 import { notifyQueueChanged, requireProvider } from './queue';
 
-export async function rejectRequest(platform: Platform, tx: UserTx, id: string, reason: string): Promise<Prescription> {
+export async function rejectRequest(
+  platform: Platform,
+  tx: UserTx,
+  id: string,
+  reason: string,
+): Promise<Prescription> {
   const request = await lockFor(tx, id, 'reject');
   await notifyQueueChanged(platform, tx, request.provider_id);
   // Whoever asked for it has a patient waiting, and must hear.
@@ -15,14 +20,24 @@ export async function rejectRequest(platform: Platform, tx: UserTx, id: string, 
   return changeRequest(tx, request, change, { action: 'reject', detail: { reason } });
 }
 
-export async function withdrawRequest(platform: Platform, tx: UserTx, id: string, reason?: string): Promise<Prescription> {
+export async function withdrawRequest(
+  platform: Platform,
+  tx: UserTx,
+  id: string,
+  reason?: string,
+): Promise<Prescription> {
   const request = await lockFor(tx, id, 'withdraw');
   await notifyQueueChanged(platform, tx, request.provider_id);
   const change = { status: 'withdrawn', cancel_reason: reason ?? null, closed_at: NOW } as const;
   return changeRequest(tx, request, change, { action: 'withdraw', detail: { reason } });
 }
 
-export async function reassignRequest(platform: Platform, tx: UserTx, id: string, to: string): Promise<Prescription> {
+export async function reassignRequest(
+  platform: Platform,
+  tx: UserTx,
+  id: string,
+  to: string,
+): Promise<Prescription> {
   const request = await lockFor(tx, id, 'reassign');
   const from = request.provider_id;
   if (from === to) return request;
@@ -30,7 +45,8 @@ export async function reassignRequest(platform: Platform, tx: UserTx, id: string
 
   const event = { action: 'reassign', detail: { from, to } };
   for (const month of await lockLaterMonths(tx, request)) {
-    if (month.status === 'pending' && month.provider_id === from) await changeRequest(tx, month, { provider_id: to }, event);
+    if (month.status === 'pending' && month.provider_id === from)
+      await changeRequest(tx, month, { provider_id: to }, event);
   }
   await notifyQueueChanged(platform, tx, from);
   await notifyQueueChanged(platform, tx, to, { alert: id });
@@ -51,10 +67,18 @@ const UNSIGNED = {
 } as const;
 
 /** The failed version stays in the archive, and its reason stays on the request for the signer to see. */
-export async function resubmitRequest(platform: Platform, tx: UserTx, id: string, successor?: string): Promise<Prescription> {
+export async function resubmitRequest(
+  platform: Platform,
+  tx: UserTx,
+  id: string,
+  successor?: string,
+): Promise<Prescription> {
   const request = await lockFor(tx, id, 'resubmit');
   const provider_id = successor ?? request.provider_id;
-  const [patient] = await Promise.all([requirePatient(tx, request.patient_id), requireProvider(tx, provider_id)]);
+  const [patient] = await Promise.all([
+    requirePatient(tx, request.patient_id),
+    requireProvider(tx, provider_id),
+  ]);
   await notifyQueueChanged(platform, tx, provider_id, { alert: id });
   const event = { action: 'resubmit', detail: { failed_version: request.version, provider_id } };
   return changeRequest(tx, request, { ...UNSIGNED, provider_id, patient_id: patient.id }, event);

@@ -30,7 +30,12 @@ async function claim(platform: Platform, tx: Tx, key: MessageKey): Promise<Trans
   const message = await tx.db
     .updateTable('transmission')
     .set((row) => ({
-      attempts: row.case().when('state', '=', 'open').then(row('attempts', '+', 1)).else(row.ref('attempts')).end(),
+      attempts: row
+        .case()
+        .when('state', '=', 'open')
+        .then(row('attempts', '+', 1))
+        .else(row.ref('attempts'))
+        .end(),
       due_at: inMs(leaseMs(platform)),
     }))
     .where('id', '=', key.id)
@@ -41,7 +46,8 @@ async function claim(platform: Platform, tx: Tx, key: MessageKey): Promise<Trans
   if (message.state !== 'open') return void (await noticeSilence(tx, request, message));
 
   const { kind, message_id, attempts } = message;
-  if (kind === 'NewRx') await recordProgress(tx, request, { delivery: 'unknown' }, { kind, message_id, attempts });
+  if (kind === 'NewRx')
+    await recordProgress(tx, request, { delivery: 'unknown' }, { kind, message_id, attempts });
   return message;
 }
 
@@ -88,7 +94,12 @@ export async function sendDue(platform: Platform, practice_id: string, signal?: 
 /** Picks up after a crash or a lost job. */
 export async function resumeSending(platform: Platform): Promise<void> {
   const practices = await platform.database.withActor(SYSTEM, (tx) =>
-    tx.db.selectFrom('transmission').select('practice_id').distinct().where('due_at', 'is not', null).execute(),
+    tx.db
+      .selectFrom('transmission')
+      .select('practice_id')
+      .distinct()
+      .where('due_at', 'is not', null)
+      .execute(),
   );
   for (const { practice_id } of practices) {
     await platform.database.withActor(platformActor(practice_id), (tx) => wake(platform, tx));

@@ -10,12 +10,16 @@ import { sendDueJob } from './outbox';
 export const transmissionFeature: Feature = {
   routes: [manualRoute(receivePharmacyReply, ({ platform, request }) => receiveReply(platform, request))],
   workers: [
-    worker(sendDueJob, ({ platform, data, signal }) => sendDue(platform, data.practice_id, signal), { localConcurrency: 3 }),
+    worker(sendDueJob, ({ platform, data, signal }) => sendDue(platform, data.practice_id, signal), {
+      localConcurrency: 3,
+    }),
     scheduled('pharmacy-resume', '* * * * *', resumeSending),
   ],
   async start(platform) {
     if (platform.settings.PHARMACY_URL && pharmacyConnection(platform.settings) === 'none') {
-      platform.say('Prescriptions will not be sent: PHARMACY_URL needs PHARMACY_CERTIFICATION, or a simulator on this machine.');
+      platform.say(
+        'Prescriptions will not be sent: PHARMACY_URL needs PHARMACY_CERTIFICATION, or a simulator on this machine.',
+      );
     }
     await resumeSending(platform);
   },

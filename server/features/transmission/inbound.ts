@@ -35,7 +35,11 @@ export async function receiveReply(platform: Platform, request: FastifyRequest):
     recordOutcome(platform, tx, message, { outcome, own: false }),
   );
   return writeReply(
-    { from: { qualifier: 'P', id: header.From }, to: { qualifier: 'D', id: header.To }, messageId: header.MessageID },
+    {
+      from: { qualifier: 'P', id: header.From },
+      to: { qualifier: 'D', id: header.To },
+      messageId: header.MessageID,
+    },
     { Status: { Code: '010' } },
   );
 }

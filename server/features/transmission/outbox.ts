@@ -10,7 +10,10 @@ import type { Platform } from '../../platform';
 import type { Transmission } from './tables';
 
 /** Sends whatever a practice's outbox has due. The outbox is the record, so a lost job loses nothing. */
-export const sendDueJob = defineJob<{ practice_id: string }>('pharmacy-send', { policy: 'short', retryLimit: 0 });
+export const sendDueJob = defineJob<{ practice_id: string }>('pharmacy-send', {
+  policy: 'short',
+  retryLimit: 0,
+});
 
 export function inMs(ms: number): RawBuilder<string> {
   return sql<string>`now() + ${ms}::float8 * interval '1 millisecond'`;
@@ -32,15 +35,25 @@ function sending({ settings }: Platform): Sending {
   return { senderId: settings.PHARMACY_SENDER_ID, messageId: scriptId(), sentAt: new Date().toISOString() };
 }
 
-type Queued = Pick<Transmission, 'kind' | 'message_id' | 'body' | 'simulated'> & { due_at?: RawBuilder<string> };
+type Queued = Pick<Transmission, 'kind' | 'message_id' | 'body' | 'simulated'> & {
+  due_at?: RawBuilder<string>;
+};
 
 async function queue(platform: Platform, tx: Tx, signed: SignedContent, message: Queued): Promise<void> {
   const { practice_id, prescription_id, version } = signed;
-  await tx.db.insertInto('transmission').values({ practice_id, prescription_id, version, ...message }).execute();
+  await tx.db
+    .insertInto('transmission')
+    .values({ practice_id, prescription_id, version, ...message })
+    .execute();
   await wake(platform, tx);
 }
 
-export function queueNewRx(platform: Platform, tx: Tx, signed: SignedContent, simulated: boolean): Promise<void> {
+export function queueNewRx(
+  platform: Platform,
+  tx: Tx,
+  signed: SignedContent,
+  simulated: boolean,
+): Promise<void> {
   const header = sending(platform);
   const body = writeNewRx(signed, header);
   return queue(platform, tx, signed, { kind: 'NewRx', message_id: header.messageId, body, simulated });

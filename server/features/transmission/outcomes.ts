@@ -19,9 +19,15 @@ export const ANSWER_MINUTES = 30;
 export type MessageKey = Pick<Transmission, 'id' | 'prescription_id'>;
 
 /** The request's lock also guards its messages. */
-export async function lockMessage(tx: Tx, { id, prescription_id }: MessageKey): Promise<[Prescription, Transmission]> {
+export async function lockMessage(
+  tx: Tx,
+  { id, prescription_id }: MessageKey,
+): Promise<[Prescription, Transmission]> {
   const request = await lockRequest(tx, prescription_id);
-  return [request, await tx.db.selectFrom('transmission').selectAll().where('id', '=', id).executeTakeFirstOrThrow()];
+  return [
+    request,
+    await tx.db.selectFrom('transmission').selectAll().where('id', '=', id).executeTakeFirstOrThrow(),
+  ];
 }
 
 /** Applies an attempt's own answer, or a later reply. Hearing the same thing twice changes nothing. */
@@ -41,7 +47,11 @@ export async function recordOutcome(
     wait: inMs(ANSWER_MINUTES * 60_000),
     rest: null,
   }[next];
-  await tx.db.updateTable('transmission').set({ ...change, due_at }).where('id', '=', key.id).execute();
+  await tx.db
+    .updateTable('transmission')
+    .set({ ...change, due_at })
+    .where('id', '=', key.id)
+    .execute();
 
   const message = { ...before, ...change };
   const superseded = message.version !== request.version;

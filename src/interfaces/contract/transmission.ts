@@ -8,5 +8,8 @@ export const receivePharmacyReply = endpoint({
   access: 'public',
   upload: { maxBytes: 100_000 },
   download: 'application/xml',
-  errors: { 401: 'The bearer token is not PHARMACY_REPLY_TOKEN', 404: 'It relates to no message sent from here' },
+  errors: {
+    401: 'The bearer token is not PHARMACY_REPLY_TOKEN',
+    404: 'It relates to no message sent from here',
+  },
 });

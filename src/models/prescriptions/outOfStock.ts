@@ -9,7 +9,9 @@ const sameText = (a: string, b: string): boolean => a.toLowerCase() === b.toLowe
 
 /** Two branches of a chain share a name, so names decide only when one side has no id. */
 export function isSamePharmacy(a: AtPharmacy, b: AtPharmacy): boolean {
-  return a.pharmacy_id && b.pharmacy_id ? a.pharmacy_id === b.pharmacy_id : sameText(a.pharmacy_name, b.pharmacy_name);
+  return a.pharmacy_id && b.pharmacy_id
+    ? a.pharmacy_id === b.pharmacy_id
+    : sameText(a.pharmacy_name, b.pharmacy_name);
 }
 
 export interface Move {
@@ -22,7 +24,8 @@ export interface Move {
 /** What leaves the pharmacy of `request`. `months` is that request and the later ones of its series. */
 export function planMove(request: Prescription, months: Prescription[], replacements: Prescription[]): Move {
   const movable = months.filter(
-    (month) => isSamePharmacy(month, request) && !replacements.some(({ replaces_id }) => replaces_id === month.id),
+    (month) =>
+      isSamePharmacy(month, request) && !replacements.some(({ replaces_id }) => replaces_id === month.id),
   );
   return {
     replace: movable.filter((month) => isPossible('cancel', month)),
@@ -30,10 +33,19 @@ export function planMove(request: Prescription, months: Prescription[], replacem
   };
 }
 
-type Carried = keyof typeof prescribedMedication.shape | 'ingredient' | 'unverified' | 'one_off' | 'series_id' | 'series_index';
+type Carried =
+  | keyof typeof prescribedMedication.shape
+  | 'ingredient'
+  | 'unverified'
+  | 'one_off'
+  | 'series_id'
+  | 'series_index';
 
 /** The same prescription again. A fill date that has come is dropped; a later one is kept. */
-export function replacementFor(month: Prescription, today: string): Pick<Prescription, Carried | 'replaces_id' | 'note'> {
+export function replacementFor(
+  month: Prescription,
+  today: string,
+): Pick<Prescription, Carried | 'replaces_id' | 'note'> {
   const { ingredient, unverified, one_off, series_id, series_index, earliest_fill_date } = month;
   return {
     ...prescribedMedication.parse(month),
@@ -51,10 +63,15 @@ export function replacementFor(month: Prescription, today: string): Pick<Prescri
 export type Stocked = Pick<Prescription, 'drug_name'> & Partial<Pick<Prescription, 'ingredient'>>;
 
 /** The newest report that a pharmacy was out of this drug, under any of its names. */
-export function stockReportFor(newestFirst: readonly StockReport[], drug: Stocked, pharmacy: AtPharmacy): StockReport | undefined {
+export function stockReportFor(
+  newestFirst: readonly StockReport[],
+  drug: Stocked,
+  pharmacy: AtPharmacy,
+): StockReport | undefined {
   return newestFirst.find(
     (report) =>
       isSamePharmacy(report, pharmacy) &&
-      (sameText(report.drug_name, drug.drug_name) || (report.ingredient !== null && report.ingredient === drug.ingredient)),
+      (sameText(report.drug_name, drug.drug_name) ||
+        (report.ingredient !== null && report.ingredient === drug.ingredient)),
   );
 }
