@@ -2,8 +2,7 @@ import { sql } from 'kysely';
 import { drugDescription, type Prescription } from '../../../src/models/prescriptions/prescription';
 import { isLive } from '../../../src/models/prescriptions/status';
 import type { Tx } from '../../db/database';
-import { clinicalSummary } from '../chart/reading';
-import { addClinicalItem, stopClinicalItem } from '../chart/writing';
+import { addClinicalItem, clinicalSummary, stopClinicalItem } from '../chart/service';
 import { updateRequest } from './queries';
 
 // The months of a series arrive together, and must not each add the drug.

@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { addDays, dateIn } from '../../../src/models/common/calendar';
+import { isSimilar } from '../../../src/models/drugs/identify';
 import { seriousAmong } from '../../../src/models/drugs/warning';
 import { MAX_SIGNED_TOGETHER } from '../../../src/models/prescriptions/blockers';
-import { isSimilar } from '../../../src/models/prescriptions/similar';
+
 import {
   type ApprovalQueue,
   MAX_QUEUE,
@@ -12,7 +13,7 @@ import {
 import type { UserTx } from '../../db/database';
 import type { Platform } from '../../platform';
 import { audit } from '../audit/record';
-import { clinicalSummary } from '../chart/reading';
+import { clinicalSummary } from '../chart/service';
 import { assessPrescriptions } from '../drugs/assess';
 import { ofPatient, OLDEST_FIRST, PENDING, selectListed } from './listing';
 import { notYours, readRequest } from './queries';

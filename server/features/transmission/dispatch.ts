@@ -1,3 +1,5 @@
+import { addressOf } from '../../../src/interfaces/contract/endpoint';
+import { receivePharmacyReply } from '../../../src/interfaces/contract/transmission';
 import { type Outcome, trouble } from '../../../src/models/prescriptions/delivery';
 import type { Prescription } from '../../../src/models/prescriptions/prescription';
 import { platformActor, SYSTEM } from '../../db/actor';
@@ -51,13 +53,14 @@ async function claim(platform: Platform, tx: Tx, key: MessageKey): Promise<Trans
   return message;
 }
 
-async function attempt({ settings }: Platform, message: Transmission): Promise<Outcome> {
+async function attempt({ settings, publicUrl }: Platform, message: Transmission): Promise<Outcome> {
   const { PHARMACY_URL } = settings;
   // What was signed for a simulator must never reach a real pharmacy, nor the reverse.
   if (!PHARMACY_URL || pharmacyConnection(settings) !== (message.simulated ? 'simulated' : 'live')) {
     return { kind: 'fault', reason: 'The pharmacy connection has changed since this was signed.' };
   }
-  return sendMessage({ ...settings, PHARMACY_URL }, message);
+  const replyTo = message.simulated ? publicUrl + addressOf(receivePharmacyReply) : undefined;
+return sendMessage({ ...settings, PHARMACY_URL }, message, replyTo);
 }
 
 /** Sends what is due in one practice, then arranges to run again when the next message is. */

@@ -1,4 +1,4 @@
-import { receivePharmacyReply } from '../../../src/interfaces/contract/transmission';
+import { getPharmacyConnection, receivePharmacyReply } from '../../../src/interfaces/contract/transmission';
 import { pharmacyConnection } from '../../gateways/pharmacy/settings';
 import type { Feature } from '../../http/feature';
 import { manualRoute } from '../../http/route';
@@ -8,7 +8,11 @@ import { receiveReply } from './inbound';
 import { sendDueJob } from './outbox';
 
 export const transmissionFeature: Feature = {
-  routes: [manualRoute(receivePharmacyReply, ({ platform, request }) => receiveReply(platform, request))],
+  routes: [manualRoute(getPharmacyConnection, ({ platform: { settings } }) => {
+ const connection = pharmacyConnection(settings);
+ const simulator_url = (connection === 'simulated' && settings.PHARMACY_URL) || null;
+ return Promise.resolve({ connection, simulator_url });
+}),manualRoute(receivePharmacyReply, ({ platform, request }) => receiveReply(platform, request))],
   workers: [
     worker(sendDueJob, ({ platform, data, signal }) => sendDue(platform, data.practice_id, signal), {
       localConcurrency: 3,

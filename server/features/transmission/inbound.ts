@@ -19,7 +19,7 @@ function authenticate({ settings }: Platform, { headers }: FastifyRequest): void
 /** Applies a later reply from the pharmacy network, and returns the Status that acknowledges it. */
 export async function receiveReply(platform: Platform, request: FastifyRequest): Promise<string> {
   authenticate(platform, request);
-  const reply = request.body ? readReply(await text(request.body as NodeJS.ReadableStream)) : undefined;
+  const reply = readReply(await text(request.body as NodeJS.ReadableStream));
   if (!reply) throw invalid({ body: 'Not a SCRIPT Status, Verify, Error or CancelRxResponse' });
   const { header, outcome } = reply;
 

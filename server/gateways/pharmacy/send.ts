@@ -13,10 +13,14 @@ function failureOutcome(error: unknown): Outcome {
     : { kind: 'unknown', reason: 'The pharmacy network did not answer.' };
 }
 
-/** Makes one attempt to deliver a message. It never throws: every failure is an outcome. */
+/**
+ * Makes one attempt to deliver a message. It never throws: every failure is an outcome.
+ * `replyTo` tells a simulator where later replies go; a network has that on file.
+ */
 export async function sendMessage(
   settings: Pick<PharmacySettings, 'PHARMACY_TOKEN' | 'PHARMACY_TIMEOUT_MS'> & { PHARMACY_URL: string },
   message: { message_id: string; body: string },
+ replyTo?: string,
 ): Promise<Outcome> {
   try {
     const response = await fetch(settings.PHARMACY_URL, {
@@ -24,8 +28,8 @@ export async function sendMessage(
       headers: {
         'content-type': `${SCRIPT_MEDIA_TYPE}; charset=utf-8`,
         ...(settings.PHARMACY_TOKEN && { authorization: `Bearer ${settings.PHARMACY_TOKEN}` }),
-      },
-      body: message.body,
+      ...(replyTo && { 'reply-to': replyTo }),},
+ body: message.body,
       redirect: 'manual',
       signal: AbortSignal.timeout(settings.PHARMACY_TIMEOUT_MS),
     });

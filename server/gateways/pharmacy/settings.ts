@@ -1,15 +1,10 @@
 import * as z from 'zod';
 import type { PharmacyConnection } from '../../../src/models/prescriptions/connection';
-
-const isLoopback = (url: string): boolean =>
-  ['localhost', '127.0.0.1', '[::1]'].includes(URL.parse(url)?.hostname ?? '');
+import { isLoopback, serviceUrl } from '../addresses';
 
 export const pharmacySettings = {
   /** Where SCRIPT messages are posted. */
-  PHARMACY_URL: z
-    .url({ protocol: /^https?$/ })
-    .refine((url) => url.startsWith('https:') || isLoopback(url), 'must use https beyond this machine')
-    .optional(),
+  PHARMACY_URL: serviceUrl.optional(),
   /** The bearer token that this server presents to the network. */
   PHARMACY_TOKEN: z.string().min(1).optional(),
   /** The bearer token that the network presents with its later replies. */
@@ -35,7 +30,7 @@ type ConnectionSettings = Pick<
 /** An address alone sends nothing: it must be a local simulator's, or come with a certification. */
 export function pharmacyConnection(settings: ConnectionSettings): PharmacyConnection {
   if (!settings.PHARMACY_URL) return 'none';
-  if (settings.PHARMACY_SIMULATED) return isLoopback(settings.PHARMACY_URL) ? 'simulated' : 'none';
+  if (settings.PHARMACY_SIMULATED) return isLoopback(new URL(settings.PHARMACY_URL).hostname) ? 'simulated' : 'none';
   return settings.PHARMACY_CERTIFICATION ? 'live' : 'none';
 }
 

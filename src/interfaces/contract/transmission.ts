@@ -1,4 +1,15 @@
+import * as z from 'zod';
+import { pharmacyConnection } from '../../models/prescriptions/connection';
 import { endpoint } from './endpoint';
+
+export const getPharmacyConnection = endpoint({
+  method: 'GET',
+  path: '/pharmacy/connection',
+  topic: 'operations',
+  summary: 'Say where signed prescriptions go',
+  access: 'member',
+  reply: z.object({ connection: pharmacyConnection, simulator_url: z.string().nullable() }),
+});
 
 export const receivePharmacyReply = endpoint({
   method: 'POST',
