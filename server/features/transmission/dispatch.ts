@@ -60,7 +60,7 @@ async function attempt({ settings, publicUrl }: Platform, message: Transmission)
     return { kind: 'fault', reason: 'The pharmacy connection has changed since this was signed.' };
   }
   const replyTo = message.simulated ? publicUrl + addressOf(receivePharmacyReply) : undefined;
-return sendMessage({ ...settings, PHARMACY_URL }, message, replyTo);
+  return sendMessage({ ...settings, PHARMACY_URL }, message, replyTo);
 }
 
 /** Sends what is due in one practice, then arranges to run again when the next message is. */

@@ -8,11 +8,14 @@ import { receiveReply } from './inbound';
 import { sendDueJob } from './outbox';
 
 export const transmissionFeature: Feature = {
-  routes: [manualRoute(getPharmacyConnection, ({ platform: { settings } }) => {
- const connection = pharmacyConnection(settings);
- const simulator_url = (connection === 'simulated' && settings.PHARMACY_URL) || null;
- return Promise.resolve({ connection, simulator_url });
-}),manualRoute(receivePharmacyReply, ({ platform, request }) => receiveReply(platform, request))],
+  routes: [
+    manualRoute(getPharmacyConnection, ({ platform: { settings } }) => {
+      const connection = pharmacyConnection(settings);
+      const simulator_url = (connection === 'simulated' && settings.PHARMACY_URL) || null;
+      return Promise.resolve({ connection, simulator_url });
+    }),
+    manualRoute(receivePharmacyReply, ({ platform, request }) => receiveReply(platform, request)),
+  ],
   workers: [
     worker(sendDueJob, ({ platform, data, signal }) => sendDue(platform, data.practice_id, signal), {
       localConcurrency: 3,

@@ -20,7 +20,7 @@ function failureOutcome(error: unknown): Outcome {
 export async function sendMessage(
   settings: Pick<PharmacySettings, 'PHARMACY_TOKEN' | 'PHARMACY_TIMEOUT_MS'> & { PHARMACY_URL: string },
   message: { message_id: string; body: string },
- replyTo?: string,
+  replyTo?: string,
 ): Promise<Outcome> {
   try {
     const response = await fetch(settings.PHARMACY_URL, {
@@ -28,8 +28,9 @@ export async function sendMessage(
       headers: {
         'content-type': `${SCRIPT_MEDIA_TYPE}; charset=utf-8`,
         ...(settings.PHARMACY_TOKEN && { authorization: `Bearer ${settings.PHARMACY_TOKEN}` }),
-      ...(replyTo && { 'reply-to': replyTo }),},
- body: message.body,
+        ...(replyTo && { 'reply-to': replyTo }),
+      },
+      body: message.body,
       redirect: 'manual',
       signal: AbortSignal.timeout(settings.PHARMACY_TIMEOUT_MS),
     });

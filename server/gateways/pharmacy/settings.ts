@@ -30,7 +30,8 @@ type ConnectionSettings = Pick<
 /** An address alone sends nothing: it must be a local simulator's, or come with a certification. */
 export function pharmacyConnection(settings: ConnectionSettings): PharmacyConnection {
   if (!settings.PHARMACY_URL) return 'none';
-  if (settings.PHARMACY_SIMULATED) return isLoopback(new URL(settings.PHARMACY_URL).hostname) ? 'simulated' : 'none';
+  if (settings.PHARMACY_SIMULATED)
+    return isLoopback(new URL(settings.PHARMACY_URL).hostname) ? 'simulated' : 'none';
   return settings.PHARMACY_CERTIFICATION ? 'live' : 'none';
 }
 
