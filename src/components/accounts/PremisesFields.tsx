@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import type { Control, FieldPath } from 'react-hook-form';
+import { US_STATES } from '../../models/patients/usStates';
+import { FieldRow } from '../kit/Field';
+import { SelectField, TextField } from '../kit/FormFields';
+
+export const STATE_OPTIONS = Object.entries(US_STATES).map(([value, label]) => ({ value, label }));
+
+type Part = 'address_line' | 'city' | 'region' | 'postal_code' | 'phone';
+
+/** The address and phone of a practice or a pharmacy. */
+export function PremisesFields<Values extends Record<Part, string>, Parsed>({
+  form,
+}: {
+  form: { control: Control<Values, unknown, Parsed> };
+}): ReactNode {
+  const bind = (name: Part) => ({ form, name: name as FieldPath<Values> });
+  return (
+    <>
+      <TextField {...bind('address_line')} label="Street address" autoCapitalize="words" />
+      <TextField {...bind('city')} label="City" autoCapitalize="words" />
+      <FieldRow>
+        <SelectField {...bind('region')} label="State" options={STATE_OPTIONS} />
+        <TextField {...bind('postal_code')} label="ZIP code" inputMode="numeric" />
+      </FieldRow>
+      <TextField {...bind('phone')} label="Phone" type="tel" />
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { trashOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { DeletionChip } from '../../components/accounts/DeletionChip';
+import { Actions, Button } from '../../components/kit/Button';
+import { QueryView } from '../../components/kit/QueryView';
+import { List, Row } from '../../components/kit/Row';
+import { Section } from '../../components/kit/Section';
+import { useDeletionRequests, useRequestDeletion } from '../../hooks/accounts/useDeletionRequests';
+import { toast } from '../../hooks/core/toast';
+import { useClock } from '../../hooks/core/useClock';
+import { useViewer } from '../../hooks/core/useViewer';
+import { ERASURE_NOTICE, RETENTION_NOTICE } from '../../models/accounts/deletion';
+
+/** The part of Settings in which someone asks for their data to be deleted, and sees the answer. */
+export function DeletionRequestSection(): ReactNode {
+  const { me } = useViewer();
+  const clock = useClock();
+  const requests = useDeletionRequests();
+  const request = useRequestDeletion();
+  const latest = requests.data?.items.find(({ user_id }) => user_id === me.id);
+
+  function ask(): void {
+    request.mutate({ body: {} }, { onSuccess: () => toast('Your request was sent to the administrators') });
+  }
+
+  return (
+    <Section title="Your data" note={`${ERASURE_NOTICE} ${RETENTION_NOTICE}`}>
+      <QueryView compact query={requests} what="your deletion request">
+        {() => (
+          <>
+            {latest && (
+              <List>
+                <Row
+                  title="Deletion request"
+                  detail={`Made ${clock.date(latest.created_at)}`}
+                  end={<DeletionChip status={latest.status} />}
+                >
+                  <div className="row-detail">{latest.note ?? 'An administrator will decide on it.'}</div>
+                </Row>
+              </List>
+            )}
+            {latest?.status !== 'open' && (
+              <div className="section-padded">
+                <Actions>
+                  <Button icon={trashOutline} needsConnection busy={request.isPending} onClick={ask}>
+                    Request data deletion
+                  </Button>
+                </Actions>
+              </div>
+            )}
+          </>
+        )}
+      </QueryView>
+    </Section>
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { PremisesFields } from '../../components/accounts/PremisesFields';
+import { Actions, Button } from '../../components/kit/Button';
+import { FieldRow } from '../../components/kit/Field';
+import { Form, SubmitButton } from '../../components/kit/Form';
+import { TextField } from '../../components/kit/FormFields';
+import { Sheet } from '../../components/kit/Sheet';
+import { toast } from '../../hooks/core/toast';
+import { useAppForm } from '../../hooks/core/useAppForm';
+import { useAddPharmacy, useChangePharmacy } from '../../hooks/pharmacies/usePharmacies';
+import { formatPhone } from '../../models/patients/phoneDisplay';
+import type { Pharmacy } from '../../models/pharmacies/pharmacy';
+import { pharmacyInput } from '../../models/pharmacies/pharmacyInput';
+
+interface PharmacyFormSheetProps {
+  /** A listed pharmacy to edit, or what is already known of a new one. */
+  start: Partial<Pharmacy>;
+  onSaved: (pharmacy: Pharmacy) => void;
+  onClose: () => void;
+}
+
+export function PharmacyFormSheet({ start, onSaved, onClose }: PharmacyFormSheetProps): ReactNode {
+  const add = useAddPharmacy();
+  const change = useChangePharmacy();
+  const { id, name = '', address_line = '', city = '', region = '', postal_code = '', phone = '' } = start;
+  const form = useAppForm({
+    schema: pharmacyInput,
+    defaultValues: {
+      ...{ name, address_line, city, region, postal_code },
+      phone: formatPhone(phone),
+      npi: start.npi ?? '',
+      ncpdp_id: start.ncpdp_id ?? '',
+    },
+    save: (body, newId) =>
+      id ? change.mutateAsync({ params: { id }, body }) : add.mutateAsync({ body: { ...body, id: newId } }),
+    onSaved,
+  });
+
+  function setActive(pharmacyId: string, active: boolean): void {
+    const set = (value: boolean) => ({ params: { id: pharmacyId }, body: { active: value } });
+    change.mutate(set(active), {
+      onSuccess() {
+        toast(`${name} ${active ? 'restored' : 'retired'}`, { undo: () => change.mutate(set(!active)) });
+        onClose();
+      },
+    });
+  }
+
+  return (
+    <Sheet
+      title={id ? 'Edit pharmacy' : 'New pharmacy'}
+      form={form}
+      onClose={onClose}
+      footer={<SubmitButton form={form}>Save pharmacy</SubmitButton>}
+    >
+      <Form form={form} padded>
+        <TextField form={form} name="name" label="Name" autoCapitalize="words" />
+        <PremisesFields form={form} />
+        <FieldRow>
+          <TextField form={form} name="npi" label="NPI" optional inputMode="numeric" />
+          <TextField form={form} name="ncpdp_id" label="NCPDP ID" optional inputMode="numeric" />
+        </FieldRow>
+        <p className="field-hint">
+          Electronic prescriptions are routed by the NCPDP ID. The NPI registry does not list it, so ask the
+          pharmacy.
+        </p>
+        {id && (
+          <Actions>
+            <Button needsConnection onClick={() => setActive(id, !start.active)}>
+              {start.active ? 'Retire this pharmacy' : 'Restore this pharmacy'}
+            </Button>
+          </Actions>
+        )}
+      </Form>
+    </Sheet>
+  );
+}
