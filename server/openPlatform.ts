@@ -74,7 +74,7 @@ export function openPlatform(settings: Settings, options: PlatformOptions = {}):
       jobs,
       signals,
       log,
-      sockets: createSockets(database, keys, signals),
+      sockets: createSockets({ settings, database, keys, signals, log }),
       publicUrl: publicUrlOf(settings, settings.PORT),
       say: options.say ?? ((line) => void process.stdout.write(`${line}\n`)),
     };

@@ -1,3 +1,59 @@
+import type { ParsedInputOf } from '../../../src/interfaces/contract/endpoint';
+import { sendEvent, typingEvent } from '../../../src/interfaces/contract/events';
+import * as api from '../../../src/interfaces/contract/messages';
+import { validated } from '../../../src/models/common/errors';
+import type { UserActor } from '../../db/actor';
 import type { Feature } from '../../http/feature';
+import { route, type Route } from '../../http/route';
+import { scheduled } from '../../jobs/worker';
+import { publish } from '../../realtime/signals';
+import { dispatchAlerts } from './alerts';
+import { startDelivery } from './delivery';
+import { addToThread, removeFromThread, startThread } from './members';
+import { erase, pageOfMessages, send } from './messages';
+import { threadNews } from './news';
+import { selectUnread } from './queries';
+import { matchThreads, pageOfThreads, readThread, readUpTo } from './threads';
 
-export const messagesFeature: Feature = { routes: [] };
+// Sending opens its own transaction before anything else, so it does without manualRoute's extra check.
+const sendRoute: Route = {
+  endpoint: api.sendMessage,
+  handle(call) {
+    const { params, body } = call as ParsedInputOf<typeof api.sendMessage>;
+    return send(call.platform, call.actor as UserActor, params.id, body);
+  },
+};
+
+export const messagesFeature: Feature = {
+  routes: [
+    route(api.listThreads, ({ tx, query }) => pageOfThreads(tx, query)),
+    route(api.searchThreads, async ({ tx, query }) => ({ items: await matchThreads(tx, query.q) })),
+    route(api.listUnread, async ({ tx }) => ({ items: await tx.finish(selectUnread(tx)) })),
+    route(api.createThread, ({ tx, body }) => startThread(tx, body)),
+    route(api.getThread, ({ tx, params }) => readThread(tx, params.id)),
+    route(api.listMessages, ({ tx, params, query }) => pageOfMessages(tx, params.id, query)),
+    sendRoute,
+    route(api.deleteMessage, ({ tx, params }) => erase(tx, params.id)),
+    route(api.markRead, ({ tx, params, body }) => readUpTo(tx, params.id, body.seq)),
+    route(api.listMembers, async ({ tx, params }) => ({ items: (await readThread(tx, params.id)).members })),
+    route(api.addMembers, ({ tx, params, body }) => addToThread(tx, params.id, body.member_ids)),
+    route(api.removeMember, ({ tx, params }) => removeFromThread(tx, params.id, params.user_id)),
+  ],
+
+  workers: [scheduled('message-alerts', '* * * * *', dispatchAlerts)],
+
+  start(platform) {
+    startDelivery(platform);
+    platform.sockets.handle('message:send', async (actor, payload) => {
+      const { thread_id, ...input } = validated(sendEvent, payload);
+      return { message: await send(platform, actor, thread_id, input) };
+    });
+    // Delivery drops this unless the typist is a member.
+    platform.sockets.handle('thread:typing', (actor, payload) => {
+      const { thread_id } = validated(typingEvent, payload);
+      return platform.database.withActor(actor, (tx) =>
+        tx.finish(publish(tx, threadNews, { kind: 'typing', thread_id, user_id: actor.user_id })),
+      );
+    });
+  },
+};

@@ -4,6 +4,7 @@ import { id, instant, text } from '../common/fields';
 
 export const MAX_MESSAGE_LENGTH = 2000;
 export const DELETE_WINDOW_MINUTES = 15;
+export const URGENT_REMINDER_MINUTES = 5;
 
 export const message = z.object({
   id,

@@ -21,6 +21,8 @@ export const threadMember = z.object({
 });
 export type ThreadMember = z.infer<typeof threadMember>;
 
+export type ReadMarker = Pick<ThreadMember, 'thread_id' | 'user_id' | 'last_read_seq' | 'last_read_at'>;
+
 const unreadCounts = { unread_count: z.int(), unread_urgent: z.int() };
 
 export const threadUnread = z.object({ thread_id: id, ...unreadCounts });
@@ -36,7 +38,9 @@ export const thread = z.object({
   created_at: instant,
   seq: z.int(),
   active_at: instant,
-  patient: z.object({ id, first_name: z.string(), last_name: z.string(), date_of_birth: plainDate }).nullable(),
+  patient: z
+    .object({ id, first_name: z.string(), last_name: z.string(), date_of_birth: plainDate })
+    .nullable(),
   members: z.array(threadMember),
   last_message: message.nullable(),
   ...unreadCounts,

@@ -1,0 +1,131 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import type { ParsedInputOf } from '../../../src/interfaces/contract/endpoint';
+import type { listMessages } from '../../../src/interfaces/contract/messages';
+import { AppError, forbidden, found } from '../../../src/models/common/errors';
+import {
+  canDelete,
+  DELETE_WINDOW_MINUTES,
+  type Message,
+  type MessageInput,
+  type MessagePage,
+} from '../../../src/models/messages/message';
+import type { UserActor } from '../../db/actor';
+import type { UserTx } from '../../db/database';
+import { NOW } from '../../db/values';
+import type { Platform } from '../../platform';
+import { publish } from '../../realtime/signals';
+import { audit } from '../audit/record';
+import { dispatchAlertsSoon } from './alerts';
+import { threadNews } from './news';
+import { lockThread, recount } from './queries';
+
+const AFTER_EVERY_SEQ = 2 ** 31 - 1;
+
+function findMessage(tx: UserTx, id: string): Promise<Message | undefined> {
+  return tx.db.selectFrom('message').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+/** The whole transaction is one round trip. */
+async function store(
+  tx: UserTx,
+  thread_id: string,
+  { id, body, urgent }: Required<MessageInput>,
+): Promise<Message> {
+  const [{ rows }] = await tx.finish(
+    Promise.all([
+      sql<Message>`select * from send_message(${id}, ${thread_id}, ${body}, ${urgent})`.execute(tx.db),
+      publish(tx, threadNews, { kind: 'message', thread_id, id }),
+    ]),
+  );
+  return found(rows[0], 'Conversation');
+}
+
+/** Sends a message. A repeat, as after a lost reply, returns the first one and is not delivered again. */
+export async function send(
+  platform: Platform,
+  actor: UserActor,
+  thread_id: string,
+  input: MessageInput,
+): Promise<Message> {
+  const { id = randomUUID(), body, urgent } = input;
+  try {
+    const sent = await platform.database.withActor(actor, (tx) => store(tx, thread_id, { id, body, urgent }));
+    if (sent.urgent || sent.alerted_ids.length > 0) dispatchAlertsSoon(platform);
+    return sent;
+  } catch (error) {
+    if (!(error instanceof AppError && error.code === 'id_in_use')) throw error;
+    const first = await platform.database.withActor(actor, (tx) => findMessage(tx, id));
+    const sameSender = first?.thread_id === thread_id && first.sender_id === actor.user_id;
+    if (sameSender && first.urgent === urgent && (first.deleted_at || first.body === body)) return first;
+    throw error;
+  }
+}
+
+export async function erase(tx: UserTx, id: string): Promise<Message> {
+  const { thread_id } = found(await findMessage(tx, id), 'Message');
+  const [thread, current] = await Promise.all([
+    lockThread(tx, thread_id),
+    tx.db.selectFrom('message').selectAll().select(NOW.as('now')).where('id', '=', id).executeTakeFirst(),
+  ]);
+  const { now, ...message } = found(current, 'Message');
+  if (message.sender_id !== tx.user_id) throw forbidden('You can delete only your own messages');
+  if (message.deleted_at) return message;
+  if (!canDelete(message, tx.user_id, now)) {
+    throw forbidden(`A message can be deleted only within ${DELETE_WINDOW_MINUTES} minutes of sending it`);
+  }
+
+  const deleted_seq = thread.seq + 1;
+  const [erased] = await Promise.all([
+    tx.db
+      .updateTable('message')
+      .set({ body: '', deleted_at: NOW, deleted_seq })
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirst(),
+    tx.db.updateTable('thread').set({ seq: deleted_seq }).where('id', '=', thread_id).execute(),
+    recount(tx, thread_id, sql`last_read_seq < ${message.seq}`),
+    audit(tx, { entity: 'message', entity_id: id, patient_id: thread.patient_id, action: 'delete' }),
+    publish(tx, threadNews, { kind: 'deletion', thread_id, id }),
+  ]);
+  return found(erased, 'Message');
+}
+
+type Query = ParsedInputOf<typeof listMessages>['query'];
+
+/** Newest first for a page of history; in the order they happened for changes `after` a number. */
+async function selectPage(
+  tx: UserTx,
+  thread_id: string,
+  { before = AFTER_EVERY_SEQ, after, limit }: Query,
+): Promise<Message[]> {
+  const rows = sql`select * from message where thread_id = ${thread_id}`;
+  const page =
+    after === undefined
+      ? sql<Message>`${rows} and seq < ${before} order by seq desc limit ${limit}`
+      : sql<Message>`
+          select * from (
+            (${rows} and seq > ${after} and deleted_seq is null order by seq limit ${limit})
+            union all
+            (${rows} and deleted_seq > ${after} order by deleted_seq limit ${limit})
+          ) changes order by coalesce(deleted_seq, seq) limit ${limit}`;
+  return (await page.execute(tx.db)).rows;
+}
+
+export async function pageOfMessages(tx: UserTx, thread_id: string, query: Query): Promise<MessagePage> {
+  // The counter is read first, so the messages read next include everything up to it.
+  const [row, rows] = await Promise.all([
+    tx.db.selectFrom('thread').select(['seq', 'patient_id']).where('id', '=', thread_id).executeTakeFirst(),
+    selectPage(tx, thread_id, { ...query, limit: query.limit + 1 }),
+  ]);
+  const { seq, patient_id } = found(row, 'Conversation');
+  if (patient_id)
+    await tx.finish(audit(tx, { entity: 'thread', entity_id: thread_id, patient_id, action: 'view' }));
+
+  const items = rows.slice(0, query.limit);
+  const has_more = rows.length > query.limit;
+  const last = query.after === undefined ? undefined : items.at(-1);
+  const reached = last ? (last.deleted_seq ?? last.seq) : 0;
+  const cursor = last && has_more ? reached : Math.max(seq, reached);
+  return { items: items.sort((a, b) => a.seq - b.seq), has_more, cursor };
+}

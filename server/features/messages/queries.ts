@@ -1,0 +1,101 @@
+import { sql, type RawBuilder } from 'kysely';
+import { found } from '../../../src/models/common/errors';
+import type { Message } from '../../../src/models/messages/message';
+import type { Thread, ThreadMember, ThreadUnread } from '../../../src/models/messages/thread';
+import type { UserTx } from '../../db/database';
+import type { ThreadRow } from './tables';
+
+/** Locks a thread until commit. Whatever takes a number or changes a count does this first. */
+export async function lockThread(tx: UserTx, id: string): Promise<ThreadRow> {
+  const thread = await tx.db
+    .selectFrom('thread')
+    .selectAll()
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  return found(thread, 'Conversation');
+}
+
+export function selectMembers(tx: UserTx, thread_ids: string[]): Promise<ThreadMember[]> {
+  return tx.db
+    .selectFrom('thread_member as m')
+    .innerJoin('app_user as u', 'u.id', 'm.user_id')
+    .select(['m.thread_id', 'm.user_id', 'u.full_name', 'u.role', 'u.active'])
+    .select(['m.joined_seq', 'm.last_read_seq', 'm.last_read_at'])
+    .select(
+      sql<boolean>`exists (select from push_device d where d.user_id = m.user_id and d.fault is null)`.as(
+        'alerts_on',
+      ),
+    )
+    .where('m.thread_id', '=', sql<string>`any(${thread_ids}::uuid[])`)
+    .orderBy('u.full_name')
+    .execute();
+}
+
+/** Each thread's newest message that meets a condition. */
+export async function selectNewest(
+  tx: UserTx,
+  thread_ids: string[],
+  condition = sql`true`,
+): Promise<Map<string, Message>> {
+  const { rows } = await sql<Message>`
+    select newest.* from unnest(${thread_ids}::uuid[]) as wanted(id), lateral (
+      select * from message where thread_id = wanted.id and ${condition} order by seq desc limit 1
+    ) newest`.execute(tx.db);
+  return new Map(rows.map((message) => [message.thread_id, message]));
+}
+
+/** The caller's threads that meet a condition on `t` (the thread) and `p` (its patient), most recently active first. */
+export async function selectThreads(
+  tx: UserTx,
+  condition: RawBuilder<unknown>,
+  limit: number,
+): Promise<Thread[]> {
+  const { rows } = await sql<Omit<Thread, 'members' | 'last_message'>>`
+    select t.*, me.unread_count, me.unread_urgent,
+      case when p.id is not null then json_build_object(
+        'id', p.id, 'first_name', p.first_name, 'last_name', p.last_name, 'date_of_birth', p.date_of_birth
+      ) end as patient
+    from thread_member me
+      join thread t on t.id = me.thread_id
+      left join patient p on p.id = t.patient_id
+    where me.user_id = ${tx.user_id} and ${condition}
+    order by t.active_at desc, t.id desc
+    limit ${limit}`.execute(tx.db);
+  if (rows.length === 0) return [];
+
+  const ids = rows.map(({ id }) => id);
+  const [members, newest] = await Promise.all([selectMembers(tx, ids), selectNewest(tx, ids)]);
+  return rows.map((row) => ({
+    ...row,
+    members: members.filter(({ thread_id }) => thread_id === row.id),
+    last_message: newest.get(row.id) ?? null,
+  }));
+}
+
+export async function findThread(tx: UserTx, id: string): Promise<Thread | undefined> {
+  return (await selectThreads(tx, sql`t.id = ${id}`, 1))[0];
+}
+
+export const UNREAD_COLUMNS = ['thread_id', 'unread_count', 'unread_urgent'] as const;
+
+export function selectUnread(tx: UserTx): Promise<ThreadUnread[]> {
+  return tx.db
+    .selectFrom('thread_member')
+    .select(UNREAD_COLUMNS)
+    .where('user_id', '=', tx.user_id)
+    .where('unread_count', '>', 0)
+    .limit(1000)
+    .execute();
+}
+
+/** Counts a member's unread messages afresh, or every member's. The thread must be locked. */
+export async function recount(tx: UserTx, thread_id: string, members: RawBuilder<unknown>): Promise<void> {
+  await sql`
+    update thread_member m set (unread_count, unread_urgent, alert_due_at) = (
+      select count(*), count(*) filter (where urgent), case when count(*) > 0 then m.alert_due_at end
+      from message
+      where thread_id = m.thread_id and seq > m.last_read_seq
+        and sender_id <> m.user_id and kind = 'text' and deleted_at is null)
+    where thread_id = ${thread_id} and ${members}`.execute(tx.db);
+}

@@ -1,0 +1,78 @@
+import { sql } from 'kysely';
+import type { ParsedInputOf, ReplyOf } from '../../../src/interfaces/contract/endpoint';
+import type { listThreads } from '../../../src/interfaces/contract/messages';
+import { found } from '../../../src/models/common/errors';
+import type { Thread, ThreadMatch, ThreadUnread } from '../../../src/models/messages/thread';
+import type { Tx, UserTx } from '../../db/database';
+import { NOW } from '../../db/values';
+import { announce } from '../../realtime/announce';
+import { publish } from '../../realtime/signals';
+import { threadNews } from './news';
+import { findThread, lockThread, recount, selectNewest, selectThreads, UNREAD_COLUMNS } from './queries';
+
+const MAX_MATCHES = 50;
+const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
+
+export async function readThread(tx: UserTx, id: string): Promise<Thread> {
+  return found(await findThread(tx, id), 'Conversation');
+}
+
+export async function pageOfThreads(
+  tx: UserTx,
+  { patient_id, before, before_id = LOWEST_ID, limit }: ParsedInputOf<typeof listThreads>['query'],
+): Promise<ReplyOf<typeof listThreads>> {
+  const about = patient_id ? sql`t.patient_id = any(chart_ids(${patient_id}))` : sql`true`;
+  const older = before ? sql`(t.active_at, t.id) < (${before}::timestamptz, ${before_id}::uuid)` : sql`true`;
+  const threads = await selectThreads(tx, sql`${about} and ${older}`, limit + 1);
+  return { items: threads.slice(0, limit), has_more: threads.length > limit };
+}
+
+/** Finds threads that have every word in one message, or in their subject and names taken together. */
+export async function matchThreads(tx: UserTx, words: string): Promise<ThreadMatch[]> {
+  const patterns = words.split(/\s+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  const inBody = sql`body ilike all(${patterns}::text[])`;
+  const inNames = sql`concat_ws(' ', t.subject, p.first_name, p.last_name, (
+    select string_agg(u.full_name, ' ') from thread_member m join app_user u on u.id = m.user_id
+    where m.thread_id = t.id and m.user_id <> me.user_id)) ilike all(${patterns}::text[])`;
+  // Asked this way, only the caller's own messages are scanned, thread by thread.
+  const inMessages = sql`(select seq from message where thread_id = t.id and ${inBody} order by seq desc limit 1) is not null`;
+
+  const threads = await selectThreads(tx, sql`(${inNames} or ${inMessages})`, MAX_MATCHES);
+  const matches = await selectNewest(
+    tx,
+    threads.map(({ id }) => id),
+    inBody,
+  );
+  return threads.map((thread) => ({ thread, match: matches.get(thread.id) ?? null }));
+}
+
+export async function readUpTo(tx: UserTx, thread_id: string, seq: number): Promise<ThreadUnread> {
+  const last_read_seq = Math.min(seq, (await lockThread(tx, thread_id)).seq);
+  const { user_id } = tx;
+  const [, , unread] = await tx.finish(
+    Promise.all([
+      tx.db
+        .updateTable('thread_member')
+        .set({ last_read_seq, last_read_at: NOW })
+        .where((row) => row.and({ thread_id, user_id }))
+        .where('last_read_seq', '<', last_read_seq)
+        .execute(),
+      recount(tx, thread_id, sql`user_id = ${user_id}`),
+      tx.db
+        .selectFrom('thread_member')
+        .select(UNREAD_COLUMNS)
+        .where((row) => row.and({ thread_id, user_id }))
+        .executeTakeFirst(),
+      publish(tx, threadNews, { kind: 'read', thread_id, user_id }),
+    ]),
+  );
+  return found(unread, 'Conversation');
+}
+
+/** Tags every thread about one patient with another, when their charts are merged. */
+export async function movePatientThreads(tx: Tx, from: string, to: string): Promise<void> {
+  await Promise.all([
+    sql`select move_patient_threads(${from}, ${to})`.execute(tx.db),
+    announce(tx, 'messages'),
+  ]);
+}

@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, expect, it } from 'vitest';
+import { fetchChartsAhead, reportCachedViews } from '../../../src/interfaces/contract/offline';
+import { createPatient } from '../../../src/interfaces/contract/patients';
+import { createAppointment } from '../../../src/interfaces/contract/schedule';
+import { addDays, dateIn, instantAt } from '../../../src/models/common/calendar';
+import { startTestServer, type Person } from '../../testing/server';
+
+const server = await startTestServer();
+afterAll(server.close);
+
+const addPatient = async (by: Person): Promise<string> =>
+  (
+    await by.call(createPatient, {
+      body: { first_name: 'Ana', last_name: 'Rivera', date_of_birth: '1990-01-01', sex: 'female' },
+    })
+  ).id;
+const eventsBy = (person: Person) =>
+  person.transact((tx) =>
+    tx.db.selectFrom('audit_event').selectAll().where('actor_id', '=', person.id).execute(),
+  );
+
+it("fetches ahead only today's and tomorrow's patients, and not as views", async () => {
+  const { staff, provider, practice } = await server.newPractice();
+  const today = dateIn(Date.now(), practice.timezone);
+  const patient_ids: string[] = [];
+  for (const [days, clock] of [
+    [0, '00:00'],
+    [1, '23:55'],
+    [-1, '23:55'],
+    [2, '00:00'],
+  ] as const) {
+    const patient_id = await addPatient(staff);
+    const starts_at = instantAt(addDays(today, days), clock, practice.timezone);
+    await staff.call(createAppointment, {
+      body: { patient_id, provider_id: provider.id, starts_at, duration_min: 5, type: 'Follow-up' },
+    });
+    patient_ids.push(patient_id);
+  }
+
+  const { items } = await provider.call(fetchChartsAhead, { body: { patient_ids } });
+  expect(items.map(({ patient }) => patient.id).sort()).toEqual(patient_ids.slice(0, 2).sort());
+  expect(await eventsBy(provider)).toMatchObject([{ action: 'fetch_ahead', patient_id: null }]);
+});
+
+it("audits a view from the cache once, and only of the practice's own patients", async () => {
+  const { staff, provider, other_practice_staff } = await server.newPractice();
+  const [own, foreign] = [await addPatient(staff), await addPatient(other_practice_staff)];
+  const viewed_at = '2027-01-04T15:00:00.000Z';
+  const views = [own, foreign].map((id) => ({
+    id: randomUUID(),
+    entity: 'patient' as const,
+    entity_id: id,
+    patient_id: id,
+    viewed_at,
+  }));
+
+  await provider.call(reportCachedViews, { body: { views } });
+  await provider.call(reportCachedViews, { body: { views } });
+  expect(await eventsBy(provider)).toMatchObject([
+    { action: 'view', patient_id: own, detail: { from_cache: true, viewed_at } },
+  ]);
+});

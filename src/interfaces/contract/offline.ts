@@ -1,0 +1,26 @@
+import * as z from 'zod';
+import { chart } from '../../models/chart/chart';
+import { id, listOf } from '../../models/common/fields';
+import { cachedView, MAX_VIEWS_PER_REPORT } from '../../models/offline/cachedView';
+import { CHARTS_PER_FETCH } from '../../models/offline/fetchAhead';
+import { endpoint } from './endpoint';
+
+export const fetchChartsAhead = endpoint({
+  method: 'POST',
+  path: '/offline/charts',
+  topic: 'patients',
+  summary:
+    'Charts for use offline. Patients with no visit today or tomorrow are left out. Audited, but not as views.',
+  access: 'member',
+  body: z.object({ patient_ids: z.array(id).min(1).max(CHARTS_PER_FETCH) }),
+  reply: listOf(chart),
+});
+
+export const reportCachedViews = endpoint({
+  method: 'POST',
+  path: '/offline/views',
+  topic: 'audit',
+  summary: "Audit the views that a device's own copy served",
+  access: 'member',
+  body: z.object({ views: z.array(cachedView).min(1).max(MAX_VIEWS_PER_REPORT) }),
+});
