@@ -70,8 +70,9 @@ begin
 end $$;
 
 call protect_table('thread_member', 'user_id = (select current_user_id()) or is_thread_member(thread_id)');
+-- The owner inherits practice_app's policies, and must get past this one in start_thread.
 create policy added_by_a_member on thread_member as restrictive for insert to practice_app
-  with check (is_thread_member(thread_id));
+  with check (current_user <> 'practice_app' or is_thread_member(thread_id));
 revoke update on thread_member from practice_app;
 grant update (last_read_seq, last_read_at, unread_count, unread_urgent, alert_due_at)
   on thread_member to practice_app;
