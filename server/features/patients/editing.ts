@@ -6,6 +6,7 @@ import type { Patient } from '../../../src/models/patients/patient';
 import { patientEntry, type PatientDetails } from '../../../src/models/patients/patientEntry';
 import type { NewPatient, PatientChange } from '../../../src/models/patients/patientInput';
 import type { Tx } from '../../db/database';
+import { practiceTimeZone } from '../../db/practiceClock';
 import { announce } from '../../realtime/announce';
 import { audit } from '../audit/record';
 import { PATIENT_COLUMNS } from './columns';
@@ -13,8 +14,7 @@ import { indexPatients } from './indexing';
 import { insertPatients, readPatient } from './service';
 
 async function practiceToday(tx: Tx): Promise<string> {
-  const { timezone } = await tx.db.selectFrom('practice').select('timezone').executeTakeFirstOrThrow();
-  return dateIn(Date.now(), timezone);
+  return dateIn(Date.now(), await practiceTimeZone(tx));
 }
 
 function chartNumberTaken(): AppError {

@@ -4,6 +4,9 @@ import type { Patient } from '../../../src/models/patients/patient';
 import type { Tx } from '../../db/database';
 import { announce } from '../../realtime/announce';
 import { audit } from '../audit/record';
+import { movePatientThreads } from '../messages/threads';
+import { movePendingRequests } from '../prescriptions/queue';
+import { movePatientAppointments } from '../schedule/service';
 import { lockPatient, writePatient } from './editing';
 
 // Always in the same order, so that two opposite merges cannot deadlock.
@@ -34,6 +37,9 @@ export async function mergeCharts(tx: Tx, kept_id: string, duplicate_id: string)
       .set({ merged_into: kept.id })
       .where((row) => row.or([row('id', '=', duplicate.id), row('merged_into', '=', duplicate.id)]))
       .execute(),
+    movePatientAppointments(tx, duplicate.id, kept.id),
+    movePendingRequests(tx, duplicate.id, kept.id),
+    movePatientThreads(tx, duplicate.id, kept.id),
     ...[kept_id, duplicate_id].map((id) =>
       audit(tx, { entity: 'patient', entity_id: id, patient_id: id, action: 'merge', detail }),
     ),

@@ -19,6 +19,11 @@ const MAX_SPELLINGS = sql.lit(20);
 /** Sorts after every character, so that `word || END` bounds the words that start with `word`. */
 const END = sql.raw(`U&'\\+10FFFF'`);
 
+// Seeing an array's length, PostgreSQL would plan every search anew, which takes longer than running it.
+function texts(values: string[]): RawBuilder<unknown> {
+  return sql`(select ${values}::text[])`;
+}
+
 const typedWord = sql`starts_with(own.word, wanted)`;
 const similarWord = sql`(${typedWord} or spelling_variants(own.word) && spelling_variants(wanted))`;
 
@@ -32,33 +37,35 @@ function hasWords(id: string, words: RawBuilder<unknown>, match = typedWord): Ra
 function byChartNumber(numbers: string[]): Hits {
   return sql`
     select coalesce(merged_into, id) as id, ${sql.lit(WAYS.chart)} as way, 0 as place from patient
-    where chart_key = any(array(select nullif(ltrim(plain_key(typed), '0'), '') from unnest(${numbers}::text[]) typed))
+    where chart_key = any(array(select nullif(ltrim(plain_key(typed), '0'), '') from unnest(${texts(numbers)}) typed))
     limit ${ENOUGH}`;
 }
 
 // `offset 0` keeps the planner from walking the whole name index for the sake of its order.
-function matching(way: number, condition: RawBuilder<unknown>, order: string): Hits {
-  return sql`
-    select id, ${sql.lit(way)}, row_number() over (order by ${sql.ref(order)})
-    from (select id, name_key, phone from patient where merged_into is null and ${condition} offset 0) matched
-    limit ${ENOUGH}`;
-}
-
 function byBirth({ birth_dates, words }: SearchQuery, way: number, match = typedWord): Hits {
-  const named = hasWords('patient.id', sql`${words}::text[]`, match);
-  return matching(way, sql`date_of_birth = any(${birth_dates}::date[]) and ${named}`, 'name_key');
+  return sql`
+    select id, ${sql.lit(way)}, row_number() over (order by name_key) from (
+      select id, name_key from patient
+      where date_of_birth = any(${texts(birth_dates)}::date[]) and merged_into is null
+        and ${hasWords('patient.id', texts(words), match)}
+      offset 0
+    ) born limit ${ENOUGH}`;
 }
 
 function byPhone(start: string): Hits {
-  return matching(WAYS.phone, sql`phone >= ${start} and phone < ${start} || ${END}`, 'phone');
+  return sql`
+    select id, ${sql.lit(WAYS.phone)}, row_number() over () from (
+      select id from patient where phone >= ${start} and phone < ${start} || ${END} and merged_into is null
+      order by phone limit ${ENOUGH}
+    ) dialled`;
 }
 
 function probeRows(probes: Probe[]): RawBuilder<unknown> {
   return sql`unnest(
-    ${probes.map(({ word }) => word)}::text[],
-    ${probes.map(({ initial }) => initial)}::text[],
-    ${probes.map(({ other_word }) => other_word)}::text[],
-    ${probes.map(({ rest }) => rest.join(' '))}::text[]
+    ${texts(probes.map(({ word }) => word))},
+    ${texts(probes.map(({ initial }) => initial))},
+    ${texts(probes.map(({ other_word }) => other_word))},
+    ${texts(probes.map(({ rest }) => rest.join(' ')))}
   ) with ordinality probe (word, initial, other_word, rest, number)`;
 }
 

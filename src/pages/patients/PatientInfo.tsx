@@ -13,6 +13,7 @@ import { formatAddress } from '../../models/patients/demographics';
 import type { Patient } from '../../models/patients/patient';
 import { formatPhone, phoneLink } from '../../models/patients/phoneDisplay';
 import { AtAGlance } from '../chart/AtAGlance';
+import { PatientPharmacy } from '../pharmacies/PatientPharmacy';
 
 function Demographics({ patient }: { patient: Patient }): ReactNode {
   const { phone, phone_extension, deceased_on } = patient;
@@ -53,6 +54,7 @@ export function PatientInfo({
     <>
       <Demographics patient={patient} />
       <AtAGlance chart={chart} onShow={onShow} />
+      <PatientPharmacy patientId={patient.id} />
       <Section title="Record">
         <Facts>
           <Fact label="Added">{clock.date(patient.created_at)}</Fact>

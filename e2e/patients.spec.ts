@@ -1,0 +1,203 @@
+import type { Page } from '@playwright/test';
+import { createPatient, getPatient, listPatients, updatePatient } from '../src/interfaces/contract/patients';
+import { addDays, dateIn } from '../src/models/common/calendar';
+import { typedFromDate } from '../src/models/common/typedDate';
+import { DESKTOP, expect, test } from './support/fixtures';
+import { addPatient, banner, field } from './support/patients';
+import { capture, expectAccessible, screen } from './support/screens';
+
+async function fillIdentity(page: Page, first: string, last: string, born: string): Promise<void> {
+  await field(page, 'First name').fill(first);
+  await field(page, 'Last name').fill(last);
+  await field(page, 'Date of birth').fill(born);
+  await page.getByRole('radio', { name: 'Male', exact: true }).check();
+}
+
+test('acceptance check 1: a practice without patients says so, and a failed search does not', async ({
+  openAs,
+}) => {
+  const page = await openAs('other_practice_staff', '/patients');
+  await expect(page.getByText('No patients yet.')).toBeVisible();
+  await capture(page, 'patients-empty');
+
+  await page.getByRole('searchbox').fill('zzyzx');
+  await expect(page.getByText('No patients match.')).toBeVisible();
+  await expect(page.getByText('No patients yet.')).toBeHidden();
+});
+
+test('acceptance check 2 and case 6: bad input is named beside its field, and nothing typed is lost', async ({
+  openAs,
+}) => {
+  const page = await openAs('staff', '/patients');
+  await page.getByRole('link', { name: 'Add patient' }).click();
+  await fillIdentity(
+    page,
+    'Tobias',
+    'Quill',
+    typedFromDate(addDays(dateIn(Date.now(), 'America/New_York'), 1)),
+  );
+  await field(page, 'Phone').fill('555-0123');
+  const save = page.getByRole('button', { name: 'Save patient' });
+  await save.click();
+
+  await expect(field(page, 'Date of birth')).toHaveAccessibleDescription(
+    'Date of birth cannot be in the future',
+  );
+  await expect(field(page, 'Phone')).toHaveAccessibleDescription(/^Enter a phone number with its area code/);
+  await expectAccessible(page);
+  await capture(page, 'patient-form-errors');
+
+  await field(page, 'Date of birth').fill('02/30/1980');
+  await expect(field(page, 'Date of birth')).toHaveAccessibleDescription(/real date/);
+  await field(page, 'Date of birth').fill('02201980');
+  await field(page, 'Phone').fill('(212) 555-0123 x45');
+  await save.click();
+
+  await expect(banner(page)).toContainText('QUILL, Tobias');
+  await expect(banner(page)).toContainText('Feb 20, 1980');
+  await expect(page.getByRole('link', { name: '(212) 555-0123 ext. 45' })).toHaveAttribute(
+    'href',
+    'tel:+12125550123,45',
+  );
+});
+
+test('cases 1 to 4: one box finds patients as they are typed, and flags namesakes', async ({
+  openAs,
+  apiAs,
+}) => {
+  await addPatient(await apiAs('staff'), {
+    first_name: 'Maria',
+    last_name: 'Garcia-López',
+    date_of_birth: '1985-03-07',
+  });
+  const page = await openAs('provider', '/patients');
+  await expect(screen(page).getByRole('listitem')).toHaveCount(50);
+  await expect(page.getByRole('link', { name: 'Add patient' })).toBeHidden();
+  await page.getByRole('button', { name: 'Show more' }).click();
+  await expect(screen(page).getByRole('listitem').nth(50)).toBeVisible();
+
+  const box = page.getByRole('searchbox');
+  for (const typed of ['lopez, maria', 'garica', 'gar 3/7/85']) {
+    await box.fill('zzyzx');
+    await expect(page.getByText('No patients match.')).toBeVisible();
+    await box.fill(typed);
+    await expect(screen(page).getByRole('listitem').first()).toContainText('Garcia-López, Maria');
+  }
+  await box.fill('ashford');
+  await expect(page.getByText('Same name')).toHaveCount(2);
+  await expectAccessible(page);
+  await capture(page, 'patients-search');
+
+  await box.fill('prescott');
+  await page.getByRole('link', { name: /Prescott, Walter/ }).click();
+  await expect(banner(page)).toContainText('PRESCOTT, Walter');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Clear' }).click();
+  await expect(page.getByRole('heading', { name: 'Recent' })).toBeVisible();
+  await expect(screen(page).getByRole('listitem').first()).toContainText('Prescott, Walter');
+  await capture(page, 'patients');
+
+  await page.context().setOffline(true);
+  await box.fill('walter pres');
+  await expect(page.getByText('Among the patients already loaded')).toBeVisible();
+  await expect(screen(page).getByRole('listitem')).toHaveText([/Prescott, Walter/]);
+});
+
+test('case 9: a likely duplicate is offered, and a twin can still be saved', async ({ openAs, apiAs }) => {
+  const john = await addPatient(await apiAs('staff'), {
+    first_name: 'John',
+    last_name: 'Smith',
+    date_of_birth: '1980-05-02',
+  });
+  const page = await openAs('staff', '/patients/new-patient');
+  await fillIdentity(page, 'Jon', 'Smith', '05/02/1980');
+
+  await expect(page.getByText('This patient may already have a chart')).toBeVisible();
+  await expect(page.getByRole('link', { name: /Smith, John/ })).toHaveAttribute('href', new RegExp(john.id));
+  await expectAccessible(page);
+  await capture(page, 'patient-duplicate');
+  await page.getByRole('button', { name: 'Save as a different patient' }).click();
+  await expect(banner(page)).toContainText('SMITH, Jon');
+});
+
+test('case 28: saving again after a lost reply makes one patient', async ({ openAs, apiAs }) => {
+  const page = await openAs('staff', '/patients/new-patient');
+  await fillIdentity(page, 'Ignatius', 'Once', '07/04/1976');
+  await page.route(
+    `**/api${createPatient.path}`,
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  const save = page.getByRole('button', { name: 'Save patient' });
+  await save.click();
+  await expect(page.getByRole('alert').getByText('Needs a connection')).toBeVisible();
+  await save.dblclick({ timeout: 20_000 });
+
+  await expect(banner(page)).toContainText('ONCE, Ignatius');
+  expect((await (await apiAs('staff'))(listPatients, { query: { q: 'once' } })).items).toHaveLength(1);
+});
+
+test("two people editing at once see each other's changes before anything is replaced", async ({
+  openAs,
+  apiAs,
+}) => {
+  const colleague = await apiAs('admin');
+  const { id, version } = await addPatient(colleague, { last_name: 'Contested' });
+  const params = { id };
+  const page = await openAs('staff', `/patients/patient/${id}/edit`);
+  await field(page, 'Insurance payer').fill('Cigna');
+  await colleague(updatePatient, { params, body: { version, city: 'Lynn', insurance_payer: 'Aetna' } });
+  await page.getByRole('button', { name: 'Save changes' }).click();
+
+  await expect(page.getByText('Insurance payer: Aetna. You changed this too')).toBeVisible();
+  await expect(field(page, 'City')).toHaveValue('Lynn');
+  await capture(page, 'patient-conflict');
+  expect((await colleague(getPatient, { params })).insurance_payer).toBe('Aetna');
+
+  await page.getByRole('button', { name: 'Save changes' }).click();
+  await expect(page.getByText('Patient saved')).toBeVisible();
+  expect(await colleague(getPatient, { params })).toMatchObject({ city: 'Lynn', insurance_payer: 'Cigna' });
+});
+
+test('case 13: a patient marked deceased is flagged, and cannot be prescribed for', async ({
+  openAs,
+  apiAs,
+}) => {
+  const { id } = await addPatient(await apiAs('staff'), { last_name: 'Departed' });
+  const page = await openAs('staff', `/patients/patient/${id}`);
+  await expect(page.getByRole('link', { name: 'Request prescription' })).toBeVisible();
+  await page.getByRole('link', { name: 'Edit patient' }).click();
+  await page.getByRole('checkbox', { name: 'Deceased' }).check();
+  await field(page, 'Date of death').fill('11/02/2020');
+  await page.getByRole('button', { name: 'Save changes' }).click();
+
+  await expect(screen(page).getByText('Nov 2, 2020')).toBeVisible();
+  await expect(banner(page)).toContainText('Deceased');
+  await expect(page.getByRole('link', { name: 'Request prescription' })).toBeHidden();
+});
+
+test('an administrator merges a duplicate, whose number then leads to the kept chart', async ({
+  openAs,
+  apiAs,
+}) => {
+  const api = await apiAs('staff');
+  const kept = await addPatient(api, { last_name: 'Twofold' });
+  const duplicate = await addPatient(api, { last_name: 'Twofould', phone: '212 555 0188' });
+  const page = await openAs('admin', `/patients/patient/${kept.id}`, DESKTOP);
+  await page.getByRole('link', { name: 'Merge a duplicate' }).click();
+  await screen(page)
+    .getByRole('button', { name: /Twofould/ })
+    .click();
+  await expectAccessible(page);
+  await capture(page, 'patient-merge');
+  await page.getByRole('button', { name: 'Merge into this chart' }).click();
+  await page.getByRole('button', { name: 'Merge', exact: true }).click();
+
+  await expect(page.getByRole('link', { name: '(212) 555-0188' })).toBeVisible();
+  await page.getByRole('searchbox').fill(duplicate.chart_number);
+  await expect(page.getByText('1 match')).toBeVisible();
+  await expect(page.getByRole('link', { name: /Twofo/ })).toHaveText([/Twofold/]);
+});
