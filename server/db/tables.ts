@@ -7,15 +7,6 @@ export type Table<Row, Defaulted extends keyof Row = never> = {
   [K in keyof Row]-?: K extends Defaulted ? ColumnType<Row[K], Row[K] | undefined, Row[K]> : Row[K];
 };
 
-export interface SessionRow {
-  id: string;
-  practice_id: string;
-  user_id: string;
-  created_at: string;
-  locked_at: string | null;
-  revoked_at: string | null;
-}
-
 export interface AuditEventRow {
   id: string;
   practice_id: string;
@@ -33,6 +24,5 @@ export interface AuditEventRow {
 export interface Tables {
   practice: Table<Practice, 'id' | 'created_at' | 'pdmp_required'>;
   app_user: Table<User, 'id' | 'auth_subject' | 'is_admin' | 'active' | 'created_at'>;
-  session: Table<SessionRow, 'id' | 'created_at'>;
   audit_event: Table<AuditEventRow, 'id' | 'outcome' | 'detail' | 'at'>;
 }

@@ -106,13 +106,13 @@ create table one_time_token (
 create index on one_time_token (user_id);
 call protect_table('one_time_token', 'may_manage_sign_in(user_id)');
 
--- Counted by address rather than by user, so an address with no account locks like any other.
+-- The subject is a user's id or, so that it locks like any other, the hash of an unknown address.
 create table attempt_limit (
-  email_hash text not null,
+  subject text not null,
   scope text not null,
   practice_id uuid references practice,
   failures int not null default 0,
   last_failed_at timestamptz(3),
-  primary key (email_hash, scope)
+  primary key (subject, scope)
 );
 call protect_table('attempt_limit');

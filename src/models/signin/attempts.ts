@@ -5,7 +5,15 @@ import { AppError } from '../common/errors';
  * buy more guesses at the code, and a stranger at the sign-in screen must not stop a prescriber
  * who is already signed in.
  */
-export const ATTEMPTS_ALLOWED = { password: 5, code: 5, link: 5, confirm: 8, reset_mail: 3 } as const;
+export const ATTEMPTS_ALLOWED = {
+  password: 5,
+  code: 5,
+  link: 5,
+  confirm: 8,
+  own_password: 5,
+  pin: 5,
+  reset_mail: 3,
+} as const;
 export type AttemptScope = keyof typeof ATTEMPTS_ALLOWED;
 
 export const LOCK_OUT_MS = 15 * 60_000;

@@ -69,3 +69,6 @@ export const opaqueToken = z.string('Required').min(1, 'Required').max(200, 'Not
 export function inGroups(value: string, separator = ' '): string {
   return (value.match(/.{1,4}/g) ?? []).join(separator);
 }
+
+export const credentials = z.object({ email: emailAddress, password: typedPassword });
+export const forgottenPassword = credentials.pick({ email: true });

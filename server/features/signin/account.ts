@@ -1,0 +1,55 @@
+import { practice } from '../../../src/models/accounts/practice';
+import type { Account, SignedIn } from '../../../src/models/signin/account';
+import type { Tx } from '../../db/database';
+import { issueAccessToken } from '../../http/accessTokens';
+import type { Platform } from '../../platform';
+import { usableKeys } from './biometricKeys';
+import { readHashes, readUser } from './people';
+import type { SessionRow } from './tables';
+
+export function readSession(tx: Tx, id: string): Promise<SessionRow> {
+  return tx.db.selectFrom('session').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+}
+
+export async function readAccount(tx: Tx, session: SessionRow): Promise<Account> {
+  const [me, own, hashes, keys] = await Promise.all([
+    readUser(tx, session.user_id),
+    tx.db
+      .selectFrom('practice')
+      .select(practice.keyof().options)
+      .where('id', '=', session.practice_id)
+      .executeTakeFirstOrThrow(),
+    readHashes(tx, session.user_id),
+    usableKeys(tx, session),
+  ]);
+  return {
+    me,
+    practice: own,
+    session_id: session.id,
+    has_pin: Boolean(hashes?.pin_hash),
+    credential_ids: keys.map(({ credential_id }) => credential_id),
+    biometric_failures: session.biometric_failures,
+  };
+}
+
+/** A sign-in as a transaction leaves it: the access token is added after the commit. */
+export interface Admission {
+  account: Account;
+  client: SessionRow['client'];
+  refresh_token?: string;
+}
+
+export async function withAccessToken(
+  { keys }: Platform,
+  { account, refresh_token }: Admission,
+): Promise<SignedIn> {
+  const { id: sub, practice_id, role, is_admin } = account.me;
+  const access_token = await issueAccessToken(keys, {
+    sub,
+    sid: account.session_id,
+    practice_id,
+    role,
+    is_admin,
+  });
+  return { access_token, refresh_token, account };
+}

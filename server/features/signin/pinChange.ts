@@ -1,0 +1,36 @@
+import { AppError, invalid } from '../../../src/models/common/errors';
+import type { PinChange } from '../../../src/models/signin/lock';
+import type { UserActor } from '../../db/actor';
+import type { Tx } from '../../db/database';
+import type { Platform } from '../../platform';
+import { readSession } from './account';
+import { limited } from './attempts';
+import { confirmed } from './confirming';
+import { hashPassword, passwordMatches } from './hashing';
+import { auditOwn, readHashes } from './people';
+
+const JUST_SIGNED_IN_MS = 10 * 60_000;
+const action = 'set_pin';
+
+export async function changePin(platform: Platform, actor: UserActor, change: PinChange): Promise<void> {
+  const { user_id, practice_id } = actor;
+  const [session, hashes] = await platform.database.withActor(actor, (tx) =>
+    Promise.all([readSession(tx, actor.session_id), readHashes(tx, user_id)]),
+  );
+  const pin_hash = await hashPassword(change.pin);
+  const store = async (tx: Tx): Promise<void> => {
+    await tx.db.updateTable('user_password').set({ pin_hash }).where('user_id', '=', user_id).execute();
+  };
+  const { password, current_pin } = change;
+  if (password !== undefined) return confirmed(platform, actor, action, { password }, store);
+
+  const first = !hashes?.pin_hash && Date.now() - Date.parse(session.created_at) < JUST_SIGNED_IN_MS;
+  if (!first && current_pin === undefined) throw invalid({ password: 'Enter your password' });
+  const right = first || (await passwordMatches(hashes?.pin_hash, current_pin ?? ''));
+  await limited(platform, { by: { id: user_id, practice_id }, scope: 'pin', action }, async (tx) => {
+    const message = 'That is not your current PIN';
+    if (!right) return new AppError(400, 'wrong_pin', message, { current_pin: message });
+    await store(tx);
+    return auditOwn(tx, user_id, action, { session_id: session.id });
+  });
+}

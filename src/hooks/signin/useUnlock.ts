@@ -1,0 +1,58 @@
+import { useCallback, useEffect, useState } from 'react';
+import { device } from '../../interfaces/device/device';
+import { signOut } from '../../interfaces/session/session';
+import { inBrowser } from '../../interfaces/session/state';
+import { unlockWithBiometrics, unlockWithPassword, unlockWithPin } from '../../interfaces/session/unlocking';
+import type { LockedAccount } from '../../models/signin/account';
+import { explain } from '../core/toast';
+import { inForeground } from '../core/usePageVisible';
+import { useStore } from '../core/useStore';
+import { useBiometricName } from './useBiometrics';
+
+export interface Unlock {
+  inBrowser: boolean;
+  error: string | undefined;
+  /** The biometric check's name, when it can unlock this device. */
+  biometric: string | null;
+  withPin: (pin: string) => Promise<void>;
+  withPassword: (password: string) => Promise<void>;
+  withBiometrics: () => Promise<void>;
+  switchUser: () => void;
+}
+
+export function useUnlock(who: LockedAccount): Unlock {
+  const [error, setError] = useState<string>();
+  const name = useBiometricName();
+  const browser = inBrowser();
+  const biometric = name && (!browser || who.credential_ids.length > 0) ? name : null;
+
+  const fail = useCallback((failure: unknown) => {
+    device.haptics.play('error');
+    setError(explain(failure));
+  }, []);
+
+  const withBiometrics = useCallback(
+    () =>
+      unlockWithBiometrics().then((outcome) => {
+        if (outcome === 'failed' || outcome === 'unavailable')
+          setError('That did not work. Try again, or another way.');
+      }, fail),
+    [fail],
+  );
+
+  // A phone asks by itself on coming to the front. A browser allows the prompt only after a tap.
+  const asks = useStore(inForeground) && !browser && biometric !== null;
+  useEffect(() => {
+    if (asks) void withBiometrics();
+  }, [asks, withBiometrics]);
+
+  return {
+    inBrowser: browser,
+    error,
+    biometric,
+    withPin: (pin) => unlockWithPin(pin).catch(fail),
+    withPassword: unlockWithPassword,
+    withBiometrics,
+    switchUser: () => void signOut(),
+  };
+}

@@ -1,0 +1,148 @@
+import * as z from 'zod';
+import { account, clientKind, lockedAccount, serverStatus, signedIn } from '../../models/signin/account';
+import { biometricChallenge } from '../../models/signin/factors';
+import { IDLE_LOCK_MS, pinChange, unlocking } from '../../models/signin/lock';
+import { credentials, forgottenPassword, opaqueToken, signInCode } from '../../models/signin/secrets';
+import { endpoint } from './endpoint';
+
+const topic = 'signin';
+const LOCKED_OUT = 'Too many attempts; the message says when to try again';
+
+/** A browser sends no token: its cookie carries one. */
+const presented = z.object({ refresh_token: opaqueToken.optional() }).default({});
+
+export const getServerStatus = endpoint({
+  method: 'GET',
+  path: '/auth/status',
+  topic,
+  summary: 'What the sign-in screen needs to know about this server',
+  access: 'public',
+  reply: serverStatus,
+});
+
+export const login = endpoint({
+  method: 'POST',
+  path: '/auth/login',
+  topic,
+  summary: 'Check an e-mail address and password, and get a challenge for the one-time code',
+  access: 'public',
+  body: credentials,
+  reply: z.object({ challenge: z.string() }),
+  errors: { 401: 'Wrong e-mail or password', 423: 'The account is disabled', 429: LOCKED_OUT },
+});
+
+export const answerChallenge = endpoint({
+  method: 'POST',
+  path: '/auth/otp',
+  topic,
+  summary: 'Answer a challenge with a one-time code or a recovery code, and sign in',
+  access: 'public',
+  body: z.object({ challenge: opaqueToken, code: signInCode, client: clientKind.default('api') }),
+  reply: signedIn,
+  errors: {
+    401: 'Wrong code, or the challenge has expired',
+    423: 'The account is disabled',
+    429: LOCKED_OUT,
+  },
+});
+
+export const requestPasswordReset = endpoint({
+  method: 'POST',
+  path: '/auth/forgot-password',
+  topic,
+  summary: 'E-mail a reset link. The answer is the same whether or not the address has an account',
+  access: 'public',
+  body: forgottenPassword,
+});
+
+export const refresh = endpoint({
+  method: 'POST',
+  path: '/auth/refresh',
+  topic,
+  summary: 'Exchange a refresh token for a new pair; reusing an old one ends the sign-in',
+  access: 'public',
+  body: presented,
+  reply: signedIn,
+  errors: { 401: 'The sign-in has ended or is locked', 423: 'The account is disabled' },
+});
+
+export const logout = endpoint({
+  method: 'POST',
+  path: '/auth/logout',
+  topic,
+  summary: 'End the sign-in of a refresh token, a cookie or else the access token',
+  access: 'public',
+  body: presented,
+});
+
+export const resume = endpoint({
+  method: 'POST',
+  path: '/auth/resume',
+  topic,
+  summary: "Pick up a browser's sign-in from its cookie",
+  access: 'public',
+  reply: z.discriminatedUnion('status', [
+    z.object({ status: z.literal('signed_out') }),
+    z.object({ status: z.literal('locked'), who: lockedAccount }),
+    signedIn.extend({ status: z.literal('open') }),
+  ]),
+  errors: { 423: 'The account is disabled' },
+});
+
+export const getAccount = endpoint({
+  method: 'GET',
+  path: '/auth/me',
+  // A change to the person or the practice is announced under this topic.
+  topic: 'accounts',
+  summary: 'The signed-in person and their practice',
+  access: 'member',
+  reply: account,
+});
+
+export const postponeLock = endpoint({
+  method: 'PUT',
+  path: '/auth/lock-time',
+  topic,
+  summary: 'Say when this browser is to lock if nothing more is heard from it',
+  access: 'member',
+  body: z.object({ in_ms: z.int().min(0).max(IDLE_LOCK_MS) }),
+});
+
+export const lock = endpoint({
+  method: 'POST',
+  path: '/auth/lock',
+  topic,
+  summary: "Lock the sign-in of a browser's cookie",
+  access: 'public',
+});
+
+export const getUnlockChallenge = endpoint({
+  method: 'POST',
+  path: '/auth/unlock-challenge',
+  topic,
+  summary: 'Get the text that a biometric key signs to unlock a browser',
+  access: 'public',
+  reply: biometricChallenge,
+  errors: { 401: 'The sign-in has ended' },
+});
+
+export const unlock = endpoint({
+  method: 'POST',
+  path: '/auth/unlock',
+  topic,
+  summary: 'Unlock a browser with its PIN, the password or a biometric key',
+  access: 'public',
+  body: unlocking,
+  reply: signedIn,
+  errors: { 401: 'The sign-in has ended, as it does after five wrong tries', 423: 'The account is disabled' },
+});
+
+export const setPin = endpoint({
+  method: 'PUT',
+  path: '/auth/pin',
+  topic,
+  summary: 'Set or change the PIN that unlocks your browsers',
+  access: 'member',
+  body: pinChange,
+  errors: { 429: LOCKED_OUT },
+});

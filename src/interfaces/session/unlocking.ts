@@ -1,0 +1,74 @@
+import { AppError } from '../../models/common/errors';
+import type { PinChange, Unlocking } from '../../models/signin/lock';
+import { accountOf, noticeFor } from '../../models/signin/session';
+import { call } from '../api/client';
+import { getUnlockChallenge, setPin, unlock } from '../contract/signin';
+import type { BiometricRefusal } from '../device/capabilities';
+import { device } from '../device/device';
+import { signChallenge } from './biometricKey';
+import { sendOrder } from './cookieOrders';
+import { endSignIn, endsSignIn, forThisDevice, open, signOut, updateAccount } from './session';
+import { dispatch, inBrowser, sessionState } from './state';
+import { checkPin, hasPin, keepPin, readSignIn } from './vault';
+
+const REASON = 'Unlock the app';
+
+/** A refusal that ends the sign-in, such as the fifth wrong PIN, also wipes this device. */
+async function endingIfRefused<T>(attempt: () => Promise<T>): Promise<T> {
+  try {
+    return await attempt();
+  } catch (error) {
+    if (endsSignIn(error)) await (inBrowser() ? endSignIn : signOut)(noticeFor(error));
+    throw error;
+  }
+}
+
+async function openPhone(): Promise<void> {
+  const kept = await readSignIn();
+  const state = sessionState.get();
+  if (kept && state.status === 'locked')
+    dispatch({ type: 'opened', account: state.account ?? (await forThisDevice(kept.account)) });
+}
+
+async function openBrowser(body: Unlocking): Promise<void> {
+  // The order to lock must not arrive after the unlocking.
+  await sendOrder();
+  open(await call(unlock, { body }));
+}
+
+export function unlockWithPin(pin: string): Promise<void> {
+  return endingIfRefused(() => (inBrowser() ? openBrowser({ pin }) : checkPin(pin).then(openPhone)));
+}
+
+export function unlockWithPassword(password: string): Promise<void> {
+  return endingIfRefused(() => openBrowser({ password }));
+}
+
+export function unlockWithBiometrics(): Promise<'passed' | BiometricRefusal> {
+  return endingIfRefused(async () => {
+    if (!inBrowser()) {
+      const outcome = await device.biometrics.verify(REASON);
+      if (outcome === 'passed') await openPhone();
+      return outcome;
+    }
+    const signed = await signChallenge(await call(getUnlockChallenge), REASON);
+    if (signed.outcome === 'passed') await openBrowser({ assertion: signed.value });
+    return signed.outcome;
+  });
+}
+
+async function changePhonePin({ pin, current_pin = '' }: PinChange): Promise<void> {
+  try {
+    if (await hasPin()) await endingIfRefused(() => checkPin(current_pin));
+  } catch (error) {
+    if (!(error instanceof AppError)) throw error;
+    throw new AppError(error.status, error.code, error.message, { current_pin: error.message });
+  }
+  await keepPin(pin);
+}
+
+export async function changePin(body: PinChange): Promise<void> {
+  await (inBrowser() ? call(setPin, { body }) : changePhonePin(body));
+  const account = accountOf(sessionState.get());
+  if (account) await updateAccount({ ...account, has_pin: true });
+}

@@ -1,0 +1,36 @@
+import * as z from 'zod';
+import { practiceDetails } from '../accounts/practiceInput';
+import { fullName } from '../accounts/userInput';
+import { role } from '../accounts/user';
+import { emailAddress, newPassword, oneTimeCode, signInCode, typedPassword } from './secrets';
+
+export const linkPurpose = z.enum(['setup', 'invitation', 'reset', 'second_factor']);
+export type LinkPurpose = z.infer<typeof linkPurpose>;
+
+/** What a link will ask of the person who opens it. */
+export const linkDetails = z.object({
+  purpose: linkPurpose,
+  /** Null for set-up, which has no account yet. */
+  person: z.object({ full_name: z.string(), email: z.string(), practice_name: z.string() }).nullable(),
+  /** The key to enrol. Null when the person has an authenticator, whose code is asked instead. */
+  secret: z.string().nullable(),
+});
+export type LinkDetails = z.infer<typeof linkDetails>;
+
+export const firstAdministrator = z.object({
+  full_name: fullName,
+  email: emailAddress,
+  role,
+  password: newPassword,
+});
+
+export const setUp = z.object({
+  practice: practiceDetails,
+  administrator: firstAdministrator,
+  code: oneTimeCode,
+});
+
+/** After a lost second factor the old password still stands; every other link sets a new one. */
+export function linkAnswer(purpose: LinkPurpose): z.ZodObject<{ password: z.ZodString; code: z.ZodString }> {
+  return z.object({ password: purpose === 'second_factor' ? typedPassword : newPassword, code: signInCode });
+}

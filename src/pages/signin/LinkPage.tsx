@@ -1,0 +1,4 @@
+import type { ReactNode } from 'react';
+export function LinkPage(_: { token: string; onClose: () => void }): ReactNode {
+  return null;
+}

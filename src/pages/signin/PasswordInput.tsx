@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { Field } from '../../components/kit/Field';
+import { DemoPassword } from './DemoHints';
+
+interface PasswordInputProps {
+  email: string;
+  value: string;
+  onChange: (password: string) => void;
+  error?: string;
+  autoFocus?: boolean;
+}
+
+/** The password of someone who is already signed in, outside any form. */
+export function PasswordInput({ email, value, onChange, error, autoFocus }: PasswordInputProps): ReactNode {
+  return (
+    <>
+      <Field label="Password" name="password" error={error}>
+        {(control) => (
+          <input
+            {...control}
+            type="password"
+            autoComplete="current-password"
+            autoFocus={autoFocus}
+            value={value}
+            onChange={({ target }) => onChange(target.value)}
+          />
+        )}
+      </Field>
+      <DemoPassword email={email} onUse={onChange} />
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import { fingerPrint } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { Button } from '../../components/kit/Button';
+import { Callout } from '../../components/kit/Callout';
+import { Field } from '../../components/kit/Field';
+import { CODE_INPUT } from '../../components/signin/codeInput';
+import type { SecondFactor } from '../../hooks/signin/useSecondFactor';
+import { useSession } from '../../hooks/signin/useSession';
+import { BIOMETRICS_BLOCKED } from '../../models/signin/factors';
+import { DemoCode, NextCodeIn } from './DemoHints';
+import { PasswordInput } from './PasswordInput';
+
+/** The biometric check or the password, then the code. */
+export function SecondFactorFields({ factor }: { factor: SecondFactor }): ReactNode {
+  const { signOut } = useSession();
+  const { email, biometric, swap, errors } = factor;
+  if (factor.blocked)
+    return (
+      <Callout
+        alert
+        tone="danger"
+        title="Approval is blocked"
+        action={
+          <Button small onClick={signOut}>
+            Sign out
+          </Button>
+        }
+      >
+        {BIOMETRICS_BLOCKED}
+      </Callout>
+    );
+
+  const passed = biometric?.state === 'passed';
+  return (
+    <div className="stack second-factor">
+      {passed && <Callout alert tone="accent" title="Biometric check passed" />}
+      {biometric && !passed && (
+        <Button
+          icon={fingerPrint}
+          busy={biometric.state === 'checking'}
+          needsConnection
+          onClick={() => void biometric.check()}
+        >
+          Verify with {biometric.name}
+        </Button>
+      )}
+      {biometric && errors.assertion && (
+        <p className="field-error" role="alert">
+          {errors.assertion}
+        </p>
+      )}
+      {factor.asksPassword && (
+        <PasswordInput
+          email={email}
+          value={factor.password}
+          onChange={factor.setPassword}
+          error={errors.password}
+        />
+      )}
+      {swap && !passed && (
+        <Button kind="quiet" small onClick={swap}>
+          {biometric ? 'Use password instead' : 'Use biometrics instead'}
+        </Button>
+      )}
+      <Field
+        label="One-time code"
+        name="code"
+        error={errors.code}
+        hint={
+          <>
+            Each code works once. <NextCodeIn />
+          </>
+        }
+      >
+        {(control) => (
+          <input
+            {...control}
+            {...CODE_INPUT}
+            value={factor.code}
+            onChange={({ target }) => factor.setCode(target.value)}
+          />
+        )}
+      </Field>
+      <DemoCode of={{ email }} onUse={factor.setCode} />
+    </div>
+  );
+}
