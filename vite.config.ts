@@ -2,11 +2,10 @@ import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { compression } from 'vite-plugin-compression2';
 import { VitePWA } from 'vite-plugin-pwa';
-import { serverOrigin } from './src/models/common/serverOrigin';
 
 const builtInServer = process.env.VITE_SERVER_URL;
-const refusal = builtInServer && serverOrigin.safeParse(builtInServer).error?.issues[0]?.message;
-if (refusal) throw new Error(`VITE_SERVER_URL: ${refusal}`);
+if (builtInServer && !(builtInServer.startsWith('https://') && URL.canParse(builtInServer)))
+  throw new Error('VITE_SERVER_URL must be an https:// address');
 
 const homeScreenApp = VitePWA({
   injectRegister: false,
