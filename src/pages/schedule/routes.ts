@@ -1,3 +1,7 @@
 import type { ScreenRoute } from '../../models/common/screens';
 
-export const scheduleRoutes: ScreenRoute[] = [];
+export const scheduleRoutes: ScreenRoute[] = [
+  { path: '/schedule', load: async () => (await import('./SchedulePage')).SchedulePage },
+  { path: 'book', load: async () => (await import('./BookPage')).BookPage },
+  { path: 'appointment/:id', load: async () => (await import('./EditAppointmentPage')).EditAppointmentPage },
+];

@@ -1,0 +1,164 @@
+import { createPatient } from '../src/interfaces/contract/patients';
+import { createAppointment, listAppointments } from '../src/interfaces/contract/schedule';
+import { addDays, dateIn, instantAt } from '../src/models/common/calendar';
+import { DESKTOP, expect, test } from './support/fixtures';
+import { capture, expectAccessible, openTab, screen } from './support/screens';
+
+const ZONE = 'America/New_York';
+const today = () => dateIn(Date.now(), ZONE);
+
+async function addPatient(api, last_name) {
+  return api(createPatient, {
+    body: { first_name: 'Noor', last_name, date_of_birth: '1980-05-02', sex: 'female' },
+  });
+}
+
+async function addVisit(api, provider, last_name, date, clock) {
+  const { id } = await addPatient(api, last_name);
+  const visit = { patient_id: id, provider_id: provider.id, duration_min: 30, type: 'Follow-up' };
+  return api(createAppointment, { body: { ...visit, starts_at: instantAt(date, clock, ZONE) } });
+}
+
+const rowOf = (page, name) => page.getByRole('listitem').filter({ hasText: name });
+
+test('acceptance check 1: a new practice has no patients and no appointments', async ({ openAs }) => {
+  const page = await openAs('other_practice_staff');
+  await expect(page.getByText('No appointments this day.')).toBeVisible();
+  await openTab(page, 'Patients');
+  await expect(page.getByText('No patients yet.')).toBeVisible();
+});
+
+test("acceptance check 3: a visit booked for today appears in the provider's schedule, sorted by time", async ({
+  openAs,
+  apiAs,
+  demo,
+}) => {
+  const api = await apiAs('staff');
+  await addVisit(api, demo.accounts.provider, 'Earlybird', today(), '05:00');
+  await addVisit(api, demo.accounts.provider, 'Latecomer', today(), '06:00');
+  await addPatient(api, 'Middleton');
+
+  const desk = await openAs('staff');
+  await capture(desk, 'schedule');
+  await expectAccessible(desk);
+  await desk.getByRole('link', { name: 'New appointment' }).click();
+  await desk.getByRole('button', { name: 'Save' }).click();
+  await expect(desk.getByRole('alert')).toContainText('Choose a patient');
+
+  await desk.getByLabel('Patient', { exact: true }).click();
+  await desk.getByRole('searchbox').fill('middleton');
+  await desk.getByRole('dialog').getByText('Middleton').click();
+  await desk.getByRole('combobox', { name: 'Provider' }).selectOption({ label: 'Hannah Lee' });
+  await desk.getByLabel('Start').fill('05:15');
+  await expect(desk.getByText(/Noor Earlybird sees Hannah Lee/)).toBeVisible();
+  await capture(desk, 'appointment-form');
+  await expectAccessible(desk);
+  await desk.getByRole('button', { name: 'Save' }).click();
+  await expect(rowOf(desk, 'Middleton')).toBeVisible();
+
+  const doctor = await openAs('provider');
+  await expect(doctor.locator('.visit').filter({ hasText: 'Noor' })).toHaveText([
+    /5:00 AM.*Earlybird/,
+    /5:15 AM.*Middleton/,
+    /6:00 AM.*Latecomer/,
+  ]);
+  await expect(doctor.getByRole('radio', { name: 'Hannah Lee' })).toBeChecked();
+  await expect(doctor.getByRole('link', { name: 'New appointment' })).toHaveCount(0);
+});
+
+test("one tap checks a patient in on the provider's screen too, and Undo takes it back", async ({
+  openAs,
+  apiAs,
+  demo,
+}) => {
+  await addVisit(await apiAs('staff'), demo.accounts.provider, 'Arriving', today(), '07:00');
+  const [desk, doctor] = [
+    await openAs('staff'),
+    await openAs('provider', '/schedule', { colorScheme: 'dark' }),
+  ];
+  await expect(rowOf(doctor, 'Arriving')).toContainText('Scheduled');
+
+  await desk.getByRole('button', { name: 'Check in Noor Arriving' }).click();
+  await expect(rowOf(doctor, 'Arriving')).toContainText('Checked in');
+  await desk.getByRole('button', { name: 'Undo' }).click();
+  await expect(rowOf(doctor, 'Arriving')).toContainText('Scheduled');
+
+  await desk.getByRole('button', { name: 'More for Noor Arriving' }).click();
+  await desk.getByLabel('Room').fill('4');
+  await capture(desk, 'visit-actions');
+  await expectAccessible(desk);
+  await desk.getByRole('button', { name: 'Set room' }).click();
+  await expect(rowOf(doctor, 'Arriving')).toContainText('Room 4');
+  await capture(doctor, 'schedule-dark');
+});
+
+test('a free time is booked weekly in one go', async ({ openAs, apiAs, demo }) => {
+  const api = await apiAs('staff');
+  const patient = await addPatient(api, 'Weekly');
+  const date = addDays(today(), 60);
+  const page = await openAs(
+    'staff',
+    `/schedule/book?patient=${patient.id}&provider=${demo.accounts.provider2.id}&date=${date}`,
+  );
+  await page.getByRole('radio', { name: '8:30 AM' }).check();
+  await page.getByLabel('Repeat').selectOption({ label: 'Weekly, 3 visits' });
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText(/Booked 3 visits/)).toBeVisible();
+
+  const third = addDays(date, 14);
+  expect((await api(listAppointments, { query: { date: third } })).items).toMatchObject([
+    { patient_id: patient.id, starts_at: instantAt(third, '08:30', ZONE) },
+  ]);
+});
+
+for (const [timezoneId, shown, year] of [
+  [ZONE, '', 2032],
+  ['America/Los_Angeles', ' EST', 2038],
+  ['Pacific/Tongatapu', ' EST', 2049],
+]) {
+  test(`cases 7 and 8: visits keep the practice's day and clock on a phone in ${timezoneId}`, async ({
+    openAs,
+    apiAs,
+    demo,
+  }) => {
+    // In each of these years, daylight saving starts on March 14.
+    const api = await apiAs('staff');
+    await addVisit(api, demo.accounts.provider, 'Evening', `${year}-01-15`, '19:30');
+    await addVisit(api, demo.accounts.provider, 'Moved', `${year}-03-12`, '09:00');
+    const page = await openAs('staff', '/schedule', { timezoneId });
+
+    await page.getByLabel('Go to date').fill(`${year}-01-15`);
+    await expect(rowOf(page, 'Evening')).toContainText(`7:30 PM${shown} 30 min`);
+    await page
+      .locator('.swipe-area')
+      .dispatchEvent('touchstart', { touches: [{ identifier: 0, clientX: 300, clientY: 400 }] });
+    await page
+      .locator('.swipe-area')
+      .dispatchEvent('touchend', { changedTouches: [{ identifier: 0, clientX: 80, clientY: 410 }] });
+    await expect(page.getByRole('button', { name: /16 January/ })).toHaveAttribute('aria-pressed', 'true');
+    await expect(page.getByText('No appointments this day.')).toBeVisible();
+
+    await page.getByLabel('Go to date').fill(`${year}-03-12`);
+    await page.getByRole('button', { name: 'More for Noor Moved' }).click();
+    await page.getByRole('link', { name: 'Move or edit' }).click();
+    await screen(page).getByLabel('Date', { exact: true }).fill(`03/15/${year}`);
+    await page.getByRole('button', { name: 'Save' }).click();
+    await expect(page.getByText(/moved to Mar 15/)).toBeVisible();
+    expect((await api(listAppointments, { query: { date: `${year}-03-15` } })).items).toMatchObject([
+      { starts_at: `${year}-03-15T13:00:00.000Z` },
+    ]);
+  });
+}
+
+test("on a wide screen, providers' days stand side by side", async ({ openAs }) => {
+  const page = await openAs('staff', '/schedule', DESKTOP);
+  const [left, right] = await Promise.all(
+    ['Daniel Okafor', 'Hannah Lee'].map((name) => page.getByRole('heading', { name }).boundingBox()),
+  );
+  expect(right.y).toBe(left.y);
+  expect(right.x).toBeGreaterThan(left.x + 300);
+  await capture(page, 'schedule-wide');
+  await page.locator('.visit a').first().click();
+  await expect(page.getByRole('heading', { name: 'Visits' })).toBeVisible();
+  await capture(page, 'schedule-wide-chart');
+});

@@ -1,0 +1,144 @@
+import { useId, useState, type ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { Callout } from '../../components/kit/Callout';
+import { FieldRow } from '../../components/kit/Field';
+import { Form, SubmitButton } from '../../components/kit/Form';
+import { DateField, NumberField, SelectField, TextField } from '../../components/kit/FormFields';
+import { Page } from '../../components/kit/Page';
+import { Section } from '../../components/kit/Section';
+import { useAppForm } from '../../hooks/core/useAppForm';
+import { useClock } from '../../hooks/core/useClock';
+import { useNavigation } from '../../hooks/core/useNavigation';
+import { useProviders } from '../../hooks/schedule/useProviders';
+import { clockIn, dateIn, instantAt } from '../../models/common/calendar';
+import { fullName } from '../../models/patients/names';
+import type { PatientIdentity } from '../../models/patients/patient';
+import type { ListedAppointment } from '../../models/schedule/appointment';
+import {
+  appointmentForm,
+  COMMON_TYPES,
+  type AppointmentFormValues,
+  type NewAppointment,
+} from '../../models/schedule/appointmentInput';
+import { PatientPicker } from '../patients/PatientPicker';
+import { FreeTimes, OverlapWarning } from './TimingAdvice';
+
+const REPEATS = [1, 2, 3, 4, 6, 8, 12, 26].map((value) => ({
+  value,
+  label: value === 1 ? 'Does not repeat' : `Weekly, ${value} visits`,
+}));
+
+const start = appointmentForm.pick({ date: true, time: true });
+
+interface AppointmentFormProps {
+  /** The visit being moved or edited. */
+  visit?: ListedAppointment;
+  patient?: PatientIdentity;
+  given: Partial<AppointmentFormValues>;
+  save: (details: NewAppointment) => Promise<void>;
+}
+
+export function AppointmentForm({ visit, given, save, ...props }: AppointmentFormProps): ReactNode {
+  const { today, timeZone, deviceZone } = useClock();
+  const navigation = useNavigation();
+  const providers = useProviders();
+  const typesId = useId();
+  const [patient, setPatient] = useState(props.patient ?? null);
+  const form = useAppForm({
+    schema: appointmentForm,
+    defaultValues: {
+      patient_id: patient?.id ?? '',
+      time: '',
+      duration_min: 30,
+      type: 'Follow-up',
+      weeks: 1,
+      ...given,
+    },
+    save: ({ date, time, ...details }, id) =>
+      save({ ...details, id, starts_at: instantAt(date, time, timeZone) }),
+    onSaved: navigation.back,
+  });
+  const patientField = useController({ control: form.control, name: 'patient_id' });
+  const { provider_id, duration_min, weeks, ...values } = useWatch({ control: form.control });
+  const when = start.safeParse(values).data;
+  const starts_at = when && instantAt(when.date, when.time, timeZone);
+
+  function chooseStart(at: string): void {
+    form.setValue('date', dateIn(at, timeZone), { shouldDirty: true });
+    form.setValue('time', clockIn(at, timeZone), { shouldDirty: true, shouldValidate: true });
+  }
+
+  return (
+    <Page
+      title={visit ? 'Move or edit' : 'New appointment'}
+      subtitle={visit && fullName(visit.patient)}
+      refreshable={false}
+      footer={<SubmitButton form={form}>Save</SubmitButton>}
+    >
+      <Form form={form}>
+        <Section padded>
+          {!visit && (
+            <PatientPicker
+              value={patient}
+              error={patientField.fieldState.error?.message}
+              onChange={(chosen) => {
+                setPatient(chosen);
+                patientField.field.onChange(chosen?.id ?? '');
+              }}
+            />
+          )}
+          {patient?.deceased && <Callout tone="caution" title="This patient is recorded as deceased" />}
+          <SelectField
+            form={form}
+            name="provider_id"
+            label="Provider"
+            hint={providers.length === 0 && 'An administrator invites providers in Settings.'}
+            options={providers.map(({ id, full_name }) => ({ value: id, label: full_name }))}
+          />
+        </Section>
+        <Section
+          padded
+          title="When"
+          note={timeZone !== deviceZone && `Times are the practice’s (${timeZone}).`}
+        >
+          <FieldRow>
+            <DateField form={form} name="date" label="Date" />
+            <NumberField form={form} name="duration_min" label="Duration" unit="min" inputMode="numeric" />
+          </FieldRow>
+          <FreeTimes
+            search={{ provider_id, duration_min, from: values.date }}
+            chosen={starts_at}
+            onChoose={chooseStart}
+          />
+          <FieldRow>
+            <TextField form={form} name="time" label="Start" type="time" />
+            {!visit && <SelectField form={form} name="weeks" label="Repeat" options={REPEATS} />}
+          </FieldRow>
+          {when && when.date < today && <Callout tone="caution" title="This date is in the past" />}
+          <OverlapWarning
+            booking={{
+              provider_id,
+              patient_id: patient?.id,
+              starts_at,
+              duration_min,
+              weeks,
+              except: visit?.id,
+            }}
+          />
+        </Section>
+        <Section padded title="Visit">
+          <FieldRow>
+            <TextField form={form} name="type" label="Type" list={typesId} />
+            <TextField form={form} name="room" label="Room" optional />
+          </FieldRow>
+          <datalist id={typesId}>
+            {COMMON_TYPES.map((type) => (
+              <option key={type} value={type} />
+            ))}
+          </datalist>
+          <TextField form={form} name="reason" label="Reason" optional />
+        </Section>
+      </Form>
+    </Page>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useSearchParams } from 'react-router-dom';
+import { Page } from '../../components/kit/Page';
+import { QueryView } from '../../components/kit/QueryView';
+import { toast } from '../../hooks/core/toast';
+import { useClock } from '../../hooks/core/useClock';
+import { useViewer } from '../../hooks/core/useViewer';
+import { useChart } from '../../hooks/patients/useChart';
+import { useProviders } from '../../hooks/schedule/useProviders';
+import { useVisitActions } from '../../hooks/schedule/useVisitActions';
+import type { NewAppointment } from '../../models/schedule/appointmentInput';
+import { AppointmentForm } from './AppointmentForm';
+
+/** Takes `?patient=`, `?provider=` and `?date=`. */
+export function BookPage(): ReactNode {
+  const [search] = useSearchParams();
+  const { me } = useViewer();
+  const { today, dateTime } = useClock();
+  const { book } = useVisitActions();
+  const [first, second] = useProviders();
+  const chart = useChart(search.get('patient'));
+
+  async function save(details: NewAppointment): Promise<void> {
+    const { starts_at } = await book(details);
+    const { weeks = 1 } = details;
+    toast(
+      weeks > 1 ? `Booked ${weeks} visits from ${dateTime(starts_at)}` : `Booked for ${dateTime(starts_at)}`,
+    );
+  }
+
+  if (search.has('patient') && !chart.data) {
+    return (
+      <Page title="New appointment">
+        <QueryView query={chart} what="the patient">
+          {() => null}
+        </QueryView>
+      </Page>
+    );
+  }
+  const obvious = me.role === 'provider' ? me : second ? undefined : first;
+  const given = {
+    date: search.get('date') ?? today,
+    provider_id: search.get('provider') || (obvious?.id ?? ''),
+  };
+  return <AppointmentForm patient={chart.data?.patient} given={given} save={save} />;
+}

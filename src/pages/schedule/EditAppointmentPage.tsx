@@ -1,0 +1,47 @@
+import { useState, type ReactNode } from 'react';
+import { useParams } from 'react-router-dom';
+import { Page } from '../../components/kit/Page';
+import { QueryView } from '../../components/kit/QueryView';
+import { useClock } from '../../hooks/core/useClock';
+import { useAppointment } from '../../hooks/schedule/useSchedule';
+import { useVisitActions } from '../../hooks/schedule/useVisitActions';
+import { clockIn, dateIn } from '../../models/common/calendar';
+import { differences } from '../../models/schedule/appointmentInput';
+import type { ListedAppointment } from '../../models/schedule/appointment';
+import { AppointmentForm } from './AppointmentForm';
+
+function Editor({ loaded }: { loaded: ListedAppointment }): ReactNode {
+  // Only what this person changes is sent, so a colleague's change to another field stands.
+  const [visit] = useState(loaded);
+  const { timeZone, dateTime } = useClock();
+  const { change } = useVisitActions();
+  const { provider_id, starts_at, duration_min, type, reason, room } = visit;
+  const start = { date: dateIn(starts_at, timeZone), time: clockIn(starts_at, timeZone) };
+  return (
+    <AppointmentForm
+      visit={visit}
+      patient={visit.patient}
+      given={{ provider_id, duration_min, type, reason, room, ...start }}
+      save={({ id: _id, weeks: _weeks, ...details }) => {
+        const changes = differences(visit, details);
+        return change(
+          visit,
+          changes,
+          changes.starts_at ? `moved to ${dateTime(changes.starts_at)}` : 'visit saved',
+        );
+      }}
+    />
+  );
+}
+
+export function EditAppointmentPage(): ReactNode {
+  const query = useAppointment(useParams().id ?? '');
+  if (query.data) return <Editor loaded={query.data} />;
+  return (
+    <Page title="Move or edit">
+      <QueryView query={query} what="the appointment">
+        {() => null}
+      </QueryView>
+    </Page>
+  );
+}

@@ -1,0 +1,115 @@
+import { calendarClearOutline } from 'ionicons/icons';
+import { use, useState, type ReactNode } from 'react';
+import { Button } from '../../components/kit/Button';
+import { FrameContext } from '../../components/kit/frame';
+import { Page } from '../../components/kit/Page';
+import { QueryView } from '../../components/kit/QueryView';
+import { Section } from '../../components/kit/Section';
+import { Choices } from '../../components/kit/Segments';
+import { EmptyState } from '../../components/kit/States';
+import { SwipeArea } from '../../components/schedule/SwipeArea';
+import { WeekStrip } from '../../components/schedule/WeekStrip';
+import { useClock } from '../../hooks/core/useClock';
+import { useViewer } from '../../hooks/core/useViewer';
+import { useProviders } from '../../hooks/schedule/useProviders';
+import { useDay } from '../../hooks/schedule/useSchedule';
+import { addDays } from '../../models/common/calendar';
+import { formatDate } from '../../models/common/formats';
+import { summarizeDay, type ListedAppointment } from '../../models/schedule/appointment';
+import { DayList } from './DayList';
+import { VisitSheet } from './VisitSheet';
+
+const EVERYONE = '';
+
+export function SchedulePage(): ReactNode {
+  const { me } = useViewer();
+  const { today } = useClock();
+  // Until a day is chosen, the screen follows today, also past midnight.
+  const [chosenDate, setDate] = useState<string>();
+  const date = chosenDate ?? today;
+  const [providerId, setProviderId] = useState(me.role === 'provider' ? me.id : EVERYONE);
+  const [opened, setOpened] = useState<ListedAppointment>();
+  const providers = useProviders();
+  const day = useDay(date);
+  const isBoard = use(FrameContext).beside === '/schedule';
+  const isStaff = me.role === 'staff';
+
+  const shown = (visits: ListedAppointment[]): ListedAppointment[] =>
+    visits.filter(({ provider_id }) => providerId === EVERYONE || provider_id === providerId);
+
+  const list = (visits: ListedAppointment[], namesProvider: boolean): ReactNode => (
+    <DayList visits={visits} isToday={date === today} namesProvider={namesProvider} onMore={setOpened} />
+  );
+
+  function columns(visits: ListedAppointment[]): ReactNode {
+    const names = new Map(visits.map(({ provider_id, provider_name }) => [provider_id, provider_name]));
+    return [...names]
+      .sort(([, a], [, b]) => a.localeCompare(b))
+      .map(([id, name]) => (
+        <Section key={id} title={name}>
+          {list(
+            visits.filter(({ provider_id }) => provider_id === id),
+            false,
+          )}
+        </Section>
+      ));
+  }
+
+  return (
+    <Page
+      title="Schedule"
+      subtitle={formatDate(date, 'dddd, MMM D')}
+      className={isBoard ? 'schedule-board' : undefined}
+      actions={
+        date !== today && (
+          <Button kind="quiet" onClick={() => setDate(undefined)}>
+            Today
+          </Button>
+        )
+      }
+      add={isStaff ? { label: 'New appointment', to: `book?date=${date}&provider=${providerId}` } : undefined}
+      pinned={<WeekStrip date={date} today={today} onChange={setDate} />}
+    >
+      {providers.length > 1 && (
+        <div className="provider-filter">
+          <Choices
+            label="Provider"
+            layout="scroll"
+            value={providerId}
+            onChange={setProviderId}
+            options={[
+              { value: EVERYONE, label: 'All providers' },
+              ...providers.map(({ id, full_name }) => ({ value: id, label: full_name })),
+            ]}
+          />
+        </div>
+      )}
+      <SwipeArea onSwipe={(by) => setDate(addDays(date, by))}>
+        <QueryView
+          query={day}
+          what="the schedule"
+          isEmpty={({ items }) => shown(items).length === 0}
+          empty={
+            <EmptyState
+              icon={calendarClearOutline}
+              title="No appointments this day."
+              hint={isStaff ? 'Use + to book one.' : 'Choose another day or provider.'}
+            />
+          }
+        >
+          {({ items }) => (
+            <>
+              <p className="day-summary">{summarizeDay(shown(items))}</p>
+              {isBoard ? (
+                <div className="provider-days">{columns(shown(items))}</div>
+              ) : (
+                <Section>{list(shown(items), providerId === EVERYONE && providers.length > 1)}</Section>
+              )}
+            </>
+          )}
+        </QueryView>
+      </SwipeArea>
+      {opened && <VisitSheet visit={opened} onClose={() => setOpened(undefined)} />}
+    </Page>
+  );
+}
