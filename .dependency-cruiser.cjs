@@ -27,7 +27,7 @@ module.exports = {
       name: 'models-are-pure',
       severity: 'error',
       from: { path: '^src/models/', pathNot: TESTS },
-      to: { path: 'node_modules/(react|@ionic|@tanstack|socket\\.io)' },
+      to: { path: 'node_modules/(react|@ionic|@tanstack|socket\\.io)', dependencyTypesNot: ['type-only'] },
     },
     {
       name: 'queries-are-private',

@@ -7,6 +7,7 @@ import { importsFeature } from './features/imports/feature';
 import { insightsFeature } from './features/insights/feature';
 import { messagesFeature } from './features/messages/feature';
 import { offlineFeature } from './features/offline/feature';
+import { operationsFeature } from './features/operations/feature';
 import { patientsFeature } from './features/patients/feature';
 import { pharmaciesFeature } from './features/pharmacies/feature';
 import { prescriptionsFeature } from './features/prescriptions/feature';
@@ -29,6 +30,7 @@ export const FEATURES: readonly Feature[] = [
   insightsFeature,
   messagesFeature,
   offlineFeature,
+  operationsFeature,
   patientsFeature,
   pharmaciesFeature,
   prescriptionsFeature,

@@ -1,4 +1,3 @@
-import { join } from 'node:path';
 import type { DestinationStream } from 'pino';
 import { createDatabase } from './db/database';
 import type { Engine } from './db/engine';
@@ -6,8 +5,7 @@ import { migrate } from './db/migrate';
 import { openPostgres } from './db/postgresEngine';
 import { FEATURES } from './features';
 import { startJobs } from './jobs/jobs';
-import { ensureKeyFile, readKeyFile } from './keys/keyFile';
-import { Keyring } from './keys/keyring';
+import { openKeyring } from './keys/openKeyring';
 import { createLog } from './log';
 import { OperatorError } from './operatorError';
 import type { Platform } from './platform';
@@ -30,7 +28,7 @@ export interface OpenPlatform {
 }
 
 /** `DATABASE_URL`, or else the private PostgreSQL. */
-async function connect(settings: Settings, teardown: Teardown): Promise<Engine> {
+export async function connect(settings: Settings, teardown: Teardown): Promise<Engine> {
   let url = settings.DATABASE_URL;
   if (!url) {
     const { startPrivatePostgres } = await import('./db/private/privatePostgres');
@@ -57,9 +55,7 @@ export function openPlatform(settings: Settings, options: PlatformOptions = {}):
     teardown.add(() => engine.close());
     await migrate(engine);
 
-    const keysFile = settings.KEYS_FILE ?? join(settings.DATA_DIR, 'keys.json');
-    ensureKeyFile(keysFile);
-    const keys = new Keyring(() => readKeyFile(keysFile));
+    const keys = await openKeyring(engine, settings);
 
     const queues = FEATURES.flatMap(({ workers = [] }) => workers.map(({ job }) => job));
     const jobs = await startJobs(engine, queues, log);
@@ -70,6 +66,7 @@ export function openPlatform(settings: Settings, options: PlatformOptions = {}):
     const platform: Platform = {
       settings,
       database,
+      databaseUrl: engine.url,
       keys,
       jobs,
       signals,

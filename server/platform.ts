@@ -10,6 +10,8 @@ import type { Settings } from './settings';
 export interface Platform {
   readonly settings: Settings;
   readonly database: Database;
+  /** For PostgreSQL's own programs. Absent when the database is in memory. */
+  readonly databaseUrl?: string;
   readonly keys: Keyring;
   readonly jobs: Jobs;
   readonly signals: Signals;

@@ -48,6 +48,9 @@ const schema = z.object({
     .optional(),
   DATABASE_POOL_SIZE: whole(2, 200).default(10),
   POSTGRES_BIN: path.optional(),
+  BACKUP_DIR: path.optional(),
+  BACKUP_DAYS: whole(0, 3650).default(14),
+  METRICS_PORT: whole(1, 65_535).optional(),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
     .default('info'),

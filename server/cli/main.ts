@@ -7,6 +7,10 @@ import { importCommand } from './commands/import';
 import { exportCommand } from './commands/export';
 import { verifyAuditCommand } from './commands/verifyAudit';
 import { resetAccessCommand } from './commands/resetAccess';
+import { backupCommand } from './commands/backup';
+import { doctorCommand } from './commands/doctor';
+import { restoreCommand } from './commands/restore';
+import { rotateKeysCommand } from './commands/rotateKeys';
 import { serveCommand } from './commands/serve';
 
 // Each command imports what it needs when it runs, so that none pays for another's libraries.
@@ -16,8 +20,12 @@ const COMMANDS = [
   createPracticeCommand,
   importCommand,
   exportCommand,
+  backupCommand,
+  restoreCommand,
   verifyAuditCommand,
   resetAccessCommand,
+  rotateKeysCommand,
+  doctorCommand,
 ];
 
 const program = new Command('practice-platform').version(VERSION);

@@ -4,10 +4,38 @@ import { OperatorError } from '../operatorError';
 import { MIGRATIONS_DIR } from '../packageFiles';
 import type { Engine } from './engine';
 
+const ROLES = `
+-- practice_app is confined to one practice. practice_system sees all of them: it finds an
+-- account by e-mail address, lists practices for jobs, and makes backups.
+do $$
+declare
+  name text;
+begin
+  foreach name in array array['practice_app', 'practice_system'] loop
+    begin
+      if to_regrole(name) is null then
+        execute format('create role %I nologin', name);
+      end if;
+      if not pg_has_role(name, 'usage') then
+        execute format('grant %I to current_user', name);
+      end if;
+    exception when duplicate_object or unique_violation then
+      null; -- Another process has just done the same.
+    end;
+  end loop;
+end $$;
+`;
+
+/** Roles belong to the cluster and not the database, so they are no migration, and a restore needs them first. */
+export function createRoles(engine: Engine): Promise<void> {
+  return engine.transaction((connection) => connection.script(ROLES));
+}
+
 /** Applies the missing migrations in one transaction. Processes that start together take turns. */
 export async function migrate(engine: Engine): Promise<void> {
   const known = (await readdir(MIGRATIONS_DIR)).filter((name) => name.endsWith('.sql')).sort();
 
+  await createRoles(engine);
   await engine.transaction(async (connection) => {
     await connection.script(`
       set local statement_timeout = 0;

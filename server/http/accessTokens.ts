@@ -25,6 +25,12 @@ export function issueAccessToken(
     .sign(keys.secret(PURPOSE));
 }
 
+/** A key that was rotated out, perhaps because it leaked, is honoured only for the tokens it had already signed. */
+function verifyingKey(keys: Keyring, id: string): Buffer {
+  if (Date.now() > keys.retiredAt(id) + ACCESS_TOKEN_SECONDS * 1000) throw signInRequired();
+  return keys.secret(PURPOSE, id);
+}
+
 // Only the signature check is remembered. The account and the sign-in are checked in every transaction.
 const verified = new LRUCache<string, Bearer & { keys: Keyring }>({ max: 10_000 });
 
@@ -32,7 +38,7 @@ export async function verifyAccessToken(keys: Keyring, token: string): Promise<B
   const known = verified.get(token);
   if (known?.keys === keys && known.expiresAt > Date.now()) return known;
 
-  const { payload } = await jwtVerify<AccessClaims>(token, ({ kid }) => keys.secret(PURPOSE, kid), {
+  const { payload } = await jwtVerify<AccessClaims>(token, ({ kid = '' }) => verifyingKey(keys, kid), {
     algorithms: ['HS256'],
   }).catch(() => {
     throw signInRequired();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import type { Server } from 'node:https';
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
@@ -12,25 +12,16 @@ import fastify, {
   type FastifyRequest,
 } from 'fastify';
 import { API_PREFIX } from '../../src/interfaces/contract/endpoint';
-import { OperatorError } from '../operatorError';
+import { AppError } from '../../src/models/common/errors';
+import { isAppTooOld, MAX_BODY_BYTES } from '../../src/models/common/limits';
 import type { Platform } from '../platform';
-import type { Settings } from '../settings';
+import { followRenewals, readCertificate } from './certificate';
 import { toAppError } from './errors';
+import { acceptJson } from './jsonBodies';
 import { identify, mountRoutes } from './mountRoutes';
 import { NATIVE_ORIGINS } from './origins';
 import type { Route } from './route';
 import { serveApp } from './serveApp';
-
-const MAX_BODY_BYTES = 256 * 1024;
-
-function certificateOf({ TLS_CERT_FILE, TLS_KEY_FILE }: Settings): { cert: Buffer; key: Buffer } | null {
-  if (!TLS_CERT_FILE || !TLS_KEY_FILE) return null;
-  try {
-    return { cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) };
-  } catch {
-    throw new OperatorError(`The certificate ${TLS_CERT_FILE} or its key ${TLS_KEY_FILE} cannot be read.`);
-  }
-}
 
 function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = toAppError(error);
@@ -42,6 +33,14 @@ async function serveApi(api: FastifyInstance, platform: Platform, routes: readon
   api.decorateRequest('actor', null);
   api.addHook('onRequest', (request, reply) => {
     void reply.header('Cache-Control', 'no-store').header('X-Request-Id', request.id);
+    const appVersion = request.headers['x-app-version'];
+    if (typeof appVersion === 'string' && isAppTooOld(appVersion)) {
+      throw new AppError(
+        426,
+        'app_too_old',
+        'This app is too old for your practice’s server. Update it to continue.',
+      );
+    }
     return identify(platform, request);
   });
   // Counted by person, so a whole office behind one address shares only its signed-out calls.
@@ -52,12 +51,7 @@ async function serveApi(api: FastifyInstance, platform: Platform, routes: readon
   });
   await api.register(cookie);
 
-  // Many clients label an empty POST as JSON.
-  const parseJson = api.getDefaultJsonParser('error', 'error');
-  api.removeAllContentTypeParsers();
-  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body ? void parseJson(request, body, done) : done(null),
-  );
+  acceptJson(api);
 
   mountRoutes(api, platform, routes);
   let document: object | undefined;
@@ -72,8 +66,9 @@ export async function createHttpServer(
   routes: readonly Route[],
 ): Promise<FastifyInstance> {
   const { settings } = platform;
+  const certificate = readCertificate(settings);
   const server = fastify({
-    https: certificateOf(settings),
+    https: certificate,
     loggerInstance: platform.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
@@ -82,6 +77,10 @@ export async function createHttpServer(
     exposeHeadRoutes: false,
     frameworkErrors: sendError,
   }) as unknown as FastifyInstance;
+
+  if (certificate) followRenewals(server.server as Server, platform, certificate);
+  if (settings.METRICS_PORT)
+    await (await import('./metrics')).serveMetrics(server, platform, settings.METRICS_PORT);
 
   server.setErrorHandler(sendError);
   server.addHook('onResponse', (request, reply, done) => {

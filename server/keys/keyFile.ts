@@ -1,5 +1,15 @@
 import { generateKeyPairSync, randomBytes } from 'node:crypto';
-import { existsSync, linkSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  chownSync,
+  statSync,
+  existsSync,
+  linkSync,
+  mkdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { dirname } from 'node:path';
 import * as z from 'zod';
 import { OperatorError } from '../operatorError';
@@ -16,7 +26,7 @@ export type KeyGeneration = z.infer<typeof keyGeneration>;
 
 const keyFile = z.object({ format: z.literal(1), generations: z.array(keyGeneration).min(1) });
 
-export function newGeneration(): KeyGeneration {
+function newGeneration(): KeyGeneration {
   const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   return {
     id: randomBytes(4).toString('hex'),
@@ -35,13 +45,28 @@ export function readKeyFile(path: string): KeyGeneration[] {
   }
 }
 
+function writeDraft(path: string, generations: KeyGeneration[]): string {
+  const draft = `${path}.${randomBytes(4).toString('hex')}`;
+  writeFileSync(draft, JSON.stringify({ format: 1, generations }, null, 2), { mode: 0o600, flush: true });
+  return draft;
+}
+
+/** Returns the new generation's id. */
+export function addGeneration(path: string): string {
+  const generation = newGeneration();
+  const draft = writeDraft(path, [...readKeyFile(path), generation]);
+  // Root may be rotating the keys of a server that runs as another user.
+  const { uid, gid } = statSync(path);
+  chownSync(draft, uid, gid);
+  renameSync(draft, path);
+  return generation.id;
+}
+
 /** Of several processes that start together, the first to link its file decides the keys. */
 export function ensureKeyFile(path: string): void {
   if (existsSync(path)) return;
   mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
-  const draft = `${path}.${randomBytes(4).toString('hex')}`;
-  const content = JSON.stringify({ format: 1, generations: [newGeneration()] }, null, 2);
-  writeFileSync(draft, content, { mode: 0o600, flush: true });
+  const draft = writeDraft(path, [newGeneration()]);
   try {
     linkSync(draft, path);
   } catch (error) {

@@ -22,7 +22,14 @@ export class Keyring {
   }
 
   has(id: string): boolean {
-    return this.generations.some((generation) => generation.id === id);
+    return this.find(id) !== undefined;
+  }
+
+  /** When a newer generation took over from this one; Infinity while it is the newest. */
+  retiredAt(id: string): number {
+    const successor =
+      this.has(id) && this.generations[this.generations.findIndex((known) => known.id === id) + 1];
+    return successor ? Date.parse(successor.created_at) : Infinity;
   }
 
   reload(): void {
@@ -102,8 +109,14 @@ export class Keyring {
     return `${this.currentId}.${bytes.toString('base64url')}`;
   }
 
+  private find(id: string): KeyGeneration | undefined {
+    // Another process may have seen a rotation first.
+    if (!this.generations.some((known) => known.id === id)) this.reload();
+    return this.generations.find((known) => known.id === id);
+  }
+
   private generation(id: string): KeyGeneration {
-    const generation = this.generations.find((candidate) => candidate.id === id);
+    const generation = this.find(id);
     if (!generation) throw new Error('The key file lacks the key that this record was written with');
     return generation;
   }

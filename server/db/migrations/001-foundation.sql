@@ -1,26 +1,9 @@
--- Roles, row-level security, and the tables that every transaction touches.
-
--- practice_app is confined to one practice. practice_system sees all of them: it finds an
--- account by e-mail address, lists practices for jobs, and makes backups.
-do $$
-declare
-  name text;
-begin
-  foreach name in array array['practice_app', 'practice_system'] loop
-    begin
-      if to_regrole(name) is null then
-        execute format('create role %I nologin', name);
-      end if;
-      if not pg_has_role(name, 'usage') then
-        execute format('grant %I to current_user', name);
-      end if;
-    exception when duplicate_object or unique_violation then
-      null; -- Roles belong to the cluster, so another database may have just made them.
-    end;
-  end loop;
-end $$;
+-- Row-level security, and the tables that every transaction touches.
 
 grant usage on schema public to practice_app, practice_system;
+
+-- The ids of the keys that this database was written with; never the keys.
+create table platform.key (id text primary key);
 
 -- A setting reads as '' once the transaction that set it has ended.
 create function current_practice_id() returns uuid language sql stable

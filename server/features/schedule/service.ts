@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { conflict, found, invalid } from '../../../src/models/common/errors';
+import { found, invalid } from '../../../src/models/common/errors';
 import type { Appointment } from '../../../src/models/schedule/appointment';
 import {
   differences,
@@ -9,6 +9,7 @@ import {
 import { weeklyStarts } from '../../../src/models/schedule/timing';
 import type { Tx } from '../../db/database';
 import { practiceTimeZone } from '../../db/practiceClock';
+import { idInUse } from '../../db/replay';
 import { NOW } from '../../db/values';
 import { announce } from '../../realtime/announce';
 import { audit } from '../audit/record';
@@ -59,7 +60,7 @@ export async function book(
   if (!first) {
     const earlier = await lockVisit(tx, id);
     if (earlier && Object.keys(differences(earlier, details)).length === 0) return earlier;
-    throw conflict('id_taken', 'This visit was already saved with other details');
+    throw idInUse();
   }
   const later = repeats.length
     ? await insert.values(repeats.map((start) => ({ ...row, starts_at: start }))).execute()

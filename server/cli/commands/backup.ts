@@ -1,0 +1,19 @@
+import { resolve } from 'node:path';
+import { Command } from 'commander';
+
+export const backupCommand = new Command('backup')
+  .description('write one encrypted, consistent backup; the server can keep running')
+  .argument('[FILE]', 'where to write it (default: a dated file in the backup folder)')
+  .action(async (file?: string) => {
+    const [{ withPlatform }, { backUp, newBackupPath }, { keyFileOf }] = await Promise.all([
+      import('../withPlatform'),
+      import('../../backup/backup'),
+      import('../../keys/openKeyring'),
+    ]);
+    await withPlatform(async (platform) => {
+      const path = file ? resolve(file) : newBackupPath(platform.settings);
+      await backUp(platform, path);
+      platform.say(`Wrote ${path}`);
+      platform.say(`It opens only with ${keyFileOf(platform.settings)}. Keep a copy of that file elsewhere.`);
+    });
+  });

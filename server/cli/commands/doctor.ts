@@ -1,0 +1,19 @@
+import { Command } from 'commander';
+import { STATE_LABELS } from '../../../src/models/operations/check';
+
+export const doctorCommand = new Command('doctor')
+  .description('check the installation and say how to mend it; exits 1 if a check fails')
+  .option('--json', 'print the result as JSON')
+  .action(async ({ json }: { json?: boolean }) => {
+    const [{ withPlatform }, { systemStatusOf }] = await Promise.all([
+      import('../withPlatform'),
+      import('../../features/operations/status'),
+    ]);
+    const status = await withPlatform(systemStatusOf);
+    const lines = status.checks.map(
+      ({ name, state, detail, remedy }) =>
+        `${name.padEnd(17)}${STATE_LABELS[state].padEnd(17)}${detail}${remedy ? `\n${' '.repeat(34)}${remedy}` : ''}`,
+    );
+    process.stdout.write(`${json ? JSON.stringify(status) : lines.join('\n')}\n`);
+    if (status.checks.some(({ state }) => state === 'failed')) process.exitCode = 1;
+  });

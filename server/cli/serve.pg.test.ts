@@ -1,0 +1,69 @@
+import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { runCommand, startServe } from '../testing/command';
+import { createTestDatabase } from '../testing/testDatabase';
+
+function folder() {
+  const path = mkdtempSync(join(tmpdir(), 'practice-serve-'));
+  onTestFinished(() => rmSync(path, { recursive: true }));
+  return path;
+}
+
+const readiness = async ({ url }) => (await fetch(`${url}/api/ready`)).status;
+
+test('the private PostgreSQL survives kill -9 of either process, and stops with the server', async () => {
+  // Longer than a socket's path may be, inside a folder that only this user can enter.
+  const DATA_DIR = join(folder(), 'a-long-name-'.repeat(9));
+  const pidFile = join(DATA_DIR, 'postgres/postmaster.pid');
+  const first = await startServe({ DATA_DIR });
+  await first.prints(/\/setup#/);
+  first.child.kill('SIGKILL');
+  await first.exited;
+
+  const second = await startServe({ DATA_DIR });
+  await second.prints(/\/setup#/);
+  const killed = parseInt(readFileSync(pidFile, 'utf8'));
+  process.kill(killed, 'SIGKILL');
+  await expect.poll(() => parseInt(readFileSync(pidFile, 'utf8'))).not.toBe(killed);
+  await expect.poll(() => readiness(second)).toBe(200);
+
+  expect((await runCommand(['verify-audit'], { DATA_DIR })).code).toBe(0);
+  expect(await readiness(second)).toBe(200);
+
+  second.child.kill('SIGTERM');
+  expect(await second.exited).toBe(0);
+  expect(existsSync(pidFile)).toBe(false);
+}, 180_000);
+
+test('several processes can start together on an empty database', async () => {
+  const settings = { DATA_DIR: folder(), DATABASE_URL: await createTestDatabase() };
+  const servers = await Promise.all([1, 2, 3].map(() => startServe(settings)));
+  expect(await Promise.all(servers.map(readiness))).toEqual([200, 200, 200]);
+  for (const { child } of servers) child.kill();
+  expect(await Promise.all(servers.map(({ exited }) => exited))).toEqual([0, 0, 0]);
+}, 180_000);
+
+test('a busy port gets one line', async () => {
+  const holder = createServer().listen(0, '127.0.0.1');
+  onTestFinished(() => void holder.close());
+  const DATABASE_URL = await createTestDatabase();
+  const PORT = String(holder.address().port);
+  expect(await runCommand(['serve'], { DATA_DIR: folder(), DATABASE_URL, PORT })).toEqual({
+    code: 1,
+    output: `Port ${PORT} is already in use. Stop what is using it, or choose another port.\n`,
+  });
+});
+
+test.each([
+  [{ PORT: 'eighty' }, /^The setting PORT is wrong: .*\n$/],
+  [{ POSTGRES_BIN: '/nowhere' }, /^PostgreSQL 15 or later was not found.*apt-get install postgresql.*\n$/],
+  [{ DATABASE_URL: 'postgresql://127.0.0.1:9/practice' }, /^The database cannot be reached.*\n$/],
+])('%j gets one line', async (settings, line) => {
+  expect(await runCommand(['serve'], { DATA_DIR: folder(), ...settings })).toEqual({
+    code: 1,
+    output: expect.stringMatching(line),
+  });
+});

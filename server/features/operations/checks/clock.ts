@@ -1,0 +1,32 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+import { sql } from 'kysely';
+import type { Finding } from '../../../../src/models/operations/check';
+import { SYSTEM } from '../../../db/actor';
+import type { Platform } from '../../../platform';
+
+// One-time codes last 30 seconds, so they fail long before the DEA's five minutes are reached.
+const MAX_DRIFT_SECONDS = 15;
+const remedy = 'Turn on time synchronisation on the server and the database host: timedatectl set-ntp true';
+
+export async function checkClock({ database }: Platform): Promise<Finding> {
+  const drift = await database.withActor(SYSTEM, async (tx) => {
+    const { rows } = await sql<{ at: string }>`select clock_timestamp() as at`.execute(tx.db);
+    return Math.round(Math.abs(Date.parse(rows[0]?.at ?? '') - Date.now()) / 1000);
+  });
+  if (drift > MAX_DRIFT_SECONDS) {
+    return { state: 'failed', detail: `The server and the database differ by ${drift} seconds`, remedy };
+  }
+
+  const asked = promisify(execFile)('timedatectl', ['show', '--property=NTPSynchronized', '--value'], {
+    timeout: 2000,
+  });
+  const synchronised = await asked.then(
+    ({ stdout }) => stdout.trim() === 'yes',
+    () => undefined,
+  );
+  if (synchronised) return { state: 'ok', detail: 'Synchronised, and in step with the database' };
+  const doubt =
+    synchronised === false ? 'it is not synchronised' : 'the system does not say whether it is synchronised';
+  return { state: 'warning', detail: `In step with the database, but ${doubt}`, remedy };
+}

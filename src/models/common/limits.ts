@@ -1,0 +1,16 @@
+/** Limits on every request. A field's own limit stands in its schema. */
+export const MAX_BODY_BYTES = 256 * 1024;
+export const MAX_BODY_DEPTH = 16;
+
+/** The oldest phone app that this server can serve. Raise it only with a change that such apps would misread. */
+export const OLDEST_APP_VERSION = '1.0.0';
+
+export function isAppTooOld(version: string): boolean {
+  return version.localeCompare(OLDEST_APP_VERSION, 'en', { numeric: true }) < 0;
+}
+
+/** Whether parsed JSON has more than `limit` levels of arrays and objects. */
+export function isNestedBeyond(value: unknown, limit: number): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  return limit === 0 || Object.values(value).some((inner) => isNestedBeyond(inner, limit - 1));
+}

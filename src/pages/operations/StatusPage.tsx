@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../components/kit/Button';
+import { Chip } from '../../components/kit/Chip';
+import { Page } from '../../components/kit/Page';
+import { QueryView } from '../../components/kit/QueryView';
+import { List, Row } from '../../components/kit/Row';
+import { Section } from '../../components/kit/Section';
+import { EmptyState } from '../../components/kit/States';
+import { useSystemStatus } from '../../hooks/operations/useSystemStatus';
+import { STATE_LABELS, type Check } from '../../models/operations/check';
+
+const TONES = { failed: 'danger', warning: 'caution', off: 'neutral', ok: 'accent' } as const;
+const urgency = ({ state }: Check): number => Object.keys(TONES).indexOf(state);
+
+export function StatusPage(): ReactNode {
+  const query = useSystemStatus();
+  const checkAgain = (
+    <Button needsConnection busy={query.isFetching} onClick={() => void query.refetch()}>
+      Check again
+    </Button>
+  );
+  return (
+    <Page title="System status" footer={checkAgain}>
+      <QueryView query={query} what="the status">
+        {({ version, checks, stuck_jobs }) => (
+          <>
+            <Section
+              title="Checks"
+              note={`Server version ${version}. Whoever runs the server makes these changes.`}
+            >
+              <List>
+                {[...checks]
+                  .sort((a, b) => urgency(a) - urgency(b))
+                  .map(({ name, state, detail, remedy }) => (
+                    <Row
+                      key={name}
+                      title={name}
+                      detail={detail}
+                      end={<Chip tone={TONES[state]}>{STATE_LABELS[state]}</Chip>}
+                    >
+                      {remedy && <p className="row-detail">{remedy}</p>}
+                    </Row>
+                  ))}
+              </List>
+            </Section>
+            <Section title="Stuck jobs">
+              {stuck_jobs.length === 0 && <EmptyState compact title="No job is stuck." />}
+              <List>
+                {stuck_jobs.map(({ name, overdue, failed }) => (
+                  <Row
+                    key={name}
+                    title={name}
+                    detail={`${overdue} overdue · ${failed} failed in the last day`}
+                  />
+                ))}
+              </List>
+            </Section>
+          </>
+        )}
+      </QueryView>
+    </Page>
+  );
+}
