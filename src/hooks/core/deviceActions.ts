@@ -21,11 +21,6 @@ export function shareText(text: string): void {
   device.files.shareText(text).then((outcome) => outcome === 'copied' && toast('Copied'), toastError);
 }
 
-/** Crash reports name the user by id alone. */
-export function reportCrashesAs(userId: string | null): void {
-  device.crashReports.setUser(userId);
-}
-
 export function reportCrash(error: unknown): void {
   device.crashReports.record(error);
 }

@@ -2,7 +2,6 @@ import { NavContext } from '@ionic/react';
 import { IonReactRouter } from '@ionic/react-router';
 import { use, useEffect, useMemo, type ReactNode } from 'react';
 import { FrameContext } from '../../components/kit/frame';
-import { reportCrashesAs } from '../../hooks/core/deviceActions';
 import { leaveApp, useBackButton } from '../../hooks/core/useBackButton';
 import { NavigationContext, type Navigation } from '../../hooks/core/useNavigation';
 import { PageVisibleContext } from '../../hooks/core/usePageVisible';
@@ -50,11 +49,6 @@ export function Workspace({ me, practice, locked }: Viewer & { locked: boolean }
   );
 
   useBackButton(BACK_PRIORITY.lock, locked, leaveApp);
-
-  useEffect(() => {
-    reportCrashesAs(me.id);
-    return () => reportCrashesAs(null);
-  }, [me.id]);
 
   // A toast or a question may name a patient.
   useEffect(() => (locked ? undefined : clearNotices), [locked]);
