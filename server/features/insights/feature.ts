@@ -1,3 +1,70 @@
+import { sql } from 'kysely';
+import {
+  bridgeSupplyGap,
+  getTimeline,
+  listComparisons,
+  listSupplyGaps,
+  previewVisitGaps,
+  setGapDismissed,
+} from '../../../src/interfaces/contract/insights';
+import { compareWithLast } from '../../../src/models/insights/comparison';
+import { timelineOf } from '../../../src/models/insights/timeline';
+import type { Comparison } from '../../../src/models/insights/views';
+import { MAX_QUEUE } from '../../../src/models/prescriptions/views';
+import type { UserTx } from '../../db/database';
 import type { Feature } from '../../http/feature';
+import { route } from '../../http/route';
+import { practiceClock } from '../drugs/history';
+import { auditView, requirePatient } from '../patients/service';
+import { bridgeGap, gapsIfChanged, setDismissed } from './gapActions';
+import { readGapPage } from './gapList';
+import { readSituation, readSituations } from './situations';
 
-export const insightsFeature: Feature = { routes: [] };
+async function queuedPatients(tx: UserTx): Promise<string[]> {
+  const waiting = await tx.db
+    .selectFrom('prescription_request')
+    .select('patient_id')
+    .where('provider_id', '=', tx.user_id)
+    .where('status', '=', sql.lit('pending'))
+    .orderBy('created_at')
+    .limit(MAX_QUEUE)
+    .execute();
+  return [...new Set(waiting.map(({ patient_id }) => patient_id))];
+}
+
+async function compareQueue(tx: UserTx, patient_id?: string): Promise<Comparison[]> {
+  const [clock, patient_ids] = await Promise.all([
+    practiceClock(tx),
+    patient_id ? requirePatient(tx, patient_id).then(({ id }) => [id]) : queuedPatients(tx),
+  ]);
+  const situations = await readSituations(tx, patient_ids, clock);
+  return [...situations.values()].flatMap(({ courses, last_seen }) =>
+    courses
+      .filter(({ pending, prescription }) => pending && prescription.provider_id === tx.user_id)
+      .map((request) => ({
+        prescription_id: request.prescription.id,
+        version: request.prescription.version,
+        parts: compareWithLast(request, courses, last_seen, clock.today),
+      })),
+  );
+}
+
+export const insightsFeature: Feature = {
+  routes: [
+    route(listComparisons, async ({ tx, query }) => ({ items: await compareQueue(tx, query.patient_id) })),
+    route(getTimeline, async ({ tx, params }) => {
+      const clock = await practiceClock(tx);
+      const [{ courses }] = await Promise.all([
+        readSituation(tx, params.id, clock),
+        auditView(tx, params.id, { part: 'timeline' }),
+      ]);
+      return timelineOf(courses, clock.today);
+    }),
+    route(listSupplyGaps, ({ tx, query }) => readGapPage(tx, query)),
+    route(bridgeSupplyGap, ({ platform, tx, params, body }) => bridgeGap(platform, tx, params.id, body)),
+    route(setGapDismissed, ({ tx, params, body }) => setDismissed(tx, params.id, body.dismissed)),
+    route(previewVisitGaps, async ({ tx, params, query }) => ({
+      items: await gapsIfChanged(tx, params.id, query.starts_at),
+    })),
+  ],
+};

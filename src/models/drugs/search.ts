@@ -1,4 +1,4 @@
-import { identify } from './identify';
+import { type DrugText, identify } from './identify';
 import { namedIn, RELEASE_WORDS, wordsOf } from './names';
 import type { PracticeDrug } from './practiceDrug';
 import type { Product } from './table/line';
@@ -49,4 +49,17 @@ export function searchDrugs(query: string, practiceList: readonly PracticeDrug[]
       const text = { drug_name: product.name, dosage_form: product.dosage_form };
       return { ...product, schedule: identify(text, practiceList).schedule ?? product.schedule };
     });
+}
+
+/** The strengths in which a named drug comes in one form. */
+export function strengthsFor(
+  { drug_name, dosage_form }: DrugText,
+  practiceList: readonly PracticeDrug[],
+): string[] {
+  const added = practiceList.filter(({ name }) => name.toLowerCase() === drug_name.toLowerCase());
+  const { products } = identify({ drug_name, dosage_form }, practiceList);
+  const exact = products.filter((product) => product.dosage_form === dosage_form);
+  return [
+    ...new Set([...(exact.length > 0 ? exact : products), ...added].flatMap(({ strengths }) => strengths)),
+  ];
 }

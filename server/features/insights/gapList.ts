@@ -1,0 +1,74 @@
+import { sql } from 'kysely';
+import { addDays, instantAt } from '../../../src/models/common/calendar';
+import { CONTINUING_DAYS } from '../../../src/models/drugs/treatments';
+import { LAPSED_DAYS, supplyGaps, UNBOOKED_DAYS } from '../../../src/models/insights/gaps';
+import { type GapPage, GAPS_PAGE, type ListedGap } from '../../../src/models/insights/views';
+import type { UserTx } from '../../db/database';
+import { type PracticeClock, practiceClock } from '../drugs/history';
+import { readSituations } from './situations';
+
+type Position = NonNullable<GapPage['next']>;
+
+/** Enough history to tell a continuing drug from a one-off course. */
+const RECENT_DAYS = 100;
+/** A page ends early, with a way on, rather than judge candidates without end. */
+const MAX_BATCHES = 8;
+
+/** The patients with a supply that ends on some day before their next visit, by that day. */
+async function candidates(
+  tx: UserTx,
+  { today, timezone }: PracticeClock,
+  after: Partial<Position>,
+): Promise<Position[]> {
+  const booked = sql`
+    select from appointment visit
+    where visit.patient_id = coalesce(merged.merged_into, line.patient_id)
+      and visit.status in ('scheduled', 'checked_in') and visit.starts_at >= ${instantAt(today, '00:00', timezone)}`;
+  const { rows } = await sql<Position>`
+    select distinct line.ends_on as after_date, line.patient_id as after_patient
+    from supply_line line left join patient merged on merged.id = line.patient_id and merged.merged_into is not null
+    where line.ends_on >= ${addDays(today, -LAPSED_DAYS)} and line.ingredient_days >= ${CONTINUING_DAYS}
+      ${after.after_date && after.after_patient ? sql`and (line.ends_on, line.patient_id) > (${after.after_date}::date, ${after.after_patient}::uuid)` : sql``}
+      ${tx.actor.role === 'provider' ? sql`and line.provider_id = ${tx.user_id}` : sql``}
+      and not exists (${booked} and visit.starts_at < (greatest(line.ends_on, ${today}::date) + 1)::timestamp at time zone ${timezone})
+      and (line.ends_on <= ${addDays(today, UNBOOKED_DAYS)} or exists (${booked}))
+    order by 1, 2 limit ${GAPS_PAGE}`.execute(tx.db);
+  return rows;
+}
+
+async function judged(tx: UserTx, clock: PracticeClock, batch: Position[]): Promise<ListedGap[]> {
+  const patient_ids = [...new Set(batch.map(({ after_patient }) => after_patient))];
+  const situations = await readSituations(tx, patient_ids, clock, { days: RECENT_DAYS });
+  const gaps = batch.flatMap(({ after_date, after_patient }) => {
+    const situation = situations.get(after_patient);
+    if (!situation || situation.patient.deceased) return [];
+    // Another of the patient's drugs, ending on another day, has its own place in the order.
+    return supplyGaps(situation.courses, situation.next_visit, clock.today)
+      .filter(({ runs_out }) => runs_out === after_date)
+      .map((gap) => ({ ...gap, patient: situation.patient }));
+  });
+  const { rows } = await sql<{ prescription_id: string }>`
+    select prescription_id from gap_dismissal
+    where prescription_id = any (${gaps.map(({ prescription_id }) => prescription_id)}::uuid[])`.execute(
+    tx.db,
+  );
+  const dismissed = new Set(rows.map(({ prescription_id }) => prescription_id));
+  return gaps.filter(
+    ({ prescription_id, provider_id }) =>
+      !dismissed.has(prescription_id) && (tx.actor.role === 'staff' || provider_id === tx.user_id),
+  );
+}
+
+/** Staff see the whole practice, and a provider their own patients. A page holds fewer than two batches. */
+export async function readGapPage(tx: UserTx, after: Partial<Position>): Promise<GapPage> {
+  const clock = await practiceClock(tx);
+  const items = new Map<string, ListedGap>();
+  let next: Position | null = null;
+  for (let batches = 0; batches < MAX_BATCHES; batches += 1) {
+    const batch = await candidates(tx, clock, next ?? after);
+    for (const gap of await judged(tx, clock, batch)) items.set(gap.prescription_id, gap);
+    next = batch[GAPS_PAGE - 1] ?? null;
+    if (!next || items.size >= GAPS_PAGE / 2) break;
+  }
+  return { items: [...items.values()], next };
+}

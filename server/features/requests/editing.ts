@@ -1,0 +1,100 @@
+import { conflict, forbidden, found } from '../../../src/models/common/errors';
+import { unitOfForm } from '../../../src/models/drugs/forms';
+import { identify } from '../../../src/models/drugs/identify';
+import { isAllowed, isPossible } from '../../../src/models/prescriptions/actions';
+import type { Prescription } from '../../../src/models/prescriptions/prescription';
+import { ALREADY_HANDLED } from '../../../src/models/prescriptions/status';
+import type { RequestEdit } from '../../../src/models/requests/requestInput';
+import type { UserTx } from '../../db/database';
+import type { Platform } from '../../platform';
+import { announce } from '../../realtime/announce';
+import { audit } from '../audit/record';
+import { notifyQueueChanged, requireProvider } from '../prescriptions/queue';
+import { checkedDrug, checkedPharmacy, lockedRuleContext } from './checked';
+
+type Changes = Omit<RequestEdit, 'version'>;
+
+async function lockEditable(tx: UserTx, id: string, version: number): Promise<Prescription> {
+  const row = await tx.db
+    .selectFrom('prescription_request')
+    .selectAll()
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  const request = found(row, 'Prescription');
+  if (!isAllowed('edit', request, { ...tx.actor, id: tx.user_id }))
+    throw forbidden('This request is assigned to another provider');
+  if (!isPossible('edit', request)) throw conflict('already_handled', ALREADY_HANDLED);
+  if (request.version !== version) {
+    throw conflict(
+      'version_changed',
+      'Someone else has just changed this request. Check it, then edit it again.',
+    );
+  }
+  return request;
+}
+
+/** The changes, with everything that follows from them. */
+async function settled(tx: UserTx, before: Prescription, changes: Changes): Promise<Partial<Prescription>> {
+  const touches = (...fields: (keyof Changes)[]): boolean =>
+    fields.some((field) => field in changes && changes[field] !== before[field]);
+  const context = await lockedRuleContext(tx, before.patient_id);
+  const after = { ...before, ...changes };
+
+  // Another drug does not inherit this one's schedule.
+  const ownSchedule = touches('drug_name', 'dosage_form')
+    ? identify(after, context.practice_drugs).schedule
+    : null;
+  // The 90-day cap was met when the request was written, and is looked at again only if its days move.
+  const history = touches('drug_name', 'strength', 'dosage_form', 'days_supply', 'earliest_fill_date')
+    ? context.history
+    : [];
+  const drug = checkedDrug(
+    { ...after, schedule: changes.schedule ?? ownSchedule ?? before.schedule },
+    { ...context, history },
+  );
+
+  if (touches('provider_id')) await requireProvider(tx, after.provider_id);
+  return {
+    ...changes,
+    ...drug,
+    // A one-off that renews another would be taken for a bridge.
+    ...(touches('one_off') && after.one_off && { renews_id: null }),
+    ...(touches('dosage_form') && { quantity_unit: changes.quantity_unit ?? unitOfForm(after.dosage_form) }),
+    ...(touches('pharmacy_id', 'pharmacy_name') &&
+      (await checkedPharmacy(tx, changes.pharmacy_id, after.pharmacy_name))),
+  };
+}
+
+/** Edits a pending request. The database raises its version, which voids any review of the earlier one. */
+export async function editPending(
+  platform: Platform,
+  tx: UserTx,
+  id: string,
+  { version, ...changes }: RequestEdit,
+): Promise<Prescription> {
+  const before = await lockEditable(tx, id, version);
+  const after = await tx.db
+    .updateTable('prescription_request')
+    .set(await settled(tx, before, changes))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  if (after.version === before.version) return after;
+
+  const detail = { version: after.version, changes: after.last_change?.changes };
+  const reassigned = after.provider_id !== before.provider_id;
+  await Promise.all([
+    audit(tx, {
+      entity: 'prescription',
+      entity_id: id,
+      patient_id: after.patient_id,
+      action: 'edit',
+      detail,
+    }),
+    reassigned && notifyQueueChanged(platform, tx, before.provider_id, { alert: false }),
+    reassigned && notifyQueueChanged(platform, tx, after.provider_id, { alert: id }),
+    announce(tx, 'prescriptions', 'insights'),
+  ]);
+  return after;
+}

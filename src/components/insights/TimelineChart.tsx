@@ -1,0 +1,98 @@
+import type { CSSProperties, ReactNode } from 'react';
+import { addMonths, daysBetween } from '../../models/common/calendar';
+import { formatCount, formatDate } from '../../models/common/formats';
+import type { Span } from '../../models/drugs/supply';
+import { shortDate } from '../../models/insights/gapWording';
+import type { Timeline } from '../../models/insights/views';
+import './insights.css';
+
+const daysIn = ({ start, end }: Span): number => daysBetween(start, end);
+
+function summary(spans: Span[], noun: string): string {
+  if (spans.length === 0) return `no ${noun}s`;
+  const days = spans.reduce((sum, span) => sum + daysIn(span), 0);
+  return `${formatCount(spans.length, noun)} (${formatCount(days, 'day')})`;
+}
+
+/** A bar of prescribed days for each treatment. Its heading opens the same facts as a list. */
+export function TimelineChart({ timeline }: { timeline: Timeline }): ReactNode {
+  const percent = (date: string): number =>
+    Math.max(0, (100 * daysBetween(timeline.start, date)) / daysIn(timeline));
+  const place = ({ start, end }: Span): CSSProperties => ({
+    left: `${percent(start)}%`,
+    width: `${percent(end) - percent(start)}%`,
+  });
+
+  return (
+    <div className="timeline">
+      {timeline.rows.map((row) => {
+        const events = [
+          ...row.prescriptions.map((span) => ({
+            ...span,
+            kind: span.pending ? 'pending' : 'prescribed',
+            text: `${span.pending ? 'Requested' : 'Prescribed'}: ${span.label}`,
+          })),
+          ...row.gaps.map((span) => ({ ...span, kind: 'gap', text: 'Gap' })),
+          ...row.overlaps.map((span) => ({ ...span, kind: 'overlap', text: 'Overlap' })),
+        ];
+        return (
+          <details key={row.prescriptions[0]?.id}>
+            <summary>
+              <span className="timeline-name">
+                <strong>{row.name}</strong>{' '}
+                <span>
+                  {summary(row.gaps, 'gap')}, {summary(row.overlaps, 'overlap')}
+                </span>
+              </span>
+              <span className="timeline-track" aria-hidden="true">
+                {events.map((event, index) => (
+                  <i
+                    key={index}
+                    className={`timeline-${event.kind}`}
+                    style={place(event)}
+                    title={event.text}
+                  />
+                ))}
+                <i className="timeline-today" style={{ left: `${percent(timeline.today)}%` }} />
+              </span>
+            </summary>
+            <ol>
+              {events
+                .toSorted((a, b) => b.start.localeCompare(a.start))
+                .map((event, index) => (
+                  <li key={index}>
+                    <span>{shortDate(event.start)}</span> {event.text}, {formatCount(daysIn(event), 'day')}
+                  </li>
+                ))}
+            </ol>
+          </details>
+        );
+      })}
+      <div className="timeline-axis" aria-hidden="true">
+        {[0, 4, 8].map((months) => {
+          const date = addMonths(timeline.start, months);
+          return (
+            <span key={months} style={{ left: `${percent(date)}%` }}>
+              {formatDate(date, months === 0 ? 'MMM YYYY' : 'MMM')}
+            </span>
+          );
+        })}
+        <span className="timeline-now" style={{ left: `${percent(timeline.today)}%` }}>
+          Today
+        </span>
+      </div>
+      <div className="timeline-key" aria-hidden="true">
+        {Object.entries({
+          prescribed: 'Prescribed',
+          pending: 'Requested',
+          gap: 'Gap',
+          overlap: 'Overlap',
+        }).map(([kind, word]) => (
+          <span key={kind}>
+            <i className={`timeline-${kind}`} /> {word}
+          </span>
+        ))}
+      </div>
+    </div>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { formatCount, formatDate, formatNumber } from '../../models/common/formats';
+import { unitWord } from '../../models/drugs/forms';
+import type { Prescription } from '../../models/prescriptions/prescription';
+import { Chip } from '../kit/Chip';
+import './medication.css';
+
+type Named = Pick<Prescription, 'drug_name' | 'strength' | 'dosage_form'>;
+
+type Medication = Named &
+  Pick<Prescription, 'schedule' | 'directions' | 'quantity' | 'quantity_unit' | 'days_supply' | 'refills'> &
+  Partial<Pick<Prescription, 'earliest_fill_date' | 'substitution_allowed' | 'unverified'>>;
+
+/** Bold name and strength, then the form. A number never parts from its unit. */
+export function DrugName({ drug }: { drug: Named }): ReactNode {
+  return (
+    <span className="drug-name">
+      <strong>{drug.drug_name}</strong> <strong className="drug-strength">{drug.strength}</strong>{' '}
+      <span>{drug.dosage_form}</span>
+    </span>
+  );
+}
+
+function Attribute({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  return (
+    <div>
+      <dt>{label}</dt>
+      <dd>{children}</dd>
+    </div>
+  );
+}
+
+/** A prescription in full. It wraps between attributes, and nothing is clipped or abbreviated. */
+export function MedicationLine({ prescription }: { prescription: Medication }): ReactNode {
+  const { quantity, quantity_unit, earliest_fill_date } = prescription;
+  return (
+    <div className="medication">
+      <div className="medication-heading">
+        <DrugName drug={prescription} />
+        <Chip>Schedule {prescription.schedule}</Chip>
+        {prescription.unverified && <Chip tone="caution">Unverified drug</Chip>}
+      </div>
+      <dl>
+        <Attribute label="Directions">{prescription.directions}</Attribute>
+        <Attribute label="Quantity">
+          {formatNumber(quantity)} {unitWord(quantity_unit, quantity)}
+        </Attribute>
+        <Attribute label="Days’ supply">{formatCount(prescription.days_supply, 'day')}</Attribute>
+        <Attribute label="Refills">{prescription.refills}</Attribute>
+        {earliest_fill_date && <Attribute label="Earliest fill">{formatDate(earliest_fill_date)}</Attribute>}
+        {prescription.substitution_allowed === false && (
+          <Attribute label="Substitution">Dispense as written</Attribute>
+        )}
+      </dl>
+    </div>
+  );
+}

@@ -1,0 +1,44 @@
+import { helpCircle } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import type { Severity, Warning } from '../../models/drugs/warning';
+import { Callout } from '../kit/Callout';
+import type { Tone } from '../kit/classes';
+import './medication.css';
+
+const LOOKS: Record<Severity, { tone: Tone; word: string; icon?: string }> = {
+  serious: { tone: 'danger', word: 'Serious' },
+  caution: { tone: 'caution', word: 'Caution' },
+  unchecked: { tone: 'caution', word: 'Not checked', icon: helpCircle },
+  info: { tone: 'neutral', word: 'Note' },
+};
+
+/** Findings, worst first, and always what the checks leave out: an empty list does not mean safe. */
+export function SafetyWarnings({ warnings }: { warnings: readonly Warning[] }): ReactNode {
+  return (
+    <div className="safety">
+      {warnings.length > 0 && (
+        <ul aria-label="Safety checks">
+          {warnings.map(({ key, severity, title, detail }) => (
+            <li key={key}>
+              <Callout
+                tone={LOOKS[severity].tone}
+                icon={LOOKS[severity].icon}
+                title={
+                  <>
+                    <span>{title}</span> <span className="safety-level">{LOOKS[severity].word}</span>
+                  </>
+                }
+              >
+                {detail}
+              </Callout>
+            </li>
+          ))}
+        </ul>
+      )}
+      <p className="safety-scope">
+        {warnings.length === 0 && 'Nothing found in this chart’s allergies and controlled drugs. '}
+        Not checked: other drug interactions, dose for age or weight, and prescriptions from elsewhere.
+      </p>
+    </div>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import * as z from 'zod';
+import { Form, SubmitButton } from '../../components/kit/Form';
+import { ChoiceField, SelectField, TextField } from '../../components/kit/FormFields';
+import { Sheet } from '../../components/kit/Sheet';
+import { toast } from '../../hooks/core/toast';
+import { useAppForm } from '../../hooks/core/useAppForm';
+import { useAddPracticeDrug } from '../../hooks/drugs/useDrugLists';
+import { drugClass } from '../../models/drugs/drugClass';
+import { practiceDrugInput } from '../../models/drugs/practiceDrug';
+import { drugSchedule } from '../../models/drugs/schedule';
+
+const typedDrug = practiceDrugInput.extend({
+  strengths: z
+    .string()
+    .transform((typed) => typed.split(/,\s|;/).filter((strength) => strength.trim()))
+    .refine(
+      (list) => practiceDrugInput.shape.strengths.safeParse(list).success,
+      'List up to 20 short strengths, with commas between',
+    ),
+});
+
+const optionsOf = (values: readonly string[]): { value: string; label: string }[] =>
+  values.map((value) => ({ value, label: value }));
+
+export function AddDrugSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const add = useAddPracticeDrug();
+  const form = useAppForm({
+    schema: typedDrug,
+    defaultValues: { name: '', ingredients: '', drug_class: null, dosage_form: '', strengths: '' },
+    save: (drug, id) => add.mutateAsync({ body: { ...drug, id } }),
+    onSaved: ({ name }) => {
+      toast(`${name} added`);
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title="Add a drug"
+      form={form}
+      onClose={onClose}
+      footer={<SubmitButton form={form}>Add drug</SubmitButton>}
+    >
+      <Form form={form} padded>
+        <TextField
+          form={form}
+          name="name"
+          label="Name"
+          autoFocus
+          hint="A generic name also covers its brands and combinations."
+        />
+        <ChoiceField form={form} name="schedule" label="Schedule" options={optionsOf(drugSchedule.options)} />
+        <TextField
+          form={form}
+          name="ingredients"
+          label="Active ingredients"
+          optional
+          hint="For a new brand, so that allergies can be checked."
+        />
+        <SelectField
+          form={form}
+          name="drug_class"
+          label="Class"
+          optional
+          options={optionsOf(drugClass.options)}
+        />
+        <TextField form={form} name="dosage_form" label="Form" optional autoCapitalize="none" />
+        <TextField
+          form={form}
+          name="strengths"
+          label="Strengths"
+          optional
+          autoCapitalize="none"
+          hint="For example: 100 mg, 300 mg"
+        />
+      </Form>
+    </Sheet>
+  );
+}

@@ -1,0 +1,162 @@
+import { add, trashOutline } from 'ionicons/icons';
+import { type ReactNode, useState } from 'react';
+import { Button, IconButton } from '../../components/kit/Button';
+import { Chip } from '../../components/kit/Chip';
+import { Page } from '../../components/kit/Page';
+import { QueryView } from '../../components/kit/QueryView';
+import { List, Row } from '../../components/kit/Row';
+import { SearchBox } from '../../components/kit/SearchBox';
+import { Section } from '../../components/kit/Section';
+import { DrugName } from '../../components/prescriptions/MedicationLine';
+import { toast } from '../../hooks/core/toast';
+import { useOnline } from '../../hooks/core/useOnline';
+import { useViewer } from '../../hooks/core/useViewer';
+import {
+  useAddFavourite,
+  useAddPracticeDrug,
+  useFavourites,
+  usePracticeDrugs,
+  useRemoveFavourite,
+  useRemovePracticeDrug,
+} from '../../hooks/drugs/useDrugLists';
+import { formatDate } from '../../models/common/formats';
+import { searchDrugs } from '../../models/drugs/search';
+import { TABLE_DATE } from '../../models/drugs/table/products';
+import { AddDrugSheet } from './AddDrugSheet';
+import { ProductRow } from './ProductRow';
+
+function PracticeDrugs(): ReactNode {
+  const { is_admin } = useViewer().me;
+  const online = useOnline();
+  const [adding, setAdding] = useState(false);
+  const restore = useAddPracticeDrug();
+  const remove = useRemovePracticeDrug();
+  return (
+    <Section
+      title="Added by the practice"
+      action={
+        is_admin && (
+          <Button small kind="quiet" icon={add} onClick={() => setAdding(true)}>
+            Add drug
+          </Button>
+        )
+      }
+      note="An administrator can add a drug that the table lacks, or set a stricter schedule where the state does."
+    >
+      <QueryView
+        compact
+        query={usePracticeDrugs()}
+        what="the practice’s drugs"
+        empty={<p className="padded quiet">None added.</p>}
+      >
+        {({ items }) => (
+          <List>
+            {items.map((drug) => (
+              <Row
+                key={drug.id}
+                title={drug.name}
+                detail={[drug.ingredients, drug.dosage_form, drug.strengths.join(', ')]
+                  .filter(Boolean)
+                  .join(' · ')}
+                end={<Chip>Schedule {drug.schedule}</Chip>}
+                action={
+                  is_admin && (
+                    <IconButton
+                      icon={trashOutline}
+                      label={`Remove ${drug.name}`}
+                      disabled={!online}
+                      onClick={() =>
+                        remove.mutate(
+                          { params: { id: drug.id } },
+                          {
+                            onSuccess: () => toast('Removed', { undo: () => restore.mutate({ body: drug }) }),
+                          },
+                        )
+                      }
+                    />
+                  )
+                }
+              />
+            ))}
+          </List>
+        )}
+      </QueryView>
+      {adding && <AddDrugSheet onClose={() => setAdding(false)} />}
+    </Section>
+  );
+}
+
+function Favourites(): ReactNode {
+  const online = useOnline();
+  const restore = useAddFavourite();
+  const remove = useRemoveFavourite();
+  return (
+    <Section title="Favourites" note="The whole practice shares them.">
+      <QueryView
+        compact
+        query={useFavourites()}
+        what="the favourites"
+        empty={
+          <p className="padded quiet">Tap “Save as favourite” on a prescription form to keep one here.</p>
+        }
+      >
+        {({ items }) => (
+          <List>
+            {items.map((favourite) => (
+              <Row
+                key={favourite.id}
+                title={<DrugName drug={favourite} />}
+                detail={favourite.directions}
+                action={
+                  <IconButton
+                    icon={trashOutline}
+                    label={`Remove ${favourite.drug_name} ${favourite.strength}`}
+                    disabled={!online}
+                    onClick={() =>
+                      remove.mutate(
+                        { params: { id: favourite.id } },
+                        {
+                          onSuccess: () =>
+                            toast('Favourite removed', { undo: () => restore.mutate({ body: favourite }) }),
+                        },
+                      )
+                    }
+                  />
+                }
+              />
+            ))}
+          </List>
+        )}
+      </QueryView>
+    </Section>
+  );
+}
+
+export function DrugListPage(): ReactNode {
+  const [search, setSearch] = useState('');
+  const matches = searchDrugs(search, usePracticeDrugs().data?.items);
+  return (
+    <Page
+      title="Drug list"
+      pinned={<SearchBox label="Look up a brand or generic" value={search} onChange={setSearch} />}
+    >
+      {search.trim() ? (
+        <Section
+          note={`Federal schedules as of ${formatDate(TABLE_DATE)}. No pharmacist has reviewed this table.`}
+        >
+          {matches.length === 0 && <p className="padded quiet">No listed drug has that name.</p>}
+          <List>
+            {matches.map((product, index) => (
+              <ProductRow key={index} product={product} />
+            ))}
+          </List>
+        </Section>
+      ) : (
+        <>
+          <PracticeDrugs />
+          <Favourites />
+        </>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,123 @@
+import { checkmarkCircleOutline } from 'ionicons/icons';
+import { type ReactNode, useState } from 'react';
+import '../../components/insights/insights.css';
+import { Button } from '../../components/kit/Button';
+import { Chip } from '../../components/kit/Chip';
+import { Link } from '../../components/kit/Link';
+import { Page } from '../../components/kit/Page';
+import { LoadMore, QueryView } from '../../components/kit/QueryView';
+import { List, Row } from '../../components/kit/Row';
+import { Section } from '../../components/kit/Section';
+import { EmptyState } from '../../components/kit/States';
+import { toast, toastError } from '../../hooks/core/toast';
+import { useClock } from '../../hooks/core/useClock';
+import { useNavigation } from '../../hooks/core/useNavigation';
+import { useViewer } from '../../hooks/core/useViewer';
+import { useBridgeGap, useSetGapDismissed, useSupplyGaps } from '../../hooks/insights/useInsights';
+import { formatCount, formatDate } from '../../models/common/formats';
+import { describeRunOut, shortDate } from '../../models/insights/gapWording';
+import type { ListedGap } from '../../models/insights/views';
+import { listName } from '../../models/patients/names';
+import { MAX_DAYS_SUPPLY } from '../../models/requests/requestInput';
+
+function GapRow({ gap }: { gap: ListedGap }): ReactNode {
+  const { patient, next_visit, gap_days, runs_out } = gap;
+  const { me } = useViewer();
+  const { today } = useClock();
+  const navigation = useNavigation();
+  const bridge = useBridgeGap();
+  const dismissal = useSetGapDismissed();
+  const [requestId] = useState(() => crypto.randomUUID());
+  const params = { id: gap.prescription_id };
+
+  // Awaited, because the row may leave the list before a callback of its own would run.
+  async function requestBridge(visit: string): Promise<void> {
+    const request = await bridge.mutateAsync({ params, body: { id: requestId, next_visit: visit } });
+    if (request.provider_id === me.id) navigation.open(`request/${request.id}`);
+    else toast(`${formatCount(request.days_supply, 'day')} requested from ${gap.provider_name}`);
+  }
+
+  async function dismiss(): Promise<void> {
+    await dismissal.mutateAsync({ params, body: { dismissed: true } });
+    toast('Dismissed', { undo: () => dismissal.mutate({ params, body: { dismissed: false } }) });
+  }
+
+  return (
+    <Row
+      title={
+        <>
+          <Link to={`patient/${patient.id}`}>{listName(patient)}</Link>{' '}
+          <span className="quiet nowrap">{formatDate(patient.date_of_birth)}</span>
+        </>
+      }
+      detail={`${gap.drug_name} ${gap.strength}${gap.provider_id === me.id ? '' : ` · ${gap.provider_name}`}`}
+    >
+      <p className="comparison">
+        <Chip tone={runs_out <= today ? 'caution' : 'neutral'}>{describeRunOut(runs_out, today)}</Chip>{' '}
+        {next_visit ? `Next visit ${shortDate(next_visit)}` : 'No visit booked'}
+      </p>
+      <div className="actions gap-actions">
+        {next_visit && gap_days ? (
+          <Button
+            small
+            needsConnection
+            busy={bridge.isPending}
+            onClick={() => void requestBridge(next_visit).catch(toastError)}
+          >
+            Bridge {formatCount(Math.min(gap_days, MAX_DAYS_SUPPLY), 'day')}
+          </Button>
+        ) : (
+          <Button small to={`prescribe?patient=${patient.id}&renew=${gap.prescription_id}`}>
+            Renew
+          </Button>
+        )}
+        <Button
+          small
+          to={`book?patient=${patient.id}&provider=${gap.provider_id}&date=${runs_out > today ? runs_out : today}`}
+        >
+          Book visit
+        </Button>
+        <Button
+          small
+          kind="quiet"
+          needsConnection
+          busy={dismissal.isPending}
+          onClick={() => void dismiss().catch(toastError)}
+        >
+          Dismiss
+        </Button>
+      </div>
+    </Row>
+  );
+}
+
+export function RunningOutPage(): ReactNode {
+  const gaps = useSupplyGaps();
+  return (
+    <Page title="Running out" subtitle="Before the next visit, soonest first">
+      <QueryView
+        query={gaps}
+        what="the list"
+        isEmpty={({ items }) => items.length === 0 && !gaps.hasNextPage}
+        empty={
+          <EmptyState
+            icon={checkmarkCircleOutline}
+            title="Nobody runs out before their next visit."
+            hint="Patients on a continuing controlled drug appear here when a gap opens."
+          />
+        }
+      >
+        {({ items }) => (
+          <Section note="Worked out from what was prescribed here. One-off courses are left out.">
+            <List label="Supply gaps">
+              {items.map((gap) => (
+                <GapRow key={gap.prescription_id} gap={gap} />
+              ))}
+            </List>
+            <LoadMore query={gaps} />
+          </Section>
+        )}
+      </QueryView>
+    </Page>
+  );
+}

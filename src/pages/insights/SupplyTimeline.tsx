@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { TimelineChart } from '../../components/insights/TimelineChart';
+import { QueryView } from '../../components/kit/QueryView';
+import { Section } from '../../components/kit/Section';
+import { useTimeline } from '../../hooks/insights/useInsights';
+
+export function SupplyTimeline({ patientId }: { patientId: string }): ReactNode {
+  const timeline = useTimeline(patientId);
+  return (
+    <Section
+      padded
+      title="Prescribed in the last 12 months"
+      note="This practice’s prescriptions. What was dispensed is not known."
+    >
+      <QueryView
+        compact
+        query={timeline}
+        what="the timeline"
+        isEmpty={({ rows }) => rows.length === 0}
+        empty={<p className="quiet">No controlled drug was prescribed here.</p>}
+      >
+        {(data) => <TimelineChart timeline={data} />}
+      </QueryView>
+    </Section>
+  );
+}

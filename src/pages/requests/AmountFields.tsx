@@ -1,0 +1,120 @@
+import { starOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { Button } from '../../components/kit/Button';
+import { FieldRow } from '../../components/kit/Field';
+import {
+  ChoiceField,
+  DateField,
+  NumberField,
+  SelectField,
+  TextAreaField,
+} from '../../components/kit/FormFields';
+import { List, Row } from '../../components/kit/Row';
+import { Section } from '../../components/kit/Section';
+import { toast } from '../../hooks/core/toast';
+import { useAddFavourite } from '../../hooks/drugs/useDrugLists';
+import { commonDirections } from '../../models/drugs/commonDirections';
+import { daysSupplyOf } from '../../models/drugs/dosing';
+import { favouriteInput } from '../../models/drugs/favourite';
+import { quantityUnit, unitWord } from '../../models/drugs/forms';
+import { identify } from '../../models/drugs/identify';
+import { shortDate } from '../../models/insights/gapWording';
+import { seriesDates } from '../../models/requests/requestForm';
+import type { RequestFormState } from './useRequestForm';
+
+const USUAL_DAYS = 30;
+
+export function AmountFields({
+  state,
+  allowSeries,
+}: {
+  state: RequestFormState;
+  allowSeries: boolean;
+}): ReactNode {
+  const { form, values, draft, context, fill } = state;
+  const addFavourite = useAddFavourite();
+  const wordings = draft.directions
+    ? []
+    : commonDirections(identify(draft, context.practice_drugs), draft.dosage_form);
+  const workedOut = draft.days_supply === daysSupplyOf(draft, draft.quantity);
+  const { data: favourite } = favouriteInput.safeParse({
+    ...draft,
+    id: undefined,
+    schedule: values.schedule,
+  });
+  const runsOut = context.renewals.find(({ id }) => id === draft.renews_id)?.runs_out;
+
+  return (
+    <Section
+      padded
+      title="Directions and amount"
+      action={
+        favourite && (
+          <Button
+            small
+            kind="quiet"
+            icon={starOutline}
+            busy={addFavourite.isPending}
+            onClick={() =>
+              addFavourite.mutate({ body: favourite }, { onSuccess: () => toast('Saved as a favourite') })
+            }
+          >
+            Save as favourite
+          </Button>
+        )
+      }
+    >
+      <TextAreaField form={form} name="directions" label="Directions" rows={2} />
+      {wordings.length > 0 && (
+        <div className="request-options request-wordings">
+          <List label="Common directions">
+            {wordings.map((directions) => (
+              <Row key={directions} title={directions} onClick={() => fill({ directions })} />
+            ))}
+          </List>
+        </div>
+      )}
+      <FieldRow>
+        <NumberField form={form} name="quantity" label="Quantity" />
+        <SelectField
+          form={form}
+          name="quantity_unit"
+          label="Unit"
+          options={quantityUnit.options.map((value) => ({ value, label: unitWord(value, 2) }))}
+        />
+      </FieldRow>
+      <FieldRow>
+        <NumberField
+          form={form}
+          name="days_supply"
+          label="Days’ supply"
+          inputMode="numeric"
+          hint={workedOut && 'From the directions'}
+        />
+        <NumberField form={form} name="refills" label="Refills" inputMode="numeric" />
+      </FieldRow>
+      {allowSeries && values.schedule === 'II' && (
+        <ChoiceField
+          form={form}
+          name="series_count"
+          label="Prescriptions"
+          options={[1, 2, 3].map((value) => ({
+            value,
+            label: value === 1 ? 'One' : `${value} × ${draft.days_supply || USUAL_DAYS} days`,
+          }))}
+          hint={
+            draft.series_count > 1 &&
+            draft.days_supply > 0 &&
+            `Fill dates ${seriesDates(draft, context.today).map(shortDate).join(', ')}. One signing covers them all.`
+          }
+        />
+      )}
+      <DateField form={form} name="earliest_fill_date" label="Earliest fill date" optional />
+      {runsOut && runsOut > context.today && !values.earliest_fill_date && (
+        <Button small onClick={() => fill({ earliest_fill_date: runsOut })}>
+          Fill from {shortDate(runsOut)}, when the supply ends
+        </Button>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,164 @@
+import { type ReactNode, useState } from 'react';
+import { Field, FieldRow } from '../../components/kit/Field';
+import { ChoiceField, TextField } from '../../components/kit/FormFields';
+import { List, Row } from '../../components/kit/Row';
+import { Section } from '../../components/kit/Section';
+import { Choices } from '../../components/kit/Segments';
+import { DrugName } from '../../components/prescriptions/MedicationLine';
+import { useFavourites } from '../../hooks/drugs/useDrugLists';
+import { favouriteInput } from '../../models/drugs/favourite';
+import { unitOfForm } from '../../models/drugs/forms';
+import { identify } from '../../models/drugs/identify';
+import { drugSchedule, isStricter } from '../../models/drugs/schedule';
+import { searchDrugs, strengthsFor } from '../../models/drugs/search';
+import type { Product } from '../../models/drugs/table/line';
+import { renewal } from '../../models/requests/views';
+import { ProductRow } from '../drugs/ProductRow';
+import type { RequestFormState } from './useRequestForm';
+
+const MAX_SUGGESTIONS = 8;
+
+const favouriteFields = favouriteInput.omit({ id: true });
+// The prescriber and pharmacy that the form already shows are kept.
+const renewedFields = renewal.shape.values.omit({
+  provider_id: true,
+  pharmacy_id: true,
+  pharmacy_name: true,
+});
+
+/** Whole prescriptions to start from: the patient's own, then the practice's favourites. */
+function QuickStarts({ state: { context, fill } }: { state: RequestFormState }): ReactNode {
+  const favourites = useFavourites().data?.items ?? [];
+  const starts = [
+    { title: 'Renew', items: context.renewals.map(({ values }) => renewedFields.parse(values)) },
+    { title: 'Favourites', items: favourites.map((favourite) => favouriteFields.parse(favourite)) },
+  ];
+  return starts.map(
+    ({ title, items }) =>
+      items.length > 0 && (
+        <div key={title} className="request-options">
+          <h3>{title}</h3>
+          <List label={title}>
+            {items.map((item, index) => (
+              <Row
+                key={index}
+                title={<DrugName drug={item} />}
+                detail={item.directions}
+                onClick={() => fill(item)}
+              />
+            ))}
+          </List>
+        </div>
+      ),
+  );
+}
+
+export function DrugFields({ state }: { state: RequestFormState }): ReactNode {
+  const { form, values, draft, context, fill } = state;
+  const [searching, setSearching] = useState(false);
+  const drug = identify(draft, context.practice_drugs);
+  const suggestions = searching
+    ? searchDrugs(draft.drug_name, context.practice_drugs).slice(0, MAX_SUGGESTIONS)
+    : [];
+  const strengths = strengthsFor(draft, context.practice_drugs);
+
+  /** A change of name or form may change the schedule, the unit, and whether this still renews anything. */
+  function describe(changes: { drug_name?: string; dosage_form?: string }): void {
+    const described = identify({ ...draft, ...changes }, context.practice_drugs);
+    fill({
+      ...changes,
+      ...(described.schedule !== drug.schedule && { schedule: described.schedule ?? undefined }),
+      ...(changes.dosage_form !== undefined && { quantity_unit: unitOfForm(changes.dosage_form) }),
+      ...(described.ingredient !== drug.ingredient && { renews_id: null }),
+    });
+  }
+
+  function choose({ name, dosage_form, schedule, strengths: listed }: Product): void {
+    describe({ drug_name: name, dosage_form });
+    const [only = ''] = listed.length === 1 ? listed : [];
+    fill({ schedule, strength: listed.includes(draft.strength) ? draft.strength : only });
+    setSearching(false);
+  }
+
+  return (
+    <Section padded title="Drug">
+      <Field name="drug_name" label="Drug name" error={form.formState.errors.drug_name?.message}>
+        {(control) => (
+          <input
+            {...control}
+            placeholder="Brand or generic"
+            autoComplete="off"
+            autoCorrect="off"
+            autoCapitalize="none"
+            spellCheck={false}
+            value={values.drug_name}
+            onChange={({ target }) => {
+              describe({ drug_name: target.value });
+              setSearching(true);
+            }}
+            onKeyDown={(event) => {
+              // Enter would send the form; here it only puts the suggestions away.
+              if (event.key !== 'Enter' && event.key !== 'Escape') return;
+              event.preventDefault();
+              setSearching(false);
+            }}
+          />
+        )}
+      </Field>
+      {suggestions.length > 0 && (
+        <div className="request-options">
+          <List label="Matching drugs">
+            {suggestions.map((product, index) => (
+              <ProductRow key={index} product={product} onChoose={() => choose(product)} />
+            ))}
+          </List>
+        </div>
+      )}
+      {!draft.drug_name && <QuickStarts state={state} />}
+
+      {!searching && strengths.length > 1 && (
+        <Choices
+          label="Listed strengths"
+          options={strengths.map((value) => ({ value, label: value }))}
+          value={draft.strength}
+          onChange={(strength) => fill({ strength })}
+        />
+      )}
+      <FieldRow>
+        <TextField
+          form={form}
+          name="strength"
+          label="Strength"
+          autoCapitalize="none"
+          onInput={() => setSearching(false)}
+        />
+        <Field name="dosage_form" label="Form" error={form.formState.errors.dosage_form?.message}>
+          {(control) => (
+            <input
+              {...control}
+              autoComplete="off"
+              autoCapitalize="none"
+              value={values.dosage_form}
+              onChange={({ target }) => describe({ dosage_form: target.value })}
+            />
+          )}
+        </Field>
+      </FieldRow>
+      <ChoiceField
+        form={form}
+        name="schedule"
+        label="Schedule"
+        options={drugSchedule.options.map((value) => ({
+          value,
+          label: value,
+          disabled: drug.schedule !== null && isStricter(drug.schedule, value),
+        }))}
+        hint={
+          drug.schedule
+            ? 'The drug sets its schedule.'
+            : draft.drug_name && 'This drug is not listed, so it is marked unverified.'
+        }
+      />
+    </Section>
+  );
+}

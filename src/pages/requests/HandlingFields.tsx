@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { CheckboxField, DateField, SelectField, TextAreaField } from '../../components/kit/FormFields';
+import { Section } from '../../components/kit/Section';
+import type { User } from '../../models/accounts/user';
+import { PharmacyPicker } from '../pharmacies/PharmacyPicker';
+import type { RequestFormState } from './useRequestForm';
+
+export function HandlingFields({
+  state,
+  prescribers,
+}: {
+  state: RequestFormState;
+  prescribers: User[];
+}): ReactNode {
+  const { form, values, context, fill } = state;
+  return (
+    <>
+      <Section padded title="Pharmacy">
+        <PharmacyPicker
+          name="pharmacy_name"
+          patientId={context.patient.id}
+          value={values.pharmacy_id ?? null}
+          fallbackName={values.pharmacy_name}
+          error={form.formState.errors.pharmacy_name?.message}
+          onChange={({ id, name }) => fill({ pharmacy_id: id, pharmacy_name: name })}
+        />
+        <CheckboxField form={form} name="substitution_allowed" label="A generic may be substituted" />
+        <TextAreaField form={form} name="pharmacy_note" label="Note to the pharmacy" optional rows={1} />
+      </Section>
+      <Section padded title="Signing">
+        <SelectField
+          form={form}
+          name="provider_id"
+          label="Prescriber"
+          options={prescribers.map(({ id, full_name }) => ({ value: id, label: full_name }))}
+        />
+        <DateField form={form} name="needed_by" label="Needed by" optional />
+        <TextAreaField
+          form={form}
+          name="note"
+          label="Note to the prescriber"
+          optional
+          rows={2}
+          hint="It stays in the practice."
+        />
+        <CheckboxField
+          form={form}
+          name="one_off"
+          label="One-off course"
+          hint="Nobody is reminded when it runs out."
+        />
+      </Section>
+    </>
+  );
+}

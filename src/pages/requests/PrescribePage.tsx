@@ -1,0 +1,64 @@
+import { type ReactNode, useState } from 'react';
+import { useSearchParams } from 'react-router-dom';
+import { Page } from '../../components/kit/Page';
+import { QueryView } from '../../components/kit/QueryView';
+import { Section } from '../../components/kit/Section';
+import { EmptyState } from '../../components/kit/States';
+import { useColleagues } from '../../hooks/accounts/useColleagues';
+import { useViewer } from '../../hooks/core/useViewer';
+import { usePrescribingContext } from '../../hooks/requests/useRequests';
+import { ALREADY_HANDLED } from '../../models/prescriptions/status';
+import { PatientPicker } from '../patients/PatientPicker';
+import { RequestForm } from './RequestForm';
+
+/** `prescribe?patient=`, with `renew=` a prescription to copy or `edit=` a pending request to change. */
+export function PrescribePage(): ReactNode {
+  const [search, setSearch] = useSearchParams();
+  const patientId = search.get('patient');
+  const editId = search.get('edit');
+  const { role } = useViewer().me;
+  const context = usePrescribingContext(patientId);
+  const colleagues = useColleagues();
+  const [attempt, setAttempt] = useState(0);
+
+  const title = editId ? 'Edit request' : role === 'provider' ? 'Write prescription' : 'Request prescription';
+  const editing = context.data?.history.find(({ id, status }) => id === editId && status === 'pending');
+  const plain = (content: ReactNode): ReactNode => <Page title={title}>{content}</Page>;
+
+  if (!patientId) {
+    return plain(
+      <Section padded>
+        <PatientPicker
+          value={null}
+          onChange={(patient) => patient && setSearch({ patient: patient.id }, { replace: true })}
+        />
+      </Section>,
+    );
+  }
+  if (!context.data)
+    return plain(
+      <QueryView query={context} what="the patient’s allergies and medications">
+        {() => null}
+      </QueryView>,
+    );
+  if (!colleagues.data)
+    return plain(
+      <QueryView query={colleagues} what="the prescribers">
+        {() => null}
+      </QueryView>,
+    );
+  if (editId && !editing)
+    return plain(<EmptyState title={ALREADY_HANDLED} hint="Only a pending request can be edited." />);
+
+  return (
+    <RequestForm
+      key={`${patientId} ${attempt}`}
+      title={title}
+      context={context.data}
+      prescribers={colleagues.data.items.filter((user) => user.role === 'provider' && user.active)}
+      renewId={search.get('renew')}
+      editing={editing}
+      onStartOver={() => setAttempt(attempt + 1)}
+    />
+  );
+}

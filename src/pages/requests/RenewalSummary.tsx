@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../components/kit/Button';
+import { Fact, Facts } from '../../components/kit/Facts';
+import { Section } from '../../components/kit/Section';
+import { MedicationLine } from '../../components/prescriptions/MedicationLine';
+import type { User } from '../../models/accounts/user';
+import { shortDate } from '../../models/insights/gapWording';
+import { seriesDates } from '../../models/requests/requestForm';
+import type { RequestFormState } from './useRequestForm';
+
+interface RenewalSummaryProps {
+  state: RequestFormState;
+  prescribers: User[];
+  onChange: () => void;
+}
+
+export function RenewalSummary({
+  state: { draft, values, context },
+  prescribers,
+  onChange,
+}: RenewalSummaryProps): ReactNode {
+  const { substitution_allowed } = values;
+  return (
+    <Section
+      title="Renewal"
+      action={
+        <Button small kind="quiet" onClick={onChange}>
+          Change
+        </Button>
+      }
+    >
+      <div className="padded">
+        <MedicationLine prescription={{ ...draft, substitution_allowed }} />
+      </div>
+      <Facts>
+        {draft.series_count > 1 && (
+          <Fact wide label={`${draft.series_count} × ${draft.days_supply} days, filled from`}>
+            {seriesDates(draft, context.today).map(shortDate).join(', ')}
+          </Fact>
+        )}
+        <Fact label="Prescriber">{prescribers.find(({ id }) => id === values.provider_id)?.full_name}</Fact>
+        <Fact label="Pharmacy">{values.pharmacy_name}</Fact>
+      </Facts>
+    </Section>
+  );
+}

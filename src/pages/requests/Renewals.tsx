@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../components/kit/Button';
+import { QueryView } from '../../components/kit/QueryView';
+import { List, Row } from '../../components/kit/Row';
+import { Section } from '../../components/kit/Section';
+import { DrugName } from '../../components/prescriptions/MedicationLine';
+import { useClock } from '../../hooks/core/useClock';
+import { useRenewals } from '../../hooks/requests/useRequests';
+import { describeRunOut } from '../../models/insights/gapWording';
+
+/** The patient's current controlled drugs, each one tap from a filled-in request. */
+export function Renewals({ patientId }: { patientId: string }): ReactNode {
+  const renewals = useRenewals(patientId);
+  const { today } = useClock();
+  if (!renewals.data?.items.length && !renewals.isError) return null;
+  return (
+    <Section title="Controlled drugs">
+      <QueryView compact query={renewals} what="the controlled drugs">
+        {({ items }) => (
+          <List>
+            {items.map(({ id, values, runs_out, pending_id }) => (
+              <Row
+                key={id}
+                title={<DrugName drug={values} />}
+                detail={runs_out ? describeRunOut(runs_out, today) : 'From the medication list'}
+                action={
+                  pending_id ? (
+                    <Button small kind="quiet" to={`request/${pending_id}`}>
+                      Requested
+                    </Button>
+                  ) : (
+                    <Button
+                      small
+                      to={`prescribe?patient=${patientId}&renew=${id}`}
+                      aria-label={`Renew ${values.drug_name} ${values.strength}`}
+                    >
+                      Renew
+                    </Button>
+                  )
+                }
+              />
+            ))}
+          </List>
+        )}
+      </QueryView>
+    </Section>
+  );
+}

@@ -1,0 +1,114 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { toast } from '../../hooks/core/toast';
+import { type AppForm, useAppForm } from '../../hooks/core/useAppForm';
+import { useNavigation } from '../../hooks/core/useNavigation';
+import { useViewer } from '../../hooks/core/useViewer';
+import { useCreateRequest, useEditRequest } from '../../hooks/requests/useRequests';
+import type { User } from '../../models/accounts/user';
+import { daysSupplyOf } from '../../models/drugs/dosing';
+import type { PastPrescription } from '../../models/drugs/history';
+import {
+  draftOf,
+  type FormDraft,
+  requestFormSchema,
+  type RequestValues,
+  startingValues,
+} from '../../models/requests/requestForm';
+import { requestFields, type RequestInput } from '../../models/requests/requestInput';
+import type { PrescribingContext, Renewal } from '../../models/requests/views';
+
+export interface RequestFormOptions {
+  context: PrescribingContext;
+  prescribers: User[];
+  renewal?: Renewal;
+  editing?: PastPrescription;
+}
+
+/** What each part of the form works with. */
+export interface RequestFormState {
+  form: AppForm<RequestValues, RequestInput>;
+  values: Partial<RequestValues>;
+  draft: FormDraft;
+  context: PrescribingContext;
+  /** Sets several fields, as if they had been typed. */
+  fill: (values: Partial<RequestValues>) => void;
+  /** The request being edited has been changed by someone else since the form opened. */
+  outdated: boolean;
+}
+
+export function useRequestForm({
+  context,
+  prescribers,
+  renewal,
+  editing,
+}: RequestFormOptions): RequestFormState {
+  const { me } = useViewer();
+  const navigation = useNavigation();
+  const create = useCreateRequest();
+  const edit = useEditRequest();
+  const [opened] = useState(editing);
+  const [defaultValues] = useState(() =>
+    editing
+      ? { ...requestFields.parse(editing), patient_id: editing.patient_id }
+      : startingValues(
+          context,
+          prescribers.map(({ id }) => id),
+          me.id,
+          renewal?.values,
+        ),
+  );
+
+  const form = useAppForm({
+    schema: useMemo(() => requestFormSchema(context, editing), [context, editing]),
+    defaultValues,
+    save: (request, id) =>
+      opened
+        ? edit.mutateAsync({
+            params: { id: opened.id },
+            body: { ...requestFields.parse(request), version: opened.version },
+          })
+        : create.mutateAsync({ body: { ...request, id } }),
+    onSaved: ({ id, provider_id }) => {
+      if (!opened && provider_id === me.id) return navigation.replace(`request/${id}`);
+      const signer = prescribers.find((user) => user.id === provider_id)?.full_name ?? 'the prescriber';
+      toast(opened ? 'Request updated' : `Sent to ${signer} to sign`);
+      navigation.back();
+    },
+  });
+  const { subscribe, setValue, getValues } = form;
+
+  // The days' supply follows the quantity and directions, until someone gives it another value.
+  useEffect(() => {
+    const workedOut = (): number | null => {
+      const draft = draftOf(getValues(), context);
+      return daysSupplyOf(draft, draft.quantity);
+    };
+    let last = workedOut();
+    return subscribe({
+      name: ['quantity', 'quantity_unit', 'directions', 'strength'],
+      formState: { values: true },
+      callback: ({ values: { days_supply } }) => {
+        const days = workedOut();
+        if (days === null || days === last) return;
+        const following = !days_supply || days_supply === last;
+        last = days;
+        if (following) setValue('days_supply', days, { shouldDirty: true, shouldValidate: true });
+      },
+    });
+  }, [subscribe, setValue, getValues, context]);
+
+  const values = useWatch({ control: form.control });
+  return {
+    form,
+    values,
+    context,
+    draft: draftOf(values, context, editing),
+    outdated: editing?.version !== opened?.version && !form.formState.isSubmitSuccessful,
+    fill: (given) => {
+      const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
+      for (const [name, value] of Object.entries(given))
+        setValue(name as keyof RequestValues, value, options);
+    },
+  };
+}
