@@ -1,0 +1,122 @@
+import fc from 'fast-check';
+import { afterAll, describe, expect, test } from 'vitest';
+import { hasAccess } from '../../src/models/accounts/access';
+import { platformActor, SYSTEM } from '../db/actor';
+import { seedClinic } from '../demo/seed/clinic';
+import { FEATURES } from '../features';
+import { contentsOf } from '../testing/contents';
+import { inputsFor } from '../testing/contractInputs';
+import { idsIn, recordsOf } from '../testing/practiceRecords';
+import { startTestServer } from '../testing/server';
+
+const server = await startTestServer({ standIns: ['nppes', 'pharmacy'] });
+afterAll(server.close);
+const { platform } = server;
+
+const endpoints = FEATURES.flatMap(({ routes }) => routes.map(({ endpoint }) => endpoint));
+const guarded = endpoints
+  .filter(({ access }) => access !== 'public')
+  .map((endpoint) => [`${endpoint.method} ${endpoint.path}`, endpoint]);
+
+const UUID = /[\da-f]{8}-[\da-f-]{27}/g;
+const target = await server.newPractice();
+await seedClinic(platform, target.sample, 20);
+const records = await recordsOf(platform, target.practice.id);
+
+function attemptsAt(endpoint, known, count) {
+  const [params, query, body] = ['params', 'query', 'body'].map((part) =>
+    inputsFor(endpoint[part], idsIn(known, endpoint.path)),
+  );
+  return fc.sample(fc.record({ params, query, body }), { seed: 2, numRuns: count });
+}
+
+test('only these endpoints are open to someone signed out', () => {
+  const open = endpoints
+    .filter(({ access }) => access === 'public')
+    .map(({ method, path }) => `${method} ${path}`);
+  expect(open.sort()).toMatchInlineSnapshot(`
+    [
+      "GET /auth/status",
+      "GET /health",
+      "GET /ready",
+      "POST /auth/forgot-password",
+      "POST /auth/links/inspect",
+      "POST /auth/links/redeem",
+      "POST /auth/lock",
+      "POST /auth/login",
+      "POST /auth/logout",
+      "POST /auth/otp",
+      "POST /auth/refresh",
+      "POST /auth/resume",
+      "POST /auth/setup",
+      "POST /auth/unlock",
+      "POST /auth/unlock-challenge",
+      "POST /pharmacy/replies",
+    ]
+  `);
+});
+
+describe('as each role', async () => {
+  const { staff, provider, admin, practice } = await server.newPractice();
+  // Ids of nothing, so that no call can deactivate or demote the people making the others.
+  const nothing = new Map([['none', [crypto.randomUUID()]]]);
+
+  test.each(guarded)('%s admits exactly whom the contract names', async (_name, endpoint) => {
+    const [input] = attemptsAt(endpoint, nothing, 1);
+    expect((await server.anonymous.attempt(endpoint, input)).status).toBe(401);
+
+    for (const { user } of [staff, provider, admin]) {
+      const { status } = await (await server.signIn(user)).attempt(endpoint, input);
+      if (hasAccess(user, endpoint.access)) expect([401, 423, 500]).not.toContain(status);
+      else expect(status).toBe(403);
+    }
+  });
+
+  test('each refusal was audited', async () => {
+    const refusals = await platform.database.withActor(platformActor(practice.id), (tx) =>
+      tx.db.selectFrom('audit_event').select('detail').where('action', '=', 'refused').execute(),
+    );
+    const restricted = guarded.filter(([, { access }]) => access !== 'member').map(([name]) => name);
+    expect(refusals.map(({ detail }) => detail.call)).toEqual(expect.arrayContaining(restricted));
+  });
+});
+
+test.each(guarded)('%s answers a deactivated account with 423', async (_name, endpoint) => {
+  const { unverified_provider: provider } = target;
+  const [input] = attemptsAt(endpoint, records, 1);
+  await target.transact((tx) =>
+    tx.db.updateTable('app_user').set({ active: false }).where('id', '=', provider.id).execute(),
+  );
+  expect([400, 423]).toContain((await provider.attempt(endpoint, input)).status);
+});
+
+describe('as another practice', async () => {
+  const { staff, provider, admin } = await server.newPractice();
+  // Sealing goes on in the background, and moves rows between these two.
+  const contents = async () => {
+    const { audit_queue, audit_seal, ...rest } = await platform.database.withActor(SYSTEM, (tx) =>
+      contentsOf(tx, target.practice.id),
+    );
+    return rest;
+  };
+  // An id that the outsiders sent may come back on a record of their own.
+  const unsent = new Set([...records.values()].flat());
+  let before;
+
+  test.each(guarded)("%s shows nothing of the practice's, given its ids", async (_name, endpoint) => {
+    before ??= await contents();
+    const { user } = [admin, provider, staff].find((person) => hasAccess(person.user, endpoint.access));
+    for (const input of attemptsAt(endpoint, records, 8)) {
+      const { status, body } = await (await server.signIn(user)).attempt(endpoint, input);
+      const [sent, answered] = [JSON.stringify(input), JSON.stringify(body)];
+      expect(status, sent).toBeLessThan(500);
+      unsent.delete(input.body?.id);
+      expect(answered.match(UUID)?.filter((id) => unsent.has(id) && !sent.includes(id)) ?? []).toEqual([]);
+      if (input.params?.id) expect([400, 404], `${status} for ${sent}`).toContain(status);
+    }
+  });
+
+  test('and none of those calls changed it', async () => {
+    expect(await contents()).toEqual(before);
+  });
+});
