@@ -5,7 +5,7 @@ import {
   type RequestFilter,
   REQUESTS_PAGE,
 } from '../../../src/models/prescriptions/views';
-import type { Tx } from '../../db/database';
+import type { Tx, UserTx } from '../../db/database';
 
 type Condition = RawBuilder<SqlBool>;
 
@@ -53,6 +53,13 @@ export async function selectListed(
 
 export function ofPatient(patient_id: string): Condition {
   return sql`patient_id = any ((select chart_ids(${patient_id}))::uuid[])`;
+}
+
+export async function countNeedingAttention(tx: UserTx): Promise<number> {
+  const own = tx.actor.role === 'provider' ? sql`and provider_id = ${tx.user_id}` : sql``;
+  const { rows } = await sql<{ count: number }>`
+    select count(*) from prescription_request where needs_attention ${own}`.execute(tx.db);
+  return rows[0]?.count ?? 0;
 }
 
 const SHOWN: Record<RequestFilter, Condition> = {

@@ -23,18 +23,12 @@ import { readinessOf, signingContext } from './readiness';
 const MAX_RECENT = 200;
 
 export async function readQueue(tx: UserTx): Promise<ApprovalQueue> {
-  const [waiting, count, problems] = await Promise.all([
+  const [waiting, count] = await Promise.all([
     selectListed(tx, sql`provider_id = ${tx.user_id} and ${PENDING}`, {
       order: OLDEST_FIRST,
       limit: MAX_QUEUE,
     }),
     countPending(tx, tx.user_id),
-    tx.db
-      .selectFrom('prescription_request')
-      .select(({ fn }) => fn.countAll<number>().as('count'))
-      .where('provider_id', '=', tx.user_id)
-      .where(sql<boolean>`needs_attention`)
-      .executeTakeFirstOrThrow(),
   ]);
   const warnings = await assessPrescriptions(tx, waiting);
   return {
@@ -43,7 +37,6 @@ export async function readQueue(tx: UserTx): Promise<ApprovalQueue> {
       serious_warnings: seriousAmong(warnings.get(request.id) ?? []).length,
     })),
     count,
-    needing_attention: problems.count,
   };
 }
 

@@ -78,6 +78,13 @@ export const countApprovals = endpoint({
   reply: z.object({ count: z.int() }),
 });
 
+export const countProblems = endpoint({
+  ...read,
+  path: '/prescription-problems/count',
+  summary: 'Count the requests with a problem that nobody has handled: a provider’s own, or for staff all',
+  reply: z.object({ count: z.int() }),
+});
+
 export const reviewPrescription = endpoint({
   ...read,
   path: '/prescriptions/:id/review',

@@ -3,7 +3,7 @@ import { formatDate } from '../common/formats';
 import type { Prescription } from './prescription';
 import type { ListedPrescription } from './views';
 
-export type Tone = 'neutral' | 'accent' | 'good' | 'caution' | 'danger';
+type Tone = 'neutral' | 'accent' | 'caution' | 'danger';
 
 export interface StatusLabel {
   text: string;
@@ -13,15 +13,15 @@ export interface StatusLabel {
 type Labelled = Pick<Prescription, 'status' | 'delivery' | 'printed_at' | 'needs_attention' | 'simulated'>;
 
 function plainLabel({ status, delivery, printed_at, needs_attention }: Labelled): [string, Tone] {
-  if (printed_at && status !== 'cancelled') return ['Printed', 'good'];
+  if (printed_at && status !== 'cancelled') return ['Printed', 'accent'];
   switch (status) {
     case 'pending':
-      return ['Pending', 'accent'];
+      return ['Pending', 'neutral'];
     case 'approved':
       if (delivery === 'not_sent') return ['Approved, not sent', 'caution'];
-      return needs_attention ? ['Approved, outcome unknown', 'danger'] : ['Approved, sending', 'accent'];
+      return needs_attention ? ['Approved, outcome unknown', 'danger'] : ['Approved, sending', 'neutral'];
     case 'transmitted':
-      return ['Transmitted', 'good'];
+      return ['Transmitted', 'accent'];
     case 'failed':
       return ['Failed', 'danger'];
     case 'cancel_requested':

@@ -41,8 +41,7 @@ export const approvalQueue = z.object({
   items: z.array(queuedPrescription),
   /** All that are waiting, which may be more than are listed. */
   count: z.int(),
-  /** The provider's signed prescriptions that have a problem nobody has handled. */
-  needing_attention: z.int(),
+  
 });
 export type ApprovalQueue = z.infer<typeof approvalQueue>;
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Count } from '../../components/kit/Chip';
+import { useApprovalsCount } from '../../hooks/prescriptions/useApprovalsCount';
 
 export function ApprovalsBadge(): ReactNode {
-  return <Count count={undefined} label="pending" />;
+  return <Count count={useApprovalsCount()} label="pending" />;
 }

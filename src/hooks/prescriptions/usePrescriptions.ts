@@ -1,0 +1,51 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { InputOf, ReplyOf } from '../../interfaces/contract/endpoint';
+import {
+  countProblems,
+  listApprovals,
+  listPrescriptions,
+  reviewPrescription,
+  trackPrescription,
+  verifySignatures,
+} from '../../interfaces/contract/prescriptions';
+import { getPharmacyConnection } from '../../interfaces/contract/transmission';
+import type { TrackerClock } from '../../models/prescriptions/tracker';
+import type { ApprovalQueue, ListedPrescription, Review, Tracking } from '../../models/prescriptions/views';
+import { type Pages, useApiPages } from '../core/useApiPages';
+import { useApiQuery } from '../core/useApiQuery';
+import { useClock } from '../core/useClock';
+import { useNow } from '../core/useNow';
+
+export function useApprovalQueue(enabled = true): UseQueryResult<ApprovalQueue> {
+  return useApiQuery(listApprovals, {}, { enabled });
+}
+
+export function useProblemCount(): number | undefined {
+  return useApiQuery(countProblems, {}).data?.count;
+}
+
+export function useRequests(query: InputOf<typeof listPrescriptions>['query']): Pages<ListedPrescription> {
+  return useApiPages(listPrescriptions, { query }, ({ next }) => (next ? { after: next } : null));
+}
+
+export function useTracking(id: string): UseQueryResult<Tracking> {
+  return useApiQuery(trackPrescription, { params: { id } }, { staleTime: 0 });
+}
+
+/** Never served from an earlier visit: a signer must see the chart as it is now. */
+export function useReview(id: string): UseQueryResult<Review> {
+  return useApiQuery(reviewPrescription, { params: { id } }, { staleTime: 0, gcTime: 0 });
+}
+
+export function useSignatureChecks(id: string): UseQueryResult<ReplyOf<typeof verifySignatures>> {
+  return useApiQuery(verifySignatures, { params: { id } }, { staleTime: 0, gcTime: 0 });
+}
+
+export function useSimulatorUrl(): string | null | undefined {
+  return useApiQuery(getPharmacyConnection, {}, { staleTime: Infinity }).data?.simulator_url;
+}
+
+export function useTrackerClock(): TrackerClock {
+  const { timeZone, time } = useClock();
+  return { now: useNow(), timeZone, time };
+}

@@ -1,0 +1,57 @@
+import * as contract from '../../interfaces/contract/prescriptions';
+import { editRequest } from '../../interfaces/contract/requests';
+import { printoutHtml } from '../../models/prescriptions/printout';
+import { printDocument } from '../core/deviceActions';
+import { type ApiMutation, useApiMutation } from '../core/useApiMutation';
+import { useClock } from '../core/useClock';
+
+export interface RequestActions {
+  edit: ApiMutation<typeof editRequest>;
+  reject: ApiMutation<typeof contract.rejectPrescription>;
+  withdraw: ApiMutation<typeof contract.withdrawPrescription>;
+  reassign: ApiMutation<typeof contract.reassignPrescription>;
+  resubmit: ApiMutation<typeof contract.resubmitPrescription>;
+  resend: ApiMutation<typeof contract.resendPrescription>;
+  cancel: ApiMutation<typeof contract.cancelPrescription>;
+  confirmCancelled: ApiMutation<typeof contract.confirmCancellation>;
+  markHandled: ApiMutation<typeof contract.markHandled>;
+  outOfStock: ApiMutation<typeof contract.reportOutOfStock>;
+}
+
+export function useRequestActions(): RequestActions {
+  return {
+    edit: useApiMutation(editRequest),
+    reject: useApiMutation(contract.rejectPrescription),
+    withdraw: useApiMutation(contract.withdrawPrescription),
+    reassign: useApiMutation(contract.reassignPrescription),
+    resubmit: useApiMutation(contract.resubmitPrescription),
+    resend: useApiMutation(contract.resendPrescription),
+    cancel: useApiMutation(contract.cancelPrescription),
+    confirmCancelled: useApiMutation(contract.confirmCancellation),
+    markHandled: useApiMutation(contract.markHandled),
+    outOfStock: useApiMutation(contract.reportOutOfStock),
+  };
+}
+
+export function useRecordPdmpCheck(): ApiMutation<typeof contract.recordPdmpCheck> {
+  return useApiMutation(contract.recordPdmpCheck);
+}
+
+interface Printing {
+  print: () => void;
+  busy: boolean;
+  /** The original is still at hand, so a print dialog closed by mistake can be opened again. */
+  holdsOriginal: boolean;
+}
+
+export function usePrinting(id: string): Printing {
+  const { timeZone } = useClock();
+  const { mutate, data, isPending } = useApiMutation(contract.printPrescription);
+  const original = data && !data.copy ? data : undefined;
+  const send = (printout: NonNullable<typeof data>): void => printDocument('Prescription', printoutHtml(printout, timeZone));
+  return {
+    print: () => (original ? send(original) : mutate({ params: { id } }, { onSuccess: send })),
+    busy: isPending,
+    holdsOriginal: original !== undefined,
+  };
+}

@@ -1,0 +1,19 @@
+import { seriousAmong } from '../drugs/warning';
+import type { Approval } from './inputs';
+import type { Review, ReviewItem } from './views';
+
+/** What a "ready to sign" mark was put on. When this changes, the mark no longer holds. */
+export function readyMarkOf(item: ReviewItem, { summary }: Pick<Review, 'summary'>): string {
+  const allergies = summary.allergies.map(({ id }) => id);
+  const warnings = seriousAmong(item.warnings).map(({ key }) => key);
+  return JSON.stringify([item.digest, item.blockers.length, allergies, warnings]);
+}
+
+/** What the signer has typed against each serious warning, by the warning's key. */
+export type Reasons = Readonly<Record<string, string>>;
+
+/** The reasons to send with an approval; null while a serious warning lacks one. */
+export function overridesFor(item: ReviewItem, reasons: Reasons): Approval['overrides'] | null {
+  const overrides = seriousAmong(item.warnings).map(({ key }) => ({ key, reason: reasons[key]?.trim() ?? '' }));
+  return overrides.every(({ reason }) => reason) ? overrides : null;
+}

@@ -1,0 +1,91 @@
+import { checkmarkDoneOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { Chip } from '../../components/kit/Chip';
+import { Page } from '../../components/kit/Page';
+import { QueryView } from '../../components/kit/QueryView';
+import { List, Row } from '../../components/kit/Row';
+import { Section } from '../../components/kit/Section';
+import { EmptyState } from '../../components/kit/States';
+import { useClock } from '../../hooks/core/useClock';
+import { useApprovalQueue } from '../../hooks/prescriptions/usePrescriptions';
+import { dateIn } from '../../models/common/calendar';
+import { formatCount, formatDate } from '../../models/common/formats';
+import { listName } from '../../models/patients/names';
+import { drugDescription } from '../../models/prescriptions/prescription';
+import { groupByPatient } from '../../models/prescriptions/queue';
+import type { QueuedPrescription } from '../../models/prescriptions/views';
+import { RunningOutLink } from '../insights/RunningOutLink';
+import { WhatChanged } from '../insights/WhatChanged';
+import { RequestsLink } from './RequestsLink';
+import '../../components/prescriptions/tracking.css';
+import './signing.css';
+
+function PatientRequests({ requests }: { requests: [QueuedPrescription, ...QueuedPrescription[]] }): ReactNode {
+  const { today, timeZone, time } = useClock();
+  const [{ id, patient, created_at }] = requests;
+  const day = dateIn(created_at, timeZone);
+  const serious = requests.reduce((sum, request) => sum + request.serious_warnings, 0);
+  const [needed_by] = requests.flatMap((request) => request.needed_by ?? []).sort();
+  return (
+    <Row
+      to={`request/${id}`}
+      title={
+        <span className="queue-heading">
+          {listName(patient)}
+          <time dateTime={created_at}>{day === today ? time(created_at) : formatDate(day, 'MMM D')}</time>
+        </span>
+      }
+      detail={`Born ${formatDate(patient.date_of_birth)}`}
+    >
+      {requests.map((request) => (
+        <div key={request.id} className="queue-drug">
+          <p>
+            {drugDescription(request)}
+            {request.earliest_fill_date && (
+              <span className="quiet nowrap"> from {formatDate(request.earliest_fill_date, 'MMM D')}</span>
+            )}
+          </p>
+          {(request.series_index ?? 1) === 1 && <WhatChanged prescription={request} />}
+        </div>
+      ))}
+      <p className="request-marks">
+        {patient.deceased && <Chip tone="danger">Deceased</Chip>}
+        {serious > 0 && <Chip tone="danger">{formatCount(serious, 'serious warning')}</Chip>}
+        {requests.some(({ two_copies }) => two_copies) && <Chip tone="caution">Two copies may be live</Chip>}
+        {needed_by && (
+          <Chip tone={needed_by <= today ? 'caution' : 'neutral'}>
+            Needed {needed_by === today ? 'today' : `by ${formatDate(needed_by, 'MMM D')}`}
+          </Chip>
+        )}
+      </p>
+    </Row>
+  );
+}
+
+export function ApprovalsPage(): ReactNode {
+  const queue = useApprovalQueue();
+  return (
+    <Page title="Approvals">
+      <RequestsLink />
+      <RunningOutLink />
+      <QueryView
+        query={queue}
+        what="your approvals"
+        empty={<EmptyState icon={checkmarkDoneOutline} title="Nothing to sign." hint="New requests appear here as they are made." />}
+      >
+        {({ items, count }) => (
+          <Section
+            title={`${formatCount(count, 'request')} waiting, oldest first`}
+            note={count > items.length && `The oldest ${items.length} are shown.`}
+          >
+            <List label="Waiting for your signature">
+              {groupByPatient(items).map((requests) => (
+                <PatientRequests key={requests[0].patient_id} requests={requests} />
+              ))}
+            </List>
+          </Section>
+        )}
+      </QueryView>
+    </Page>
+  );
+}

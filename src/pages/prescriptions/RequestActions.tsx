@@ -1,0 +1,77 @@
+import { printOutline } from 'ionicons/icons';
+import { type ReactNode, useState } from 'react';
+import { Button } from '../../components/kit/Button';
+import { confirm } from '../../hooks/core/confirm';
+import { toast } from '../../hooks/core/toast';
+import { useViewer } from '../../hooks/core/useViewer';
+import { usePrinting, useRequestActions } from '../../hooks/prescriptions/useRequestActions';
+import { actionsFor } from '../../models/prescriptions/actions';
+import type { ListedPrescription } from '../../models/prescriptions/views';
+import { ResubmitButton } from './ResubmitButton';
+import { RequestSheet, type SheetAction } from './sheets/RequestSheet';
+import './signing.css';
+
+function PrintButton({ prescription }: { prescription: ListedPrescription }): ReactNode {
+  const { print, busy, holdsOriginal } = usePrinting(prescription.id);
+  async function printOriginal(): Promise<void> {
+    const message = 'The prescriber signs the paper by hand. It will then never be sent electronically.';
+    if (await confirm({ title: 'Print for a hand signature?', message, action: 'Print' })) print();
+  }
+  const again = holdsOriginal ? 'Open the print dialog again' : 'Print a copy';
+  return (
+    <Button small needsConnection icon={printOutline} busy={busy} onClick={prescription.printed_at ? print : () => void printOriginal()}>
+      {prescription.printed_at ? again : 'Print'}
+    </Button>
+  );
+}
+
+const SHEET_BUTTONS: [SheetAction, string][] = [
+  ['reassign', 'Reassign'],
+  ['withdraw', 'Withdraw'],
+  ['out_of_stock', 'Out of stock'],
+  ['confirm_cancelled', 'Pharmacy confirmed by phone'],
+  ['cancel', 'Cancel prescription'],
+];
+
+/** Whatever the viewer can do with a request as it stands. */
+export function RequestActions({ prescription }: { prescription: ListedPrescription }): ReactNode {
+  const { id, patient, replaced_by_id } = prescription;
+  const can = new Set(actionsFor(prescription, useViewer().me));
+  if (replaced_by_id) can.delete('out_of_stock');
+  const { resend, markHandled } = useRequestActions();
+  const [sheet, setSheet] = useState<SheetAction | null>(null);
+  const params = { id };
+
+  return (
+    <div className="actions request-actions">
+      {can.has('edit') && (
+        <Button small to={`prescribe?patient=${patient.id}&edit=${id}`}>
+          Edit
+        </Button>
+      )}
+      {can.has('resubmit') && <ResubmitButton small kind="primary" prescription={prescription} />}
+      {can.has('resend') && (
+        <Button small needsConnection busy={resend.isPending} onClick={() => resend.mutate({ params }, { onSuccess: () => toast('Sending the same message again') })}>
+          Try again
+        </Button>
+      )}
+      {can.has('print') && <PrintButton prescription={prescription} />}
+      {can.has('mark_handled') && (
+        <Button small needsConnection busy={markHandled.isPending} onClick={() => markHandled.mutate({ params })}>
+          Mark as handled
+        </Button>
+      )}
+      {SHEET_BUTTONS.filter(([action]) => can.has(action)).map(([action, label]) => (
+        <Button small key={action} onClick={() => setSheet(action)}>
+          {label}
+        </Button>
+      ))}
+      {replaced_by_id && !prescription.two_copies && (
+        <Button small to={`request/${replaced_by_id}`}>
+          See the replacement
+        </Button>
+      )}
+      {sheet && <RequestSheet action={sheet} prescription={prescription} onClose={() => setSheet(null)} />}
+    </div>
+  );
+}

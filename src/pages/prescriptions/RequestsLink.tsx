@@ -1,0 +1,22 @@
+import { receiptOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { Chip } from '../../components/kit/Chip';
+import { List, Row } from '../../components/kit/Row';
+import { useProblemCount } from '../../hooks/prescriptions/usePrescriptions';
+import { formatCount } from '../../models/common/formats';
+
+/** The way to the Requests list, which says when something on it has gone wrong. */
+export function RequestsLink(): ReactNode {
+  const count = useProblemCount();
+  return (
+    <List>
+      <Row
+        to="requests"
+        icon={receiptOutline}
+        title="Requests"
+        detail="Where each prescription is"
+        end={count ? <Chip tone="danger">{formatCount(count, 'needs attention', 'need attention')}</Chip> : undefined}
+      />
+    </List>
+  );
+}

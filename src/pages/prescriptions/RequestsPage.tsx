@@ -1,0 +1,91 @@
+import { receiptOutline } from 'ionicons/icons';
+import { type ReactNode, useState } from 'react';
+import { Button } from '../../components/kit/Button';
+import { Callout } from '../../components/kit/Callout';
+import { Page } from '../../components/kit/Page';
+import { LoadMore, QueryView } from '../../components/kit/QueryView';
+import { List } from '../../components/kit/Row';
+import { Section } from '../../components/kit/Section';
+import { type Option, Segments } from '../../components/kit/Segments';
+import { EmptyState } from '../../components/kit/States';
+import { RequestRow } from '../../components/prescriptions/RequestRow';
+import { useViewer } from '../../hooks/core/useViewer';
+import { useRequests, useSimulatorUrl, useTrackerClock } from '../../hooks/prescriptions/usePrescriptions';
+import { actionsFor } from '../../models/prescriptions/actions';
+import type { ListedPrescription, RequestFilter } from '../../models/prescriptions/views';
+import { RunningOutLink } from '../insights/RunningOutLink';
+import { ResubmitButton } from './ResubmitButton';
+
+const FILTERS: Option<RequestFilter>[] = [
+  { value: 'all', label: 'All' },
+  { value: 'pending', label: 'Pending' },
+  { value: 'signed', label: 'Signed' },
+  { value: 'closed', label: 'Closed' },
+];
+
+function RequestSection({ title, items }: { title: string; items: ListedPrescription[] }): ReactNode {
+  const { me } = useViewer();
+  const clock = useTrackerClock();
+  if (items.length === 0) return null;
+  return (
+    <Section title={title}>
+      <List label={title}>
+        {items.map((request) => (
+          <RequestRow
+            key={request.id}
+            withPatient
+            prescription={request}
+            clock={clock}
+            action={actionsFor(request, me).includes('resubmit') && <ResubmitButton small prescription={request} />}
+          />
+        ))}
+      </List>
+    </Section>
+  );
+}
+
+export function RequestsPage(): ReactNode {
+  const { me } = useViewer();
+  const [show, setShow] = useState<RequestFilter>('all');
+  const [own, setOwn] = useState(me.role === 'provider');
+  const requests = useRequests({ show, provider_id: own ? me.id : undefined });
+  const simulator = useSimulatorUrl();
+
+  return (
+    <Page
+      title="Requests"
+      subtitle={me.role === 'provider' && (own ? 'Yours' : 'The whole practice’s')}
+      actions={
+        me.role === 'provider' && (
+          <Button kind="quiet" onClick={() => setOwn(!own)}>
+            {own ? 'Show all' : 'Show mine'}
+          </Button>
+        )
+      }
+      pinned={<Segments label="Status" options={FILTERS} value={show} onChange={setShow} />}
+    >
+      <RunningOutLink />
+      {simulator && (
+        <Callout>
+          Prescriptions go to a simulator, not to real pharmacies.{' '}
+          <a href={simulator} target="_blank" rel="noreferrer">
+            See what it received, or make it fail
+          </a>
+        </Callout>
+      )}
+      <QueryView
+        query={requests}
+        what="the requests"
+        empty={<EmptyState icon={receiptOutline} title="No requests here." hint="Start one from a patient’s chart." />}
+      >
+        {({ items }) => (
+          <>
+            <RequestSection title="Needs attention" items={items.filter((item) => item.needs_attention)} />
+            <RequestSection title="Newest first" items={items.filter((item) => !item.needs_attention)} />
+            <LoadMore query={requests} />
+          </>
+        )}
+      </QueryView>
+    </Page>
+  );
+}

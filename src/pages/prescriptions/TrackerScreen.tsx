@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../components/kit/Button';
+import { Callout } from '../../components/kit/Callout';
+import { Fact, Facts } from '../../components/kit/Facts';
+import { Page } from '../../components/kit/Page';
+import { type QueryState, QueryView } from '../../components/kit/QueryView';
+import { List } from '../../components/kit/Row';
+import { Section } from '../../components/kit/Section';
+import { PatientBanner } from '../../components/patients/PatientBanner';
+import { MedicationLine } from '../../components/prescriptions/MedicationLine';
+import { RequestRow } from '../../components/prescriptions/RequestRow';
+import { StatusChip } from '../../components/prescriptions/StatusChip';
+import { Tracker } from '../../components/prescriptions/Tracker';
+import { TwoCopiesWarning } from '../../components/prescriptions/TwoCopiesWarning';
+import { useClock } from '../../hooks/core/useClock';
+import { useNavigation } from '../../hooks/core/useNavigation';
+import { useChart } from '../../hooks/patients/useChart';
+import { useApprovalQueue, useTrackerClock } from '../../hooks/prescriptions/usePrescriptions';
+import { formatDate } from '../../models/common/formats';
+import { ALREADY_HANDLED } from '../../models/prescriptions/status';
+import type { Tracking } from '../../models/prescriptions/views';
+import { RequestActions } from './RequestActions';
+import { RequestFacts } from './RequestFacts';
+import { SignatureSection } from './SignatureSection';
+import type { Visit } from './visit';
+
+/** After one request, straight on to the next. */
+function NextRequest({ after }: { after: string }): ReactNode {
+  const { replace, back } = useNavigation();
+  const queue = useApprovalQueue();
+  const waiting = queue.data?.items.filter(({ id }) => id !== after) ?? [];
+  const [next] = waiting;
+  return (
+    <Button kind="primary" busy={queue.isFetching && !queue.data} onClick={() => (next ? replace(`request/${next.id}`) : back())}>
+      {next ? `Next request (${waiting.length} waiting)` : 'Done'}
+    </Button>
+  );
+}
+
+interface TrackerScreenProps {
+  query: QueryState<Tracking>;
+  tracking: Tracking;
+  visit: Visit;
+}
+
+export function TrackerScreen({ query, tracking, visit }: TrackerScreenProps): ReactNode {
+  const { prescription, pharmacy, signed, related } = tracking;
+  const { today } = useClock();
+  const clock = useTrackerClock();
+  const chart = useChart(prescription.patient.id);
+
+  return (
+    <Page
+      title="Prescription"
+      actions={
+        <Button kind="quiet" to={`patient/${prescription.patient.id}`}>
+          Chart
+        </Button>
+      }
+      pinned={<PatientBanner patient={chart.data?.patient ?? prescription.patient} allergies={chart.data ?? (chart.isFetching ? undefined : null)} today={today} />}
+      footer={visit !== 'opened' && <NextRequest after={prescription.id} />}
+    >
+      <QueryView query={query} what="the prescription">
+        {() => (
+          <>
+            {visit === 'reviewing' && <Callout alert tone="caution" title={ALREADY_HANDLED} />}
+            <TwoCopiesWarning prescription={prescription} />
+            <Section title="Where it is" action={<StatusChip prescription={prescription} />}>
+              <Tracker prescription={prescription} clock={clock} />
+              <RequestActions prescription={prescription} />
+            </Section>
+            <Section padded title="Prescription">
+              <MedicationLine prescription={prescription} />
+              <Facts>
+                <Fact label="Prescriber">{prescription.provider_name}</Fact>
+                {prescription.issue_date && <Fact label="Issued">{formatDate(prescription.issue_date)}</Fact>}
+                <RequestFacts prescription={prescription} pharmacy={pharmacy} />
+              </Facts>
+            </Section>
+            {related.length > 0 && (
+              <Section title="With this one">
+                <List label="With this one">
+                  {related.map((other) => (
+                    <RequestRow key={other.id} prescription={other} clock={clock} />
+                  ))}
+                </List>
+              </Section>
+            )}
+            {signed && <SignatureSection signed={signed} />}
+          </>
+        )}
+      </QueryView>
+    </Page>
+  );
+}

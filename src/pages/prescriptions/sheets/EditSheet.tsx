@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../../components/kit/Button';
+import { FieldRow } from '../../../components/kit/Field';
+import { NumberField, TextAreaField } from '../../../components/kit/FormFields';
+import { useAppForm } from '../../../hooks/core/useAppForm';
+import { useNavigation } from '../../../hooks/core/useNavigation';
+import { useRequestActions } from '../../../hooks/prescriptions/useRequestActions';
+import { unitWord } from '../../../models/drugs/forms';
+import { requestEdit, requestFields } from '../../../models/requests/requestInput';
+import { FormSheet, type SheetProps } from './FormSheet';
+
+const quickEdit = requestFields
+  .pick({ quantity: true, days_supply: true, directions: true })
+  .extend({ version: requestEdit.shape.version });
+
+/** The signer's usual corrections. The version is the one that the sheet opened on. */
+export function EditSheet(sheet: SheetProps): ReactNode {
+  const { id, patient, quantity, quantity_unit, days_supply, directions, version } = sheet.prescription;
+  const { edit } = useRequestActions();
+  const { open } = useNavigation();
+  const form = useAppForm({
+    schema: quickEdit,
+    defaultValues: { quantity, days_supply, directions, version },
+    save: (body) => edit.mutateAsync({ params: { id }, body }),
+    onSaved: sheet.onClose,
+  });
+
+  async function editInFull(): Promise<void> {
+    if (!(await form.mayClose())) return;
+    sheet.onClose();
+    // The sheet's own guard against leaving goes with it, on the next render.
+    setTimeout(() => open(`prescribe?patient=${patient.id}&edit=${id}`));
+  }
+
+  return (
+    <FormSheet {...sheet} title="Edit request" verb="Save changes" form={form}>
+      <FieldRow>
+        <NumberField form={form} name="quantity" label="Quantity" unit={unitWord(quantity_unit, 2)} />
+        <NumberField form={form} name="days_supply" label="Days’ supply" inputMode="numeric" />
+      </FieldRow>
+      <TextAreaField form={form} name="directions" label="Directions" />
+      <Button kind="quiet" onClick={() => void editInFull()}>
+        Change the drug, pharmacy or dates
+      </Button>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { Callout } from '../../../components/kit/Callout';
+import { ChoiceField } from '../../../components/kit/FormFields';
+import { useColleagues } from '../../../hooks/accounts/useColleagues';
+import { toast } from '../../../hooks/core/toast';
+import { useAppForm } from '../../../hooks/core/useAppForm';
+import { useNavigation } from '../../../hooks/core/useNavigation';
+import { useOutOfStockNotes } from '../../../hooks/prescriptions/useOutOfStockNotes';
+import { useRequestActions } from '../../../hooks/prescriptions/useRequestActions';
+import { formatCount } from '../../../models/common/formats';
+import { outOfStockInput } from '../../../models/prescriptions/inputs';
+import { PharmacyPicker } from '../../pharmacies/PharmacyPicker';
+import { FormSheet, type SheetProps } from './FormSheet';
+import { prescriberOptions } from './prescriberOptions';
+
+export function OutOfStockSheet(sheet: SheetProps): ReactNode {
+  const { prescription } = sheet;
+  const { outOfStock } = useRequestActions();
+  const { replace } = useNavigation();
+  const noteFor = useOutOfStockNotes(prescription);
+  const colleagues = useColleagues().data?.items;
+  const prescriber = colleagues?.find(({ id }) => id === prescription.provider_id);
+
+  const form = useAppForm({
+    schema: outOfStockInput,
+    defaultValues: { pharmacy_id: null, pharmacy_name: '' },
+    save: (values, id) => outOfStock.mutateAsync({ params: { id: prescription.id }, body: { ...values, id } }),
+    onSaved({ items }) {
+      toast(`${formatCount(items.length, 'replacement')} drafted for signing`);
+      sheet.onClose();
+      if (items[0]) replace(`request/${items[0].id}`);
+    },
+    guard: false,
+  });
+
+  return (
+    <FormSheet {...sheet} title="Out of stock" verb="Cancel and draft replacement" form={form}>
+      <PharmacyPicker
+        label="Send to instead"
+        name="pharmacy_name"
+        value={form.watch('pharmacy_id') ?? null}
+        error={form.formState.errors.pharmacy_name?.message}
+        noteFor={noteFor}
+        onChange={({ id, name }) => {
+          form.setValue('pharmacy_id', id);
+          form.setValue('pharmacy_name', name, { shouldValidate: true });
+        }}
+      />
+      {prescriber && !(prescriber.active && prescriber.role === 'provider') && (
+        <ChoiceField form={form} name="provider_id" label="Prescriber" layout="stack" options={prescriberOptions(colleagues, prescriber.id)} />
+      )}
+      <Callout>
+        {prescription.printed_at ? 'Get the paper prescription back first. ' : ''}
+        This cancels it at {prescription.pharmacy_name}
+        {prescription.series_id && ', with any later months,'} and drafts the same again for a new signature.
+      </Callout>
+    </FormSheet>
+  );
+}

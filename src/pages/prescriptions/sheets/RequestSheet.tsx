@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { toast } from '../../../hooks/core/toast';
+import { useRequestActions } from '../../../hooks/prescriptions/useRequestActions';
+import { type Action, mayBeAtPharmacy } from '../../../models/prescriptions/actions';
+import type { Prescription } from '../../../models/prescriptions/prescription';
+import { EditSheet } from './EditSheet';
+import type { SheetProps } from './FormSheet';
+import { OutOfStockSheet } from './OutOfStockSheet';
+import { PrescriberSheet } from './PrescriberSheet';
+import { ReasonSheet, type ReasonWording } from './ReasonSheet';
+
+type Reasoned = Extract<Action, 'reject' | 'withdraw' | 'cancel' | 'confirm_cancelled'>;
+export type SheetAction = Reasoned | Extract<Action, 'edit' | 'reassign' | 'out_of_stock'>;
+
+function cancelHint(request: Prescription): string {
+  if (request.printed_at) return 'The paper prescription stays valid until you get it back.';
+  return mayBeAtPharmacy(request)
+    ? `${request.pharmacy_name} is asked to cancel it. It stays valid until the pharmacy agrees.`
+    : 'No pharmacy has it, so it is cancelled at once.';
+}
+
+const wordingFor = (request: Prescription): Record<Reasoned, ReasonWording> => ({
+  reject: {
+    title: 'Reject request',
+    verb: 'Reject',
+    hint: 'Whoever requested it will see this.',
+    suggestions: ['Needs a visit first', 'Too early', 'Wrong drug or dose'],
+    danger: true,
+  },
+  withdraw: {
+    title: 'Withdraw request',
+    verb: 'Withdraw',
+    hint: 'It leaves the prescriber’s queue unsigned.',
+    suggestions: ['Entered in error', 'No longer needed'],
+    danger: true,
+  },
+  cancel: {
+    title: 'Cancel prescription',
+    verb: 'Cancel prescription',
+    hint: cancelHint(request),
+    suggestions: ['Therapy changed', 'Entered in error', 'Patient’s request'],
+    danger: true,
+  },
+  confirm_cancelled: {
+    title: 'Pharmacy confirmed by phone',
+    verb: 'Mark as cancelled',
+    label: 'Who confirmed it',
+    hint: 'Only if the pharmacy said that it will not fill this prescription.',
+  },
+});
+
+interface RequestSheetProps extends SheetProps {
+  action: SheetAction;
+  /** Wraps the call that ends or hands over the request, for a screen that must know it was its own doing. */
+  around?: (call: () => Promise<unknown>) => Promise<unknown>;
+}
+
+/** The sheet that asks for what an action needs. */
+export function RequestSheet({ action, around = (call) => call(), ...sheet }: RequestSheetProps): ReactNode {
+  const { reject, withdraw, cancel, confirmCancelled, reassign } = useRequestActions();
+  const params = { id: sheet.prescription.id };
+
+  if (action === 'edit') return <EditSheet {...sheet} />;
+  if (action === 'out_of_stock') return <OutOfStockSheet {...sheet} />;
+  if (action === 'reassign') {
+    const save = (provider_id: string): Promise<void> =>
+      around(() => reassign.mutateAsync({ params, body: { provider_id } })).then(() => toast('Reassigned'));
+    return <PrescriberSheet {...sheet} verb="Reassign" save={save} />;
+  }
+  const { mutateAsync } = { reject, withdraw, cancel, confirm_cancelled: confirmCancelled }[action];
+  const save = (reason: string): Promise<unknown> => around(() => mutateAsync({ params, body: { reason } }));
+  return <ReasonSheet {...sheet} {...wordingFor(sheet.prescription)[action]} save={save} />;
+}
