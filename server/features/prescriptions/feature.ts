@@ -1,3 +1,83 @@
+import * as contract from '../../../src/interfaces/contract/prescriptions';
 import type { Feature } from '../../http/feature';
+import { manualRoute, route } from '../../http/route';
+import { audit } from '../audit/record';
+import { requirePatient } from '../patients/service';
+import { approveRequest } from './approve';
+import { checkSignatures } from './archive';
+import { countNeedingAttention, pageOfRequests } from './listing';
+import { moveToPharmacy, recentStockReports } from './outOfStock';
+import { addPdmpCheck } from './pdmp';
+import { auditRequest, readRequest } from './queries';
+import { countPending, relayQueueCounts } from './queue';
+import { readQueue, readReview } from './review';
+import { cancelRequest, confirmCancelled, markRequestHandled, printRequest, resendRequest } from './signed';
+import { issueProof } from './stepUp';
+import { readTracking } from './tracking';
+import { reassignRequest, rejectRequest, resubmitRequest, withdrawRequest } from './unsigned';
 
-export const prescriptionsFeature: Feature = { routes: [] };
+const reading = [
+  route(contract.listPrescriptions, async ({ tx, query }) => {
+    if (query.patient_id) {
+      const { id: patient_id } = await requirePatient(tx, query.patient_id);
+      await audit(tx, { entity: 'prescription', entity_id: null, patient_id, action: 'view' });
+    }
+    return pageOfRequests(tx, query);
+  }),
+  route(contract.getPrescription, async ({ tx, params }) => {
+    const request = await readRequest(tx, params.id);
+    await auditRequest(tx, request, { action: 'view' });
+    return request;
+  }),
+  route(contract.trackPrescription, ({ tx, params }) => readTracking(tx, params.id)),
+  route(contract.countProblems, async ({ tx }) => ({ count: await countNeedingAttention(tx) })),
+  route(contract.listStockReports, async ({ tx }) => ({ items: await recentStockReports(tx) })),
+  route(contract.verifySignatures, async ({ platform, tx, params }) => {
+    const request = await readRequest(tx, params.id);
+    const items = await checkSignatures(platform.keys, tx, [request]);
+    const outcome = items.every(({ valid }) => valid) ? 'success' : 'failure';
+    await auditRequest(tx, request, { action: 'verify_signature', outcome });
+    return { items };
+  }),
+];
+
+const signing = [
+  route(contract.listApprovals, ({ tx }) => readQueue(tx)),
+  route(contract.countApprovals, async ({ tx }) => ({ count: await countPending(tx, tx.user_id) })),
+  route(contract.reviewPrescription, ({ platform, tx, params }) => readReview(platform, tx, params.id)),
+  route(contract.recordPdmpCheck, ({ tx, body }) => addPdmpCheck(tx, body)),
+  manualRoute(contract.stepUp, ({ platform, actor, body }) => issueProof(platform, actor, body)),
+  route(contract.approvePrescription, ({ platform, tx, params, body }) =>
+    approveRequest(platform, tx, params.id, body),
+  ),
+  route(contract.rejectPrescription, ({ platform, tx, params, body }) =>
+    rejectRequest(platform, tx, params.id, body.reason),
+  ),
+  route(contract.withdrawPrescription, ({ platform, tx, params, body }) =>
+    withdrawRequest(platform, tx, params.id, body.reason),
+  ),
+  route(contract.reassignPrescription, ({ platform, tx, params, body }) =>
+    reassignRequest(platform, tx, params.id, body.provider_id),
+  ),
+];
+
+const followingUp = [
+  route(contract.resubmitPrescription, ({ platform, tx, params, body }) =>
+    resubmitRequest(platform, tx, params.id, body.provider_id),
+  ),
+  route(contract.resendPrescription, ({ platform, tx, params }) => resendRequest(platform, tx, params.id)),
+  route(contract.cancelPrescription, ({ platform, tx, params, body }) =>
+    cancelRequest(platform, tx, params.id, body.reason),
+  ),
+  route(contract.confirmCancellation, ({ tx, params, body }) => confirmCancelled(tx, params.id, body.reason)),
+  route(contract.markHandled, ({ tx, params }) => markRequestHandled(tx, params.id)),
+  route(contract.printPrescription, ({ platform, tx, params }) => printRequest(platform, tx, params.id)),
+  route(contract.reportOutOfStock, async ({ platform, tx, params, body }) => ({
+    items: await moveToPharmacy(platform, tx, params.id, body),
+  })),
+];
+
+export const prescriptionsFeature: Feature = {
+  routes: [...reading, ...signing, ...followingUp],
+  start: relayQueueCounts,
+};

@@ -36,7 +36,12 @@ export function RequestRow({ prescription, clock, withPatient, action }: Request
         .join(' · ')}
       action={action}
     >
-      <p className={classes('request-where', needs_attention && step?.state === 'problem' && 'request-problem')}>
+      <p
+        className={classes(
+          'request-where',
+          needs_attention && step?.state === 'problem' && 'request-problem',
+        )}
+      >
         {[step?.text, step?.state === 'problem' && step.detail].filter(Boolean).join('. ')}
       </p>
       <p className="request-marks">

@@ -8,7 +8,13 @@ import './tracking.css';
 const ICONS = { done: checkmarkCircle, current: timeOutline, problem: alertCircle, ahead: ellipseOutline };
 
 /** Where a prescription is, step by step. */
-export function Tracker({ prescription, clock }: { prescription: ListedPrescription; clock: TrackerClock }): ReactNode {
+export function Tracker({
+  prescription,
+  clock,
+}: {
+  prescription: ListedPrescription;
+  clock: TrackerClock;
+}): ReactNode {
   return (
     <ol className="tracker" aria-label="Progress" aria-live="polite">
       {trackerSteps(prescription, clock).map(({ text, state, detail }) => (

@@ -5,11 +5,15 @@ import { useApiQuery } from '../core/useApiQuery';
 import { useClock } from '../core/useClock';
 
 /** For the pharmacy picker: a line under each pharmacy that was out of this drug in the last week. */
-export function useOutOfStockNotes(drug: Stocked): (pharmacy: Pick<Pharmacy, 'id' | 'name'>) => string | undefined {
+export function useOutOfStockNotes(
+  drug: Stocked,
+): (pharmacy: Pick<Pharmacy, 'id' | 'name'>) => string | undefined {
   const { data } = useApiQuery(listStockReports, {});
   const { date } = useClock();
   return ({ id, name }) => {
     const report = stockReportFor(data?.items ?? [], drug, { pharmacy_id: id, pharmacy_name: name });
-    return report && `${report.drug_name} ${report.strength} reported out of stock ${date(report.reported_at)}`;
+    return (
+      report && `${report.drug_name} ${report.strength} reported out of stock ${date(report.reported_at)}`
+    );
   };
 }

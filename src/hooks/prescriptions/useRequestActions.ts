@@ -48,7 +48,8 @@ export function usePrinting(id: string): Printing {
   const { timeZone } = useClock();
   const { mutate, data, isPending } = useApiMutation(contract.printPrescription);
   const original = data && !data.copy ? data : undefined;
-  const send = (printout: NonNullable<typeof data>): void => printDocument('Prescription', printoutHtml(printout, timeZone));
+  const send = (printout: NonNullable<typeof data>): void =>
+    printDocument('Prescription', printoutHtml(printout, timeZone));
   return {
     print: () => (original ? send(original) : mutate({ params: { id } }, { onSuccess: send })),
     busy: isPending,

@@ -21,7 +21,9 @@ export function useSigning(): Sign {
   return async (ready, factors, dea_number) => {
     const prescriptions = ready.map(({ prescription: { id, version }, digest }) => ({ id, version, digest }));
     try {
-      held.current ??= (await call(stepUp, { body: { ...(await factors()), prescriptions, dea_number } })).proof;
+      held.current ??= (
+        await call(stepUp, { body: { ...(await factors()), prescriptions, dea_number } })
+      ).proof;
       for (const { prescription, overrides } of ready) {
         const body = { proof: held.current, version: prescription.version, overrides };
         await call(approvePrescription, { params: { id: prescription.id }, body });

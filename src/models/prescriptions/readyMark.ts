@@ -14,6 +14,9 @@ export type Reasons = Readonly<Record<string, string>>;
 
 /** The reasons to send with an approval; null while a serious warning lacks one. */
 export function overridesFor(item: ReviewItem, reasons: Reasons): Approval['overrides'] | null {
-  const overrides = seriousAmong(item.warnings).map(({ key }) => ({ key, reason: reasons[key]?.trim() ?? '' }));
+  const overrides = seriousAmong(item.warnings).map(({ key }) => ({
+    key,
+    reason: reasons[key]?.trim() ?? '',
+  }));
   return overrides.every(({ reason }) => reason) ? overrides : null;
 }

@@ -41,7 +41,6 @@ export const approvalQueue = z.object({
   items: z.array(queuedPrescription),
   /** All that are waiting, which may be more than are listed. */
   count: z.int(),
-  
 });
 export type ApprovalQueue = z.infer<typeof approvalQueue>;
 

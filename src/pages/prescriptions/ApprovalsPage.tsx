@@ -20,7 +20,11 @@ import { RequestsLink } from './RequestsLink';
 import '../../components/prescriptions/tracking.css';
 import './signing.css';
 
-function PatientRequests({ requests }: { requests: [QueuedPrescription, ...QueuedPrescription[]] }): ReactNode {
+function PatientRequests({
+  requests,
+}: {
+  requests: [QueuedPrescription, ...QueuedPrescription[]];
+}): ReactNode {
   const { today, timeZone, time } = useClock();
   const [{ id, patient, created_at }] = requests;
   const day = dateIn(created_at, timeZone);
@@ -71,7 +75,13 @@ export function ApprovalsPage(): ReactNode {
       <QueryView
         query={queue}
         what="your approvals"
-        empty={<EmptyState icon={checkmarkDoneOutline} title="Nothing to sign." hint="New requests appear here as they are made." />}
+        empty={
+          <EmptyState
+            icon={checkmarkDoneOutline}
+            title="Nothing to sign."
+            hint="New requests appear here as they are made."
+          />
+        }
       >
         {({ items, count }) => (
           <Section

@@ -17,7 +17,12 @@ export function PatientPrescriptions({ patientId }: { patientId: string }): Reac
 
   return (
     <Section title="Prescriptions">
-      <QueryView compact query={requests} what="the prescriptions" empty={<EmptyState compact title="No prescriptions." />}>
+      <QueryView
+        compact
+        query={requests}
+        what="the prescriptions"
+        empty={<EmptyState compact title="No prescriptions." />}
+      >
         {({ items }) => {
           const shown = items.filter(
             (item, index) => all || index < FIRST_SHOWN || item.needs_attention || item.status === 'pending',

@@ -19,7 +19,13 @@ function PrintButton({ prescription }: { prescription: ListedPrescription }): Re
   }
   const again = holdsOriginal ? 'Open the print dialog again' : 'Print a copy';
   return (
-    <Button small needsConnection icon={printOutline} busy={busy} onClick={prescription.printed_at ? print : () => void printOriginal()}>
+    <Button
+      small
+      needsConnection
+      icon={printOutline}
+      busy={busy}
+      onClick={prescription.printed_at ? print : () => void printOriginal()}
+    >
       {prescription.printed_at ? again : 'Print'}
     </Button>
   );
@@ -51,13 +57,25 @@ export function RequestActions({ prescription }: { prescription: ListedPrescript
       )}
       {can.has('resubmit') && <ResubmitButton small kind="primary" prescription={prescription} />}
       {can.has('resend') && (
-        <Button small needsConnection busy={resend.isPending} onClick={() => resend.mutate({ params }, { onSuccess: () => toast('Sending the same message again') })}>
+        <Button
+          small
+          needsConnection
+          busy={resend.isPending}
+          onClick={() =>
+            resend.mutate({ params }, { onSuccess: () => toast('Sending the same message again') })
+          }
+        >
           Try again
         </Button>
       )}
       {can.has('print') && <PrintButton prescription={prescription} />}
       {can.has('mark_handled') && (
-        <Button small needsConnection busy={markHandled.isPending} onClick={() => markHandled.mutate({ params })}>
+        <Button
+          small
+          needsConnection
+          busy={markHandled.isPending}
+          onClick={() => markHandled.mutate({ params })}
+        >
           Mark as handled
         </Button>
       )}

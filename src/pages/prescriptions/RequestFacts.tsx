@@ -5,7 +5,10 @@ import { formatDate } from '../../models/common/formats';
 import type { ReviewItem } from '../../models/prescriptions/views';
 
 /** What a request says besides its medication line. */
-export function RequestFacts({ prescription, pharmacy }: Pick<ReviewItem, 'prescription' | 'pharmacy'>): ReactNode {
+export function RequestFacts({
+  prescription,
+  pharmacy,
+}: Pick<ReviewItem, 'prescription' | 'pharmacy'>): ReactNode {
   const { requested_by_name, needed_by, note, pharmacy_note } = prescription;
   return (
     <>

@@ -15,7 +15,11 @@ export function RequestsLink(): ReactNode {
         icon={receiptOutline}
         title="Requests"
         detail="Where each prescription is"
-        end={count ? <Chip tone="danger">{formatCount(count, 'needs attention', 'need attention')}</Chip> : undefined}
+        end={
+          count ? (
+            <Chip tone="danger">{formatCount(count, 'needs attention', 'need attention')}</Chip>
+          ) : undefined
+        }
       />
     </List>
   );

@@ -36,7 +36,9 @@ function RequestSection({ title, items }: { title: string; items: ListedPrescrip
             withPatient
             prescription={request}
             clock={clock}
-            action={actionsFor(request, me).includes('resubmit') && <ResubmitButton small prescription={request} />}
+            action={
+              actionsFor(request, me).includes('resubmit') && <ResubmitButton small prescription={request} />
+            }
           />
         ))}
       </List>
@@ -76,7 +78,13 @@ export function RequestsPage(): ReactNode {
       <QueryView
         query={requests}
         what="the requests"
-        empty={<EmptyState icon={receiptOutline} title="No requests here." hint="Start one from a patient’s chart." />}
+        empty={
+          <EmptyState
+            icon={receiptOutline}
+            title="No requests here."
+            hint="Start one from a patient’s chart."
+          />
+        }
       >
         {({ items }) => (
           <>

@@ -6,7 +6,10 @@ import type { ListedPrescription } from '../../models/prescriptions/views';
 import { PrescriberSheet } from './sheets/PrescriberSheet';
 
 /** One tap, unless the prescriber has left and another must be chosen. */
-export function ResubmitButton({ prescription, ...button }: ButtonProps & { prescription: ListedPrescription }): ReactNode {
+export function ResubmitButton({
+  prescription,
+  ...button
+}: ButtonProps & { prescription: ListedPrescription }): ReactNode {
   const { resubmit } = useRequestActions();
   const [choosing, setChoosing] = useState(false);
   const send = (provider_id?: string): Promise<void> =>
@@ -18,10 +21,22 @@ export function ResubmitButton({ prescription, ...button }: ButtonProps & { pres
 
   return (
     <>
-      <Button {...button} needsConnection busy={resubmit.isPending} onClick={() => void send().catch(refused)}>
+      <Button
+        {...button}
+        needsConnection
+        busy={resubmit.isPending}
+        onClick={() => void send().catch(refused)}
+      >
         Resubmit
       </Button>
-      {choosing && <PrescriberSheet verb="Resubmit" prescription={prescription} save={send} onClose={() => setChoosing(false)} />}
+      {choosing && (
+        <PrescriberSheet
+          verb="Resubmit"
+          prescription={prescription}
+          save={send}
+          onClose={() => setChoosing(false)}
+        />
+      )}
     </>
   );
 }

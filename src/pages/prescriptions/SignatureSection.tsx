@@ -21,7 +21,12 @@ function Verification({ id }: { id: string }): ReactNode {
     <QueryView compact query={useSignatureChecks(id)} what="the verification">
       {({ items }) =>
         items.map(({ version, signed_at, valid, problem }) => (
-          <Callout alert key={version} tone={valid ? 'accent' : 'danger'} title={valid ? 'Signature verified' : 'Signature not valid'}>
+          <Callout
+            alert
+            key={version}
+            tone={valid ? 'accent' : 'danger'}
+            title={valid ? 'Signature verified' : 'Signature not valid'}
+          >
             Version {version}, signed {dateTime(signed_at)}. {problem ?? 'The archived copy is unchanged'}.
           </Callout>
         ))

@@ -31,7 +31,11 @@ function NextRequest({ after }: { after: string }): ReactNode {
   const waiting = queue.data?.items.filter(({ id }) => id !== after) ?? [];
   const [next] = waiting;
   return (
-    <Button kind="primary" busy={queue.isFetching && !queue.data} onClick={() => (next ? replace(`request/${next.id}`) : back())}>
+    <Button
+      kind="primary"
+      busy={queue.isFetching && !queue.data}
+      onClick={() => (next ? replace(`request/${next.id}`) : back())}
+    >
       {next ? `Next request (${waiting.length} waiting)` : 'Done'}
     </Button>
   );
@@ -57,7 +61,13 @@ export function TrackerScreen({ query, tracking, visit }: TrackerScreenProps): R
           Chart
         </Button>
       }
-      pinned={<PatientBanner patient={chart.data?.patient ?? prescription.patient} allergies={chart.data ?? (chart.isFetching ? undefined : null)} today={today} />}
+      pinned={
+        <PatientBanner
+          patient={chart.data?.patient ?? prescription.patient}
+          allergies={chart.data ?? (chart.isFetching ? undefined : null)}
+          today={today}
+        />
+      }
       footer={visit !== 'opened' && <NextRequest after={prescription.id} />}
     >
       <QueryView query={query} what="the prescription">

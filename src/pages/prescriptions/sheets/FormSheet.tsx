@@ -21,7 +21,9 @@ interface FormSheetProps<Values extends FieldValues, Parsed> extends SheetProps 
 }
 
 /** A short form about one request. It covers the banner, so it names the patient and the drug itself. */
-export function FormSheet<Values extends FieldValues, Parsed>(props: FormSheetProps<Values, Parsed>): ReactNode {
+export function FormSheet<Values extends FieldValues, Parsed>(
+  props: FormSheetProps<Values, Parsed>,
+): ReactNode {
   const { title, verb, danger, form, prescription, onClose, children } = props;
   return (
     <Sheet

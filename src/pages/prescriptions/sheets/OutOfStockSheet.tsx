@@ -24,7 +24,8 @@ export function OutOfStockSheet(sheet: SheetProps): ReactNode {
   const form = useAppForm({
     schema: outOfStockInput,
     defaultValues: { pharmacy_id: null, pharmacy_name: '' },
-    save: (values, id) => outOfStock.mutateAsync({ params: { id: prescription.id }, body: { ...values, id } }),
+    save: (values, id) =>
+      outOfStock.mutateAsync({ params: { id: prescription.id }, body: { ...values, id } }),
     onSaved({ items }) {
       toast(`${formatCount(items.length, 'replacement')} drafted for signing`);
       sheet.onClose();
@@ -47,7 +48,13 @@ export function OutOfStockSheet(sheet: SheetProps): ReactNode {
         }}
       />
       {prescriber && !(prescriber.active && prescriber.role === 'provider') && (
-        <ChoiceField form={form} name="provider_id" label="Prescriber" layout="stack" options={prescriberOptions(colleagues, prescriber.id)} />
+        <ChoiceField
+          form={form}
+          name="provider_id"
+          label="Prescriber"
+          layout="stack"
+          options={prescriberOptions(colleagues, prescriber.id)}
+        />
       )}
       <Callout>
         {prescription.printed_at ? 'Get the paper prescription back first. ' : ''}

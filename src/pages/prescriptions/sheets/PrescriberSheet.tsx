@@ -31,7 +31,9 @@ export function PrescriberSheet({ save, ...sheet }: PrescriberSheetProps): React
         isEmpty={() => options.length === 0}
         empty={<EmptyState compact title="The practice has no other active provider." />}
       >
-        {() => <ChoiceField form={form} name="provider_id" label="Prescriber" layout="stack" options={options} />}
+        {() => (
+          <ChoiceField form={form} name="provider_id" label="Prescriber" layout="stack" options={options} />
+        )}
       </QueryView>
     </FormSheet>
   );

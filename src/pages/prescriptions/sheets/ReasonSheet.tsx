@@ -17,7 +17,13 @@ export interface ReasonWording {
 
 type ReasonSheetProps = SheetProps & ReasonWording & { save: (reason: string) => Promise<unknown> };
 
-export function ReasonSheet({ label = 'Reason', hint, suggestions, save, ...sheet }: ReasonSheetProps): ReactNode {
+export function ReasonSheet({
+  label = 'Reason',
+  hint,
+  suggestions,
+  save,
+  ...sheet
+}: ReasonSheetProps): ReactNode {
   const form = useAppForm({
     schema: reasonInput,
     defaultValues: { reason: '' },
@@ -30,7 +36,11 @@ export function ReasonSheet({ label = 'Reason', hint, suggestions, save, ...shee
       {suggestions && (
         <Actions>
           {suggestions.map((suggestion) => (
-            <Button small key={suggestion} onClick={() => form.setValue('reason', suggestion, { shouldValidate: true })}>
+            <Button
+              small
+              key={suggestion}
+              onClick={() => form.setValue('reason', suggestion, { shouldValidate: true })}
+            >
               {suggestion}
             </Button>
           ))}
