@@ -1,18 +1,34 @@
-import { getCredentials } from '../../../src/interfaces/contract/credentials';
+import {
+  decideDeletionRequest,
+  listDeletionRequests,
+  requestDeletion,
+} from '../../../src/interfaces/contract/deletion';
 import { changePractice, getPractice } from '../../../src/interfaces/contract/practice';
-import { getUser, listUsers } from '../../../src/interfaces/contract/users';
+import { sendMail } from '../../gateways/mail/sendMail';
 import type { Feature } from '../../http/feature';
-import { route } from '../../http/route';
+import { manualRoute, route } from '../../http/route';
+import { credentialRoutes } from './credentialRoutes';
+import { decideDeletion, openDeletionRequest, readDeletionRequests } from './deletion';
 import { updatePractice } from './practice';
-import { readPractice, readUser, readUsers } from './queries';
-import { readCredentials } from './standing';
+import { readPractice } from './queries';
+import { userRoutes } from './userRoutes';
 
 export const accountsFeature: Feature = {
   routes: [
-    route(listUsers, async ({ tx }) => ({ items: await readUsers(tx) })),
-    route(getUser, ({ tx, params }) => readUser(tx, params.id)),
-    route(getCredentials, ({ platform, tx, params }) => readCredentials(platform, tx, params.id)),
+    ...userRoutes,
+    ...credentialRoutes,
+
     route(getPractice, ({ tx }) => readPractice(tx)),
     route(changePractice, ({ tx, body }) => updatePractice(tx, body)),
+
+    route(requestDeletion, ({ tx, body }) => openDeletionRequest(tx, body.id)),
+    route(listDeletionRequests, async ({ tx }) => ({ items: await readDeletionRequests(tx) })),
+    manualRoute(decideDeletionRequest, async ({ platform, actor, params, body }) => {
+      const { request, answer } = await platform.database.withActor(actor, (tx) =>
+        decideDeletion(platform, tx, params.id, body),
+      );
+      await sendMail(platform, answer);
+      return request;
+    }),
   ],
 };
