@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { auditEntry, auditFilter } from '../../models/audit/auditEvent';
-import { incidentKind, incidentReport } from '../../models/audit/incidentReport';
-import { byId, id, listOf, optionalText, plainDate } from '../../models/common/fields';
+import { incidentKind, incidentReport, reportReview } from '../../models/audit/incidentReport';
+import { byId, id, listOf, plainDate } from '../../models/common/fields';
 import { endpoint } from './endpoint';
 
 export const listAuditEvents = endpoint({
@@ -51,7 +51,7 @@ export const reviewIncidentReport = endpoint({
   summary: 'Record that a report was reviewed',
   access: 'admin',
   params: byId,
-  body: z.object({ note: optionalText('Note', 1000) }),
+  body: reportReview,
   reply: incidentReport,
   errors: { 409: 'Someone has already reviewed it' },
 });

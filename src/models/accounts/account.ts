@@ -32,3 +32,11 @@ export function isActiveProvider({ role, active }: Pick<User, 'role' | 'active'>
 export function isActiveAdmin({ is_admin, active }: Pick<User, 'is_admin' | 'active'>): boolean {
   return active && is_admin;
 }
+
+/** The providers who could take over someone's pending requests, those who can sign first. */
+export function successorsOf(leaving: Account, accounts: Account[]): Account[] {
+  if (leaving.pending_requests === 0) return [];
+  return accounts
+    .filter((other) => isActiveProvider(other) && other.id !== leaving.id)
+    .sort((a, b) => a.missing.length - b.missing.length);
+}

@@ -33,13 +33,17 @@ export const newUser = profile.extend({
 });
 export type NewUser = z.output<typeof newUser>;
 
+/** Who takes over the pending requests of a provider who is deactivated or becomes staff. */
+export const handingOver = z.object({ reassign_to: id.optional() });
+
+export const npiInput = z.object({ npi: clearableNpi });
+
 export const userChange = profile.partial().extend({
   active: z.boolean().optional(),
   npi: optionalNpi,
   /** Replaces the user's first registration, or removes it when null. */
   dea_number: deaNumber.nullish(),
-  /** Who takes over the pending requests of a provider who is deactivated or becomes staff. */
-  reassign_to: id.optional(),
+  ...handingOver.shape,
 });
 export type UserChange = z.output<typeof userChange>;
 

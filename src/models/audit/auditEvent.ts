@@ -42,15 +42,13 @@ export const auditFilter = z.object({
 export type AuditFilter = z.infer<typeof auditFilter>;
 
 function spelledOut(name: string): string {
-  return name.replace(/[_.]/g, ' ');
+  const words = name.replace(/[_.]/g, ' ').replace(/\b(npi|dea|pin|pdmp)\b/g, (word) => word.toUpperCase());
+  return words.charAt(0).toUpperCase() + words.slice(1);
 }
 
 /** `Patient: view`, for any event, whichever feature wrote it. */
 export function describeEvent({ entity, action }: Pick<AuditEvent, 'entity' | 'action'>): string {
-  const text = `${spelledOut(entity)}: ${spelledOut(action)}`.replace(/\b(npi|dea|pin|pdmp)\b/g, (word) =>
-    word.toUpperCase(),
-  );
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  return spelledOut(`${entity}: ${action}`);
 }
 
 export function actorOf({ actor_id, actor_name }: AuditEntry): string {

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { id, instant, plainDate } from '../common/fields';
+import { id, instant, optionalText, plainDate } from '../common/fields';
 
 export const chainFault = z.object({
   kind: z.enum(['changed', 'removed', 'reordered', 'inserted', 'broken_seal', 'cut_off']),
@@ -52,6 +52,11 @@ export const incidentReport = z.object({
 });
 export type IncidentReport = z.infer<typeof incidentReport>;
 
-export function findingsIn({ counts, chain_faults }: Pick<IncidentReport, 'counts' | 'chain_faults'>): number {
+export function findingsIn({
+  counts,
+  chain_faults,
+}: Pick<IncidentReport, 'counts' | 'chain_faults'>): number {
   return Object.values(counts).reduce((sum, count) => sum + count, chain_faults.length);
 }
+
+export const reportReview = z.object({ note: optionalText('Note', 1000) });

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { addDays, addMonths } from '../common/calendar';
 import { id, instant, plainDate } from '../common/fields';
+import { period } from '../common/period';
 import { prescriptionStatus } from '../prescriptions/status';
 import { signedContent } from '../prescriptions/signedContent';
 
@@ -39,21 +39,12 @@ export function describeLogStatus({ status, simulated }: Pick<LogEntry, 'status'
 export const logSort = z.enum(['date', 'patient', 'drug']);
 export type LogSort = z.infer<typeof logSort>;
 
-export interface Period {
-  from: string;
-  to: string;
-}
-
-export const logFilter = z
-  .object({
-    /** The caller by default. Only an administrator may name someone else. */
-    provider_id: id.optional(),
-    from: plainDate,
-    to: plainDate,
-    sort: logSort.default('date'),
-    order: z.enum(['asc', 'desc']).default('asc'),
-  })
-  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'The period ends before it starts' });
+export const logFilter = period.safeExtend({
+  /** The caller by default. Only an administrator may name someone else. */
+  provider_id: id.optional(),
+  sort: logSort.default('date'),
+  order: z.enum(['asc', 'desc']).default('asc'),
+});
 export type LogFilter = z.output<typeof logFilter>;
 
 export const archivedLog = z.object({
@@ -65,9 +56,3 @@ export const archivedLog = z.object({
   created_at: instant,
 });
 export type ArchivedLog = z.infer<typeof archivedLog>;
-
-/** The calendar month that holds a date. */
-export function monthOf(date: string): Period {
-  const from = `${date.slice(0, 7)}-01`;
-  return { from, to: addDays(addMonths(from, 1), -1) };
-}

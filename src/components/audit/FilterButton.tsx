@@ -1,0 +1,36 @@
+import { chevronDown } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { classes } from '../kit/classes';
+import { Icon } from '../kit/Icon';
+import './audit.css';
+
+/** One line of filters, which scrolls sideways when they do not fit. */
+export function FilterBar({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <div className="filter-bar" role="group" aria-label="Filters">
+      {children}
+    </div>
+  );
+}
+
+interface FilterButtonProps {
+  label: string;
+  /** What it is set to, if anything. */
+  value?: string | null;
+  onClick: () => void;
+}
+
+export function FilterButton({ label, value, onClick }: FilterButtonProps): ReactNode {
+  return (
+    <button
+      type="button"
+      className={classes('filter', Boolean(value) && 'filter-set')}
+      aria-haspopup="dialog"
+      aria-label={value ? `${label}: ${value}` : label}
+      onClick={onClick}
+    >
+      {value ?? label}
+      <Icon icon={chevronDown} />
+    </button>
+  );
+}

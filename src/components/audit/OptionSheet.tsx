@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { List, Row } from '../kit/Row';
+import { Sheet } from '../kit/Sheet';
+
+interface OptionSheetProps<Value> {
+  title: string;
+  options: { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  onClose: () => void;
+}
+
+/** A filter's options. Choosing one closes the sheet. */
+export function OptionSheet<Value>({
+  title,
+  options,
+  value,
+  onChange,
+  onClose,
+}: OptionSheetProps<Value>): ReactNode {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <List label={title}>
+        {options.map((option) => (
+          <Row
+            key={String(option.value)}
+            title={option.label}
+            selected={option.value === value}
+            onClick={() => {
+              onChange(option.value);
+              onClose();
+            }}
+          />
+        ))}
+      </List>
+    </Sheet>
+  );
+}

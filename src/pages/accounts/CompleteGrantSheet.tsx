@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { Form, SubmitButton } from '../../components/kit/Form';
+import { TextField } from '../../components/kit/FormFields';
+import { Sheet } from '../../components/kit/Sheet';
+import { useCompleteGrant } from '../../hooks/accounts/useCredentials';
+import { toast } from '../../hooks/core/toast';
+import { useAppForm } from '../../hooks/core/useAppForm';
+import type { Credentials } from '../../models/accounts/credentials';
+import { formatDeaNumber } from '../../models/accounts/identifiers';
+import { twoFactors } from '../../models/signin/factors';
+
+const passwordAndCode = twoFactors.pick({ password: true, code: true }).required();
+
+export function CompleteGrantSheet({
+  credentials,
+  onClose,
+}: {
+  credentials: Credentials;
+  onClose: () => void;
+}): ReactNode {
+  const complete = useCompleteGrant();
+  const form = useAppForm({
+    schema: passwordAndCode,
+    guard: false,
+    defaultValues: { password: '', code: '' },
+    save: (body) => complete.mutateAsync({ params: { id: credentials.user_id }, body }),
+    onSaved() {
+      toast('Signing rights granted');
+      onClose();
+    },
+  });
+
+  return (
+    <Sheet
+      title="Complete the grant"
+      onClose={onClose}
+      footer={<SubmitButton form={form}>Grant signing rights</SubmitButton>}
+    >
+      <Form form={form} padded>
+        <p>
+          As a DEA registrant, you are allowing <strong>{credentials.full_name}</strong> to sign
+          controlled-substance prescriptions under {credentials.registrations.map(formatDeaNumber).join(', ')}
+          .
+        </p>
+        <TextField
+          form={form}
+          name="password"
+          label="Your password"
+          type="password"
+          autoComplete="current-password"
+        />
+        <TextField
+          form={form}
+          name="code"
+          label="One-time code"
+          inputMode="numeric"
+          autoComplete="one-time-code"
+        />
+      </Form>
+    </Sheet>
+  );
+}

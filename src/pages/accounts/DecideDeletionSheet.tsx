@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Callout } from '../../components/kit/Callout';
+import { Form, SubmitButton } from '../../components/kit/Form';
+import { ChoiceField, TextAreaField } from '../../components/kit/FormFields';
+import { Sheet } from '../../components/kit/Sheet';
+import { useDecideDeletion } from '../../hooks/accounts/useDeletionRequests';
+import { toast } from '../../hooks/core/toast';
+import { useAppForm } from '../../hooks/core/useAppForm';
+import type { Account } from '../../models/accounts/account';
+import { deletionDecision, RETENTION_NOTICE } from '../../models/accounts/deletion';
+import { SuccessorField } from './SuccessorField';
+
+const DECISIONS = [
+  {
+    value: 'completed',
+    label: 'Complete',
+    hint: 'Close the account, and erase sign-in details, devices and e-mail',
+  },
+  { value: 'refused', label: 'Refuse', hint: 'Keep the account, and say why' },
+];
+
+interface DecideDeletionSheetProps {
+  requestId: string;
+  person: Account;
+  successors: Account[];
+  onClose: () => void;
+}
+
+export function DecideDeletionSheet({
+  requestId,
+  person,
+  successors,
+  onClose,
+}: DecideDeletionSheetProps): ReactNode {
+  const decide = useDecideDeletion();
+  const form = useAppForm({
+    schema: deletionDecision,
+    defaultValues: { note: '', reassign_to: successors[0]?.id },
+    save: (body) => decide.mutateAsync({ params: { id: requestId }, body }),
+    onSaved({ status }) {
+      toast(status === 'completed' ? 'Data erased' : 'Request refused');
+      onClose();
+    },
+  });
+  const erasing = useWatch({ control: form.control, name: 'status' }) === 'completed';
+
+  return (
+    <Sheet
+      title={`Request from ${person.full_name}`}
+      form={form}
+      onClose={onClose}
+      footer={
+        <SubmitButton form={form} kind={erasing ? 'danger' : 'primary'}>
+          {erasing ? 'Erase data' : 'Send answer'}
+        </SubmitButton>
+      }
+    >
+      <Form form={form} padded>
+        <ChoiceField form={form} name="status" label="Decision" layout="stack" options={DECISIONS} />
+        {erasing && (
+          <>
+            <Callout tone="caution" title="This cannot be undone">
+              {RETENTION_NOTICE}
+            </Callout>
+            <SuccessorField form={form} leaving={person} successors={successors} />
+          </>
+        )}
+        <TextAreaField
+          form={form}
+          name="note"
+          label="Note"
+          optional={erasing}
+          hint={`${person.full_name} will see it.`}
+        />
+      </Form>
+    </Sheet>
+  );
+}

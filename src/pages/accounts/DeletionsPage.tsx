@@ -1,0 +1,71 @@
+import { trashOutline } from 'ionicons/icons';
+import { useState, type ReactNode } from 'react';
+import { DeletionChip } from '../../components/accounts/DeletionChip';
+import { Page } from '../../components/kit/Page';
+import { QueryView } from '../../components/kit/QueryView';
+import { List, Row } from '../../components/kit/Row';
+import { Section } from '../../components/kit/Section';
+import { EmptyState } from '../../components/kit/States';
+import { useAccounts } from '../../hooks/accounts/useAccounts';
+import { useDeletionRequests } from '../../hooks/accounts/useDeletionRequests';
+import { useClock } from '../../hooks/core/useClock';
+import { successorsOf } from '../../models/accounts/account';
+import { RETENTION_NOTICE, type DeletionRequest } from '../../models/accounts/deletion';
+import { DecideDeletionSheet } from './DecideDeletionSheet';
+
+export function DeletionsPage(): ReactNode {
+  const requests = useDeletionRequests();
+  const accounts = useAccounts().data?.items ?? [];
+  const clock = useClock();
+  const [open, setOpen] = useState<DeletionRequest>();
+  const accountOf = (user_id?: string | null) => accounts.find(({ id }) => id === user_id);
+  const person = accountOf(open?.user_id);
+
+  function detailOf({ created_at, decided_at, decided_by }: DeletionRequest): string {
+    const asked = `Asked ${clock.date(created_at)}`;
+    if (!decided_at) return asked;
+    return `${asked} · decided ${clock.date(decided_at)} by ${accountOf(decided_by)?.full_name ?? 'an administrator'}`;
+  }
+
+  return (
+    <Page title="Deletion requests">
+      <QueryView
+        query={requests}
+        what="the requests"
+        empty={
+          <EmptyState
+            icon={trashOutline}
+            title="No deletion requests"
+            hint="Anyone can make one from their Settings."
+          />
+        }
+      >
+        {({ items }) => (
+          <Section note={RETENTION_NOTICE}>
+            <List>
+              {items.map((request) => (
+                <Row
+                  key={request.id}
+                  title={accountOf(request.user_id)?.full_name ?? 'A colleague'}
+                  detail={detailOf(request)}
+                  end={<DeletionChip status={request.status} />}
+                  onClick={request.status === 'open' ? () => setOpen(request) : undefined}
+                >
+                  {request.note && <div className="row-detail">{request.note}</div>}
+                </Row>
+              ))}
+            </List>
+          </Section>
+        )}
+      </QueryView>
+      {open && person && (
+        <DecideDeletionSheet
+          requestId={open.id}
+          person={person}
+          successors={successorsOf(person, accounts)}
+          onClose={() => setOpen(undefined)}
+        />
+      )}
+    </Page>
+  );
+}

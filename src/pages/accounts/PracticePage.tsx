@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { PremisesFields } from '../../components/accounts/PremisesFields';
+import { Form, SubmitButton } from '../../components/kit/Form';
+import { CheckboxField, SelectField, TextField } from '../../components/kit/FormFields';
+import { Page } from '../../components/kit/Page';
+import { Section } from '../../components/kit/Section';
+import { useChangePractice } from '../../hooks/accounts/usePractice';
+import { toast } from '../../hooks/core/toast';
+import { useAppForm } from '../../hooks/core/useAppForm';
+import { useNavigation } from '../../hooks/core/useNavigation';
+import { useViewer } from '../../hooks/core/useViewer';
+import { practiceSettings, US_TIME_ZONES } from '../../models/accounts/practiceInput';
+import { formatPhone } from '../../models/patients/phoneDisplay';
+
+export function PracticePage(): ReactNode {
+  const { practice } = useViewer();
+  const navigation = useNavigation();
+  const change = useChangePractice();
+  const form = useAppForm({
+    schema: practiceSettings,
+    defaultValues: { ...practice, phone: formatPhone(practice.phone), pdmp_url: practice.pdmp_url ?? '' },
+    save: (body) => change.mutateAsync({ body }),
+    onSaved() {
+      toast('Practice details saved');
+      navigation.back();
+    },
+  });
+  const zones = Object.entries({ [practice.timezone]: practice.timezone, ...US_TIME_ZONES });
+
+  return (
+    <Page title="Practice details" refreshable={false} footer={<SubmitButton form={form}>Save</SubmitButton>}>
+      <Form form={form}>
+        <Section padded note="The name, address and phone go on every prescription.">
+          <TextField form={form} name="name" label="Practice name" autoCapitalize="words" />
+          <PremisesFields form={form} />
+          <SelectField
+            form={form}
+            name="timezone"
+            label="Time zone"
+            options={zones.map(([value, label]) => ({ value, label }))}
+          />
+        </Section>
+        <Section padded title="State monitoring database">
+          <TextField
+            form={form}
+            name="pdmp_url"
+            label="Link"
+            optional
+            type="url"
+            autoCapitalize="none"
+            placeholder="https://"
+            hint="Prescribers open it from the signing screen."
+          />
+          <CheckboxField
+            form={form}
+            name="pdmp_required"
+            label="Require a check before signing"
+            hint="Who checked, and when, is kept with the prescription."
+          />
+        </Section>
+      </Form>
+    </Page>
+  );
+}

@@ -1,0 +1,57 @@
+import { useState, type ReactNode } from 'react';
+import '../../components/audit/audit.css';
+import { Chip } from '../../components/kit/Chip';
+import { Fact, Facts } from '../../components/kit/Facts';
+import { List, Row } from '../../components/kit/Row';
+import { Sheet } from '../../components/kit/Sheet';
+import { useClock } from '../../hooks/core/useClock';
+import { actorOf, describeEvent, detailLines, type AuditEntry } from '../../models/audit/auditEvent';
+
+function summaryOf(event: AuditEntry): string {
+  const subject = event.entity_id === event.actor_id ? null : event.subject_name;
+  return [describeEvent(event), event.patient_name ?? subject].filter(Boolean).join(' · ');
+}
+
+/** Audit events of one day: when, who and what. Each opens in full. */
+export function EventList({ events }: { events: AuditEntry[] }): ReactNode {
+  const clock = useClock();
+  const [open, setOpen] = useState<AuditEntry>();
+  return (
+    <>
+      <List>
+        {events.map((event) => (
+          <Row
+            key={event.id}
+            lead={
+              <time className="event-time" dateTime={event.at}>
+                {clock.time(event.at)}
+              </time>
+            }
+            title={actorOf(event)}
+            detail={summaryOf(event)}
+            end={event.outcome === 'failure' && <Chip tone="danger">Failed</Chip>}
+            onClick={() => setOpen(event)}
+          />
+        ))}
+      </List>
+      {open && (
+        <Sheet title={describeEvent(open)} onClose={() => setOpen(undefined)}>
+          <Facts>
+            <Fact label="Who">{actorOf(open)}</Fact>
+            <Fact label="When">{clock.dateTime(open.at)}</Fact>
+            <Fact label="Outcome">{open.outcome === 'success' ? 'Succeeded' : 'Failed or refused'}</Fact>
+            {open.patient_name && (
+              <Fact label="Patient">{`${open.patient_name} · ${open.chart_number}`}</Fact>
+            )}
+            {open.subject_name && <Fact label="Account">{open.subject_name}</Fact>}
+            {[...detailLines(open), { label: 'Event id', value: open.id }].map(({ label, value }) => (
+              <Fact key={label} label={label} wide={value.length > 24}>
+                <span className="event-value">{value}</span>
+              </Fact>
+            ))}
+          </Facts>
+        </Sheet>
+      )}
+    </>
+  );
+}
