@@ -1,39 +1,47 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { call } from '../../interfaces/api/client';
 import { approvePrescription, stepUp } from '../../interfaces/contract/prescriptions';
 import { AppError } from '../../models/common/errors';
-import type { Approval } from '../../models/prescriptions/inputs';
-import type { ReviewItem } from '../../models/prescriptions/views';
-import type { TwoFactors } from '../../models/signin/factors';
+import type { ReadyItem } from '../../models/prescriptions/readyMark';
 import { invalidate } from '../core/queryClient';
+import type { SecondFactor } from '../signin/useSecondFactor';
 
-export interface ReadyItem extends ReviewItem {
-  overrides: Approval['overrides'];
+interface Signing {
+  /** Resolves to false when a factor was missing or refused, which `factor` then shows. */
+  sign: () => Promise<boolean>;
+  /** The factors have passed, but the connection dropped before everything was signed. */
+  holdsProof: boolean;
 }
 
-/** `factors` is asked for only when no proof is held, so a dropped connection does not cost another code. */
-type Sign = (ready: ReadyItem[], factors: () => Promise<TwoFactors>, dea_number?: string) => Promise<void>;
-
 /** Passes two factors once, then approves each ready prescription with the proof. */
-export function useSigning(): Sign {
-  const held = useRef<string | null>(null);
+export function useSigning(ready: ReadyItem[], factor: SecondFactor, dea_number: string | undefined): Signing {
+  const [held, setHeld] = useState<string>();
+  const signed = useRef(new Set<string>());
 
-  return async (ready, factors, dea_number) => {
-    const prescriptions = ready.map(({ prescription: { id, version }, digest }) => ({ id, version, digest }));
-    try {
-      held.current ??= (
-        await call(stepUp, { body: { ...(await factors()), prescriptions, dea_number } })
-      ).proof;
-      for (const { prescription, overrides } of ready) {
-        const body = { proof: held.current, version: prescription.version, overrides };
-        await call(approvePrescription, { params: { id: prescription.id }, body });
-      }
-      held.current = null;
-    } catch (error) {
-      if (!(error instanceof AppError && error.code === 'offline')) held.current = null;
-      throw error;
-    } finally {
-      void invalidate('prescriptions', 'insights');
+  async function approveAll(proof: string): Promise<void> {
+    for (const { prescription, overrides } of ready) {
+      const { id, version } = prescription;
+      if (signed.current.has(id)) continue;
+      await call(approvePrescription, { params: { id }, body: { proof, version, overrides } });
+      signed.current.add(id);
     }
-  };
+  }
+
+  async function sign(): Promise<boolean> {
+    const prescriptions = ready.map(({ prescription: { id, version }, digest }) => ({ id, version, digest }));
+    let proof = held;
+    try {
+      proof ??= (await factor.submit((factors) => call(stepUp, { body: { ...factors, prescriptions, dea_number } })))?.proof;
+      if (!proof) return false;
+      await approveAll(proof);
+    } catch (error) {
+      setHeld(error instanceof AppError && error.code === 'offline' ? proof : undefined);
+      void invalidate('prescriptions');
+      throw error;
+    }
+    void invalidate('prescriptions', 'insights');
+    return true;
+  }
+
+  return { sign, holdsProof: held !== undefined };
 }

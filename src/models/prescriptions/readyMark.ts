@@ -20,3 +20,14 @@ export function overridesFor(item: ReviewItem, reasons: Reasons): Approval['over
   }));
   return overrides.every(({ reason }) => reason) ? overrides : null;
 }
+
+/** A prescription as it stood when its signer marked it ready. */
+export interface ReadyItem extends ReviewItem {
+  overrides: Approval['overrides'];
+  mark: string;
+}
+
+/** Whether everything that was marked ready is still as it was. */
+export function marksHold(ready: readonly ReadyItem[], review: Review): boolean {
+  return ready.every(({ mark }) => review.items.some((item) => readyMarkOf(item, review) === mark));
+}

@@ -4,9 +4,10 @@ import { Page } from '../../components/kit/Page';
 import { QueryView } from '../../components/kit/QueryView';
 import { useViewer } from '../../hooks/core/useViewer';
 import { useTracking } from '../../hooks/prescriptions/usePrescriptions';
+import { AppError } from '../../models/common/errors';
 import { ReviewScreen } from './review/ReviewScreen';
 import { TrackerScreen } from './TrackerScreen';
-import type { Visit } from './visit';
+import type { Act, Visit } from './visit';
 
 /** One request: the review, for the provider who is to sign it, and otherwise where it stands. */
 export function RequestPage(): ReactNode {
@@ -16,12 +17,26 @@ export function RequestPage(): ReactNode {
   const [visit, setVisit] = useState<Visit>('opened');
   const request = tracking.data?.prescription;
   const toSign = request?.status === 'pending' && request.provider_id === me.id;
-  if (toSign && visit === 'opened' && !tracking.isFetching) setVisit('reviewing');
+  if (toSign && (visit === 'opened' || visit === 'done') && !tracking.isFetching) setVisit('reviewing');
+
+  const act: Act = async (call) => {
+    setVisit('acting');
+    let ending: Visit = 'done';
+    try {
+      return await call();
+    } catch (error) {
+      if (error instanceof AppError && error.code === 'already_handled') ending = 'reviewing';
+      throw error;
+    } finally {
+      // Not awaited: offline it waits for the connection, and the failure has to show now.
+      void tracking.refetch().then(() => setVisit(ending));
+    }
+  };
 
   // The first of several approvals ends the pending state, but the screen must stay for the rest.
   if (request && (toSign || visit === 'acting')) {
-    const finish = (to: Visit): void => void tracking.refetch().then(() => setVisit(to));
-    return <ReviewScreen request={request} onBusy={() => setVisit('acting')} onSettled={finish} />;
+    
+    return <ReviewScreen request={request} act={act} />;
   }
   if (tracking.data) return <TrackerScreen query={tracking} tracking={tracking.data} visit={visit} />;
   return (

@@ -2,6 +2,7 @@ import { receiptOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { Chip } from '../../components/kit/Chip';
 import { List, Row } from '../../components/kit/Row';
+import { Section } from '../../components/kit/Section';
 import { useProblemCount } from '../../hooks/prescriptions/usePrescriptions';
 import { formatCount } from '../../models/common/formats';
 
@@ -9,7 +10,7 @@ import { formatCount } from '../../models/common/formats';
 export function RequestsLink(): ReactNode {
   const count = useProblemCount();
   return (
-    <List>
+    <Section><List>
       <Row
         to="requests"
         icon={receiptOutline}
@@ -21,6 +22,6 @@ export function RequestsLink(): ReactNode {
           ) : undefined
         }
       />
-    </List>
+    </List></Section>
   );
 }

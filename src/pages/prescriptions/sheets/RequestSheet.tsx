@@ -3,6 +3,7 @@ import { toast } from '../../../hooks/core/toast';
 import { useRequestActions } from '../../../hooks/prescriptions/useRequestActions';
 import { type Action, mayBeAtPharmacy } from '../../../models/prescriptions/actions';
 import type { Prescription } from '../../../models/prescriptions/prescription';
+import type { Act } from '../visit';
 import { EditSheet } from './EditSheet';
 import type { SheetProps } from './FormSheet';
 import { OutOfStockSheet } from './OutOfStockSheet';
@@ -51,12 +52,11 @@ const wordingFor = (request: Prescription): Record<Reasoned, ReasonWording> => (
 
 interface RequestSheetProps extends SheetProps {
   action: SheetAction;
-  /** Wraps the call that ends or hands over the request, for a screen that must know it was its own doing. */
-  around?: (call: () => Promise<unknown>) => Promise<unknown>;
+  act?: Act;
 }
 
 /** The sheet that asks for what an action needs. */
-export function RequestSheet({ action, around = (call) => call(), ...sheet }: RequestSheetProps): ReactNode {
+export function RequestSheet({ action, act = (call) => call(), ...sheet }: RequestSheetProps): ReactNode {
   const { reject, withdraw, cancel, confirmCancelled, reassign } = useRequestActions();
   const params = { id: sheet.prescription.id };
 
@@ -64,10 +64,10 @@ export function RequestSheet({ action, around = (call) => call(), ...sheet }: Re
   if (action === 'out_of_stock') return <OutOfStockSheet {...sheet} />;
   if (action === 'reassign') {
     const save = (provider_id: string): Promise<void> =>
-      around(() => reassign.mutateAsync({ params, body: { provider_id } })).then(() => toast('Reassigned'));
+      act(() => reassign.mutateAsync({ params, body: { provider_id } })).then(() => toast('Reassigned'));
     return <PrescriberSheet {...sheet} verb="Reassign" save={save} />;
   }
   const { mutateAsync } = { reject, withdraw, cancel, confirm_cancelled: confirmCancelled }[action];
-  const save = (reason: string): Promise<unknown> => around(() => mutateAsync({ params, body: { reason } }));
+  const save = (reason: string): Promise<unknown> => act(() => mutateAsync({ params, body: { reason } }));
   return <ReasonSheet {...sheet} {...wordingFor(sheet.prescription)[action]} save={save} />;
 }

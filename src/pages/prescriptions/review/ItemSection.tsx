@@ -1,0 +1,102 @@
+import { type ReactNode, useEffect, useRef } from 'react';
+import { Button } from '../../../components/kit/Button';
+import { Callout } from '../../../components/kit/Callout';
+import { Checkbox, Field } from '../../../components/kit/Field';
+import { Facts } from '../../../components/kit/Facts';
+import { Section } from '../../../components/kit/Section';
+import { MedicationLine } from '../../../components/prescriptions/MedicationLine';
+import { SafetyWarnings } from '../../../components/prescriptions/SafetyWarnings';
+import { TwoCopiesWarning } from '../../../components/prescriptions/TwoCopiesWarning';
+import type { ReadyMarks } from '../../../hooks/prescriptions/useReadyMarks';
+import { seriousAmong } from '../../../models/drugs/warning';
+import type { ReviewItem } from '../../../models/prescriptions/views';
+import { WhatChanged } from '../../insights/WhatChanged';
+import { RequestFacts } from '../RequestFacts';
+import type { SheetAction } from '../sheets/RequestSheet';
+import { LastEdit } from './LastEdit';
+
+interface ItemSectionProps {
+  item: ReviewItem;
+  /** `2 of 3`, when the patient has several waiting. */
+  place?: string;
+  marks: ReadyMarks;
+  onAction: (action: SheetAction) => void;
+}
+
+/** One request in a review: what it says, what is unusual about it, and what its signer must add. */
+export function ItemSection({ item, place, marks, onAction }: ItemSectionProps): ReactNode {
+  const { prescription, pharmacy, warnings, blockers } = item;
+  const holder = useRef<HTMLDivElement>(null);
+  const stopped = marks.stoppedAt?.id === prescription.id ? marks.stoppedAt : null;
+  const ready = marks.isReady(item);
+
+  useEffect(() => {
+    const field = stopped && holder.current?.querySelector<HTMLElement>('[aria-invalid="true"]');
+    field?.focus({ preventScroll: true });
+    field?.scrollIntoView({ block: 'center' });
+  }, [stopped]);
+
+  return (
+    <div ref={holder} role="group" aria-label={place ? `Request ${place}` : 'Request'}>
+      <Section padded title={place && `Request ${place}`}>
+        <LastEdit prescription={prescription} />
+        <TwoCopiesWarning prescription={prescription} />
+        {prescription.failure_reason && (
+          <Callout tone={prescription.needs_attention ? 'danger' : 'caution'} title="An earlier version failed to send">
+            {prescription.failure_reason}
+          </Callout>
+        )}
+        <MedicationLine prescription={prescription} />
+        <WhatChanged alone prescription={prescription} />
+        <SafetyWarnings warnings={warnings} />
+        {seriousAmong(warnings).map(({ key, title }) => (
+          <Field
+            key={key}
+            label={`Reason to sign despite: ${title}`}
+            error={stopped && ready && !marks.reasons[key]?.trim() ? 'Give a reason, or reject the request' : undefined}
+          >
+            {(control) => (
+              <textarea
+                {...control}
+                rows={2}
+                maxLength={500}
+                value={marks.reasons[key] ?? ''}
+                onChange={({ target }) => marks.setReason(key, target.value)}
+              />
+            )}
+          </Field>
+        ))}
+        <Facts>
+          <RequestFacts prescription={prescription} pharmacy={pharmacy} />
+        </Facts>
+        <div className="actions">
+          <Button small onClick={() => onAction('edit')}>
+            Edit
+          </Button>
+          <Button small onClick={() => onAction('reassign')}>
+            Reassign
+          </Button>
+          {place && (
+            <Button small onClick={() => onAction('reject')}>
+              Reject
+            </Button>
+          )}
+          <Button small onClick={() => onAction('withdraw')}>
+            Withdraw
+          </Button>
+        </div>
+        {place && (
+          <div className="ready-mark">
+            <Checkbox
+              label="Ready to sign"
+              checked={ready}
+              disabled={blockers.length > 0}
+              error={stopped && marks.count === 0 ? 'Mark each request that you want to sign' : undefined}
+              onChange={(checked) => marks.setReady(item, checked)}
+            />
+          </div>
+        )}
+      </Section>
+    </div>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../../components/kit/Button';
+import { Section } from '../../../components/kit/Section';
+import { useClock } from '../../../hooks/core/useClock';
+import { useRecordPdmpCheck } from '../../../hooks/prescriptions/useRequestActions';
+import { PDMP_HOURS } from '../../../models/prescriptions/blockers';
+import type { Review } from '../../../models/prescriptions/views';
+
+export function PdmpActions({ review: { pdmp, summary } }: { review: Review }): ReactNode {
+  const record = useRecordPdmpCheck();
+  return (
+    <>
+      {pdmp.url && (
+        <a className="button button-secondary button-small" href={pdmp.url} target="_blank" rel="noreferrer">
+          Open the database
+        </a>
+      )}
+      <Button small needsConnection busy={record.isPending} onClick={() => record.mutate({ body: { patient_id: summary.patient.id } })}>
+        I have checked it
+      </Button>
+    </>
+  );
+}
+
+export function PdmpSection({ review }: { review: Review }): ReactNode {
+  const { dateTime } = useClock();
+  const { check, required } = review.pdmp;
+  // A required check that is missing heads the screen instead.
+  if (required && !check) return null;
+  return (
+    <Section padded title="State monitoring database">
+      {check ? (
+        <p>
+          Checked by {check.checked_by_name}, {dateTime(check.checked_at)}
+        </p>
+      ) : (
+        <>
+          <p className="quiet">No check is recorded in the last {PDMP_HOURS} hours.</p>
+          <div className="actions">
+            <PdmpActions review={review} />
+          </div>
+        </>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,129 @@
+import { type ReactNode, useState } from 'react';
+import { Button } from '../../../components/kit/Button';
+import { Callout } from '../../../components/kit/Callout';
+import { Page } from '../../../components/kit/Page';
+import { QueryView } from '../../../components/kit/QueryView';
+import { Section } from '../../../components/kit/Section';
+import { PatientBanner } from '../../../components/patients/PatientBanner';
+import { useClock } from '../../../hooks/core/useClock';
+import { useReview } from '../../../hooks/prescriptions/usePrescriptions';
+import { useReadyMarks } from '../../../hooks/prescriptions/useReadyMarks';
+import { useSecondFactor } from '../../../hooks/signin/useSecondFactor';
+import { ALLERGIES_UNAVAILABLE } from '../../../models/chart/allergies';
+import { marksHold, type ReadyItem } from '../../../models/prescriptions/readyMark';
+import { CHANGED_IN_REVIEW } from '../../../models/prescriptions/status';
+import type { ListedPrescription, Review } from '../../../models/prescriptions/views';
+import { SupplyTimeline } from '../../insights/SupplyTimeline';
+import { RequestSheet, type SheetAction } from '../sheets/RequestSheet';
+import type { Act } from '../visit';
+import { Blockers } from './Blockers';
+import { ChartFacts } from './ChartFacts';
+import { ItemSection } from './ItemSection';
+import { PdmpSection } from './PdmpSection';
+import { SigningTerms } from './SigningTerms';
+import { SignStep } from './SignStep';
+import '../signing.css';
+
+interface ReviewScreenProps {
+  request: ListedPrescription;
+  act: Act;
+}
+
+/** A patient's waiting requests, for their prescriber: first the review, then the signing. */
+export function ReviewScreen({ request, act }: ReviewScreenProps): ReactNode {
+  const query = useReview(request.id);
+  const review = query.data;
+  const { today } = useClock();
+  const marks = useReadyMarks(review);
+  const factor = useSecondFactor({ requirePassword: review?.connection === 'live' });
+  const [signing, setSigning] = useState<{ ready: ReadyItem[]; review: Review; sending: boolean } | null>(null);
+  const [interrupted, setInterrupted] = useState(false);
+  const [sheet, setSheet] = useState<{ action: SheetAction; id: string } | null>(null);
+
+  if (signing && !signing.sending && review && !marksHold(signing.ready, review)) {
+    setSigning(null);
+    setInterrupted(true);
+  }
+
+  function beginSigning(): void {
+    const ready = marks.collect();
+    if (!ready || !review) return;
+    setInterrupted(false);
+    setSigning({ ready, review, sending: false });
+    if (!factor.blocked && factor.biometric?.state === 'waiting') void factor.biometric.check();
+  }
+
+  const unavailable = query.isError || query.fetchStatus === 'paused';
+  const banner = (
+    <PatientBanner
+      patient={review?.summary.patient ?? request.patient}
+      allergies={query.isError ? null : (review?.summary ?? (unavailable ? null : undefined))}
+      today={today}
+    />
+  );
+  if (signing) {
+    return (
+      <SignStep
+        {...{ ...signing, factor, banner, act }}
+        onSending={(sending) => setSigning((step) => step && { ...step, sending })}
+        onBack={() => setSigning(null)}
+      />
+    );
+  }
+
+  const items = review?.items ?? [];
+  const several = items.length > 1;
+  const inSheet = items.find(({ prescription }) => prescription.id === sheet?.id)?.prescription;
+  const blocked = unavailable || items.every(({ blockers }) => blockers.length > 0);
+  return (
+    <Page
+      key="review"
+      title={several ? `Review ${items.length} requests` : 'Review request'}
+      actions={
+        <Button kind="quiet" to={`patient/${request.patient.id}`}>
+          Chart
+        </Button>
+      }
+      pinned={banner}
+      footer={
+        <>
+          {items.length === 1 && <Button onClick={() => setSheet({ action: 'reject', id: request.id })}>Reject</Button>}
+          <Button kind="primary" needsConnection disabled={blocked} onClick={beginSigning}>
+            {several && marks.count > 0 ? `Approve ${marks.count} of ${items.length}` : 'Approve'}
+          </Button>
+        </>
+      }
+    >
+      <QueryView query={query} what="the request and the patient’s allergies">
+        {(loaded) => (
+          <>
+            {query.isError && (
+              <Callout tone="danger" title={ALLERGIES_UNAVAILABLE}>
+                Nothing can be signed until they load.
+              </Callout>
+            )}
+            {interrupted && (
+              <Callout alert tone="caution" title={CHANGED_IN_REVIEW}>
+                Check the prescription, the patient and the allergies again before you sign.
+              </Callout>
+            )}
+            <Blockers review={loaded} />
+            {loaded.items.map((item, index) => (
+              <ItemSection
+                key={item.prescription.id}
+                place={several ? `${index + 1} of ${items.length}` : undefined}
+                onAction={(action) => setSheet({ action, id: item.prescription.id })}
+                {...{ item, marks }}
+              />
+            ))}
+            <ChartFacts review={loaded} />
+            <SupplyTimeline patientId={loaded.summary.patient.id} />
+            <PdmpSection review={loaded} />
+            <Section padded title="Signing"><SigningTerms review={loaded} /></Section>
+          </>
+        )}
+      </QueryView>
+      {sheet && inSheet && <RequestSheet action={sheet.action} prescription={inSheet} act={act} onClose={() => setSheet(null)} />}
+    </Page>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { formatDate } from '../../../models/common/formats';
+import { formatAddress } from '../../../models/patients/demographics';
+import { fullName } from '../../../models/patients/names';
+import { LEGAL_STATEMENT } from '../../../models/prescriptions/signedContent';
+import type { Review } from '../../../models/prescriptions/views';
+
+/** The rest of what 21 CFR 1311.120(b)(9) puts before a signer. `deaNumber` is the one chosen from several. */
+export function SigningTerms({ review, deaNumber }: { review: Review; deaNumber?: string }): ReactNode {
+  const { summary, prescriber, issue_date, dea_numbers } = review;
+  const registrations = deaNumber ?? dea_numbers.map(({ dea_number }) => dea_number).join(' or ');
+  return (
+<><dl className="signing-terms">
+      <dt>Issue date</dt>
+      <dd>{formatDate(issue_date)}</dd>
+      <dt>Patient</dt>
+      <dd>
+        {fullName(summary.patient)}, {formatAddress(summary.patient) ?? 'address not recorded'}
+      </dd>
+      <dt>Prescriber</dt>
+      <dd>
+        {prescriber.full_name}, <span className="nowrap">DEA {registrations || 'not recorded'}</span>, {formatAddress(prescriber)}
+      </dd>
+    </dl><p className="legal-statement">{LEGAL_STATEMENT}</p></>
+  );
+}
