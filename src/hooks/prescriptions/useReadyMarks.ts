@@ -1,5 +1,10 @@
 import { useState } from 'react';
-import { overridesFor, type ReadyItem, readyMarkOf, type Reasons } from '../../models/prescriptions/readyMark';
+import {
+  overridesFor,
+  type ReadyItem,
+  readyMarkOf,
+  type Reasons,
+} from '../../models/prescriptions/readyMark';
 import type { Review, ReviewItem } from '../../models/prescriptions/views';
 import { haptic } from '../core/deviceActions';
 
@@ -23,12 +28,18 @@ export function useReadyMarks(review: Review | undefined): ReadyMarks {
 
   const markOf = (item: ReviewItem): string => (review ? readyMarkOf(item, review) : '');
   const signable = review?.items.filter(({ blockers }) => blockers.length === 0) ?? [];
-  const chosen = review?.items.length === 1 ? signable : signable.filter((item) => marks.includes(markOf(item)));
+  const chosen =
+    review?.items.length === 1 ? signable : signable.filter((item) => marks.includes(markOf(item)));
 
   function collect(): ReadyItem[] | null {
     const wanting = chosen.length === 0 ? signable[0] : chosen.find((item) => !overridesFor(item, reasons));
     setStoppedAt(wanting ? { id: wanting.prescription.id } : null);
-    if (!wanting) return chosen.map((item) => ({ ...item, overrides: overridesFor(item, reasons) ?? [], mark: markOf(item) }));
+    if (!wanting)
+      return chosen.map((item) => ({
+        ...item,
+        overrides: overridesFor(item, reasons) ?? [],
+        mark: markOf(item),
+      }));
     haptic('warning');
     return null;
   }
@@ -36,7 +47,8 @@ export function useReadyMarks(review: Review | undefined): ReadyMarks {
   return {
     count: chosen.length,
     isReady: (item) => chosen.includes(item),
-    setReady: (item, ready) => setMarks([...marks.filter((mark) => mark !== markOf(item)), ...(ready ? [markOf(item)] : [])]),
+    setReady: (item, ready) =>
+      setMarks([...marks.filter((mark) => mark !== markOf(item)), ...(ready ? [markOf(item)] : [])]),
     reasons,
     setReason: (key, reason) => setReasons({ ...reasons, [key]: reason }),
     stoppedAt,

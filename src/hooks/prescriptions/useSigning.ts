@@ -14,7 +14,11 @@ interface Signing {
 }
 
 /** Passes two factors once, then approves each ready prescription with the proof. */
-export function useSigning(ready: ReadyItem[], factor: SecondFactor, dea_number: string | undefined): Signing {
+export function useSigning(
+  ready: ReadyItem[],
+  factor: SecondFactor,
+  dea_number: string | undefined,
+): Signing {
   const [held, setHeld] = useState<string>();
   const signed = useRef(new Set<string>());
 
@@ -31,7 +35,9 @@ export function useSigning(ready: ReadyItem[], factor: SecondFactor, dea_number:
     const prescriptions = ready.map(({ prescription: { id, version }, digest }) => ({ id, version, digest }));
     let proof = held;
     try {
-      proof ??= (await factor.submit((factors) => call(stepUp, { body: { ...factors, prescriptions, dea_number } })))?.proof;
+      proof ??= (
+        await factor.submit((factors) => call(stepUp, { body: { ...factors, prescriptions, dea_number } }))
+      )?.proof;
       if (!proof) return false;
       await approveAll(proof);
     } catch (error) {

@@ -35,7 +35,6 @@ export function RequestPage(): ReactNode {
 
   // The first of several approvals ends the pending state, but the screen must stay for the rest.
   if (request && (toSign || visit === 'acting')) {
-    
     return <ReviewScreen request={request} act={act} />;
   }
   if (tracking.data) return <TrackerScreen query={tracking} tracking={tracking.data} visit={visit} />;

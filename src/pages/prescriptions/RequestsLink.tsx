@@ -10,18 +10,20 @@ import { formatCount } from '../../models/common/formats';
 export function RequestsLink(): ReactNode {
   const count = useProblemCount();
   return (
-    <Section><List>
-      <Row
-        to="requests"
-        icon={receiptOutline}
-        title="Requests"
-        detail="Where each prescription is"
-        end={
-          count ? (
-            <Chip tone="danger">{formatCount(count, 'needs attention', 'need attention')}</Chip>
-          ) : undefined
-        }
-      />
-    </List></Section>
+    <Section>
+      <List>
+        <Row
+          to="requests"
+          icon={receiptOutline}
+          title="Requests"
+          detail="Where each prescription is"
+          end={
+            count ? (
+              <Chip tone="danger">{formatCount(count, 'needs attention', 'need attention')}</Chip>
+            ) : undefined
+          }
+        />
+      </List>
+    </Section>
   );
 }

@@ -1,7 +1,11 @@
 import type { ScreenRoute } from '../../models/common/screens';
 
 export const prescriptionsRoutes: ScreenRoute[] = [
-  { path: '/approvals', access: 'provider', load: async () => (await import('./ApprovalsPage')).ApprovalsPage },
+  {
+    path: '/approvals',
+    access: 'provider',
+    load: async () => (await import('./ApprovalsPage')).ApprovalsPage,
+  },
   { path: 'requests', load: async () => (await import('./RequestsPage')).RequestsPage },
   { path: 'request/:id', load: async () => (await import('./RequestPage')).RequestPage },
 ];

@@ -17,9 +17,16 @@ function remedyFor(code: Blocker['code'], review: Review): ReactNode {
 
 /** What stops signing. One that holds for several of the requests is said once. */
 export function Blockers({ review }: { review: Review }): ReactNode {
-  const distinct = new Map(review.items.flatMap(({ blockers }) => blockers.map((blocker) => [JSON.stringify(blocker), blocker])));
+  const distinct = new Map(
+    review.items.flatMap(({ blockers }) => blockers.map((blocker) => [JSON.stringify(blocker), blocker])),
+  );
   return [...distinct].map(([key, { code, title, details }]) => (
-    <Callout key={key} tone={code === 'patient_deceased' ? 'danger' : 'caution'} title={title} action={remedyFor(code, review)}>
+    <Callout
+      key={key}
+      tone={code === 'patient_deceased' ? 'danger' : 'caution'}
+      title={title}
+      action={remedyFor(code, review)}
+    >
       {details.length > 0 && details.map((detail) => <p key={detail}>{detail}</p>)}
     </Callout>
   ));

@@ -10,7 +10,17 @@ import { formatCount, formatDate, formatNumber } from '../../../models/common/fo
 import { drugDescription } from '../../../models/prescriptions/prescription';
 import { type Review, SIMILAR_DAYS } from '../../../models/prescriptions/views';
 
-function Items({ title, items, none, hint }: { title: string; items: ClinicalItem[]; none: string; hint?: string }): ReactNode {
+function Items({
+  title,
+  items,
+  none,
+  hint,
+}: {
+  title: string;
+  items: ClinicalItem[];
+  none: string;
+  hint?: string;
+}): ReactNode {
   return (
     <Section title={title}>
       {items.length === 0 ? (
@@ -30,13 +40,23 @@ function Items({ title, items, none, hint }: { title: string; items: ClinicalIte
 export function ChartFacts({ review: { summary, items } }: { review: Review }): ReactNode {
   const { date } = useClock();
   const statement = summary.allergy_statement;
-  const source = statement && [statement.recorded_by_name ?? statement.source, !statement.undated && date(statement.recorded_at)];
-  const similar = [...new Map(items.flatMap((item) => item.similar.map((other) => [other.id, other]))).values()];
+  const source = statement && [
+    statement.recorded_by_name ?? statement.source,
+    !statement.undated && date(statement.recorded_at),
+  ];
+  const similar = [
+    ...new Map(items.flatMap((item) => item.similar.map((other) => [other.id, other]))).values(),
+  ];
   const similarTitle = `Similar prescriptions in the last ${SIMILAR_DAYS} days`;
 
   return (
     <>
-      <Items title="Allergies" items={summary.allergies} none={describeAllergies(summary)} hint={source?.filter(Boolean).join(', ')} />
+      <Items
+        title="Allergies"
+        items={summary.allergies}
+        none={describeAllergies(summary)}
+        hint={source?.filter(Boolean).join(', ')}
+      />
       <Items title="Active medications" items={summary.medications} none="None on the list." />
       <Section title={similarTitle}>
         {similar.length === 0 ? (

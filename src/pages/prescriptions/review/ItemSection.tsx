@@ -42,7 +42,10 @@ export function ItemSection({ item, place, marks, onAction }: ItemSectionProps):
         <LastEdit prescription={prescription} />
         <TwoCopiesWarning prescription={prescription} />
         {prescription.failure_reason && (
-          <Callout tone={prescription.needs_attention ? 'danger' : 'caution'} title="An earlier version failed to send">
+          <Callout
+            tone={prescription.needs_attention ? 'danger' : 'caution'}
+            title="An earlier version failed to send"
+          >
             {prescription.failure_reason}
           </Callout>
         )}
@@ -53,7 +56,11 @@ export function ItemSection({ item, place, marks, onAction }: ItemSectionProps):
           <Field
             key={key}
             label={`Reason to sign despite: ${title}`}
-            error={stopped && ready && !marks.reasons[key]?.trim() ? 'Give a reason, or reject the request' : undefined}
+            error={
+              stopped && ready && !marks.reasons[key]?.trim()
+                ? 'Give a reason, or reject the request'
+                : undefined
+            }
           >
             {(control) => (
               <textarea

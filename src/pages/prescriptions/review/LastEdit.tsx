@@ -7,7 +7,11 @@ import { describeEdit } from '../../../models/prescriptions/edits';
 import type { Prescription } from '../../../models/prescriptions/prescription';
 
 /** The latest edit. A colleague's is a caution, and is announced when it comes during the review. */
-export function LastEdit({ prescription: { last_change, version } }: { prescription: Prescription }): ReactNode {
+export function LastEdit({
+  prescription: { last_change, version },
+}: {
+  prescription: Prescription;
+}): ReactNode {
   const { me } = useViewer();
   const { dateTime } = useClock();
   const nameOf = useNameOf();
@@ -16,7 +20,12 @@ export function LastEdit({ prescription: { last_change, version } }: { prescript
   const own = last_change.by === me.id;
   const editor = own ? 'you' : (nameOf(last_change.by) ?? 'a colleague');
   return (
-    <Callout key={version} alert={!own} tone={own ? 'neutral' : 'caution'} title={`Changed by ${editor}, ${dateTime(last_change.at)}`}>
+    <Callout
+      key={version}
+      alert={!own}
+      tone={own ? 'neutral' : 'caution'}
+      title={`Changed by ${editor}, ${dateTime(last_change.at)}`}
+    >
       <ul>
         {lines.map((line) => (
           <li key={line}>{line}</li>

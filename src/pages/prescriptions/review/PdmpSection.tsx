@@ -15,7 +15,12 @@ export function PdmpActions({ review: { pdmp, summary } }: { review: Review }): 
           Open the database
         </a>
       )}
-      <Button small needsConnection busy={record.isPending} onClick={() => record.mutate({ body: { patient_id: summary.patient.id } })}>
+      <Button
+        small
+        needsConnection
+        busy={record.isPending}
+        onClick={() => record.mutate({ body: { patient_id: summary.patient.id } })}
+      >
         I have checked it
       </Button>
     </>

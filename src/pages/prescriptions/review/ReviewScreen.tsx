@@ -36,7 +36,9 @@ export function ReviewScreen({ request, act }: ReviewScreenProps): ReactNode {
   const { today } = useClock();
   const marks = useReadyMarks(review);
   const factor = useSecondFactor({ requirePassword: review?.connection === 'live' });
-  const [signing, setSigning] = useState<{ ready: ReadyItem[]; review: Review; sending: boolean } | null>(null);
+  const [signing, setSigning] = useState<{ ready: ReadyItem[]; review: Review; sending: boolean } | null>(
+    null,
+  );
   const [interrupted, setInterrupted] = useState(false);
   const [sheet, setSheet] = useState<{ action: SheetAction; id: string } | null>(null);
 
@@ -66,6 +68,10 @@ export function ReviewScreen({ request, act }: ReviewScreenProps): ReactNode {
       <SignStep
         {...{ ...signing, factor, banner, act }}
         onSending={(sending) => setSigning((step) => step && { ...step, sending })}
+        // Once the opened request is signed, its tracker takes this screen's place.
+        onSigned={() =>
+          signing.ready.some(({ prescription }) => prescription.id === request.id) || setSigning(null)
+        }
         onBack={() => setSigning(null)}
       />
     );
@@ -87,7 +93,9 @@ export function ReviewScreen({ request, act }: ReviewScreenProps): ReactNode {
       pinned={banner}
       footer={
         <>
-          {items.length === 1 && <Button onClick={() => setSheet({ action: 'reject', id: request.id })}>Reject</Button>}
+          {items.length === 1 && (
+            <Button onClick={() => setSheet({ action: 'reject', id: request.id })}>Reject</Button>
+          )}
           <Button kind="primary" needsConnection disabled={blocked} onClick={beginSigning}>
             {several && marks.count > 0 ? `Approve ${marks.count} of ${items.length}` : 'Approve'}
           </Button>
@@ -119,11 +127,15 @@ export function ReviewScreen({ request, act }: ReviewScreenProps): ReactNode {
             <ChartFacts review={loaded} />
             <SupplyTimeline patientId={loaded.summary.patient.id} />
             <PdmpSection review={loaded} />
-            <Section padded title="Signing"><SigningTerms review={loaded} /></Section>
+            <Section padded title="Signing">
+              <SigningTerms review={loaded} />
+            </Section>
           </>
         )}
       </QueryView>
-      {sheet && inSheet && <RequestSheet action={sheet.action} prescription={inSheet} act={act} onClose={() => setSheet(null)} />}
+      {sheet && inSheet && (
+        <RequestSheet action={sheet.action} prescription={inSheet} act={act} onClose={() => setSheet(null)} />
+      )}
     </Page>
   );
 }

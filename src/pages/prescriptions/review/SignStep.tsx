@@ -33,13 +33,26 @@ interface SignStepProps {
   banner: ReactNode;
   act: Act;
   onSending: (sending: boolean) => void;
+  onSigned: () => void;
   onBack: () => void;
 }
 
 /** The two-factor prompt, on one screen with what is being signed and the legal statement. */
-export function SignStep({ ready, review, sending, factor, banner, act, onSending, onBack }: SignStepProps): ReactNode {
+export function SignStep({
+  ready,
+  review,
+  sending,
+  factor,
+  banner,
+  act,
+  onSending,
+  onSigned,
+  onBack,
+}: SignStepProps): ReactNode {
   const { dea_numbers } = review;
-  const [deaNumber, setDeaNumber] = useState(dea_numbers.length === 1 ? dea_numbers[0]?.dea_number : undefined);
+  const [deaNumber, setDeaNumber] = useState(
+    dea_numbers.length === 1 ? dea_numbers[0]?.dea_number : undefined,
+  );
   const [refusal, setRefusal] = useState<{ message: string; field?: boolean }>();
   const { sign, holdsProof } = useSigning(ready, factor, deaNumber);
   const formId = useId();
@@ -57,7 +70,10 @@ export function SignStep({ ready, review, sending, factor, banner, act, onSendin
     setRefusal(undefined);
     onSending(true);
     try {
-      if (await act(sign)) return toast(`${formatCount(ready.length, 'prescription')} signed`);
+      if (await act(sign)) {
+        toast(`${formatCount(ready.length, 'prescription')} signed`);
+        return onSigned();
+      }
     } catch (error) {
       // After a conflict this step gives way to the refreshed request, and its own message would go with it.
       if (error instanceof AppError && error.status === 409) toastError(error);
@@ -78,7 +94,14 @@ export function SignStep({ ready, review, sending, factor, banner, act, onSendin
       footer={
         <>
           {refusal && !refusal.field && <Callout alert tone="danger" title={refusal.message} />}
-          <Button kind="primary" type="submit" form={formId} needsConnection busy={sending} disabled={factor.blocked}>
+          <Button
+            kind="primary"
+            type="submit"
+            form={formId}
+            needsConnection
+            busy={sending}
+            disabled={factor.blocked}
+          >
             {CONFIRMATION}
           </Button>
         </>
@@ -100,7 +123,10 @@ export function SignStep({ ready, review, sending, factor, banner, act, onSendin
             {() => (
               <Choices
                 label="DEA registration"
-                options={dea_numbers.map(({ dea_number, state }) => ({ value: dea_number, label: `${dea_number} (${state})` }))}
+                options={dea_numbers.map(({ dea_number, state }) => ({
+                  value: dea_number,
+                  label: `${dea_number} (${state})`,
+                }))}
                 value={deaNumber}
                 disabled={holdsProof}
                 onChange={setDeaNumber}
@@ -109,7 +135,7 @@ export function SignStep({ ready, review, sending, factor, banner, act, onSendin
           </Field>
         )}
         <SigningTerms review={review} deaNumber={deaNumber} />
-        
+
         {holdsProof ? (
           <Callout tone="accent" title="Your identity is confirmed">
             Confirm again to finish signing.

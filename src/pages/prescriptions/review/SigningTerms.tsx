@@ -10,17 +10,21 @@ export function SigningTerms({ review, deaNumber }: { review: Review; deaNumber?
   const { summary, prescriber, issue_date, dea_numbers } = review;
   const registrations = deaNumber ?? dea_numbers.map(({ dea_number }) => dea_number).join(' or ');
   return (
-<><dl className="signing-terms">
-      <dt>Issue date</dt>
-      <dd>{formatDate(issue_date)}</dd>
-      <dt>Patient</dt>
-      <dd>
-        {fullName(summary.patient)}, {formatAddress(summary.patient) ?? 'address not recorded'}
-      </dd>
-      <dt>Prescriber</dt>
-      <dd>
-        {prescriber.full_name}, <span className="nowrap">DEA {registrations || 'not recorded'}</span>, {formatAddress(prescriber)}
-      </dd>
-    </dl><p className="legal-statement">{LEGAL_STATEMENT}</p></>
+    <>
+      <dl className="signing-terms">
+        <dt>Issue date</dt>
+        <dd>{formatDate(issue_date)}</dd>
+        <dt>Patient</dt>
+        <dd>
+          {fullName(summary.patient)}, {formatAddress(summary.patient) ?? 'address not recorded'}
+        </dd>
+        <dt>Prescriber</dt>
+        <dd>
+          {prescriber.full_name}, <span className="nowrap">DEA {registrations || 'not recorded'}</span>,{' '}
+          {formatAddress(prescriber)}
+        </dd>
+      </dl>
+      <p className="legal-statement">{LEGAL_STATEMENT}</p>
+    </>
   );
 }

@@ -1,0 +1,40 @@
+import type { Finding } from '../../../src/models/operations/check';
+import { pharmacyConnection, type PharmacySettings } from './settings';
+
+/** Whether the network answers at all. It sends no message, so it cannot prove that the token is right. */
+export async function probePharmacy({ settings }: { settings: PharmacySettings }): Promise<Finding> {
+  const connection = pharmacyConnection(settings);
+  if (!settings.PHARMACY_URL)
+    return { state: 'off', detail: 'No connection. Signed prescriptions are printed.' };
+  if (connection === 'none') {
+    return {
+      state: 'warning',
+      detail: 'PHARMACY_URL is set, but nothing is sent to it.',
+      remedy:
+        'Record the audit in PHARMACY_CERTIFICATION, or set PHARMACY_SIMULATED for a simulator on this machine.',
+    };
+  }
+  const signal = AbortSignal.timeout(settings.PHARMACY_TIMEOUT_MS);
+  const response = await fetch(settings.PHARMACY_URL, { method: 'HEAD', redirect: 'manual', signal }).catch(
+    () => null,
+  );
+  if (!response) {
+    return {
+      state: 'failed',
+      detail: 'The pharmacy network cannot be reached.',
+      remedy: 'Check PHARMACY_URL and its certificate.',
+    };
+  }
+  if (!settings.PHARMACY_REPLY_TOKEN) {
+    return {
+      state: 'warning',
+      detail: 'Later confirmations and errors from pharmacies are refused.',
+      remedy: 'Set PHARMACY_REPLY_TOKEN, and give it to the network.',
+    };
+  }
+  return {
+    state: 'ok',
+    detail:
+      connection === 'live' ? 'The network answers.' : 'The simulator answers. No real pharmacy is reached.',
+  };
+}
