@@ -11,6 +11,7 @@ export async function openTab(page: Page, name: string): Promise<void> {
 }
 
 async function settle(page: Page): Promise<void> {
+  await expect(page.locator('h1:visible').first()).toBeVisible();
   await expect(page.locator('.skeleton:visible, .ion-page-invisible')).toHaveCount(0);
 }
 

@@ -4,6 +4,7 @@ import { auditRoutes } from '../audit/routes';
 import { drugsRoutes } from '../drugs/routes';
 import { importsRoutes } from '../imports/routes';
 import { messagesRoutes } from '../messages/routes';
+import { operationsRoutes } from '../operations/routes';
 import { patientsRoutes } from '../patients/routes';
 import { pharmaciesRoutes } from '../pharmacies/routes';
 import { prescriptionsRoutes } from '../prescriptions/routes';
@@ -23,4 +24,5 @@ export const ROUTES: ScreenRoute[] = [
   ...drugsRoutes,
   ...auditRoutes,
   ...importsRoutes,
+  ...operationsRoutes,
 ];
