@@ -136,12 +136,14 @@ export function isAsNeeded(directions: string): boolean {
   return AS_NEEDED.test(normalised(directions));
 }
 
-/** Directions that name their own end: a taper, "for 5 days", a dose before a procedure. */
+const DURATION = /\b(?:for|x) ?(?:up to )?(\d+) (day|week|dose)/;
+const OWN_END = /\btaper|then stop|\b(?:before|prior to) (?:\w+ )?(?:procedure|surgery|flight|mri|scan)/;
+
+/** Directions that name their own end: a taper, "for 5 days", a dose before a procedure. "For 30 days" is how many write a month. */
 export function isOneOffCourse(directions: string): boolean {
   const text = normalised(directions);
-  return /\b(?:for|x) ?(?:up to )?\d+ (?:day|week|dose)|\btaper|then stop|\b(?:before|prior to) (?:\w+ )?(?:procedure|surgery|flight|mri|scan)/.test(
-    text,
-  );
+  const [, count, unit] = DURATION.exec(text) ?? [];
+  return OWN_END.test(text) || Number(count) < (unit === 'week' ? 4 : 28);
 }
 
 /** Reads the daily amount from English or Latin directions. Null when it cannot be sure. */

@@ -1,0 +1,130 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { identify, isSimilar, practiceDrugProblems, treatmentKey } from './identify';
+import { searchDrugs, strengthsFor } from './search';
+import { readStrength, strengthKey } from './strength';
+import { INGREDIENTS } from './table/ingredients';
+import { PRODUCTS } from './table/products';
+
+describe('the drug sets the schedule', () => {
+  test.each([
+    ['ADDERALL XR', 'II', 'amphetamine'],
+    ['adderallxr', 'II', 'amphetamine'],
+    ['mixed amphetamine salts ER', 'II', 'amphetamine'],
+    ['dextroamphetamine-amphetamine', 'II', 'amphetamine'],
+    ['Methylphenidate HCl ER (OROS)', 'II', 'methylphenidate'],
+    ['MPH LA', 'II', 'methylphenidate'],
+    ['lisdexamfetamine dimesylate', 'II', 'lisdexamfetamine'],
+    ['oxyCODONE HCl IR', 'II', 'oxycodone'],
+    ['Oxycodone5mg', 'II', 'oxycodone'],
+    ['oxy/APAP', 'II', 'oxycodone'],
+    ['Hydrocodone bitartrate-APAP', 'II', 'hydrocodone'],
+    ['HC/APAP', 'II', 'hydrocodone'],
+    ['MSO4', 'II', 'morphine'],
+    ['MS Contin', 'II', 'morphine'],
+    ['codeine sulfate', 'II', 'codeine'],
+    ['Tylenol #3', 'III', 'codeine'],
+    ['Fioricet with Codeine', 'III', 'codeine'],
+    ['bup/nx', 'III', 'buprenorphine'],
+    ['testosterone cypionate', 'III', 'testosterone'],
+    ['zolpidem tartrate CR', 'IV', 'zolpidem'],
+    ['Xanax®', 'IV', 'alprazolam'],
+    ['promethazine w/ codeine', 'V', 'codeine'],
+    ['Lomotil', 'V', 'diphenoxylate'],
+  ])('%s is schedule %s', (drug_name, schedule, ingredient) => {
+    expect(identify({ drug_name })).toMatchObject({ schedule, ingredient, verified: true });
+  });
+
+  test.each([
+    ['dronabinol', 'capsule', 'III'],
+    ['dronabinol', 'oral solution', 'II'],
+    ['dronabinol', '', 'II'],
+    ['acetaminophen/codeine', 'tab', 'III'],
+    ['acetaminophen/codeine', 'elixir', 'V'],
+  ])('%s as "%s" is schedule %s', (drug_name, dosage_form, schedule) => {
+    expect(identify({ drug_name, dosage_form }).schedule).toBe(schedule);
+  });
+
+  test('a misspelt name keeps its schedule and is marked unverified', () => {
+    expect(identify({ drug_name: 'Aderall' })).toMatchObject({ schedule: 'II', verified: false });
+  });
+
+  test.each(['apomorphine', 'clonidine', 'oxybutynin', 'Toradol', 'Tylenol', 'lithium', 'Inderal', 'methazolamide', 'oxytocin', 'Zestril'])(
+    '%s is not taken for a controlled drug',
+    (drug_name) => expect(identify({ drug_name })).toMatchObject({ schedule: null, verified: false }),
+  );
+
+  test('every product is recognised as itself, and each strength has one amount for each ingredient', () => {
+    for (const product of PRODUCTS) {
+      const ingredients = product.generic.split('/');
+      expect(ingredients.filter((name) => !INGREDIENTS.has(name))).toEqual([]);
+      for (const strength of product.strengths) {
+        const drug = identify({ drug_name: product.name, dosage_form: product.dosage_form, strength });
+        expect(drug.products, `${product.name} ${strength}`).toContain(product);
+        expect(drug.schedule).toBe(product.schedule);
+        const expected = product.generic === 'amphetamine/dextroamphetamine' ? 1 : ingredients.length;
+        if (!strength.includes('%')) expect(readStrength(strength)?.amounts, strength).toHaveLength(expected);
+      }
+    }
+  });
+
+  test('no text makes it fail, and words around a name do not hide it', () => {
+    fc.assert(
+      fc.property(fc.string({ unit: 'binary', maxLength: 60 }), fc.constantFrom('Concerta', 'oxycodone', 'Vyvanse'), (noise, name) => {
+        expect(identify({ drug_name: `${noise} ${name}`, strength: noise, dosage_form: noise }).schedule).toBe('II');
+      }),
+      { seed: 17 },
+    );
+  });
+});
+
+describe('a practice’s own list', () => {
+  const entry = { ingredients: null, drug_class: null };
+
+  test('a stricter schedule for an ingredient covers its brands and combinations', () => {
+    const list = [{ ...entry, name: 'tramadol', schedule: 'II' as const }];
+    expect(identify({ drug_name: 'Ultracet' }, list).schedule).toBe('II');
+    expect(identify({ drug_name: 'Xanax' }, list).schedule).toBe('IV');
+  });
+
+  test('an added drug is verified, and checked by its ingredients', () => {
+    const list = [
+      { ...entry, name: 'gabapentin', schedule: 'V' as const },
+      { ...entry, name: 'Newbrand', schedule: 'II' as const, ingredients: 'oxycodone HCl' },
+    ];
+    expect(identify({ drug_name: 'Neurontin' }, list)).toMatchObject({ schedule: 'V', verified: true });
+    expect(identify({ drug_name: 'Newbrand ER' }, list)).toMatchObject({ ingredient: 'oxycodone', classes: ['opioid'] });
+  });
+
+  test('it cannot loosen a federal schedule', () => {
+    expect(practiceDrugProblems({ name: 'Adderall', schedule: 'IV' })).toHaveProperty('schedule');
+    expect(practiceDrugProblems({ name: 'Lyrica', schedule: 'IV' })).toEqual({});
+  });
+});
+
+test('search finds a drug by brand or generic, its own name first', () => {
+  const names = (query: string) => searchDrugs(query).map(({ name }) => name);
+  expect(names('conc')[0]).toBe('Concerta');
+  expect(names('alpraz')[0]).toBe('alprazolam');
+  expect(names('alpraz')).toContain('Xanax');
+  expect(names('methylphenidate er 54')).toEqual(['methylphenidate', 'Concerta', 'Relexxii']);
+  expect(names('aderall')).toContain('Adderall XR');
+  expect(names('lisinopril')).toEqual([]);
+  expect(strengthsFor({ drug_name: 'Concerta' }, [])).toEqual(['18 mg', '27 mg', '36 mg', '54 mg']);
+});
+
+test('a brand and its generic are one treatment; a slow-release drug and its booster are two', () => {
+  const key = (drug_name: string, dosage_form: string) => treatmentKey(identify({ drug_name, dosage_form }));
+  expect(key('Concerta', 'tablet')).toBe(key('methylphenidate ER', 'tablet'));
+  expect(key('Adderall XR', 'capsule')).not.toBe(key('Adderall', 'tablet'));
+  expect(isSimilar({ drug_name: 'Xanax' }, { drug_name: 'Ativan' })).toBe(true);
+  expect(isSimilar({ drug_name: 'Norco' }, { drug_name: 'Fioricet' })).toBe(false);
+});
+
+test('one strength is the same however it is written', () => {
+  expect(strengthKey('Acetaminophen 325 MG / Hydrocodone 5 MG Oral Tablet')).toBe(strengthKey('5-325mg'));
+  expect(strengthKey('5/325')).toBe(strengthKey('5 mg/325 mg'));
+  expect(strengthKey('10 mg/5 mL')).toBe(strengthKey('2 MG/ML'));
+  expect(strengthKey('0.025 MG/HR')).toBe(strengthKey('25 mcg/hour'));
+  expect(strengthKey('5 mg')).not.toBe(strengthKey('5 mg/mL'));
+});
