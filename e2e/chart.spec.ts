@@ -209,3 +209,20 @@ test("case 11: a slow reply for one patient never shows on the next one's screen
   await expect(banner(page)).toContainText('RACER, Bea');
   await expect(screen(page)).not.toContainText('Abel');
 });
+
+test('a chart fits a 320 px screen with text at 200%', async ({ openAs, apiAs }) => {
+  const [patient] = (await (await apiAs('staff'))(listPatients, { query: { q: 'prescott' } })).items;
+  const page = await openAs('staff', `/patients/patient/${patient?.id}`, {
+    viewport: { width: 320, height: 640 },
+  });
+  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  for (const tab of ['Info', 'Medications', 'Vitals']) {
+    await openTab(page, tab);
+    await capture(page, `chart-large-${tab}`);
+    expect(await page.getByRole('tabpanel').evaluate((panel) => panel.scrollWidth)).toBeLessThanOrEqual(320);
+    await expect(banner(page).getByText('No known drug allergies')).toBeInViewport({ ratio: 1 });
+  }
+  await press(page, 'Record vitals');
+  await expect(page.getByRole('button', { name: 'Save' })).toBeInViewport();
+  await capture(page, 'chart-large-entry');
+});

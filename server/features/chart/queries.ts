@@ -11,7 +11,7 @@ const nameOf = (column: string): string =>
   `case when ${column} is not null then (select full_name from app_user where id = ${column}) end as ${column}_name`;
 
 const ITEM = sql.raw([...STORED, nameOf('recorded_by'), nameOf('ended_by')].join(', '));
-const ORDER = sql.raw('active desc, undated, recorded_at desc, id');
+const ORDER = sql.raw('active desc, undated, recorded_at desc, title, id');
 
 function inChart(patient_id: string): RawBuilder<boolean> {
   return sql`patient_id = any((select chart_ids(${patient_id}))::uuid[])`;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { isRetracted, type ClinicalItem } from '../../models/chart/clinicalItem';
-import { describeEnd, describeOrigin, endLabel } from '../../models/chart/itemText';
+import { describeEnd, describeOrigin, endLabel, type DateWriter } from '../../models/chart/itemText';
 import { formatReading } from '../../models/chart/vitals';
 import { Chip } from '../kit/Chip';
 import { classes } from '../kit/classes';
@@ -9,7 +9,7 @@ import './items.css';
 
 interface ItemRowProps {
   item: ClinicalItem;
-  timeZone: string;
+  dates: DateWriter;
   onOpen: (item: ClinicalItem) => void;
 }
 
@@ -17,9 +17,9 @@ interface ItemRowProps {
 const PREVIEW_LENGTH = 400;
 
 /** A clinical item with its date and source. */
-export function ItemRow({ item, timeZone, onOpen }: ItemRowProps): ReactNode {
+export function ItemRow({ item, dates, onOpen }: ItemRowProps): ReactNode {
   const isNote = item.kind === 'note';
-  const ended = describeEnd(item, timeZone);
+  const ended = describeEnd(item, dates);
   return (
     <Row
       className={classes(
@@ -36,7 +36,7 @@ export function ItemRow({ item, timeZone, onOpen }: ItemRowProps): ReactNode {
           {isNote ? item.detail.slice(0, PREVIEW_LENGTH) : item.detail}
         </div>
       )}
-      <div className="item-origin">{describeOrigin(item, timeZone)}</div>
+      <div className="item-origin">{describeOrigin(item, dates)}</div>
       {ended && <div className="item-origin">{ended}</div>}
     </Row>
   );

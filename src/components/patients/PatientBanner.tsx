@@ -53,8 +53,8 @@ export function PatientBanner({ patient, allergies, today }: PatientBannerProps)
       <p className="banner-facts">
         <span>
           <span className="banner-label">Born </span>
-          {formatDate(patient.date_of_birth)}
-          {!patient.deceased && ` (${formatAge(patient.date_of_birth, today)})`}
+          {formatDate(patient.date_of_birth)}{' '}
+          {!patient.deceased && <span className="nowrap">({formatAge(patient.date_of_birth, today)})</span>}
         </span>{' '}
         <span>{patient.sex === 'unknown' ? 'Sex unknown' : SEX_LABELS[patient.sex]}</span>{' '}
         <span>

@@ -1,4 +1,7 @@
+/* Like the header, the banner grows with large text only so far, or it would leave the chart no room. */
 .patient-banner {
+  --text-small: min(0.875rem, 5.4vw);
+  --text-caption: min(0.8125rem, 5vw);
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 2px;
@@ -13,7 +16,7 @@
   gap: 2px var(--space-2);
 }
 .banner-name h2 {
-  font-size: 1.25rem;
+  font-size: min(1.25rem, 7.2vw);
   font-weight: 700;
   line-height: 1.25;
 }

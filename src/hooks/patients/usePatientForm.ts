@@ -70,7 +70,7 @@ export function useEditPatientForm(
       if (!(error instanceof AppError) || error.code !== 'version_conflict') throw error;
       const stored = await call(getPatient, { params });
       const { values, changes } = rebaseForm(formValuesOf(opened), form.getValues(), formValuesOf(stored));
-      form.reset(values, { keepDefaultValues: true, keepSubmitCount: true });
+      for (const { field } of changes) form.setValue(field, values[field], { shouldDirty: true });
       setOpened(stored);
       setTheirs(changes);
       throw conflict(error.code, 'Not saved yet. Someone else changed this patient while you were editing.');

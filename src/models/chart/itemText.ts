@@ -1,15 +1,21 @@
-import { dateIn } from '../common/calendar';
-import { formatDate } from '../common/formats';
 import type { ClinicalItem, ItemKind } from './clinicalItem';
 
+/** How moments are written for this reader. */
+export interface DateWriter {
+  date: (at: string) => string;
+  dateTime: (at: string) => string;
+}
+
 /** `Mar 4, 2026 · Dana Lee`, or `Mar 4, 2026 · From FHIR import`. */
-export function describeOrigin(item: ClinicalItem, timeZone: string): string {
-  const when = item.undated ? 'Date not recorded' : formatDate(dateIn(item.recorded_at, timeZone));
+export function describeOrigin(item: ClinicalItem, dates: DateWriter): string {
+  // A vital sign may be taken several times in a day.
+  const write = item.kind === 'vital' ? dates.dateTime : dates.date;
+  const when = item.undated ? 'Date not recorded' : write(item.recorded_at);
   const where = item.source ? `From ${item.source}` : (item.recorded_by_name ?? 'Entered here');
   return `${when} · ${where}`;
 }
 
-export function stoppedLabel(kind: ItemKind): string {
+function stoppedLabel(kind: ItemKind): string {
   if (kind === 'medication') return 'Stopped';
   return kind === 'problem' ? 'Resolved' : 'Inactive';
 }
@@ -23,10 +29,10 @@ export function endLabel({ kind, end_reason }: ClinicalItem): string {
 }
 
 /** `Stopped Mar 4, 2026 by Dana Lee`; null when nobody recorded when it ended. */
-export function describeEnd(item: ClinicalItem, timeZone: string): string | null {
+export function describeEnd(item: ClinicalItem, dates: DateWriter): string | null {
   if (item.active || !item.ended_at) return null;
   const by = item.ended_by_name ? ` by ${item.ended_by_name}` : '';
-  return `${endLabel(item)} ${formatDate(dateIn(item.ended_at, timeZone))}${by}`;
+  return `${endLabel(item)} ${dates.date(item.ended_at)}${by}`;
 }
 
 export function searchWords(text: string): string[] {

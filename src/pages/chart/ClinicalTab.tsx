@@ -20,7 +20,7 @@ import './chart.css';
 const EntrySheet = lazy(async () => ({ default: (await import('./EntrySheet')).EntrySheet }));
 
 export function ClinicalTab({ chart, kind }: { chart: Chart; kind: ItemKind }): ReactNode {
-  const { timeZone } = useClock();
+  const clock = useClock();
   const [typed, setTyped] = useState('');
   const [opened, setOpened] = useState<ClinicalItem>();
   const [entry, setEntry] = useState<{ old?: ClinicalItem }>();
@@ -30,7 +30,7 @@ export function ClinicalTab({ chart, kind }: { chart: Chart; kind: ItemKind }): 
   const rows = (listed: ClinicalItem[]): ReactNode => (
     <List>
       {listed.map((item) => (
-        <ItemRow key={item.id} item={item} timeZone={timeZone} onOpen={setOpened} />
+        <ItemRow key={item.id} item={item} dates={clock} onOpen={setOpened} />
       ))}
     </List>
   );

@@ -59,9 +59,7 @@ export function ItemSheet(props: ItemSheetProps): ReactNode {
       <Facts>
         {reading && <Fact label="Reading">{reading}</Fact>}
         {item.kind !== 'note' && (
-          <Fact label="Status">
-            {item.active ? 'Active' : (describeEnd(item, clock.timeZone) ?? endLabel(item))}
-          </Fact>
+          <Fact label="Status">{item.active ? 'Active' : (describeEnd(item, clock) ?? endLabel(item))}</Fact>
         )}
         <Fact label="Recorded">{!item.undated && clock.dateTime(item.recorded_at)}</Fact>
         <Fact label="Source">{item.source ?? 'Entered here'}</Fact>

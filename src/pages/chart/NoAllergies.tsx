@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Actions, Button } from '../../components/kit/Button';
+import { Button } from '../../components/kit/Button';
 import { useItemActions } from '../../hooks/chart/useItemActions';
 import { STATEMENT_TITLES } from '../../models/chart/allergies';
 import type { Chart } from '../../models/chart/chart';
@@ -16,22 +16,17 @@ export function NoAllergies({ chart, rows }: NoAllergiesProps): ReactNode {
   if (chart.allergy_statement) return rows([chart.allergy_statement]);
   return (
     <div className="padded stack">
-      <p>
-        Nobody has recorded an answer yet. Ask the patient, then add each allergy or record that there are
-        none.
-      </p>
-      <Actions>
-        {(['all', 'drug'] as const).map((scope) => (
-          <Button
-            key={scope}
-            needsConnection
-            busy={actions.busy}
-            onClick={() => actions.recordNoAllergies(chart.patient.id, scope)}
-          >
-            {`Record ${STATEMENT_TITLES[scope].toLowerCase()}`}
-          </Button>
-        ))}
-      </Actions>
+      <p>Ask the patient, then add each allergy or record that there are none.</p>
+      {(['all', 'drug'] as const).map((scope) => (
+        <Button
+          key={scope}
+          needsConnection
+          busy={actions.busy}
+          onClick={() => actions.recordNoAllergies(chart.patient.id, scope)}
+        >
+          {`Record ${STATEMENT_TITLES[scope].toLowerCase()}`}
+        </Button>
+      ))}
     </div>
   );
 }

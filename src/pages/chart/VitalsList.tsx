@@ -33,7 +33,7 @@ export function VitalsList({ items, rows }: VitalsListProps): ReactNode {
                 {(latest && (formatReading(latest) ?? latest.detail)) ?? NOT_RECORDED}
               </>
             }
-            detail={latest && describeOrigin(latest, clock.timeZone)}
+            detail={latest && describeOrigin(latest, { ...clock, dateTime: clock.date })}
             end={<Sparkline points={points} />}
             onClick={() => setOpenTitle(title)}
           />

@@ -44,12 +44,7 @@ export function PatientFields({ form, existing, children }: PatientFieldsProps):
         <ChoiceField {...field('sex')} options={optionsOf(SEX_LABELS)} />
       </Section>
       <Section padded title="Contact" note="A controlled prescription needs the whole address.">
-        <TextField
-          {...field('phone')}
-          optional
-          type="tel"
-          hint="With its area code, and x45 for an extension"
-        />
+        <TextField {...field('phone')} optional type="tel" hint="For example, (212) 555-0123 x45" />
         <TextField {...field('address_line')} optional autoCapitalize="words" />
         <TextField {...field('city')} optional autoCapitalize="words" />
         <FieldRow>

@@ -14,6 +14,9 @@ import type { Patient } from '../../models/patients/patient';
 import { formatPhone, phoneLink } from '../../models/patients/phoneDisplay';
 import { AtAGlance } from '../chart/AtAGlance';
 import { PatientPharmacy } from '../pharmacies/PatientPharmacy';
+import { PatientPrescriptions } from '../prescriptions/PatientPrescriptions';
+import { Renewals } from '../requests/Renewals';
+import { PatientVisits } from '../schedule/PatientVisits';
 
 function Demographics({ patient }: { patient: Patient }): ReactNode {
   const { phone, phone_extension, deceased_on } = patient;
@@ -53,7 +56,10 @@ export function PatientInfo({
   return (
     <>
       <Demographics patient={patient} />
+      <Renewals patientId={patient.id} />
+      <PatientVisits patientId={patient.id} />
       <AtAGlance chart={chart} onShow={onShow} />
+      <PatientPrescriptions patientId={patient.id} />
       <PatientPharmacy patientId={patient.id} />
       <Section title="Record">
         <Facts>

@@ -2,15 +2,21 @@
   position: sticky;
   top: 0;
   z-index: 2;
-  border: solid var(--line);
-  border-width: 0 var(--sheet-edge) 1px;
+  border-bottom: 1px solid var(--line);
+  /* In a wide window the bar runs on to both edges, like the banner above it. */
+  margin-inline: calc(50% - 50cqw);
+  padding-inline: calc(50cqw - 50%);
+  background: var(--surface);
 }
 .chart-tabs .segments button {
-  padding-inline: 4px;
+  padding-inline: max(4px, 0.8em - 7.2px);
 }
-.patient-detail > .page-footer > .button {
-  flex: 1 1 auto;
-  padding-inline: var(--space-2);
+@container page (max-width: 40rem) {
+  .patient-detail > .page-footer > .button {
+    flex: 1 1 0;
+    padding-inline: var(--space-1);
+    font-size: min(var(--text-small), 5.4vw);
+  }
 }
 
 .call-link {
