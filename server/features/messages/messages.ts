@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import type { ParsedInputOf } from '../../../src/interfaces/contract/endpoint';
+import type { ParsedInputOf, ReplyOf } from '../../../src/interfaces/contract/endpoint';
 import type { listMessages } from '../../../src/interfaces/contract/messages';
 import { AppError, forbidden, found } from '../../../src/models/common/errors';
 import {
@@ -8,7 +8,6 @@ import {
   DELETE_WINDOW_MINUTES,
   type Message,
   type MessageInput,
-  type MessagePage,
 } from '../../../src/models/messages/message';
 import type { UserActor } from '../../db/actor';
 import type { UserTx } from '../../db/database';
@@ -112,13 +111,13 @@ async function selectPage(
   return (await page.execute(tx.db)).rows;
 }
 
-export async function pageOfMessages(tx: UserTx, thread_id: string, query: Query): Promise<MessagePage> {
+export async function pageOfMessages(tx: UserTx, thread_id: string, query: Query): Promise<ReplyOf<typeof listMessages>> {
   // The counter is read first, so the messages read next include everything up to it.
   const [row, rows] = await Promise.all([
-    tx.db.selectFrom('thread').select(['seq', 'patient_id']).where('id', '=', thread_id).executeTakeFirst(),
+    tx.db.selectFrom('thread').select(['seq', 'patient_id', NOW.as('server_time')]).where('id', '=', thread_id).executeTakeFirst(),
     selectPage(tx, thread_id, { ...query, limit: query.limit + 1 }),
   ]);
-  const { seq, patient_id } = found(row, 'Conversation');
+  const { seq, patient_id, server_time } = found(row, 'Conversation');
   if (patient_id)
     await tx.finish(audit(tx, { entity: 'thread', entity_id: thread_id, patient_id, action: 'view' }));
 
@@ -127,5 +126,5 @@ export async function pageOfMessages(tx: UserTx, thread_id: string, query: Query
   const last = query.after === undefined ? undefined : items.at(-1);
   const reached = last ? (last.deleted_seq ?? last.seq) : 0;
   const cursor = last && has_more ? reached : Math.max(seq, reached);
-  return { items: items.sort((a, b) => a.seq - b.seq), has_more, cursor };
+  return { items: items.sort((a, b) => a.seq - b.seq), has_more, cursor, server_time };
 }

@@ -63,7 +63,7 @@ export const listMessages = endpoint({
   query: z
     .object({ before: seq.optional(), after: seq.optional(), limit })
     .refine(({ before, after }) => before === undefined || after === undefined, 'Give before or after, not both'),
-  reply: messagePage,
+  reply: messagePage.extend({ server_time: instant }),
 });
 
 export const sendMessage = endpoint({

@@ -82,3 +82,8 @@ export function trimmed(timeline: Timeline, count: number): Timeline {
   if (settled <= count) return timeline;
   return { ...timeline, messages: timeline.messages.slice(settled - count), has_older: true };
 }
+
+/** What can be shown offline of a thread that was never opened. With its cursor at 0, none of it counts as read. */
+export function previewOf(last: Message | null): Timeline {
+  return { messages: last ? [last] : [], cursor: 0, has_older: (last?.seq ?? 0) > 1 };
+}

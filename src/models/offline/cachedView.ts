@@ -7,7 +7,7 @@ export const MAX_VIEWS_PER_REPORT = 200;
 export const cachedView = z.object({
   /** Becomes the audit event's id, so a repeated report adds nothing. */
   id,
-  entity: z.enum(['patient', 'prescription_request', 'thread']),
+  entity: z.enum(['patient', 'prescription', 'thread']),
   entity_id: id,
   patient_id: id,
   /** By the device's clock. */

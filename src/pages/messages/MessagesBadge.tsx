@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Count } from '../../components/kit/Chip';
+import { useUnreadCount } from '../../hooks/messages/useUnread';
 
 export function MessagesBadge(): ReactNode {
-  return <Count count={undefined} label="unread" />;
+  return <Count count={useUnreadCount()} label="unread" />;
 }

@@ -1,0 +1,50 @@
+import { useState, type ReactNode } from 'react';
+import type { User } from '../../models/accounts/user';
+import { foldName } from '../../models/patients/names';
+import { Avatar } from '../kit/Avatar';
+import { SearchBox } from '../kit/SearchBox';
+import { EmptyState } from '../kit/States';
+import './peoplePicker.css';
+
+const SEARCH_FROM = 8;
+
+interface PeoplePickerProps {
+  people: User[];
+  chosen: string[];
+  onChange: (chosen: string[]) => void;
+}
+
+export function PeoplePicker({ people, chosen, onChange }: PeoplePickerProps): ReactNode {
+  const [typed, setTyped] = useState('');
+  // Those already chosen stay in view, so that nobody is included unseen.
+  const shown = people.filter(({ id, full_name }) => chosen.includes(id) || foldName(full_name).includes(foldName(typed)));
+
+  return (
+    <div role="group" aria-label="People" data-field="member_ids">
+      {people.length >= SEARCH_FROM && (
+        <SearchBox label="Find a colleague" value={typed} onChange={setTyped} onKeyDown={(event) => event.key === 'Enter' && event.preventDefault()} />
+      )}
+      {shown.map(({ id, full_name, role }) => (
+        <label key={id} className="person-choice checkbox">
+          <Avatar name={full_name} />
+          <span>
+            <b>{full_name}</b>
+            <small>{role === 'provider' ? 'Provider' : 'Staff'}</small>
+          </span>
+          <input
+            type="checkbox"
+            checked={chosen.includes(id)}
+            onChange={({ target }) => onChange(target.checked ? [...chosen, id] : chosen.filter((each) => each !== id))}
+          />
+        </label>
+      ))}
+      {shown.length === 0 && (
+        <EmptyState
+          compact
+          title={typed ? 'Nobody has that name.' : 'There is nobody else to add.'}
+          hint={!typed && 'An administrator can invite colleagues in Settings.'}
+        />
+      )}
+    </div>
+  );
+}

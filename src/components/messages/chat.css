@@ -1,0 +1,115 @@
+.chat-scroller {
+  position: absolute;
+  inset: 0;
+  display: flex;
+  flex-direction: column-reverse;
+  overflow: hidden auto;
+  overflow-anchor: none;
+  overscroll-behavior: contain;
+  outline-offset: -2px;
+}
+.chat-content {
+  position: relative;
+  flex: none;
+  width: min(100%, var(--measure));
+  margin-inline: auto;
+  padding: var(--space-2) var(--space-3) var(--space-3);
+}
+.chat-older {
+  display: grid;
+  place-items: center;
+  min-height: var(--target);
+  color: var(--ink-soft);
+  font-size: var(--text-caption);
+  text-align: center;
+}
+.chat-jump {
+  position: absolute;
+  right: var(--space-3);
+  bottom: var(--space-3);
+  display: grid;
+  justify-items: center;
+}
+.chat-jump .count {
+  z-index: 1;
+  margin-bottom: -8px;
+}
+.chat-jump .icon-button {
+  border-radius: 50%;
+  background-color: var(--surface);
+  box-shadow: var(--shadow);
+}
+
+.page-footer:has(> .composer) {
+  padding-block: var(--space-2) calc(var(--space-2) + var(--page-safe-bottom));
+}
+.composer {
+  min-width: 0;
+  margin-inline: -12px -8px;
+}
+.composer-line {
+  display: flex;
+  align-items: flex-end;
+  gap: var(--space-1);
+}
+.composer textarea {
+  flex: 1;
+  min-width: 0;
+  min-height: var(--target);
+  max-height: 28vh;
+  margin-inline-end: 2px;
+  padding: 10px 14px;
+  border: 1px solid var(--line-strong);
+  border-radius: 22px;
+  background: var(--ground);
+  color: var(--ink);
+  font: inherit;
+  font-variant-numeric: normal;
+  line-height: 1.375;
+  outline-offset: -1px;
+  resize: none;
+}
+.composer-urgent textarea {
+  --focus: var(--caution);
+  border-color: var(--caution);
+}
+.composer textarea[aria-invalid='true'] {
+  --focus: var(--danger);
+  border-color: var(--danger);
+}
+.composer .icon-button {
+  border-radius: 50%;
+  color: var(--ink-soft);
+}
+.composer .composer-flag {
+  font-size: 26px;
+}
+.composer-urgent .composer-flag,
+.composer-hint {
+  color: var(--caution);
+}
+.composer .composer-send {
+  background-color: var(--sunken);
+}
+.composer .composer-ready {
+  background-color: var(--accent);
+  color: var(--on-accent);
+}
+.composer-notes {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  gap: 0 var(--space-2);
+  color: var(--ink-soft);
+  font-size: var(--text-small);
+}
+.composer-notes:not(:empty) {
+  padding: 0 var(--space-3) 6px;
+}
+.composer-problem {
+  color: var(--danger);
+  font-weight: 600;
+}
+.composer-count {
+  margin-inline-start: auto;
+}

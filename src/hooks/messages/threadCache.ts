@@ -1,0 +1,109 @@
+import { notifyManager, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import type { Endpoint, ReplyOf } from '../../interfaces/contract/endpoint';
+import * as api from '../../interfaces/contract/messages';
+import { setEntry } from '../../models/common/records';
+import type { Message } from '../../models/messages/message';
+import type { ReadMarker, Thread, ThreadUnread } from '../../models/messages/thread';
+import { erased, withDeletion, withMessage, type Deletion, type Timeline } from '../../models/messages/timeline';
+import { queryClient, queryKeyOf } from '../core/queryClient';
+import { patch, refetch } from '../realtime/refetch';
+import { drafts, outbox } from './stores';
+
+type ThreadPages = InfiniteData<ReplyOf<typeof api.listThreads>>;
+
+const every = (endpoint: Endpoint): { queryKey: QueryKey } => ({ queryKey: queryKeyOf(endpoint) });
+const one = (endpoint: Endpoint, id: string): { queryKey: QueryKey } => ({ queryKey: queryKeyOf(endpoint, { params: { id } }) });
+
+/** Where a thread's `Timeline` is cached. Excerpts around search hits have a `query` in their keys as well. */
+export function timelineKey(id: string): QueryKey {
+  return one(api.listMessages, id).queryKey;
+}
+
+export function listedThreads(): Thread[] {
+  const lists = queryClient.getQueriesData<ThreadPages>(every(api.listThreads));
+  return lists.flatMap(([, data]) => data?.pages.flatMap(({ items }) => items) ?? []);
+}
+
+function patchThread(id: string, change: (thread: Thread) => Thread): void {
+  patch(one(api.getThread, id), change);
+  patch<ThreadPages>(every(api.listThreads), (data) => ({
+    ...data,
+    pages: data.pages.map((page) => ({ ...page, items: page.items.map((thread) => (thread.id === id ? change(thread) : thread)) })),
+  }));
+}
+
+function listIfNew(id: string): void {
+  if (!listedThreads().some((thread) => thread.id === id)) refetch(every(api.listThreads));
+}
+
+/** Applies the change that took `number`, and fetches whatever came between it and the last one applied. */
+function patchTimeline(id: string, number: number, change: (timeline: Timeline) => Timeline): void {
+  const queryKey = timelineKey(id);
+  const timeline = queryClient.setQueryData<Timeline>(queryKey, (held) => held && change(held));
+  if (!timeline || timeline.cursor < number) refetch({ queryKey, exact: true });
+}
+
+/** These have reached the server, even if their acknowledgement never came back. */
+export function settleOutgoing(messages: Message[]): void {
+  // Queued behind the cache's own notice, so that the stored message is drawn before its stand-in goes.
+  notifyManager.schedule(() => messages.forEach(({ id }) => setEntry(outbox, id)));
+}
+
+export function applyMessage(message: Message): void {
+  const { thread_id, seq } = message;
+  patchTimeline(thread_id, seq, (timeline) => withMessage(timeline, message));
+  patchThread(thread_id, (thread) =>
+    seq > (thread.last_message?.seq ?? 0)
+      ? { ...thread, seq: Math.max(seq, thread.seq), last_message: message, active_at: message.sent_at }
+      : thread,
+  );
+  settleOutgoing([message]);
+  listIfNew(thread_id);
+  if (message.kind === 'text') return;
+  refetch(one(api.getThread, thread_id));
+  refetch(every(api.listThreads));
+}
+
+export function applyDeletion(deletion: Deletion): void {
+  const { thread_id, deleted_seq } = deletion;
+  patchTimeline(thread_id, deleted_seq, (timeline) => withDeletion(timeline, deletion));
+  patchThread(thread_id, (thread) => ({ ...thread, last_message: thread.last_message && erased(thread.last_message, deletion) }));
+  void queryClient.resetQueries(every(api.searchThreads));
+  void queryClient.resetQueries({ queryKey: queryKeyOf(api.listMessages, { params: { id: thread_id }, query: {} }) });
+}
+
+function patchUnread(thread_id: string, unread?: ThreadUnread): void {
+  patch<ReplyOf<typeof api.listUnread>>(every(api.listUnread), ({ items }) => ({
+    items: [...items.filter((each) => each.thread_id !== thread_id), ...(unread?.unread_count ? [unread] : [])],
+  }));
+}
+
+export function applyUnread(unread: ThreadUnread): void {
+  const { thread_id, ...counts } = unread;
+  patchUnread(thread_id, unread);
+  patchThread(thread_id, (thread) => ({ ...thread, ...counts }));
+  listIfNew(thread_id);
+}
+
+export function applyReadMarker(marker: ReadMarker): void {
+  patchThread(marker.thread_id, (thread) => ({
+    ...thread,
+    members: thread.members.map((member) =>
+      member.user_id === marker.user_id && member.last_read_seq <= marker.last_read_seq ? { ...member, ...marker } : member,
+    ),
+  }));
+}
+
+/** Removes all that this device holds of a thread that its user is no longer in. */
+export function forgetThread(id: string): void {
+  patchUnread(id);
+  patch<ThreadPages>(every(api.listThreads), (data) => ({
+    ...data,
+    pages: data.pages.map((page) => ({ ...page, items: page.items.filter((thread) => thread.id !== id) })),
+  }));
+  for (const filters of [one(api.getThread, id), one(api.listMessages, id), every(api.searchThreads)]) {
+    void queryClient.resetQueries(filters);
+  }
+  setEntry(drafts, id);
+  for (const unsent of Object.values(outbox.get())) if (unsent.thread_id === id) setEntry(outbox, unsent.id);
+}

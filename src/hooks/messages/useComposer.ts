@@ -1,0 +1,105 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { device } from '../../interfaces/device/device';
+import { keepStored } from '../../interfaces/offline/keepStored';
+import { sendOverSocket, signalTyping } from '../../interfaces/realtime/socket';
+import { setEntry } from '../../models/common/records';
+import { NO_DRAFT, withRecalled, type Draft, type Outgoing } from '../../models/messages/draft';
+import { MAX_MESSAGE_LENGTH, messageBody } from '../../models/messages/message';
+import { haptic } from '../core/deviceActions';
+import { explain } from '../core/toast';
+import { useOnline } from '../core/useOnline';
+import { useStore } from '../core/useStore';
+import { useViewer } from '../core/useViewer';
+import { drafts, outbox, typists } from './stores';
+import { applyMessage } from './threadCache';
+
+const SIGNAL_TYPING_EVERY_MS = 3_000;
+
+function setDraft(thread_id: string, draft: Draft): void {
+  setEntry(drafts, thread_id, draft.body || draft.urgent ? draft : undefined);
+}
+
+/** Sends a message, or sends a failed one again. Only a tap does this; nothing is sent by itself later. */
+export function dispatchOutgoing({ id, thread_id, body, urgent }: Omit<Outgoing, 'failure'>): void {
+  const message = { id, thread_id, body, urgent };
+  setEntry(outbox, id, { ...message, failure: null });
+  sendOverSocket(message).then(applyMessage, (error: unknown) => {
+    // It is gone if it arrived after all, or if its sender has signed out.
+    if (!outbox.get()[id]) return;
+    haptic('error');
+    setEntry(outbox, id, { ...message, failure: explain(error) });
+  });
+}
+
+/** Moves a failed message back into the box, to be changed or cleared. */
+export function recallOutgoing(unsent: Outgoing): void {
+  setDraft(unsent.thread_id, withRecalled(drafts.get()[unsent.thread_id] ?? NO_DRAFT, unsent));
+  setEntry(outbox, unsent.id);
+}
+
+export interface ComposerState {
+  draft: Draft;
+  /** Why it cannot be sent as it is. */
+  problem: string | undefined;
+  change: (change: Partial<Draft>) => void;
+  send: () => void;
+}
+
+export function useComposer(thread_id: string): ComposerState {
+  const draft = useStore(drafts)[thread_id] ?? NO_DRAFT;
+  const online = useOnline();
+  const [refused, setRefused] = useState(false);
+  const signalledAt = useRef(0);
+  const showProblem = refused || draft.body.length > MAX_MESSAGE_LENGTH;
+
+  return {
+    draft,
+    problem: showProblem ? messageBody.safeParse(draft.body).error?.issues[0]?.message : undefined,
+    change(change) {
+      setRefused(false);
+      setDraft(thread_id, { ...draft, ...change });
+      if (!change.body || Date.now() - signalledAt.current < SIGNAL_TYPING_EVERY_MS) return;
+      signalledAt.current = Date.now();
+      signalTyping(thread_id);
+    },
+    send() {
+      if (!online) return;
+      const { body: typed, urgent } = drafts.get()[thread_id] ?? NO_DRAFT;
+      const { data: body } = messageBody.safeParse(typed);
+      setRefused(body === undefined);
+      haptic(body === undefined ? 'warning' : 'selection');
+      if (body === undefined) return;
+      dispatchOutgoing({ id: crypto.randomUUID(), thread_id, body, urgent });
+      setDraft(thread_id, NO_DRAFT);
+      signalledAt.current = 0;
+    },
+  };
+}
+
+export function useOutgoing(thread_id: string): Outgoing[] {
+  const all = useStore(outbox);
+  return useMemo(() => Object.values(all).filter((each) => each.thread_id === thread_id), [all, thread_id]);
+}
+
+export function useTypists(thread_id: string): string[] {
+  return Object.values(useStore(typists)).flatMap((each) => (each.thread_id === thread_id ? [each.user_id] : []));
+}
+
+function warnOfUnsent(event: BeforeUnloadEvent): void {
+  const unsent = [...Object.values(drafts.get()), ...Object.values(outbox.get())].some(({ body }) => body);
+  // A browser holds them in memory only.
+  if (unsent && device.platform === 'web') event.preventDefault();
+}
+
+const interrupted = (each: Outgoing): Outgoing => ({ ...each, failure: each.failure ?? 'The app was closed' });
+
+/** Keeps the viewer's drafts and unsent messages on the device. */
+export function useKeptDrafts(): void {
+  const { id } = useViewer().me;
+  useEffect(() => keepStored(drafts, `${id} drafts`), [id]);
+  useEffect(() => keepStored(outbox, `${id} outbox`, interrupted), [id]);
+  useEffect(() => {
+    addEventListener('beforeunload', warnOfUnsent);
+    return () => removeEventListener('beforeunload', warnOfUnsent);
+  }, []);
+}

@@ -1,0 +1,54 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import * as api from '../../interfaces/contract/messages';
+import { AppError } from '../../models/common/errors';
+import type { Thread, ThreadMatch } from '../../models/messages/thread';
+import type { Reader } from '../../models/messages/wording';
+import { useColleagues } from '../accounts/useColleagues';
+import { useApiPages, type Pages } from '../core/useApiPages';
+import { apiQuery, useApiQuery } from '../core/useApiQuery';
+import { useClock } from '../core/useClock';
+import { useDebounced } from '../core/useDebounced';
+import { queryClient, queryKeyOf } from '../core/queryClient';
+import { usePageVisible } from '../core/usePageVisible';
+import { useViewer } from '../core/useViewer';
+import { listedThreads } from './threadCache';
+
+/** The viewer's threads, or those about one patient. Sort them with `byActivity`: messages change them in place. */
+export function useThreads(patient_id?: string): Pages<Thread> {
+  return useApiPages(api.listThreads, { query: { patient_id } }, ({ items, has_more }) =>
+    has_more ? { before: items.at(-1)?.active_at, before_id: items.at(-1)?.id } : null,
+  );
+}
+
+export function useThreadSearch(typed: string): UseQueryResult<{ items: ThreadMatch[] }> {
+  const q = useDebounced(typed.trim(), 250);
+  return useApiQuery(api.searchThreads, q ? { query: { q } } : null, { keepPrevious: true, gcTime: 0 });
+}
+
+/** It starts from the list's copy, so it opens at once, and opens offline. */
+export function useThread(id: string): UseQueryResult<Thread> {
+  const query = useQuery({
+    ...apiQuery(api.getThread, { params: { id } }),
+    enabled: usePageVisible(),
+    initialData: () => listedThreads().find((thread) => thread.id === id),
+    initialDataUpdatedAt: () => queryClient.getQueryCache().find({ queryKey: queryKeyOf(api.listThreads), exact: false })?.state.dataUpdatedAt,
+  });
+
+  // Someone removed while offline missed the event that would have cleared the thread's text.
+  const shutOut = query.error instanceof AppError && query.error.status === 404;
+  useEffect(() => {
+    if (shutOut) queryClient.removeQueries({ queryKey: queryKeyOf(api.listMessages, { params: { id } }) });
+  }, [shutOut, id]);
+  return query;
+}
+
+export function useReader(): Reader {
+  const { id } = useViewer().me;
+  const { timeZone, deviceZone } = useClock();
+  const colleagues = useColleagues().data?.items;
+  return useMemo(() => {
+    const names = new Map(colleagues?.map((each) => [each.id, each.full_name]));
+    return { id, timeZone, deviceZone, nameOf: (user_id) => names.get(user_id) ?? 'A colleague' };
+  }, [id, timeZone, deviceZone, colleagues]);
+}

@@ -1,0 +1,12 @@
+import { listUnread } from '../../interfaces/contract/messages';
+import type { ThreadUnread } from '../../models/messages/thread';
+import { useApiQuery } from '../core/useApiQuery';
+
+/** The threads that have unread messages. The socket keeps this current, whatever the notification permission. */
+export function useUnread(): ThreadUnread[] {
+  return useApiQuery(listUnread, {}).data?.items ?? [];
+}
+
+export function useUnreadCount(): number {
+  return useUnread().reduce((total, { unread_count }) => total + unread_count, 0);
+}

@@ -1,0 +1,62 @@
+import { call } from '../../interfaces/api/client';
+import { getChart } from '../../interfaces/contract/chart';
+import { fetchChartsAhead } from '../../interfaces/contract/offline';
+import { listAppointments } from '../../interfaces/contract/schedule';
+import { listUsers } from '../../interfaces/contract/users';
+import type { Unsubscribe } from '../../interfaces/device/capabilities';
+import { addDays } from '../../models/common/calendar';
+import { CHARTS_PER_FETCH, patientsAhead } from '../../models/offline/fetchAhead';
+import { queryClient, queryKeyOf } from '../core/queryClient';
+import { apiQuery } from '../core/useApiQuery';
+
+const MINUTE_MS = 60_000;
+const FIRST_RUN_MS = 1_000;
+const RENEW_AFTER_MS = 30 * MINUTE_MS;
+// Any change to any chart marks them all stale, so that alone does not renew them at once.
+const RENEW_STALE_AFTER_MS = 10 * MINUTE_MS;
+
+const chartKey = (id: string): readonly unknown[] => queryKeyOf(getChart, { params: { id } });
+
+function needsChart(id: string): boolean {
+  const state = queryClient.getQueryState(chartKey(id));
+  return !state?.data || Date.now() - state.dataUpdatedAt > (state.isInvalidated ? RENEW_STALE_AFTER_MS : RENEW_AFTER_MS);
+}
+
+async function fetchAhead(user_id: string, today: string, signal: AbortSignal): Promise<void> {
+  const lasting = { staleTime: RENEW_AFTER_MS };
+  const days = await Promise.all(
+    [today, addDays(today, 1)].map((date) => queryClient.fetchQuery({ ...apiQuery(listAppointments, { query: { date } }), ...lasting })),
+  );
+  signal.throwIfAborted();
+  void queryClient.prefetchQuery({ ...apiQuery(listUsers, {}), ...lasting });
+
+  const wanted = patientsAhead(days.flatMap(({ items }) => items), user_id).filter(needsChart);
+  while (wanted.length > 0) {
+    const askedAt = Date.now();
+    const { items } = await call(fetchChartsAhead, { body: { patient_ids: wanted.splice(0, CHARTS_PER_FETCH) } }, { signal });
+    signal.throwIfAborted();
+    for (const chart of items) {
+      const key = chartKey(chart.patient.id);
+      // Someone may have opened and changed the chart while this copy was on its way.
+      if ((queryClient.getQueryState(key)?.dataUpdatedAt ?? 0) < askedAt) queryClient.setQueryData(key, chart);
+    }
+  }
+}
+
+/** Keeps today's and tomorrow's schedule and those patients' charts on the device. */
+export function startFetchingAhead(user_id: string, today: string): Unsubscribe {
+  const stopping = new AbortController();
+  let timer = setTimeout(run, FIRST_RUN_MS);
+
+  function run(): void {
+    void fetchAhead(user_id, today, stopping.signal)
+      // Nobody is waiting for this, and the next run asks for whatever is still missing.
+      .catch(() => undefined)
+      .then(() => stopping.signal.aborted || (timer = setTimeout(run, MINUTE_MS)));
+  }
+
+  return () => {
+    stopping.abort();
+    clearTimeout(timer);
+  };
+}

@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+import { keepStored } from '../../interfaces/offline/keepStored';
+import { useClock } from '../core/useClock';
+import { useOnline } from '../core/useOnline';
+import { inForeground } from '../core/usePageVisible';
+import { useStore } from '../core/useStore';
+import { useViewer } from '../core/useViewer';
+import { startReportingViews, unreportedViews, watchCachedViews } from './cachedViews';
+import { startFetchingAhead } from './fetchAhead';
+import { startStoredCache } from './storedCache';
+
+/** Keeps on this device what its user would need with no connection, and accounts for its use. */
+export function useOfflineCopy(locked: boolean): void {
+  const { id } = useViewer().me;
+  const { today } = useClock();
+  const foreground = useStore(inForeground);
+  const connected = useOnline() && !locked;
+  const reportable = Object.keys(useStore(unreportedViews)).length > 0 && connected;
+
+  useEffect(() => startStoredCache(id), [id]);
+  useEffect(() => keepStored(unreportedViews, `${id} views`), [id]);
+  useEffect(watchCachedViews, []);
+  useEffect(() => (reportable ? startReportingViews() : undefined), [reportable]);
+  useEffect(() => (connected && foreground ? startFetchingAhead(id, today) : undefined), [connected, foreground, id, today]);
+}

@@ -1,0 +1,29 @@
+import type { Query, QueryFilters } from '@tanstack/react-query';
+import { queryClient } from '../core/queryClient';
+
+const waiting = new WeakSet<Query>();
+
+/**
+ * Marks queries stale, and fetches those on screen again. A fetch under way may have read the server too
+ * early, so another follows it. It is not cancelled: under steady news no fetch would ever finish.
+ */
+export function refetch(filters: QueryFilters): void {
+  for (const query of queryClient.getQueryCache().findAll(filters)) {
+    const again = (): void => {
+      waiting.delete(query);
+      query.invalidate();
+      if (query.isActive()) void queryClient.refetchQueries({ queryKey: query.queryKey, exact: true });
+    };
+    if (query.state.fetchStatus !== 'fetching' || !query.promise) again();
+    else if (!waiting.has(query)) {
+      waiting.add(query);
+      query.promise.then(again, again);
+    }
+  }
+}
+
+/** Changes cached replies in place. A reply that is on its way would undo that, so it is fetched again. */
+export function patch<Data>(filters: QueryFilters, change: (data: Data) => Data): void {
+  queryClient.setQueriesData<Data>(filters, (data) => data && change(data));
+  refetch({ ...filters, fetchStatus: 'fetching' });
+}

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { QueryView } from '../../components/kit/QueryView';
+import { PeoplePicker } from '../../components/messages/PeoplePicker';
+import { useColleagues } from '../../hooks/accounts/useColleagues';
+
+interface ColleaguePickerProps {
+  /** Those who are in the conversation already. */
+  except: string[];
+  chosen: string[];
+  onChange: (chosen: string[]) => void;
+}
+
+export function ColleaguePicker({ except, ...picker }: ColleaguePickerProps): ReactNode {
+  return (
+    <QueryView compact query={useColleagues()} what="your colleagues">
+      {({ items }) => <PeoplePicker people={items.filter(({ id, active }) => active && !except.includes(id))} {...picker} />}
+    </QueryView>
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { useKeptDrafts } from '../../hooks/messages/useComposer';
+import { useThreads } from '../../hooks/messages/useThreads';
+import { useOfflineCopy } from '../../hooks/offline/useOfflineCopy';
+import { usePushRegistration, usePushTaps } from '../../hooks/push/usePush';
+import { useRealtime } from '../../hooks/realtime/useRealtime';
+import { UrgentReminder } from './UrgentReminder';
+
+export function LiveServices({ locked }: { locked: boolean }): ReactNode {
+  useRealtime(locked);
+  useOfflineCopy(locked);
+  useKeptDrafts();
+  usePushRegistration(locked);
+  usePushTaps(locked);
+  // The list is there for a lost connection even if its tab was never opened.
+  useThreads();
+  return <UrgentReminder />;
+}

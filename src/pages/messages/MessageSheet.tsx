@@ -1,0 +1,76 @@
+import { copyOutline, trashOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { Avatar } from '../../components/kit/Avatar';
+import { Button } from '../../components/kit/Button';
+import { Chip } from '../../components/kit/Chip';
+import { List, Row } from '../../components/kit/Row';
+import { Sheet } from '../../components/kit/Sheet';
+import { confirm } from '../../hooks/core/confirm';
+import { useClock } from '../../hooks/core/useClock';
+import { copyMessage, useCanDelete, useDeleteMessage } from '../../hooks/messages/useThreadActions';
+import { useReader } from '../../hooks/messages/useThreads';
+import type { Message } from '../../models/messages/message';
+import { receiptOf } from '../../models/messages/receipt';
+import type { ThreadMember } from '../../models/messages/thread';
+
+interface MessageSheetProps {
+  message: Message;
+  members: ThreadMember[];
+  onClose: () => void;
+}
+
+export function MessageSheet({ message, members, onClose }: MessageSheetProps): ReactNode {
+  const reader = useReader();
+  const clock = useClock();
+  const deletable = useCanDelete(message);
+  const deletion = useDeleteMessage();
+  const own = message.sender_id === reader.id;
+  const { read, unread, unalerted } = receiptOf(message, members);
+
+  async function remove(): Promise<void> {
+    const sure = await confirm({ title: 'Delete this message?', message: 'Its text is erased for everyone.', action: 'Delete for everyone', danger: true });
+    if (sure) deletion.mutate(message);
+  }
+
+  function copy(): void {
+    copyMessage(message);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={own ? 'Your message' : `From ${reader.nameOf(message.sender_id)}`}
+      onClose={onClose}
+      footer={
+        <>
+          <Button icon={copyOutline} onClick={copy}>
+            Copy
+          </Button>
+          {deletable && (
+            <Button kind="danger" icon={trashOutline} needsConnection busy={deletion.isPending} onClick={() => void remove()}>
+              Delete
+            </Button>
+          )}
+        </>
+      }
+    >
+      <div className="padded">
+        <p>{message.body}</p>
+        <p className="quiet">Sent {clock.dateTime(message.sent_at)}</p>
+      </div>
+      {own && (
+        <List label="Who has read it">
+          {[...read, ...unread].map((member) => (
+            <Row
+              key={member.user_id}
+              lead={<Avatar name={member.full_name} />}
+              title={member.full_name}
+              detail={unalerted.includes(member) && 'No alert went to their phone'}
+              end={read.includes(member) ? <Chip tone="accent">Read</Chip> : <Chip>Unread</Chip>}
+            />
+          ))}
+        </List>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,71 @@
+import { peopleOutline, personOutline } from 'ionicons/icons';
+import { useState, type ReactNode } from 'react';
+import { useParams, useSearchParams } from 'react-router-dom';
+import { Button, IconButton } from '../../components/kit/Button';
+import { Page } from '../../components/kit/Page';
+import { QueryView } from '../../components/kit/QueryView';
+import { List, Row } from '../../components/kit/Row';
+import { EmptyState } from '../../components/kit/States';
+import { Composer } from '../../components/messages/Composer';
+import { useOnline } from '../../hooks/core/useOnline';
+import { useViewer } from '../../hooks/core/useViewer';
+import { useComposer } from '../../hooks/messages/useComposer';
+import { useThread } from '../../hooks/messages/useThreads';
+import { formatDate } from '../../models/common/formats';
+import type { Thread } from '../../models/messages/thread';
+import { participantsOf } from '../../models/messages/wording';
+import { bannerName } from '../../models/patients/names';
+import { Conversation } from './Conversation';
+import { Excerpt } from './Excerpt';
+import { MembersSheet } from './MembersSheet';
+
+function ThreadComposer({ id }: { id: string }): ReactNode {
+  return <Composer {...useComposer(id)} online={useOnline()} />;
+}
+
+function PatientTag({ patient }: { patient: NonNullable<Thread['patient']> }): ReactNode {
+  return (
+    <List label="About">
+      <Row icon={personOutline} title={bannerName(patient)} detail={`Born ${formatDate(patient.date_of_birth)} · Open chart`} to={`patient/${patient.id}`} />
+    </List>
+  );
+}
+
+export function ThreadPage(): ReactNode {
+  const { id = '' } = useParams();
+  const [search, setSearch] = useSearchParams();
+  const foundAt = Number(search.get('at')) || null;
+  const { me } = useViewer();
+  const query = useThread(id);
+  const [showingMembers, setShowingMembers] = useState(false);
+  const shutOut = query.error?.status === 404 || query.error?.status === 400;
+  const thread = shutOut ? undefined : query.data;
+
+  if (!thread) {
+    return (
+      <Page title="Conversation">
+        {shutOut ? (
+          <EmptyState icon={peopleOutline} title="You are not in this conversation." hint="Only its members can read it. One of them can add you." />
+        ) : (
+          <QueryView query={query} what="the conversation">
+            {() => null}
+          </QueryView>
+        )}
+      </Page>
+    );
+  }
+
+  return (
+    <Page
+      title={participantsOf(thread, me.id)}
+      subtitle={thread.subject}
+      refreshable={false}
+      actions={<IconButton icon={peopleOutline} label="People in this conversation" onClick={() => setShowingMembers(true)} />}
+      pinned={thread.patient && <PatientTag patient={thread.patient} />}
+      footer={foundAt ? <Button onClick={() => setSearch({}, { replace: true })}>Go to the latest messages</Button> : <ThreadComposer id={id} />}
+    >
+      {foundAt ? <Excerpt key={foundAt} thread={thread} seq={foundAt} /> : <Conversation key={id} thread={thread} />}
+      {showingMembers && <MembersSheet thread={thread} onClose={() => setShowingMembers(false)} />}
+    </Page>
+  );
+}
