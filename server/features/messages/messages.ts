@@ -111,10 +111,18 @@ async function selectPage(
   return (await page.execute(tx.db)).rows;
 }
 
-export async function pageOfMessages(tx: UserTx, thread_id: string, query: Query): Promise<ReplyOf<typeof listMessages>> {
+export async function pageOfMessages(
+  tx: UserTx,
+  thread_id: string,
+  query: Query,
+): Promise<ReplyOf<typeof listMessages>> {
   // The counter is read first, so the messages read next include everything up to it.
   const [row, rows] = await Promise.all([
-    tx.db.selectFrom('thread').select(['seq', 'patient_id', NOW.as('server_time')]).where('id', '=', thread_id).executeTakeFirst(),
+    tx.db
+      .selectFrom('thread')
+      .select(['seq', 'patient_id', NOW.as('server_time')])
+      .where('id', '=', thread_id)
+      .executeTakeFirst(),
     selectPage(tx, thread_id, { ...query, limit: query.limit + 1 }),
   ]);
   const { seq, patient_id, server_time } = found(row, 'Conversation');

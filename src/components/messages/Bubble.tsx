@@ -20,14 +20,36 @@ interface BubbleProps {
   children?: ReactNode;
 }
 
-export function Bubble({ own, text, sender, named, urgent, state, startsRun, endsRun, onOpen, children }: BubbleProps): ReactNode {
+export function Bubble({
+  own,
+  text,
+  sender,
+  named,
+  urgent,
+  state,
+  startsRun,
+  endsRun,
+  onOpen,
+  children,
+}: BubbleProps): ReactNode {
   // Dragging over the text to copy part of it also ends in a click.
   const tap = (): unknown => getSelection()?.isCollapsed !== false && onOpen?.();
   return (
-    <div className={classes('message', own && 'message-own', startsRun && 'run-start', endsRun && 'run-end', state && `message-${state}`)}>
+    <div
+      className={classes(
+        'message',
+        own && 'message-own',
+        startsRun && 'run-start',
+        endsRun && 'run-end',
+        state && `message-${state}`,
+      )}
+    >
       <span className={named ? 'message-sender' : 'visually-hidden'}>{sender}</span>
       <div className="message-line">
-        <div className={classes('bubble', urgent && 'bubble-urgent', onOpen && 'bubble-tappable')} onClick={tap}>
+        <div
+          className={classes('bubble', urgent && 'bubble-urgent', onOpen && 'bubble-tappable')}
+          onClick={tap}
+        >
           {urgent && (
             <strong className="bubble-flag">
               <Icon icon={alertCircle} />
@@ -36,7 +58,14 @@ export function Bubble({ own, text, sender, named, urgent, state, startsRun, end
           )}
           <p dir="auto">{text}</p>
         </div>
-        {onOpen && <IconButton className="message-more" icon={ellipsisHorizontal} label="Message options" onClick={onOpen} />}
+        {onOpen && (
+          <IconButton
+            className="message-more"
+            icon={ellipsisHorizontal}
+            label="Message options"
+            onClick={onOpen}
+          />
+        )}
       </div>
       {children && <div className="message-notes">{children}</div>}
     </div>

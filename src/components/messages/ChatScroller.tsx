@@ -1,5 +1,13 @@
 import { arrowDown } from 'ionicons/icons';
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { IconButton } from '../kit/Button';
 import { Count } from '../kit/Chip';
 import './chat.css';
@@ -15,7 +23,11 @@ interface ChatScrollerProps {
   children: ReactNode;
 }
 
-function useInView(root: RefObject<HTMLElement | null>, margin: string, onChange?: (inView: boolean) => void): RefObject<HTMLDivElement | null> {
+function useInView(
+  root: RefObject<HTMLElement | null>,
+  margin: string,
+  onChange?: (inView: boolean) => void,
+): RefObject<HTMLDivElement | null> {
   const mark = useRef<HTMLDivElement>(null);
   const report = useEffectEvent((inView: boolean) => onChange?.(inView));
   useEffect(() => {
@@ -33,7 +45,14 @@ function useInView(root: RefObject<HTMLElement | null>, margin: string, onChange
  * Scrolls from the bottom, as a chat does. Measured from there, the view stays put when older messages
  * load or the keyboard opens, and follows new messages when the reader is at the end.
  */
-export function ChatScroller({ startAt, jumpKey, unread, onAtEnd, onNearStart, children }: ChatScrollerProps): ReactNode {
+export function ChatScroller({
+  startAt,
+  jumpKey,
+  unread,
+  onAtEnd,
+  onNearStart,
+  children,
+}: ChatScrollerProps): ReactNode {
   const scroller = useRef<HTMLDivElement>(null);
   const content = useRef<HTMLDivElement>(null);
   const [atEnd, setAtEnd] = useState(true);
@@ -71,7 +90,14 @@ export function ChatScroller({ startAt, jumpKey, unread, onAtEnd, onNearStart, c
 
   return (
     <>
-      <div ref={scroller} className="chat-scroller" role="log" aria-label="Messages" aria-live={atEnd ? 'polite' : 'off'} tabIndex={0}>
+      <div
+        ref={scroller}
+        className="chat-scroller"
+        role="log"
+        aria-label="Messages"
+        aria-live={atEnd ? 'polite' : 'off'}
+        tabIndex={0}
+      >
         <div ref={content} className="chat-content">
           <div ref={start} />
           {children}
@@ -81,7 +107,11 @@ export function ChatScroller({ startAt, jumpKey, unread, onAtEnd, onNearStart, c
       {!atEnd && onAtEnd && (
         <div className="chat-jump">
           <Count count={unread} label="unread" />
-          <IconButton icon={arrowDown} label="Go to the latest message" onClick={() => scroller.current?.scrollTo({ top: 0 })} />
+          <IconButton
+            icon={arrowDown}
+            label="Go to the latest message"
+            onClick={() => scroller.current?.scrollTo({ top: 0 })}
+          />
         </div>
       )}
     </>

@@ -22,7 +22,13 @@ const keepFocus = (event: MouseEvent): void => event.preventDefault();
 
 const hasKeyboard = (): boolean => matchMedia('(hover: hover) and (pointer: fine)').matches;
 
-export function Composer({ draft: { body, urgent }, problem, online, change, send }: ComposerProps): ReactNode {
+export function Composer({
+  draft: { body, urgent },
+  problem,
+  online,
+  change,
+  send,
+}: ComposerProps): ReactNode {
   const box = useRef<HTMLTextAreaElement>(null);
   const notesId = useId();
 
@@ -50,7 +56,11 @@ export function Composer({ draft: { body, urgent }, problem, online, change, sen
         )}
         {!online && <p className="needs-connection">Needs a connection</p>}
         {!online && body && <p>Your draft is kept.</p>}
-        {online && urgent && !problem && <p className="composer-hint">Urgent: alerts every {URGENT_REMINDER_MINUTES} minutes until it is read.</p>}
+        {online && urgent && !problem && (
+          <p className="composer-hint">
+            Urgent: alerts every {URGENT_REMINDER_MINUTES} minutes until it is read.
+          </p>
+        )}
         {body.length >= COUNT_FROM && (
           <p className="composer-count">
             {formatNumber(body.length)} / {formatNumber(MAX_MESSAGE_LENGTH)}

@@ -59,7 +59,9 @@ export const MessageItem = memo(function MessageItem(props: MessageItemProps): R
         >
           {(endsRun || members) && (
             <>
-              <time dateTime={message.sent_at}>{formatTime(message.sent_at, reader.timeZone, reader.deviceZone)}</time>
+              <time dateTime={message.sent_at}>
+                {formatTime(message.sent_at, reader.timeZone, reader.deviceZone)}
+              </time>
               {members && <ReceiptNote message={message} members={members} />}
             </>
           )}

@@ -17,12 +17,19 @@ interface PeoplePickerProps {
 export function PeoplePicker({ people, chosen, onChange }: PeoplePickerProps): ReactNode {
   const [typed, setTyped] = useState('');
   // Those already chosen stay in view, so that nobody is included unseen.
-  const shown = people.filter(({ id, full_name }) => chosen.includes(id) || foldName(full_name).includes(foldName(typed)));
+  const shown = people.filter(
+    ({ id, full_name }) => chosen.includes(id) || foldName(full_name).includes(foldName(typed)),
+  );
 
   return (
     <div role="group" aria-label="People" data-field="member_ids">
       {people.length >= SEARCH_FROM && (
-        <SearchBox label="Find a colleague" value={typed} onChange={setTyped} onKeyDown={(event) => event.key === 'Enter' && event.preventDefault()} />
+        <SearchBox
+          label="Find a colleague"
+          value={typed}
+          onChange={setTyped}
+          onKeyDown={(event) => event.key === 'Enter' && event.preventDefault()}
+        />
       )}
       {shown.map(({ id, full_name, role }) => (
         <label key={id} className="person-choice checkbox">
@@ -34,7 +41,9 @@ export function PeoplePicker({ people, chosen, onChange }: PeoplePickerProps): R
           <input
             type="checkbox"
             checked={chosen.includes(id)}
-            onChange={({ target }) => onChange(target.checked ? [...chosen, id] : chosen.filter((each) => each !== id))}
+            onChange={({ target }) =>
+              onChange(target.checked ? [...chosen, id] : chosen.filter((each) => each !== id))
+            }
           />
         </label>
       ))}

@@ -2,7 +2,14 @@ import { alertCircle, people, person } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import type { Message } from '../../models/messages/message';
 import type { Thread } from '../../models/messages/thread';
-import { excerptAround, lastLineOf, othersIn, participantsOf, whenLabel, type Reader } from '../../models/messages/wording';
+import {
+  excerptAround,
+  lastLineOf,
+  othersIn,
+  participantsOf,
+  whenLabel,
+  type Reader,
+} from '../../models/messages/wording';
 import { listName } from '../../models/patients/names';
 import { Avatar } from '../kit/Avatar';
 import { Chip, Count } from '../kit/Chip';
@@ -27,7 +34,8 @@ function LastLine({ thread, reader, unsent, found }: ThreadRowProps): ReactNode 
   if (unsent) {
     return (
       <>
-        <b className={unsent.label === 'Draft' ? 'thread-draft' : 'thread-failed'}>{unsent.label}:</b> {unsent.body}
+        <b className={unsent.label === 'Draft' ? 'thread-draft' : 'thread-failed'}>{unsent.label}:</b>{' '}
+        {unsent.body}
       </>
     );
   }

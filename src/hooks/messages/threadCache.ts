@@ -4,7 +4,13 @@ import * as api from '../../interfaces/contract/messages';
 import { setEntry } from '../../models/common/records';
 import type { Message } from '../../models/messages/message';
 import type { ReadMarker, Thread, ThreadUnread } from '../../models/messages/thread';
-import { erased, withDeletion, withMessage, type Deletion, type Timeline } from '../../models/messages/timeline';
+import {
+  erased,
+  withDeletion,
+  withMessage,
+  type Deletion,
+  type Timeline,
+} from '../../models/messages/timeline';
 import { queryClient, queryKeyOf } from '../core/queryClient';
 import { patch, refetch } from '../realtime/refetch';
 import { drafts, outbox } from './stores';
@@ -12,7 +18,9 @@ import { drafts, outbox } from './stores';
 type ThreadPages = InfiniteData<ReplyOf<typeof api.listThreads>>;
 
 const every = (endpoint: Endpoint): { queryKey: QueryKey } => ({ queryKey: queryKeyOf(endpoint) });
-const one = (endpoint: Endpoint, id: string): { queryKey: QueryKey } => ({ queryKey: queryKeyOf(endpoint, { params: { id } }) });
+const one = (endpoint: Endpoint, id: string): { queryKey: QueryKey } => ({
+  queryKey: queryKeyOf(endpoint, { params: { id } }),
+});
 
 /** Where a thread's `Timeline` is cached. Excerpts around search hits have a `query` in their keys as well. */
 export function timelineKey(id: string): QueryKey {
@@ -28,7 +36,10 @@ function patchThread(id: string, change: (thread: Thread) => Thread): void {
   patch(one(api.getThread, id), change);
   patch<ThreadPages>(every(api.listThreads), (data) => ({
     ...data,
-    pages: data.pages.map((page) => ({ ...page, items: page.items.map((thread) => (thread.id === id ? change(thread) : thread)) })),
+    pages: data.pages.map((page) => ({
+      ...page,
+      items: page.items.map((thread) => (thread.id === id ? change(thread) : thread)),
+    })),
   }));
 }
 
@@ -67,14 +78,22 @@ export function applyMessage(message: Message): void {
 export function applyDeletion(deletion: Deletion): void {
   const { thread_id, deleted_seq } = deletion;
   patchTimeline(thread_id, deleted_seq, (timeline) => withDeletion(timeline, deletion));
-  patchThread(thread_id, (thread) => ({ ...thread, last_message: thread.last_message && erased(thread.last_message, deletion) }));
+  patchThread(thread_id, (thread) => ({
+    ...thread,
+    last_message: thread.last_message && erased(thread.last_message, deletion),
+  }));
   void queryClient.resetQueries(every(api.searchThreads));
-  void queryClient.resetQueries({ queryKey: queryKeyOf(api.listMessages, { params: { id: thread_id }, query: {} }) });
+  void queryClient.resetQueries({
+    queryKey: queryKeyOf(api.listMessages, { params: { id: thread_id }, query: {} }),
+  });
 }
 
 function patchUnread(thread_id: string, unread?: ThreadUnread): void {
   patch<ReplyOf<typeof api.listUnread>>(every(api.listUnread), ({ items }) => ({
-    items: [...items.filter((each) => each.thread_id !== thread_id), ...(unread?.unread_count ? [unread] : [])],
+    items: [
+      ...items.filter((each) => each.thread_id !== thread_id),
+      ...(unread?.unread_count ? [unread] : []),
+    ],
   }));
 }
 
@@ -89,7 +108,9 @@ export function applyReadMarker(marker: ReadMarker): void {
   patchThread(marker.thread_id, (thread) => ({
     ...thread,
     members: thread.members.map((member) =>
-      member.user_id === marker.user_id && member.last_read_seq <= marker.last_read_seq ? { ...member, ...marker } : member,
+      member.user_id === marker.user_id && member.last_read_seq <= marker.last_read_seq
+        ? { ...member, ...marker }
+        : member,
     ),
   }));
 }

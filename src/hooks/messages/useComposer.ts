@@ -82,7 +82,9 @@ export function useOutgoing(thread_id: string): Outgoing[] {
 }
 
 export function useTypists(thread_id: string): string[] {
-  return Object.values(useStore(typists)).flatMap((each) => (each.thread_id === thread_id ? [each.user_id] : []));
+  return Object.values(useStore(typists)).flatMap((each) =>
+    each.thread_id === thread_id ? [each.user_id] : [],
+  );
 }
 
 function warnOfUnsent(event: BeforeUnloadEvent): void {
@@ -91,7 +93,10 @@ function warnOfUnsent(event: BeforeUnloadEvent): void {
   if (unsent && device.platform === 'web') event.preventDefault();
 }
 
-const interrupted = (each: Outgoing): Outgoing => ({ ...each, failure: each.failure ?? 'The app was closed' });
+const interrupted = (each: Outgoing): Outgoing => ({
+  ...each,
+  failure: each.failure ?? 'The app was closed',
+});
 
 /** Keeps the viewer's drafts and unsent messages on the device. */
 export function useKeptDrafts(): void {

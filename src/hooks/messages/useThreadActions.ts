@@ -4,7 +4,12 @@ import { call } from '../../interfaces/api/client';
 import * as api from '../../interfaces/contract/messages';
 import type { AppError } from '../../models/common/errors';
 import { canDelete, type Message } from '../../models/messages/message';
-import { existingConversation, threadInput, type Thread, type ThreadInput } from '../../models/messages/thread';
+import {
+  existingConversation,
+  threadInput,
+  type Thread,
+  type ThreadInput,
+} from '../../models/messages/thread';
 import { queryClient, queryKeyOf } from '../core/queryClient';
 import { toast, toastError } from '../core/toast';
 import { useApiMutation, type ApiMutation } from '../core/useApiMutation';
@@ -23,7 +28,8 @@ export function useNewThreadForm(
   return useAppForm({
     schema: threadInput,
     defaultValues: { member_ids: [], subject: '', patient_id },
-    save: async (values, id) => existingConversation(listedThreads(), values) ?? create.mutateAsync({ body: { ...values, id } }),
+    save: async (values, id) =>
+      existingConversation(listedThreads(), values) ?? create.mutateAsync({ body: { ...values, id } }),
     onSaved(thread) {
       queryClient.setQueryData(queryKeyOf(api.getThread, { params: { id: thread.id } }), thread);
       onStarted(thread);

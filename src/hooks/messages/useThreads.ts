@@ -32,7 +32,9 @@ export function useThread(id: string): UseQueryResult<Thread> {
     ...apiQuery(api.getThread, { params: { id } }),
     enabled: usePageVisible(),
     initialData: () => listedThreads().find((thread) => thread.id === id),
-    initialDataUpdatedAt: () => queryClient.getQueryCache().find({ queryKey: queryKeyOf(api.listThreads), exact: false })?.state.dataUpdatedAt,
+    initialDataUpdatedAt: () =>
+      queryClient.getQueryCache().find({ queryKey: queryKeyOf(api.listThreads), exact: false })?.state
+        .dataUpdatedAt,
   });
 
   // Someone removed while offline missed the event that would have cleared the thread's text.

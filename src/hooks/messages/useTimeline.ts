@@ -21,9 +21,14 @@ const KEPT_MESSAGES = 200;
 const EXCERPT_REACH = 25;
 const RETRIES = 5;
 
-const heldTimeline = (id: string): Timeline | undefined => queryClient.getQueryData<Timeline>(timelineKey(id));
+const heldTimeline = (id: string): Timeline | undefined =>
+  queryClient.getQueryData<Timeline>(timelineKey(id));
 
-async function fetchPage(id: string, query: InputOf<typeof listMessages>['query'], signal?: AbortSignal): Promise<MessagePage> {
+async function fetchPage(
+  id: string,
+  query: InputOf<typeof listMessages>['query'],
+  signal?: AbortSignal,
+): Promise<MessagePage> {
   const { server_time, ...page } = await call(listMessages, { params: { id }, query }, { signal });
   serverClockLead.set(Date.parse(server_time) - Date.now());
   return page;
@@ -32,7 +37,8 @@ async function fetchPage(id: string, query: InputOf<typeof listMessages>['query'
 /** Asks only for what the device lacks. One that is far behind starts again from the newest messages. */
 async function catchUp(id: string, signal: AbortSignal): Promise<Timeline> {
   const after = heldTimeline(id)?.cursor;
-  const changes = after === undefined ? undefined : await fetchPage(id, { after, limit: CATCH_UP_LIMIT }, signal);
+  const changes =
+    after === undefined ? undefined : await fetchPage(id, { after, limit: CATCH_UP_LIMIT }, signal);
   const held = heldTimeline(id);
   // A cursor beyond the server's own means that the database was restored from a backup.
   if (after === undefined || !held || !changes || changes.has_more || changes.cursor < after) {
@@ -61,9 +67,14 @@ export function useTimeline(id: string): UseQueryResult<Timeline> {
   useEffect(
     () => () => {
       const state = queryClient.getQueryState<Timeline>(timelineKey(id));
-      const watched = queryClient.getQueryCache().find({ queryKey: timelineKey(id) })?.getObserversCount();
+      const watched = queryClient
+        .getQueryCache()
+        .find({ queryKey: timelineKey(id) })
+        ?.getObserversCount();
       if (state?.data && !watched) {
-        queryClient.setQueryData(timelineKey(id), trimmed(state.data, KEPT_MESSAGES), { updatedAt: state.dataUpdatedAt });
+        queryClient.setQueryData(timelineKey(id), trimmed(state.data, KEPT_MESSAGES), {
+          updatedAt: state.dataUpdatedAt,
+        });
       }
     },
     [id],
@@ -109,7 +120,12 @@ export function useReadMarker({ id, members }: Thread, { messages, cursor }: Tim
         (unread) => {
           if (!current) return;
           applyUnread(unread);
-          applyReadMarker({ thread_id: id, user_id, last_read_seq: seq, last_read_at: new Date().toISOString() });
+          applyReadMarker({
+            thread_id: id,
+            user_id,
+            last_read_seq: seq,
+            last_read_at: new Date().toISOString(),
+          });
         },
         ({ status }: AppError) => current && status >= 500 && (retry = setTimeout(mark, 3_000)),
       );

@@ -22,7 +22,11 @@ interface Audited {
   patientOf: (reply: never) => string | null;
 }
 
-function audited<E extends Endpoint>(endpoint: E, entity: Audited['entity'], patientOf: (reply: ReplyOf<E>) => string | null): [unknown, Audited] {
+function audited<E extends Endpoint>(
+  endpoint: E,
+  entity: Audited['entity'],
+  patientOf: (reply: ReplyOf<E>) => string | null,
+): [unknown, Audited] {
   return [endpoint.path, { entity, patientOf }];
 }
 
@@ -39,7 +43,13 @@ function viewOf({ queryKey: [, path, input], state }: Query): CachedView | undef
   const patient_id = state.data !== undefined && screen?.patientOf(state.data as never);
   if (!screen || !patient_id) return undefined;
   const { id: entity_id } = (input as { params: { id: string } }).params;
-  return { id: crypto.randomUUID(), entity: screen.entity, entity_id, patient_id, viewed_at: new Date().toISOString() };
+  return {
+    id: crypto.randomUUID(),
+    entity: screen.entity,
+    entity_id,
+    patient_id,
+    viewed_at: new Date().toISOString(),
+  };
 }
 
 /**

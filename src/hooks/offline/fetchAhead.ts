@@ -19,26 +19,39 @@ const chartKey = (id: string): readonly unknown[] => queryKeyOf(getChart, { para
 
 function needsChart(id: string): boolean {
   const state = queryClient.getQueryState(chartKey(id));
-  return !state?.data || Date.now() - state.dataUpdatedAt > (state.isInvalidated ? RENEW_STALE_AFTER_MS : RENEW_AFTER_MS);
+  return (
+    !state?.data ||
+    Date.now() - state.dataUpdatedAt > (state.isInvalidated ? RENEW_STALE_AFTER_MS : RENEW_AFTER_MS)
+  );
 }
 
 async function fetchAhead(user_id: string, today: string, signal: AbortSignal): Promise<void> {
   const lasting = { staleTime: RENEW_AFTER_MS };
   const days = await Promise.all(
-    [today, addDays(today, 1)].map((date) => queryClient.fetchQuery({ ...apiQuery(listAppointments, { query: { date } }), ...lasting })),
+    [today, addDays(today, 1)].map((date) =>
+      queryClient.fetchQuery({ ...apiQuery(listAppointments, { query: { date } }), ...lasting }),
+    ),
   );
   signal.throwIfAborted();
   void queryClient.prefetchQuery({ ...apiQuery(listUsers, {}), ...lasting });
 
-  const wanted = patientsAhead(days.flatMap(({ items }) => items), user_id).filter(needsChart);
+  const wanted = patientsAhead(
+    days.flatMap(({ items }) => items),
+    user_id,
+  ).filter(needsChart);
   while (wanted.length > 0) {
     const askedAt = Date.now();
-    const { items } = await call(fetchChartsAhead, { body: { patient_ids: wanted.splice(0, CHARTS_PER_FETCH) } }, { signal });
+    const { items } = await call(
+      fetchChartsAhead,
+      { body: { patient_ids: wanted.splice(0, CHARTS_PER_FETCH) } },
+      { signal },
+    );
     signal.throwIfAborted();
     for (const chart of items) {
       const key = chartKey(chart.patient.id);
       // Someone may have opened and changed the chart while this copy was on its way.
-      if ((queryClient.getQueryState(key)?.dataUpdatedAt ?? 0) < askedAt) queryClient.setQueryData(key, chart);
+      if ((queryClient.getQueryState(key)?.dataUpdatedAt ?? 0) < askedAt)
+        queryClient.setQueryData(key, chart);
     }
   }
 }

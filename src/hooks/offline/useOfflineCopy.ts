@@ -21,5 +21,8 @@ export function useOfflineCopy(locked: boolean): void {
   useEffect(() => keepStored(unreportedViews, `${id} views`), [id]);
   useEffect(watchCachedViews, []);
   useEffect(() => (reportable ? startReportingViews() : undefined), [reportable]);
-  useEffect(() => (connected && foreground ? startFetchingAhead(id, today) : undefined), [connected, foreground, id, today]);
+  useEffect(
+    () => (connected && foreground ? startFetchingAhead(id, today) : undefined),
+    [connected, foreground, id, today],
+  );
 }

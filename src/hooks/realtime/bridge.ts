@@ -5,7 +5,13 @@ import { connectSocket } from '../../interfaces/realtime/socket';
 import { setEntry } from '../../models/common/records';
 import { queryKeyOf } from '../core/queryClient';
 import { typists, urgentReminder } from '../messages/stores';
-import { applyDeletion, applyMessage, applyReadMarker, applyUnread, forgetThread } from '../messages/threadCache';
+import {
+  applyDeletion,
+  applyMessage,
+  applyReadMarker,
+  applyUnread,
+  forgetThread,
+} from '../messages/threadCache';
 import { patch, refetch } from './refetch';
 
 const TYPING_SHOWN_MS = 5_000;

@@ -1,7 +1,14 @@
 import * as z from 'zod';
 import { byId, id, instant, listOf, requiredText } from '../../models/common/fields';
 import { message, messageInput, messagePage } from '../../models/messages/message';
-import { memberIds, thread, threadInput, threadMatch, threadMember, threadUnread } from '../../models/messages/thread';
+import {
+  memberIds,
+  thread,
+  threadInput,
+  threadMatch,
+  threadMember,
+  threadUnread,
+} from '../../models/messages/thread';
 import { endpoint } from './endpoint';
 
 const common = { topic: 'messages', access: 'member' } as const;
@@ -62,7 +69,10 @@ export const listMessages = endpoint({
   params: byId,
   query: z
     .object({ before: seq.optional(), after: seq.optional(), limit })
-    .refine(({ before, after }) => before === undefined || after === undefined, 'Give before or after, not both'),
+    .refine(
+      ({ before, after }) => before === undefined || after === undefined,
+      'Give before or after, not both',
+    ),
   reply: messagePage.extend({ server_time: instant }),
 });
 

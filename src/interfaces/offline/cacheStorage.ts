@@ -18,7 +18,11 @@ export interface CacheStorage extends Persister {
  * Keeps each reply under its own key, so that a new message does not rewrite every chart.
  * Only `owner` can read them back; whatever is someone else's or has expired is removed on opening.
  */
-export function openCacheStorage(store: KeyValueStore, owner: string, onFault: (error: unknown) => void): CacheStorage {
+export function openCacheStorage(
+  store: KeyValueStore,
+  owner: string,
+  onFault: (error: unknown) => void,
+): CacheStorage {
   const prefix = `${owner} `;
   const written = new Map<string, number>();
   let waiting: StoredQuery[] | undefined;
@@ -35,7 +39,13 @@ export function openCacheStorage(store: KeyValueStore, owner: string, onFault: (
     for (const [key, query] of wanted) {
       const { dataUpdatedAt, dataUpdateCount } = query.state;
       if (closed || written.get(key) === dataUpdatedAt + dataUpdateCount) continue;
-      const state = { ...query.state, status: 'success', fetchStatus: 'idle', error: null, fetchFailureReason: null };
+      const state = {
+        ...query.state,
+        status: 'success',
+        fetchStatus: 'idle',
+        error: null,
+        fetchFailureReason: null,
+      };
       const value = JSON.stringify({ ...query, state, promise: undefined });
       await (value.length > MAX_VALUE_LENGTH ? store.remove(key) : store.set(key, value));
       written.set(key, dataUpdatedAt + dataUpdateCount);
@@ -72,7 +82,11 @@ export function openCacheStorage(store: KeyValueStore, owner: string, onFault: (
     },
     async restoreClient(): Promise<PersistedClient> {
       const queries = (await Promise.all((await store.keys()).map(read))).flat();
-      return { timestamp: Date.now(), buster: '', clientState: { queries: closed ? [] : queries, mutations: [] } };
+      return {
+        timestamp: Date.now(),
+        buster: '',
+        clientState: { queries: closed ? [] : queries, mutations: [] },
+      };
     },
     removeClient: () => store.clear(),
     close() {

@@ -49,8 +49,8 @@ export function connectSocket(listeners: ServerEvents, onConnect: () => void): U
     }, wait);
   }
 
-  socket.onAny((name: keyof ServerEvents, ...given: never[]) => {
-    (listeners[name] as ((...given: never[]) => void) | undefined)?.(...given);
+  socket.onAny((name: keyof ServerEvents, ...given: unknown[]) => {
+    (listeners[name] as ((...given: unknown[]) => void) | undefined)?.(...given);
   });
   socket.on('connect', () => {
     refusals = 0;

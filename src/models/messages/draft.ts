@@ -15,5 +15,8 @@ export interface Outgoing extends Draft {
 
 /** Takes a failed message back for editing, ahead of whatever has been typed since. */
 export function withRecalled(draft: Draft, recalled: Draft): Draft {
-  return { body: [recalled.body, draft.body].filter(Boolean).join('\n'), urgent: draft.urgent || recalled.urgent };
+  return {
+    body: [recalled.body, draft.body].filter(Boolean).join('\n'),
+    urgent: draft.urgent || recalled.urgent,
+  };
 }

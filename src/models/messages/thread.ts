@@ -77,13 +77,22 @@ export function canRemoveMember(
 
 /** Most recently active first, and each once: a thread can move between pages while they load. */
 export function byActivity(threads: Thread[]): Thread[] {
-  return [...new Map(threads.map((each) => [each.id, each])).values()].sort((a, b) => b.active_at.localeCompare(a.active_at));
+  return [...new Map(threads.map((each) => [each.id, each])).values()].sort((a, b) =>
+    b.active_at.localeCompare(a.active_at),
+  );
 }
 
 /** The plain conversation that two people already have, if that is what is being asked for again. */
-export function existingConversation(threads: Thread[], { member_ids, subject, patient_id }: ThreadInput): Thread | undefined {
+export function existingConversation(
+  threads: Thread[],
+  { member_ids, subject, patient_id }: ThreadInput,
+): Thread | undefined {
   if (member_ids.length !== 1 || subject || patient_id) return undefined;
   return threads.find(
-    (each) => !each.subject && !each.patient_id && each.members.length === 2 && each.members.some(({ user_id }) => user_id === member_ids[0]),
+    (each) =>
+      !each.subject &&
+      !each.patient_id &&
+      each.members.length === 2 &&
+      each.members.some(({ user_id }) => user_id === member_ids[0]),
   );
 }

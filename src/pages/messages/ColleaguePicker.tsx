@@ -13,7 +13,9 @@ interface ColleaguePickerProps {
 export function ColleaguePicker({ except, ...picker }: ColleaguePickerProps): ReactNode {
   return (
     <QueryView compact query={useColleagues()} what="your colleagues">
-      {({ items }) => <PeoplePicker people={items.filter(({ id, active }) => active && !except.includes(id))} {...picker} />}
+      {({ items }) => (
+        <PeoplePicker people={items.filter(({ id, active }) => active && !except.includes(id))} {...picker} />
+      )}
     </QueryView>
   );
 }

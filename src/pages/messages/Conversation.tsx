@@ -19,7 +19,15 @@ import { MessageList } from './MessageList';
 function OutgoingBubble({ unsent }: { unsent: Outgoing }): ReactNode {
   const online = useOnline();
   return (
-    <Bubble own startsRun endsRun sender="You" text={unsent.body} urgent={unsent.urgent} state={unsent.failure ? 'failed' : 'sending'}>
+    <Bubble
+      own
+      startsRun
+      endsRun
+      sender="You"
+      text={unsent.body}
+      urgent={unsent.urgent}
+      state={unsent.failure ? 'failed' : 'sending'}
+    >
       {unsent.failure ? (
         <>
           <span className="note-line note-failed" role="alert">
@@ -40,7 +48,15 @@ function OutgoingBubble({ unsent }: { unsent: Outgoing }): ReactNode {
 }
 
 /** Loads the page before the first message whenever the reader comes near it. */
-function Older({ id, wanted, oldest }: { id: string; wanted: boolean; oldest: number | undefined }): ReactNode {
+function Older({
+  id,
+  wanted,
+  oldest,
+}: {
+  id: string;
+  wanted: boolean;
+  oldest: number | undefined;
+}): ReactNode {
   const online = useOnline();
   const { mutate, isError, isPending } = useOlderMessages(id);
   useEffect(() => {
@@ -78,13 +94,22 @@ function Typing({ id }: { id: string }): ReactNode {
   );
 }
 
-function Messages({ thread, timeline, readUpTo }: { thread: Thread; timeline: Timeline; readUpTo: number | null }): ReactNode {
+function Messages({
+  thread,
+  timeline,
+  readUpTo,
+}: {
+  thread: Thread;
+  timeline: Timeline;
+  readUpTo: number | null;
+}): ReactNode {
   const { messages, has_older } = timeline;
   const reader = useReader();
   const outgoing = useOutgoing(thread.id).filter(({ id }) => !messages.some((stored) => stored.id === id));
   const [atEnd, setAtEnd] = useState(false);
   const [nearStart, setNearStart] = useState(false);
-  const firstUnreadSeq = readUpTo === null ? null : (firstUnreadOf(messages, reader.id, readUpTo)?.seq ?? null);
+  const firstUnreadSeq =
+    readUpTo === null ? null : (firstUnreadOf(messages, reader.id, readUpTo)?.seq ?? null);
   useReadMarker(thread, timeline, atEnd);
 
   return (
@@ -97,7 +122,11 @@ function Messages({ thread, timeline, readUpTo }: { thread: Thread; timeline: Ti
     >
       {has_older && <Older id={thread.id} wanted={nearStart} oldest={messages[0]?.seq} />}
       {messages.length + outgoing.length === 0 && (
-        <EmptyState icon={lockClosedOutline} title="No messages yet." hint="Only the people in this conversation can read it." />
+        <EmptyState
+          icon={lockClosedOutline}
+          title="No messages yet."
+          hint="Only the people in this conversation can read it."
+        />
       )}
       <MessageList {...{ thread, messages, firstUnreadSeq }} />
       {outgoing.map((unsent) => (
@@ -112,7 +141,11 @@ export function Conversation({ thread }: { thread: Thread }): ReactNode {
   const query = useTimeline(thread.id);
   const { id } = useReader();
   // Fixed on opening, so that the "New messages" line stays while they are being read.
-  const [readUpTo] = useState(() => (thread.unread_count > 0 ? (thread.members.find(({ user_id }) => user_id === id)?.last_read_seq ?? null) : null));
+  const [readUpTo] = useState(() =>
+    thread.unread_count > 0
+      ? (thread.members.find(({ user_id }) => user_id === id)?.last_read_seq ?? null)
+      : null,
+  );
   const data = query.data ?? (query.fetchStatus === 'paused' ? previewOf(thread.last_message) : undefined);
   return (
     <QueryView query={{ ...query, data }} what="the messages">

@@ -28,13 +28,23 @@ function AddPeopleSheet({ thread: { id, members }, onClose }: SheetProps): React
       title="Add people"
       onClose={onClose}
       footer={
-        <Button kind="primary" needsConnection disabled={member_ids.length === 0} busy={adding.isPending} onClick={add}>
+        <Button
+          kind="primary"
+          needsConnection
+          disabled={member_ids.length === 0}
+          busy={adding.isPending}
+          onClick={add}
+        >
           Add to conversation
         </Button>
       }
     >
       <Callout>They will be able to read the earlier messages too.</Callout>
-      <ColleaguePicker except={members.map(({ user_id }) => user_id)} chosen={member_ids} onChange={setMemberIds} />
+      <ColleaguePicker
+        except={members.map(({ user_id }) => user_id)}
+        chosen={member_ids}
+        onChange={setMemberIds}
+      />
     </Sheet>
   );
 }
@@ -60,7 +70,8 @@ export function MembersSheet({ thread, onClose }: SheetProps): ReactNode {
 
   async function leave(): Promise<void> {
     const message = 'You will no longer be able to read it, unless someone adds you again.';
-    if (!(await confirm({ title: 'Leave this conversation?', message, action: 'Leave', danger: true }))) return;
+    if (!(await confirm({ title: 'Leave this conversation?', message, action: 'Leave', danger: true })))
+      return;
     removal.mutate({ params: { id, user_id: me.id } });
     onClose();
     navigation.back();
@@ -95,7 +106,12 @@ export function MembersSheet({ thread, onClose }: SheetProps): ReactNode {
             action={
               member.user_id !== me.id &&
               canRemoveMember(thread, me, member.user_id) && (
-                <IconButton icon={removeCircleOutline} label={`Remove ${member.full_name}`} disabled={!online || removal.isPending} onClick={() => remove(member)} />
+                <IconButton
+                  icon={removeCircleOutline}
+                  label={`Remove ${member.full_name}`}
+                  disabled={!online || removal.isPending}
+                  onClick={() => remove(member)}
+                />
               )
             }
           />

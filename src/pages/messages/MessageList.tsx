@@ -14,15 +14,25 @@ interface MessageListProps {
   foundSeq?: number;
 }
 
-export function MessageList({ thread: { members }, messages, firstUnreadSeq = null, foundSeq }: MessageListProps): ReactNode {
+export function MessageList({
+  thread: { members },
+  messages,
+  firstUnreadSeq = null,
+  foundSeq,
+}: MessageListProps): ReactNode {
   const reader = useReader();
   const { today } = useClock();
   const [opened, setOpened] = useState<Message | null>(null);
-  const placed = useMemo(() => placeMessages(messages, reader.timeZone, firstUnreadSeq), [messages, reader.timeZone, firstUnreadSeq]);
+  const placed = useMemo(
+    () => placeMessages(messages, reader.timeZone, firstUnreadSeq),
+    [messages, reader.timeZone, firstUnreadSeq],
+  );
 
-  const isOwn = ({ sender_id, kind, deleted_at }: Message): boolean => sender_id === reader.id && kind === 'text' && !deleted_at;
+  const isOwn = ({ sender_id, kind, deleted_at }: Message): boolean =>
+    sender_id === reader.id && kind === 'text' && !deleted_at;
   const lastOwn = messages.findLast(isOwn);
-  const showsReceipt = (message: Message): boolean => message === lastOwn || (message.urgent && isOwn(message));
+  const showsReceipt = (message: Message): boolean =>
+    message === lastOwn || (message.urgent && isOwn(message));
   const inGroup = members.length > 2 || messages.some(({ kind }) => kind !== 'text');
   const current = messages.find(({ id, deleted_at }) => id === opened?.id && !deleted_at);
 

@@ -28,7 +28,12 @@ export function MessageSheet({ message, members, onClose }: MessageSheetProps): 
   const { read, unread, unalerted } = receiptOf(message, members);
 
   async function remove(): Promise<void> {
-    const sure = await confirm({ title: 'Delete this message?', message: 'Its text is erased for everyone.', action: 'Delete for everyone', danger: true });
+    const sure = await confirm({
+      title: 'Delete this message?',
+      message: 'Its text is erased for everyone.',
+      action: 'Delete for everyone',
+      danger: true,
+    });
     if (sure) deletion.mutate(message);
   }
 
@@ -47,7 +52,13 @@ export function MessageSheet({ message, members, onClose }: MessageSheetProps): 
             Copy
           </Button>
           {deletable && (
-            <Button kind="danger" icon={trashOutline} needsConnection busy={deletion.isPending} onClick={() => void remove()}>
+            <Button
+              kind="danger"
+              icon={trashOutline}
+              needsConnection
+              busy={deletion.isPending}
+              onClick={() => void remove()}
+            >
               Delete
             </Button>
           )}

@@ -18,7 +18,13 @@ function Matches({ words }: { words: string }): ReactNode {
     <QueryView
       query={useThreadSearch(words)}
       what="the search results"
-      empty={<EmptyState icon={searchOutline} title="Nothing found." hint="Try a colleague, a patient, a subject or words from a message." />}
+      empty={
+        <EmptyState
+          icon={searchOutline}
+          title="Nothing found."
+          hint="Try a colleague, a patient, a subject or words from a message."
+        />
+      }
     >
       {({ items }) => (
         <List label="Search results">
@@ -39,7 +45,13 @@ function AllThreads(): ReactNode {
       <QueryView
         query={threads}
         what="your conversations"
-        empty={<EmptyState icon={chatbubblesOutline} title="No conversations." hint="Tap + to message a colleague." />}
+        empty={
+          <EmptyState
+            icon={chatbubblesOutline}
+            title="No conversations."
+            hint="Tap + to message a colleague."
+          />
+        }
       >
         {({ items }) => <ThreadList threads={items} />}
       </QueryView>
@@ -52,7 +64,11 @@ export function MessagesPage(): ReactNode {
   const [typed, setTyped] = useState('');
   const words = typed.trim();
   return (
-    <Page title="Messages" pinned={<SearchBox label="Search messages" value={typed} onChange={setTyped} />} add={{ label: 'New thread', to: 'new-thread' }}>
+    <Page
+      title="Messages"
+      pinned={<SearchBox label="Search messages" value={typed} onChange={setTyped} />}
+      add={{ label: 'New thread', to: 'new-thread' }}
+    >
       {words ? <Matches words={words} /> : <AllThreads />}
     </Page>
   );

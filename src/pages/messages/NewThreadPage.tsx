@@ -45,7 +45,9 @@ export function NewThreadPage(): ReactNode {
         </Section>
         <Section padded note="Only the people you choose can read the conversation.">
           <TextField form={form} name="subject" label="Subject" optional maxLength={MAX_SUBJECT_LENGTH} />
-          {!aboutId && <PatientPicker optional canAdd={false} label="About a patient" value={patient} onChange={tag} />}
+          {!aboutId && (
+            <PatientPicker optional canAdd={false} label="About a patient" value={patient} onChange={tag} />
+          )}
           {patient && (
             <Button kind="quiet" small onClick={() => tag(null)}>
               Not about a patient

@@ -10,7 +10,12 @@ export function PatientThreads({ patientId }: { patientId: string }): ReactNode 
   const threads = useThreads(patientId);
   return (
     <Section title="Your conversations">
-      <QueryView compact query={threads} what="your conversations" empty={<EmptyState compact title="None about this patient." />}>
+      <QueryView
+        compact
+        query={threads}
+        what="your conversations"
+        empty={<EmptyState compact title="None about this patient." />}
+      >
         {({ items }) => <ThreadList untagged threads={items} />}
       </QueryView>
       <LoadMore query={threads} />

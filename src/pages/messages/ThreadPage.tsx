@@ -26,7 +26,12 @@ function ThreadComposer({ id }: { id: string }): ReactNode {
 function PatientTag({ patient }: { patient: NonNullable<Thread['patient']> }): ReactNode {
   return (
     <List label="About">
-      <Row icon={personOutline} title={bannerName(patient)} detail={`Born ${formatDate(patient.date_of_birth)} · Open chart`} to={`patient/${patient.id}`} />
+      <Row
+        icon={personOutline}
+        title={bannerName(patient)}
+        detail={`Born ${formatDate(patient.date_of_birth)} · Open chart`}
+        to={`patient/${patient.id}`}
+      />
     </List>
   );
 }
@@ -45,7 +50,11 @@ export function ThreadPage(): ReactNode {
     return (
       <Page title="Conversation">
         {shutOut ? (
-          <EmptyState icon={peopleOutline} title="You are not in this conversation." hint="Only its members can read it. One of them can add you." />
+          <EmptyState
+            icon={peopleOutline}
+            title="You are not in this conversation."
+            hint="Only its members can read it. One of them can add you."
+          />
         ) : (
           <QueryView query={query} what="the conversation">
             {() => null}
@@ -60,11 +69,27 @@ export function ThreadPage(): ReactNode {
       title={participantsOf(thread, me.id)}
       subtitle={thread.subject}
       refreshable={false}
-      actions={<IconButton icon={peopleOutline} label="People in this conversation" onClick={() => setShowingMembers(true)} />}
+      actions={
+        <IconButton
+          icon={peopleOutline}
+          label="People in this conversation"
+          onClick={() => setShowingMembers(true)}
+        />
+      }
       pinned={thread.patient && <PatientTag patient={thread.patient} />}
-      footer={foundAt ? <Button onClick={() => setSearch({}, { replace: true })}>Go to the latest messages</Button> : <ThreadComposer id={id} />}
+      footer={
+        foundAt ? (
+          <Button onClick={() => setSearch({}, { replace: true })}>Go to the latest messages</Button>
+        ) : (
+          <ThreadComposer id={id} />
+        )
+      }
     >
-      {foundAt ? <Excerpt key={foundAt} thread={thread} seq={foundAt} /> : <Conversation key={id} thread={thread} />}
+      {foundAt ? (
+        <Excerpt key={foundAt} thread={thread} seq={foundAt} />
+      ) : (
+        <Conversation key={id} thread={thread} />
+      )}
       {showingMembers && <MembersSheet thread={thread} onClose={() => setShowingMembers(false)} />}
     </Page>
   );

@@ -27,7 +27,11 @@ export function UrgentReminder(): ReactNode {
     <div className="urgent-reminder" role="alert">
       <Icon icon={alertCircle} />
       <strong>Urgent message</strong>
-      <Button kind="quiet" small onClick={() => navigation.open(screenOf({ kind: 'message', target_id: thread_id }))}>
+      <Button
+        kind="quiet"
+        small
+        onClick={() => navigation.open(screenOf({ kind: 'message', target_id: thread_id }))}
+      >
         Read
       </Button>
       <IconButton icon={close} label="Remind me later" onClick={() => urgentReminder.set(null)} />

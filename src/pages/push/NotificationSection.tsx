@@ -22,12 +22,19 @@ export function NotificationSection(): ReactNode {
   if (permission === 'unavailable') {
     return (
       <Section padded title="Notifications">
-        <p className="quiet">This device gets no notifications. While the app is open, its badges update and urgent messages interrupt you.</p>
+        <p className="quiet">
+          This device gets no notifications. While the app is open, its badges update and urgent messages
+          interrupt you.
+        </p>
       </Section>
     );
   }
   return (
-    <Section padded title="Notifications" note={`They say only “${ALERT_TEXT.message}” or “${ALERT_TEXT.approval}”. Badges in the app update either way.`}>
+    <Section
+      padded
+      title="Notifications"
+      note={`They say only “${ALERT_TEXT.message}” or “${ALERT_TEXT.approval}”. Badges in the app update either way.`}
+    >
       <Checkbox
         toggle
         label="Notify me on this phone"
@@ -36,7 +43,11 @@ export function NotificationSection(): ReactNode {
         disabled={!online || permission === 'denied'}
         onChange={turn}
       />
-      {permission === 'denied' && <Callout tone="caution">Notifications are blocked for this app. Allow them in the phone’s Settings.</Callout>}
+      {permission === 'denied' && (
+        <Callout tone="caution">
+          Notifications are blocked for this app. Allow them in the phone’s Settings.
+        </Callout>
+      )}
       {on && fault && <Callout tone="caution">{FAULTS[fault]}</Callout>}
     </Section>
   );
