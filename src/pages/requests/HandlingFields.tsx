@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { CheckboxField, DateField, SelectField, TextAreaField } from '../../components/kit/FormFields';
 import { Section } from '../../components/kit/Section';
+import { useOutOfStockNotes } from '../../hooks/prescriptions/useOutOfStockNotes';
 import type { User } from '../../models/accounts/user';
+import { identify } from '../../models/drugs/identify';
 import { PharmacyPicker } from '../pharmacies/PharmacyPicker';
 import type { RequestFormState } from './useRequestForm';
 
@@ -12,7 +14,11 @@ export function HandlingFields({
   state: RequestFormState;
   prescribers: User[];
 }): ReactNode {
-  const { form, values, context, fill } = state;
+  const { form, values, draft, context, fill } = state;
+  const noteFor = useOutOfStockNotes({
+    drug_name: draft.drug_name,
+    ingredient: identify(draft, context.practice_drugs).ingredient,
+  });
   return (
     <>
       <Section padded title="Pharmacy">
@@ -20,6 +26,7 @@ export function HandlingFields({
           name="pharmacy_name"
           patientId={context.patient.id}
           value={values.pharmacy_id ?? null}
+          noteFor={noteFor}
           fallbackName={values.pharmacy_name}
           error={form.formState.errors.pharmacy_name?.message}
           onChange={({ id, name }) => fill({ pharmacy_id: id, pharmacy_name: name })}
