@@ -88,7 +88,10 @@ export const listImportLines = endpoint({
   method: 'GET',
   path: '/imports/:id/lines',
   summary: `Up to ${PAGE_OF_LINES} records with one outcome`,
-  query: z.object({ outcome: lineOutcome, after: z.coerce.number<number>().int().min(0).max(1e9).default(0) }),
+  query: z.object({
+    outcome: lineOutcome,
+    after: z.coerce.number<number>().int().min(0).max(1e9).default(0),
+  }),
   reply: listOf(importLine).extend({ next: z.int().nullable() }),
 });
 
@@ -114,5 +117,4 @@ export const decideImportHold = endpoint({
   path: '/import-holds/:id/decision',
   summary: 'Settle a doubtful match and load the records that waited with it',
   body: z.object({ decision: holdDecision }),
-  reply: importRun.pick({ id: true, report: true }).nullable(),
 });

@@ -80,6 +80,16 @@ export const importChoices = providerChoices.extend({
   tables: z.array(tableChoice).max(IMPORT_LIMITS.tables).default([]),
   /** For every table that has no choice of its own. */
   date_order: dateOrder.nullable().default(null),
+  /** What a table lists, by the name of its file or sheet. */
+  kinds: z
+    .array(z.object({ file: fileName, kind: tableKind }))
+    .max(IMPORT_LIMITS.tables)
+    .default([]),
+  /** What a heading stands for, in whichever table has it. */
+  headings: z
+    .array(z.object({ heading: z.string().max(200), field: field.nullable() }))
+    .max(IMPORT_LIMITS.columns)
+    .default([]),
 });
 export type ImportChoices = z.infer<typeof importChoices>;
 
@@ -143,11 +153,13 @@ export const importLine = z.object({
 });
 export type ImportLine = z.infer<typeof importLine>;
 
-const person = patientIdentity.pick({ first_name: true, last_name: true, date_of_birth: true, sex: true }).extend({
-  chart_number: z.string().nullable(),
-  phone: z.string().nullable(),
-  address_line: z.string().nullable(),
-});
+const person = patientIdentity
+  .pick({ first_name: true, last_name: true, date_of_birth: true, sex: true })
+  .extend({
+    chart_number: z.string().nullable(),
+    phone: z.string().nullable(),
+    address_line: z.string().nullable(),
+  });
 export type HeldPerson = z.infer<typeof person>;
 
 export const importHold = z.object({

@@ -1,0 +1,116 @@
+import { allergyStatusOf, type AllergyState } from '../../../src/models/chart/allergies';
+import type { ItemKind } from '../../../src/models/chart/clinicalItem';
+import type { ImportChoices } from '../../../src/models/imports/importRun';
+import { listName } from '../../../src/models/patients/names';
+import type { PatientDetails } from '../../../src/models/patients/patientEntry';
+import type { SourceFile } from './files/sourceFile';
+import { Directory, type Chart } from './load/directory';
+import { isLater, patchFor, REPEATED } from './load/versions';
+import { readContext, SourceReader } from './readSources';
+import {
+  subjectOf,
+  type ItemRecord,
+  type Located,
+  type PatientRecord,
+  type SourceRecord,
+} from './records/record';
+
+type Shown = 'first_name' | 'last_name' | 'date_of_birth' | 'sex' | 'chart_number' | 'postal_code';
+
+export interface DryPatient extends Pick<PatientDetails, Shown> {
+  allergy_state: AllergyState;
+  allergies: string[];
+  problems: string[];
+  medications: string[];
+}
+
+export interface Remark {
+  where: string;
+  reason: string;
+}
+
+export interface DryRun {
+  patients: DryPatient[];
+  skipped: Remark[];
+  notices: Remark[];
+  refused_files: Remark[];
+}
+
+type Listed = Pick<ItemRecord, 'as_of' | 'fields'>;
+
+function summarize({ details }: Chart, listed: Iterable<Listed>, now: string): DryPatient {
+  const { first_name, last_name, date_of_birth, sex, chart_number, postal_code } = details;
+  const items = [...listed].map(({ fields }) => ({ ...fields, recorded_at: fields.recorded_at ?? now }));
+  const titles = (kind: ItemKind): string[] =>
+    items.filter((item) => item.kind === kind && item.active && !item.asserts_none).map(({ title }) => title);
+  return {
+    ...{ first_name, last_name, date_of_birth, sex, chart_number, postal_code },
+    allergy_state: allergyStatusOf(items).allergy_state,
+    allergies: titles('allergy'),
+    problems: titles('problem'),
+    medications: titles('medication'),
+  };
+}
+
+/** The charts that some files hold, read by the same rules as an import but against no practice. */
+export async function dryRun(
+  files: readonly SourceFile[],
+  choices: ImportChoices,
+  timeZone: string,
+): Promise<DryRun> {
+  const context = readContext(timeZone);
+  const directory = new Directory('');
+  const items = new Map<Chart, Map<string, Listed>>();
+  const result: Omit<DryRun, 'patients'> = { skipped: [], notices: [], refused_files: [] };
+  const remark = ({ where }: Located, subject: string, reason: string): Remark => ({
+    where,
+    reason: subject && !reason.includes(subject) && subject !== ', ' ? `${subject}: ${reason}` : reason,
+  });
+
+  function takePatient(record: PatientRecord): void {
+    const placement = directory.place(record);
+    // Whether two namesakes from different sources are one person is a question for the import itself.
+    if (placement.outcome === 'hold' && !placement.lookalike) {
+      directory.settle(record, { hold_id: directory.holdIdOf(record) });
+      result.skipped.push(remark(record, listName(record.details), `Held for review. ${placement.reason}`));
+      return;
+    }
+    const chart = placement.outcome === 'match' ? placement.chart : directory.open(record);
+    const later = !record.mention && isLater(record.as_of, chart.as_of);
+    Object.assign(chart.details, patchFor(chart.details, record.details, record.silent_on, later));
+    if (later) chart.as_of = record.as_of;
+    directory.settle(record, { chart });
+    if (!items.has(chart)) items.set(chart, new Map());
+  }
+
+  function take(record: SourceRecord): void {
+    if (record.type === 'skipped') {
+      directory.refuse(record);
+      const line = remark(record, record.refused_file ? '' : record.subject, record.reason);
+      if (record.refused_file) result.refused_files.push(line);
+      return void result.skipped.push(line);
+    }
+    for (const notice of record.notices ?? []) result.notices.push(remark(record, '', notice));
+    if (record.type === 'patient') return takePatient(record);
+    if (!('patient' in record)) return;
+
+    const target = directory.resolve(record.patient);
+    if (!('chart' in target)) {
+      const reason = 'reason' in target ? target.reason : 'Its patient is held for review';
+      return void result.skipped.push(remark(record, subjectOf(record), reason));
+    }
+    if (record.type !== 'item' || record.fields.kind === 'vital' || record.fields.kind === 'note') return;
+    const earlier = items.get(target.chart)?.get(record.key);
+    if (!earlier || isLater(record.as_of, earlier.as_of))
+      items.get(target.chart)?.set(record.key, { as_of: record.as_of, fields: record.fields });
+    else if (
+      JSON.stringify(earlier.fields) !== JSON.stringify(record.fields) &&
+      !isLater(earlier.as_of, record.as_of)
+    )
+      result.skipped.push(remark(record, record.fields.title, REPEATED));
+  }
+
+  for await (const records of new SourceReader(files, choices, context).records()) records.forEach(take);
+  const now = new Date(context.now).toISOString();
+  return { patients: [...items].map(([chart, listed]) => summarize(chart, listed.values(), now)), ...result };
+}

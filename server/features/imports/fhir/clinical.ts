@@ -1,0 +1,175 @@
+import type {
+  AllergyIntolerance,
+  Annotation,
+  CodeableConcept,
+  Condition,
+  DomainResource,
+  Dosage,
+  Medication,
+  MedicationRequest,
+  MedicationStatement,
+  Reference,
+} from 'fhir/r4';
+import { readAllergyStatement } from '../../../../src/models/chart/allergies';
+import { allergyScope, endReason } from '../../../../src/models/chart/clinicalItem';
+import { acceptItem, type ItemDraft } from '../records/acceptItem';
+import { skipped, type Concept, type SourceRecord } from '../records/record';
+import { joined, quoted, tidy, tidyLines } from '../records/text';
+import { codesOf, conceptOf, momentIn, ownExtension, titleOf, typeAndId, type Reading } from './elements';
+
+const CURRENT = ['active', 'recurrence', 'relapse'];
+const ENDED = ['inactive', 'resolved', 'remission'];
+const UNTRUE = ['refuted', 'entered-in-error'];
+
+export function hasCode(concept: CodeableConcept | string | undefined, codes: readonly string[]): boolean {
+  return codesOf(concept).some((code) => codes.includes(code));
+}
+
+export function notesOf(notes: Annotation[] = []): string[] {
+  return notes.map(({ text }) => tidyLines(text ?? ''));
+}
+
+type Facts = Omit<ItemDraft, 'where' | 'key' | 'patient'> & { untrue: boolean };
+
+export function itemFrom(
+  resource: DomainResource,
+  subject: Reference | undefined,
+  reading: Reading,
+  facts: Facts,
+): SourceRecord {
+  return acceptItem({
+    ...reading.at,
+    ...facts,
+    key: reading.key,
+    patient: reading.patientOf(subject),
+    active: facts.active && !facts.untrue,
+    end_reason:
+      endReason.safeParse(ownExtension(resource, 'end-reason')?.valueCode).data ??
+      (facts.untrue ? 'entered_in_error' : null),
+    ended_at: momentIn(reading, ownExtension(resource, 'ended-at')?.valueInstant) ?? facts.ended_at,
+  });
+}
+
+export function readAllergy(allergy: AllergyIntolerance, reading: Reading): SourceRecord {
+  const { clinicalStatus, verificationStatus, reaction = [] } = allergy;
+  const named = [allergy.code, ...reaction.map(({ substance }) => substance)].map(conceptOf);
+  const { title, code } = named.find((concept) => concept.title) ?? conceptOf(allergy.code);
+  const untrue = hasCode(verificationStatus, UNTRUE);
+  const ended = hasCode(clinicalStatus, ENDED);
+  if (!untrue && !ended && !hasCode(clinicalStatus, CURRENT))
+    reading.at.notices.push('The source gives no clear status, so it is kept as active');
+
+  const reactions = reaction.map(({ manifestation = [], description, severity }) => {
+    const signs = joined(manifestation.map(titleOf), ', ') ?? tidy(description);
+    return signs && severity ? `${signs} (${tidy(severity)})` : signs;
+  });
+  const statements = allergy.code?.coding?.map((coding) => readAllergyStatement('', tidy(coding.code)));
+  return itemFrom(allergy, allergy.patient, reading, {
+    kind: 'allergy',
+    title,
+    code: statements?.includes('no-information') ? null : code,
+    asserts_none: allergyScope.safeParse(
+      ownExtension(allergy, 'asserts-none')?.valueCode ?? statements?.find(Boolean),
+    ).data,
+    detail: joined([
+      ...reactions,
+      allergy.criticality === 'high' ? 'High risk' : null,
+      ...notesOf(allergy.note),
+    ]),
+    recorded_at: momentIn(reading, allergy.recordedDate, allergy.onsetDateTime, allergy.onsetPeriod?.start),
+    active: !ended,
+    untrue,
+  });
+}
+
+export function readCondition(condition: Condition, reading: Reading): SourceRecord {
+  const { clinicalStatus, category = [] } = condition;
+  const ended_at = momentIn(reading, condition.abatementDateTime, condition.abatementPeriod?.end);
+  const known = hasCode(clinicalStatus, [...CURRENT, ...ENDED]);
+  const [status] = codesOf(clinicalStatus);
+  if (status && !known) reading.at.notices.push(`The status ${quoted(status)} was not understood`);
+  const listed = category.some((entry) => hasCode(entry, ['problem-list-item']));
+  return itemFrom(condition, condition.subject, reading, {
+    kind: 'problem',
+    ...conceptOf(condition.code),
+    detail: joined(notesOf(condition.note)),
+    recorded_at: momentIn(
+      reading,
+      condition.recordedDate,
+      condition.onsetDateTime,
+      condition.onsetPeriod?.start,
+    ),
+    active: known ? hasCode(clinicalStatus, CURRENT) : listed && !ended_at,
+    ended_at,
+    untrue: hasCode(condition.verificationStatus, UNTRUE),
+  });
+}
+
+export function medicationOf({ code, ingredient = [] }: Medication): Concept {
+  const concept = conceptOf(code);
+  const parts = ingredient.map(
+    (part) => titleOf(part.itemCodeableConcept) || tidy(part.itemReference?.display),
+  );
+  return { ...concept, title: concept.title || (joined(parts, ' / ') ?? '') };
+}
+
+function directionsOf({
+  text,
+  patientInstruction,
+  doseAndRate,
+  timing,
+  route,
+  asNeededBoolean,
+}: Dosage): string {
+  if (text ?? patientInstruction) return tidyLines(text ?? patientInstruction ?? '');
+  const dose = doseAndRate?.[0]?.doseQuantity;
+  const { frequency, period, periodUnit = '' } = timing?.repeat ?? {};
+  const unit = { h: 'hour', d: 'day', wk: 'week', mo: 'month' }[periodUnit as string];
+  const times = frequency === 1 ? 'once' : `${frequency} times`;
+  const often = frequency && period && unit && `${times} every ${period === 1 ? unit : `${period} ${unit}s`}`;
+  const amount = dose?.value && dose.unit && `${dose.value} ${dose.unit}`;
+  const parts = [amount, titleOf(route), often ?? titleOf(timing?.code), asNeededBoolean && 'as needed'];
+  return tidy(parts.filter(Boolean).join(' '));
+}
+
+const MEDICATION_STATUSES =
+  'active on-hold cancelled completed entered-in-error stopped draft unknown intended not-taken'.split(' ');
+
+export function readMedication(
+  order: MedicationRequest | MedicationStatement,
+  reading: Reading,
+): SourceRecord {
+  const { medicationReference: reference, status } = order;
+  const linked = reading.resolve(reference) as Medication | undefined;
+  const known = linked
+    ? medicationOf(linked)
+    : reading.context.medications.get(typeAndId(tidy(reference?.reference)) ?? '');
+  const { title, code } = known ?? conceptOf(order.medicationCodeableConcept);
+  const name = title || tidy(reference?.display);
+  if (ownExtension(order, 'prescription'))
+    return skipped(reading.at, 'other', name, 'A prescription stays with the practice that signed it');
+  if (!hasCode(status, MEDICATION_STATUSES))
+    return skipped(reading.at, 'medication', name, `The status ${quoted(tidy(status))} is not one of FHIR’s`);
+  if (!name && !code && reference)
+    return skipped(
+      reading.at,
+      'medication',
+      '',
+      `It refers to ${quoted(tidy(reference.reference))}, which is not in the files`,
+    );
+
+  const ordered = order.resourceType === 'MedicationRequest';
+  const dates = ordered
+    ? [order.authoredOn]
+    : [order.dateAsserted, order.effectiveDateTime, order.effectivePeriod?.start];
+  const dosages = (ordered ? order.dosageInstruction : order.dosage) ?? [];
+  return itemFrom(order, order.subject, reading, {
+    kind: 'medication',
+    title: name,
+    code,
+    detail: joined([...dosages.map(directionsOf), ...notesOf(order.note)]),
+    recorded_at: momentIn(reading, ...dates),
+    active: hasCode(status, ['active']) && !(ordered && order.doNotPerform),
+    untrue: hasCode(status, ['entered-in-error']),
+  });
+}

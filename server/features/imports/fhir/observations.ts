@@ -1,0 +1,80 @@
+import type { Attachment, DocumentReference, Observation, Quantity } from 'fhir/r4';
+import { DIASTOLIC_CODE, SYSTOLIC_CODE, vitalNameOf } from '../../../../src/models/chart/vitals';
+import { decodeText } from '../files/decode';
+import { skipped, Unreadable, type SourceRecord } from '../records/record';
+import { joined, tidy, tidyLines } from '../records/text';
+import { hasCode, itemFrom, notesOf } from './clinical';
+import { codesOf, conceptOf, momentIn, ownExtension, titleOf, type Reading } from './elements';
+
+function numberIn(quantity: Quantity | undefined): number | null {
+  const written = tidy(quantity?.value);
+  return written ? Number(written) : null;
+}
+
+/** Null for an observation that is not a vital sign, such as a laboratory result. */
+export function readVital(observation: Observation, reading: Reading): SourceRecord | null {
+  const { category = [], component = [], status } = observation;
+  const concept = conceptOf(observation.code);
+  const coded = codesOf(observation.code).find((code) => vitalNameOf({ code, title: '' }));
+  if (!coded && !category.some((entry) => hasCode(entry, ['vital-signs']))) return null;
+
+  const part = (code: string, name: RegExp): Quantity | undefined =>
+    component.find((entry) => hasCode(entry.code, [code]) || name.test(titleOf(entry.code)))?.valueQuantity;
+  const quantity = observation.valueQuantity ?? part(SYSTOLIC_CODE, /systolic/i);
+  const value = numberIn(quantity) ?? observation.valueInteger;
+  return itemFrom(observation, observation.subject, reading, {
+    kind: 'vital',
+    title: concept.title || (coded ?? 'Vital sign'),
+    code: coded ?? concept.code,
+    value,
+    diastolic: numberIn(part(DIASTOLIC_CODE, /diastolic/i)),
+    unit: tidy(quantity?.unit ?? quantity?.code) || null,
+    detail: joined([
+      tidy(observation.valueString),
+      quantity?.comparator && `${quantity.comparator} ${value}`,
+      ...notesOf(observation.note),
+    ]),
+    recorded_at: momentIn(
+      reading,
+      observation.effectiveDateTime,
+      observation.effectiveInstant,
+      observation.effectivePeriod?.start,
+      observation.issued,
+    ),
+    active: !hasCode(status, ['cancelled']),
+    untrue: hasCode(status, ['entered-in-error']),
+  });
+}
+
+async function noteText({ contentType = '', data = '' }: Attachment): Promise<string> {
+  const text = decodeText(Buffer.from(data, 'base64'));
+  if (!contentType.includes('html')) return tidyLines(text);
+  const { convert } = await import('html-to-text');
+  return tidyLines(convert(text, { wordwrap: false, limits: { maxDepth: 100 } }));
+}
+
+export async function readNote(note: DocumentReference, reading: Reading): Promise<SourceRecord> {
+  const concept = conceptOf(note.type);
+  const title = concept.title || tidy(note.description) || 'Note';
+  const attachments = note.content.map(({ attachment }) => attachment);
+  const readable = (type: RegExp): Attachment | undefined =>
+    attachments.find(({ contentType = 'text/plain', data }) => data && type.test(contentType));
+  const attachment = readable(/^text\/(plain|markdown)/) ?? readable(/html/);
+  // Only this product's exports hold notes that are a title alone.
+  if (!attachment && !ownExtension(note, 'title-only'))
+    return skipped(reading.at, 'note', title, 'Its text is not in the file as plain text or HTML');
+  try {
+    return itemFrom(note, note.subject, reading, {
+      kind: 'note',
+      title,
+      code: concept.code,
+      detail: attachment && (await noteText(attachment)),
+      recorded_at: momentIn(reading, note.date, attachment?.creation, note.context?.period?.start),
+      active: !hasCode(note.status, ['superseded']),
+      untrue: hasCode(note.status, ['entered-in-error']) || hasCode(note.docStatus, ['entered-in-error']),
+    });
+  } catch (error) {
+    if (error instanceof Unreadable) return skipped(reading.at, 'note', title, error.message);
+    throw error;
+  }
+}

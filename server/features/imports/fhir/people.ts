@@ -1,0 +1,112 @@
+import type { Coverage, Identifier, Organization, Patient, Practitioner as FhirPractitioner } from 'fhir/r4';
+import { fullName } from '../../../../src/models/patients/names';
+import { patientInput } from '../../../../src/models/patients/patientInput';
+import { parsePhone } from '../../../../src/models/patients/phone';
+import { acceptPatient, skippedPatient, type PatientDraft } from '../records/acceptPatient';
+import { patientKey } from '../records/keys';
+import {
+  skipped,
+  type PatientRecord,
+  type Practitioner,
+  type SkippedRecord,
+  type SourceRecord,
+} from '../records/record';
+import { joined, quoted, tidy } from '../records/text';
+import { codesOf, isChartNumberSystem, nameOf, titleOf, typeAndId, type Reading } from './elements';
+import { SYSTEMS } from './vocabulary';
+
+function isChartNumber({ type, system, use }: Identifier): boolean {
+  return use !== 'old' && (codesOf(type).includes('mr') || isChartNumberSystem(`${titleOf(type)} ${system}`));
+}
+
+function isGovernmentNumber({ type, system = '' }: Identifier): boolean {
+  return (
+    /ssn|passport|2\.16\.840\.1\.113883\.4\./i.test(system) ||
+    codesOf(type).some((code) => /^(ss|dl|ppn)$/.test(code))
+  );
+}
+
+function keysOf({ id, identifier = [] }: Patient, fullUrl: string | undefined): string[] {
+  // A bundle's urn:uuid is made afresh for each export, so an identifier outranks it.
+  const own = identifier.find((entry) => entry.value && !isGovernmentNumber(entry));
+  const key =
+    tidy(id) || (own && `${tidy(own.system)}|${tidy(own.value)}`) || fullUrl?.replace(/^urn:uuid:/, '');
+  return key ? [patientKey('fhir', key)] : [];
+}
+
+export function readPatient(
+  patient: Patient,
+  { at, context }: Reading,
+  fullUrl?: string,
+): PatientRecord | SkippedRecord {
+  const current = <T extends { use?: string; period?: { end?: string } }>(entries: T[] = []): T[] =>
+    entries.filter(({ use, period }) => use !== 'old' && !(period?.end && period.end < context.today));
+  const addresses = current(patient.address);
+  const address = addresses.find(({ use }) => use === 'home') ?? addresses[0];
+  const phones = current(patient.telecom)
+    .filter(({ system, value }) => value && (system === 'phone' || system === 'sms'))
+    .sort((a, b) => (a.rank ?? Infinity) - (b.rank ?? Infinity) || 0)
+    .map(({ value }) => tidy(value));
+  const died = tidy(patient.deceasedDateTime);
+  const born = tidy(patient.birthDate).replace(/[T ]\d\d:.*/, '');
+
+  const draft: PatientDraft = {
+    ...at,
+    keys: keysOf(patient, fullUrl),
+    sex: tidy(patient.gender),
+    entry: {
+      ...nameOf(patient.name),
+      chart_number: tidy(patient.identifier?.find((entry) => entry.value && isChartNumber(entry))?.value),
+      date_of_birth: born,
+      phone: phones.length > 1 ? (phones.find(parsePhone) ?? phones[0]) : phones[0],
+      address_line: joined(address?.line?.map(tidy) ?? [], ', '),
+      city: tidy(address?.city),
+      region: tidy(address?.state),
+      postal_code: tidy(address?.postalCode),
+      deceased: died ? true : (patient.deceasedBoolean ?? undefined),
+      deceased_on: died.length >= 10 ? died.slice(0, 10) : null,
+    },
+  };
+  if (born && !/^\d{4}-\d\d-\d\d$/.test(born))
+    return skippedPatient(draft, `Date of birth ${quoted(born)} is not a whole date written YYYY-MM-DD`);
+  if (patient.link?.some(({ type }) => type === 'replaced-by'))
+    at.notices.push('The source has merged this chart into another. Merge the two here as well');
+  return acceptPatient(draft, context.today);
+}
+
+export function practitionerOf(practitioner: FhirPractitioner, key: string): Practitioner {
+  const npi = practitioner.identifier?.find(
+    ({ system, type }) => system === SYSTEMS.npi || codesOf(type).includes('npi'),
+  );
+  return { key, name: tidy(fullName(nameOf(practitioner.name))) || null, npi: tidy(npi?.value) || null };
+}
+
+const insurance = patientInput.pick({ insurance_payer: true, insurance_member_id: true });
+
+export function readCoverage(coverage: Coverage, reading: Reading): SourceRecord {
+  const [payor] = coverage.payor;
+  const payer =
+    tidy(payor?.display) ||
+    tidy((reading.resolve(payor) as Organization | undefined)?.name) ||
+    reading.context.organizations.get(typeAndId(tidy(payor?.reference)) ?? '') ||
+    '';
+  const member =
+    coverage.identifier?.find(({ type }) => codesOf(type).includes('mb'))?.value ?? coverage.subscriberId;
+  const skip = (reason: string): SkippedRecord => skipped(reading.at, 'insurance', payer, reason);
+  const ended = coverage.period?.end && coverage.period.end < reading.context.today;
+  if (coverage.status !== 'active' || ended || (coverage.order ?? 1) > 1)
+    return skip('A chart holds only the current primary insurance');
+  const { data, error } = insurance.safeParse({ insurance_payer: payer, insurance_member_id: tidy(member) });
+  if (error) return skip(error.issues[0]?.message ?? 'Not valid insurance');
+  if (!data.insurance_payer && !data.insurance_member_id) return skip('It names neither payer nor member');
+  return {
+    type: 'insurance',
+    ...reading.at,
+    key: 'insurance',
+    patient: reading.patientOf(coverage.beneficiary),
+    fields: {
+      insurance_payer: data.insurance_payer ?? null,
+      insurance_member_id: data.insurance_member_id ?? null,
+    },
+  };
+}

@@ -1,0 +1,76 @@
+import { sql } from 'kysely';
+import type { PatientDetails } from '../../../../src/models/patients/patientEntry';
+import type { Tx } from '../../../db/database';
+import { chartNumberIn } from '../records/keys';
+import type { SourceRecord } from '../records/record';
+import { settledKey, type Chart, type Directory } from './directory';
+import { DETAIL_COLUMNS } from './versions';
+
+type ChartRow = PatientDetails & Omit<Chart, 'details' | 'as_of'> & { key: string; as_of: string | null };
+
+function keysOf(record: SourceRecord): string[] {
+  if (record.type === 'patient') return [...record.keys, settledKey(record)];
+  if (!('patient' in record) || 'record' in record.patient) return [];
+  return [...record.patient.keys, ...(record.patient.otherwise ?? [])];
+}
+
+/**
+ * Tells the directory of every chart and hold that a batch could concern. Each look-up is a
+ * lateral subquery, so it stays on its index while a load outruns the table's statistics.
+ */
+export async function lookUp(
+  tx: Tx,
+  directory: Directory,
+  records: SourceRecord[],
+  startedAt: string,
+): Promise<void> {
+  const keys = [...new Set(records.flatMap(keysOf))].filter((key) => !directory.links.has(key));
+  if (keys.length === 0) return;
+  const people = records.flatMap((record) => (record.type === 'patient' ? [record.details] : []));
+  const chart = sql`
+    select id, coalesce(merged_into, id) as current_id, ${sql.raw(DETAIL_COLUMNS.join(', '))},
+      source is null or edited_at is not null or merged_into is not null as locked, source_digest as as_of,
+      case when created_at >= ${startedAt} then source_key end as opened_as
+    from patient`;
+
+  const [linked, namesakes, held] = await Promise.all([
+    sql<ChartRow>`
+      select key, chart.* from unnest(${keys}::text[]) wanted (key),
+        lateral (select patient_id from patient_link where key = wanted.key offset 0) link,
+        lateral (${chart} where id = link.patient_id offset 0) chart
+      union all
+      select 'chart|' || number, chart.* from unnest(${keys.flatMap((key) => chartNumberIn(key) ?? [])}::text[]) number,
+        lateral (${chart} where chart_number = number offset 0) chart`.execute(tx.db),
+    sql<ChartRow>`
+      with wanted as materialized (
+        select plain_key(last) || ' ' || plain_key(first) as name, born from unnest(
+          ${people.map(({ last_name }) => last_name)}::text[],
+          ${people.map(({ first_name }) => first_name)}::text[],
+          ${people.map(({ date_of_birth }) => date_of_birth)}::date[]) person (last, first, born))
+      select chart.* from wanted,
+        lateral (${chart} where name_key = wanted.name and date_of_birth = born and merged_into is null offset 0) chart
+    `.execute(tx.db),
+    sql<{
+      key: string;
+      hold_id: string;
+    }>`select key, hold_id from held_link where key = any(${keys}::text[])`.execute(tx.db),
+  ]);
+
+  function known({ id, current_id, locked, opened_as, as_of, ...rest }: ChartRow): Chart {
+    let found = directory.charts.get(id);
+    if (!found) {
+      const details = Object.fromEntries(
+        DETAIL_COLUMNS.map((column) => [column, rest[column]]),
+      ) as PatientDetails;
+      directory.charts.set(
+        id,
+        (found = { id, current_id, locked, opened_as, as_of: Number(as_of) || undefined, details }),
+      );
+    }
+    return found;
+  }
+  for (const row of linked.rows) directory.link(row.key, known(row));
+  for (const row of namesakes.rows) directory.addNamesake(known(row));
+  for (const { key, hold_id } of held.rows)
+    directory.holds.set(key, [...new Set(directory.holds.get(key)).add(hold_id)]);
+}

@@ -1,0 +1,122 @@
+import { readAllergyStatement, STATEMENT_TITLES } from '../../../../src/models/chart/allergies';
+import { itemContent, MAX_DETAIL, MAX_TITLE } from '../../../../src/models/chart/clinicalItem';
+import { checkVital } from '../../../../src/models/chart/vitalChecks';
+import { displayUnit, vitalNameOf, VITALS, type VitalType } from '../../../../src/models/chart/vitals';
+import { formatNumber } from '../../../../src/models/common/formats';
+import {
+  skipped,
+  type ItemFields,
+  type ItemRecord,
+  type Located,
+  type PatientRef,
+  type SkippedRecord,
+} from './record';
+import { joined, quoted, tidy, tidyLines } from './text';
+
+export interface ItemDraft extends Located, Partial<ItemFields> {
+  key: string;
+  patient: PatientRef;
+  kind: ItemFields['kind'];
+  title: string;
+  active: boolean;
+}
+
+const PLACEHOLDER =
+  /^(no (\w+ )?(information|data)\b|no\b.*\bdata( (provided|available).*)?\.?$|not (available|recorded|on file)\.?$|(unknown|n\/?a)\.?$)/i;
+const NOTHING_LISTED =
+  /^(none( known)?|no (known |active |current )*(problems?|medications?|meds|conditions?|diagnos[ei]s)( or disability)?)( \(situation\))?\.?$/i;
+
+/** Whether text names something, unlike "????" or "-". */
+export function isName(text: string): boolean {
+  return /\p{L}/u.test(text);
+}
+
+export function isPlaceholder(text: string): boolean {
+  return PLACEHOLDER.test(text);
+}
+
+function clipped(text: string, max: number): string {
+  return text.length > max ? `${tidyLines(text.slice(0, max - 1))}…` : text;
+}
+
+/** An allergy is kept whenever the source says anything of it, since a gap in the list can do harm. */
+function settleAllergy(fields: ItemFields, notices: string[]): string | null {
+  const statement = fields.asserts_none ?? readAllergyStatement(fields.title, fields.code);
+  const nameless = !isName(fields.title) || statement === 'no-information' || isPlaceholder(fields.title);
+  if (statement && statement !== 'no-information') {
+    if (isPlaceholder(fields.title) && !fields.asserts_none) return NO_INFORMATION;
+    fields.asserts_none = statement;
+    if (statement !== 'other') fields.title = STATEMENT_TITLES[statement];
+    else if (!isName(fields.title)) fields.title = 'No known allergy of one kind';
+  } else if (nameless) {
+    if (/^no (\w+ )?(information|data)\b/i.test(fields.title)) return NO_INFORMATION;
+    const coded = fields.code ?? (/\d/.test(fields.title) ? fields.title : null);
+    if (!fields.detail && (!coded || isName(fields.title) || statement)) return NO_INFORMATION;
+    fields.title = coded ? `Unnamed substance (code ${coded})` : 'Unnamed substance';
+    notices.push('The source does not name the substance. Ask the patient, and correct the chart');
+  }
+  return null;
+}
+
+const NO_INFORMATION = 'It gives no information about allergies, which is not the same as none known';
+
+function settleVital(fields: ItemFields, notices: string[]): string | null {
+  if (fields.value === null) return fields.detail ? null : 'It has no reading';
+  const name = vitalNameOf(fields);
+  fields.unit = displayUnit(fields.unit ?? '') || null;
+  if (!name) return null;
+  const { units }: VitalType = VITALS[name];
+  if (units.length === 1) fields.unit ??= units[0];
+  if (!fields.unit) return `The reading has no unit: add ${units.join(' or ')}`;
+  // A unit that the form does not offer, such as grams for a newborn, is kept as written.
+  const concern = units.includes(fields.unit) ? checkVital(name, fields) : null;
+  if (concern?.level === 'impossible') return concern.message;
+  if (concern) notices.push(concern.message);
+  return null;
+}
+
+function settleEntry(fields: ItemFields, notices: string[]): string | null {
+  if (fields.kind === 'note') return null;
+  if (isPlaceholder(fields.title) || NOTHING_LISTED.test(fields.title))
+    return `${quoted(fields.title)} is a placeholder, not a ${fields.kind}`;
+  if (isName(fields.title)) return null;
+  if (!fields.code) return `The ${fields.kind} has no name`;
+  fields.title = `Unnamed ${fields.kind} (code ${fields.code})`;
+  notices.push('The source gives a code but no name');
+  return null;
+}
+
+const SETTLE = {
+  allergy: settleAllergy,
+  vital: settleVital,
+  problem: settleEntry,
+  medication: settleEntry,
+  note: settleEntry,
+};
+
+/** Applies the chart's rules to a problem, medication, allergy, vital or note. */
+export function acceptItem(draft: ItemDraft): ItemRecord | SkippedRecord {
+  const { where, cells, as_of, key, patient, kind, active, notices = [] } = draft;
+  const long = draft.title.length > MAX_TITLE;
+  const detail = (long ? joined([draft.title, draft.detail], '\n') : draft.detail) ?? '';
+  if (detail.length > MAX_DETAIL) notices.push(`Its text was cut at ${formatNumber(MAX_DETAIL)} characters`);
+  const fields: ItemFields = {
+    kind,
+    title: clipped(draft.title, MAX_TITLE),
+    detail: clipped(detail, MAX_DETAIL) || null,
+    code: tidy(draft.code?.slice(0, 100)) || null,
+    value: draft.value ?? null,
+    diastolic: draft.diastolic ?? null,
+    unit: draft.unit ?? null,
+    asserts_none: draft.asserts_none ?? null,
+    recorded_at: draft.recorded_at ?? null,
+    active,
+    end_reason: active ? null : (draft.end_reason ?? null),
+    ended_at: active ? null : (draft.ended_at ?? null),
+  };
+  const problem =
+    SETTLE[kind](fields, notices) ??
+    itemContent.safeParse({ ...fields, recorded_at: undefined }).error?.issues[0]?.message;
+  if (problem) return skipped(draft, kind, fields.title, problem);
+  return { type: 'item', where, cells, as_of, notices, key, patient, fields };
+}

@@ -1,0 +1,157 @@
+import type { AllergyScope, EndReason, ItemKind } from '../../../../src/models/chart/clinicalItem';
+import type { RecordType } from '../../../../src/models/imports/importRun';
+import type { PatientDetails } from '../../../../src/models/patients/patientEntry';
+import type { Appointment } from '../../../../src/models/schedule/appointment';
+
+/** What every reader produces and the one loader takes. */
+export type SourceRecord =
+  | PatientRecord
+  | ItemRecord
+  | AppointmentRecord
+  | InsuranceRecord
+  | PractitionerRecord
+  | RemovalRecord
+  | SkippedRecord;
+
+export type DependentRecord = ItemRecord | AppointmentRecord | InsuranceRecord;
+
+export interface Located {
+  /** The file, and the row, line or entry in it. */
+  where: string;
+  /** A table's row as it was written, for the download of skipped rows. */
+  cells?: readonly string[];
+  /** What was assumed or left out in reading a record that is imported all the same. */
+  notices?: string[];
+  /** When the source wrote this version, if it says. An older version never replaces a newer. */
+  as_of?: number;
+}
+
+export interface PatientRecord extends Located {
+  type: 'patient';
+  /** The source's identifiers, made by `patientKey`. The first is the strongest. */
+  keys: [string, ...string[]];
+  details: PatientDetails;
+  /** The source says nothing of these, so their defaults must not replace what a chart holds. */
+  silent_on: ('sex' | 'deceased')[];
+  /** Only named beside another record: may open a chart, but never changes one. */
+  mention?: boolean;
+}
+
+/**
+ * The patient read from the same document or row, or else the identifiers to look one up by.
+ * `otherwise` is what they might mean if they lead nowhere.
+ */
+export type PatientRef = { record: PatientRecord | SkippedRecord } | { keys: string[]; otherwise?: string[] };
+
+interface Dependent extends Located {
+  /** Names the record within its patient's chart, the same in every export. */
+  key: string;
+  patient: PatientRef;
+}
+
+export interface ItemFields {
+  kind: ItemKind;
+  title: string;
+  detail: string | null;
+  code: string | null;
+  value: number | null;
+  diastolic: number | null;
+  unit: string | null;
+  asserts_none: AllergyScope | null;
+  recorded_at: string | null;
+  active: boolean;
+  end_reason: EndReason | null;
+  ended_at: string | null;
+}
+
+export interface ItemRecord extends Dependent {
+  type: 'item';
+  fields: ItemFields;
+}
+
+export interface Practitioner {
+  key: string;
+  name: string | null;
+  npi: string | null;
+}
+
+export type VisitFields = Pick<
+  Appointment,
+  'starts_at' | 'duration_min' | 'type' | 'reason' | 'room' | 'status'
+>;
+
+export interface AppointmentRecord extends Dependent {
+  type: 'appointment';
+  practitioner: Practitioner | null;
+  /** Set once the practitioner has been matched. */
+  provider_id?: string;
+  fields: VisitFields;
+}
+
+export interface InsuranceRecord extends Dependent {
+  type: 'insurance';
+  fields: Pick<PatientDetails, 'insurance_payer' | 'insurance_member_id'>;
+}
+
+export interface PractitionerRecord extends Located {
+  type: 'practitioner';
+  practitioner: Practitioner;
+}
+
+/** The source has deleted, or given up the details of, the record with this key. */
+export interface RemovalRecord extends Located {
+  type: 'removal';
+  of: RecordType;
+  key: string;
+}
+
+export interface SkippedRecord extends Located {
+  type: 'skipped';
+  of: RecordType;
+  subject: string;
+  reason: string;
+  /** How many records this stands for. */
+  count?: number;
+  /** A skipped patient's identifiers, so that their records go to no other chart. */
+  keys?: string[];
+  /** A whole file, or the rest of one. */
+  refused_file?: boolean;
+}
+
+export function skipped(
+  { where, cells }: Located,
+  of: RecordType,
+  subject: string,
+  reason: string,
+): SkippedRecord {
+  return { type: 'skipped', where, cells, of, subject, reason };
+}
+
+export function recordTypeOf(record: DependentRecord): RecordType {
+  return record.type === 'item' ? record.fields.kind : record.type;
+}
+
+export function subjectOf(record: DependentRecord): string {
+  if (record.type === 'item') return record.fields.title;
+  if (record.type === 'insurance') return record.fields.insurance_payer ?? 'Insurance';
+  return `${record.fields.type}, ${record.fields.starts_at.slice(0, 10)}`;
+}
+
+/** What a reader needs to know of the practice, and what it learns for later files. */
+export interface ReadContext {
+  timeZone: string;
+  today: string;
+  now: number;
+  /** FHIR Medication resources by `Medication/id`. */
+  medications: Map<string, Concept>;
+  /** FHIR Organization names by `Organization/id`, for insurance payers. */
+  organizations: Map<string, string>;
+}
+
+export interface Concept {
+  title: string;
+  code: string | null;
+}
+
+/** A fault in what was read. Its message is for the administrator, and is never logged. */
+export class Unreadable extends Error {}

@@ -1,0 +1,166 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { sql } from 'kysely';
+import { AppError } from '../../../src/models/common/errors';
+import { totalOf, type ImportReport } from '../../../src/models/imports/importRun';
+import { platformActor } from '../../db/actor';
+import type { Tx } from '../../db/database';
+import { practiceTimeZone } from '../../db/practiceClock';
+import { json } from '../../db/values';
+import type { Platform } from '../../platform';
+import { announce } from '../../realtime/announce';
+import { audit } from '../audit/record';
+import type { SourceFile } from './files/sourceFile';
+import type { Line } from './load/ledger';
+import { Loader } from './load/loader';
+import { ProviderMatcher } from './load/providers';
+import { readContext, SourceReader } from './readSources';
+import { Unreadable, type ReadContext, type SourceRecord } from './records/record';
+import { INTERRUPTED, Overtaken, updateAttempt, type Ticket } from './runs';
+import { dropFiles } from './storedFiles';
+
+export interface RunOptions {
+  signal?: AbortSignal;
+  incremental?: boolean;
+  /** Medication names from earlier pulls. The run adds those that it reads. */
+  medications?: ReadContext['medications'];
+  onProgress?(fraction: number): void;
+}
+
+const BATCH = { records: 2000, characters: 2_000_000, ms: 1000 };
+
+/** Groups records by number, size and time, and lets the server's other work in between. */
+async function* batchesOf(records: AsyncIterable<SourceRecord[]>): AsyncGenerator<SourceRecord[]> {
+  let batch: SourceRecord[] = [];
+  let [characters, since] = [0, Date.now()];
+  const take = (): SourceRecord[] => {
+    const full = batch;
+    [batch, characters, since] = [[], 0, Date.now()];
+    return full;
+  };
+  for await (const some of records) {
+    for (const record of some) {
+      if (record.type === 'item') characters += record.fields.detail?.length ?? 0;
+      // A patient brings a dozen rows of links and search terms.
+      if (record.type === 'patient') characters += 2000;
+      if (batch.push(record) >= BATCH.records || characters >= BATCH.characters) yield take();
+    }
+    if (Date.now() - since >= BATCH.ms) yield take();
+    await nextTurn();
+  }
+  yield batch;
+}
+
+async function storeLines(tx: Tx, run_id: string, lines: Line[]): Promise<void> {
+  if (lines.length === 0) return;
+  await sql`
+    insert into import_line (practice_id, run_id, outcome, position, type, place, subject, reason, content)
+    select ${tx.practice_id}, ${run_id}, outcome, position, type, place, subject, reason, content
+    from jsonb_populate_recordset(null::import_line, ${json(lines)})`.execute(tx.db);
+}
+
+/** Marks an attempt failed, and returns the words for the administrator. */
+export async function failAttempt(
+  { database, log }: Platform,
+  ticket: Ticket,
+  error: unknown,
+): Promise<string> {
+  const expected = error instanceof Unreadable || error instanceof AppError;
+  const stopped = error instanceof Overtaken || (error as Error).name === 'AbortError';
+  if (!expected && !stopped) log.error({ err: error, import_id: ticket.run_id }, 'import failed');
+  const message = expected ? error.message : INTERRUPTED;
+  await database
+    .withActor(platformActor(ticket.practice_id), async (tx) => {
+      await updateAttempt(tx, ticket, { status: 'failed', error: message });
+      await announce(tx, 'imports', 'patients', 'schedule');
+    })
+    .catch((failure: unknown) => {
+      if (!(failure instanceof Overtaken)) throw failure;
+    });
+  return message;
+}
+
+/** Previews or runs an import, whichever its attempt was begun as. The next batch is read while one is written. */
+export async function runImport(
+  { database }: Platform,
+  ticket: Ticket,
+  files: readonly SourceFile[],
+  options: RunOptions = {},
+): Promise<ImportReport> {
+  const { practice_id, run_id } = ticket;
+  const transact = <T>(work: (tx: Tx) => Promise<T>): Promise<T> =>
+    database.withActor(platformActor(practice_id), work);
+  const { run, timeZone, providers } = await transact(async (tx) => {
+    const row = await updateAttempt(tx, ticket);
+    return {
+      run: row,
+      timeZone: await practiceTimeZone(tx),
+      providers: await ProviderMatcher.load(tx, row.choices),
+    };
+  });
+
+  const { choices, created_by: actor_id, updated_at: startedAt } = run;
+  const preview = run.status === 'previewing';
+  const context = readContext(timeZone);
+  const reader = new SourceReader(files, choices, {
+    ...context,
+    medications: options.medications ?? context.medications,
+  });
+  const { incremental } = options;
+  const loader = new Loader({
+    practice_id,
+    run_id,
+    actor_id,
+    source: choices.source,
+    startedAt,
+    providers,
+    preview,
+    incremental,
+  });
+  const { ledger } = loader;
+  const report = (): ImportReport => ({
+    counts: ledger.counts,
+    notices: ledger.notices,
+    refused_files: ledger.refused_files,
+    tables: reader.tables.map(({ header_row: _, ...table }) => table),
+    practitioners: providers.report(),
+  });
+
+  let writing: Promise<void> = Promise.resolve();
+  try {
+    for await (const batch of batchesOf(reader.records())) {
+      await writing;
+      options.signal?.throwIfAborted();
+      const progress = Math.min(reader.progress, 0.99);
+      options.onProgress?.(progress);
+      writing = transact(async (tx) => {
+        await loader.load(tx, batch);
+        await updateAttempt(tx, ticket, { progress, report: preview ? undefined : report() });
+        await storeLines(tx, run_id, ledger.lines.splice(0));
+      });
+      // Its failure is met when it is next awaited.
+      writing.catch(() => undefined);
+    }
+  } finally {
+    await writing;
+  }
+
+  await transact(async (tx) => {
+    await updateAttempt(tx, ticket, {
+      status: preview ? 'previewed' : 'done',
+      progress: 1,
+      report: report(),
+    });
+    const detail = { origin: run.origin, source: choices.source, ...totalOf(ledger.counts) };
+    await audit(tx, {
+      entity: 'import',
+      entity_id: run_id,
+      action: preview ? 'preview' : 'run',
+      actor_id,
+      detail,
+    });
+    if (preview) return announce(tx, 'imports');
+    await dropFiles(tx, run_id);
+    await announce(tx, 'imports', 'patients', 'schedule', 'prescriptions');
+  });
+  return report();
+}

@@ -1,0 +1,88 @@
+import type { ItemKind } from '../../../../src/models/chart/clinicalItem';
+import { matchColumns, plainHeading } from '../../../../src/models/imports/columnNames';
+import { columnProblem, type TableKind } from '../../../../src/models/imports/tableKinds';
+import { foldName } from '../../../../src/models/patients/names';
+
+const ITEM_KINDS: [ItemKind, RegExp][] = [
+  ['allergy', /^((drug|food)?allerg(y|ies)|(allergy)?intolerance)$/],
+  ['medication', /^(medications?|meds?|drug|rx|prescription)$/],
+  ['problem', /^(problems?|conditions?|diagnos[ie]s|dx)$/],
+  ['vital', /^(vitals?|vitalsigns?)$/],
+  ['note', /^notes?$/],
+];
+
+export function itemKindOf(text: string): ItemKind | undefined {
+  const word = foldName(text);
+  return ITEM_KINDS.find(([, spelling]) => spelling.test(word))?.[0];
+}
+
+/** For each kind of table: what its file tends to be called, and headings that only it has. */
+const SIGNS: [TableKind, RegExp, RegExp][] = [
+  ['allergies', /allerg/, /^(allergen|allergy|substance|allergyname|allergenname|allergicto|reactions?\d*)$/],
+  [
+    'appointments',
+    /appointment|appt|encounter|visit|schedul/,
+    /^((appointment|appt)(id|date|time|datetime|type|status)|encounterclass|starttime|startsat|duration\w*|visittype)$/,
+  ],
+  [
+    'medications',
+    /medication|meds|drug|prescription/,
+    /^(medication|medicationname|drug|drugname|medname|sig|directions|dispenses|refills)$/,
+  ],
+  ['problems', /problem|condition|diagnos/, /^((problem|diagnosis|condition)(name|code)?|icd\d*(code)?)$/],
+  ['vitals', /vital/, /^(systolic|bp|bloodpressure|pulse|heartrate|weight|height|vital|vitalsign)$/],
+  ['notes', /note/, /^(notetext|notetype|notedate)$/],
+  ['practitioners', /provider|practitioner|physician|doctor/, /^(npi|speciali?ty)$/],
+];
+
+function isMixed(headings: string[], sample: string[][]): boolean {
+  const column = matchColumns('items', headings).indexOf('kind');
+  const kinds = sample.map((row) => itemKindOf(row[column] ?? '')).filter(Boolean);
+  return kinds.length > 0 && kinds.length >= sample.length / 2;
+}
+
+/** What a table lists, by its headings, its name and its first rows. */
+export function guessKind(name: string, headings: string[], sample: string[][]): TableKind {
+  const plain = headings.map(plainHeading);
+  const [, sheet] = name.toLowerCase().split(', sheet ');
+  const names = [sheet ?? '', name.toLowerCase().split(', sheet ')[0]?.replace(/.*\//, '') ?? ''];
+  const title =
+    names.find((one) => /patient|demograph/.test(one) || SIGNS.some(([, called]) => called.test(one))) ?? '';
+  const named = SIGNS.filter(([, called]) => called.test(title)).map(([kind]) => kind);
+  const shown = SIGNS.filter(([, , heading]) => plain.some((one) => heading.test(one))).map(([kind]) => kind);
+  const fits = (kind: TableKind): boolean => !columnProblem(kind, matchColumns(kind, headings));
+  const people = matchColumns('patients', headings);
+
+  // A list of patients may have a column of allergies or medications, but no status or dates for them.
+  const described = (['allergies', 'medications', 'problems'] as const).some(
+    (kind) =>
+      [...named, ...shown].includes(kind) &&
+      fits(kind) &&
+      plain.some(
+        (one) =>
+          /^(reactions?|severity|sig|directions|dose|strength|stop(date)?|enddate|onset(date)?|start(date)?|\w*status)$/.test(
+            one,
+          ) && one !== 'maritalstatus',
+      ),
+  );
+  const listsVisits = [...named, ...shown].includes('appointments') && fits('appointments');
+  const lists = new Set(
+    people.filter((field) => field === 'allergies' || field === 'medications' || field === 'problems'),
+  );
+  const mixed = fits('items') && isMixed(headings, sample);
+  const namedOtherwise = named.some(fits) && !/patient|demograph/.test(title);
+  if (fits('patients') && !listsVisits && !mixed && (lists.size > 1 || !(described || namedOtherwise)))
+    return 'patients';
+
+  const likely = [...named.filter((kind) => shown.includes(kind)), ...named, ...shown].filter(
+    (kind) => kind !== 'practitioners' || !people.includes('date_of_birth'),
+  );
+  // An allergy list's own "Category" column says "medication" or "food".
+  if (mixed && !likely.includes('allergies')) return 'items';
+  const found = likely.find(fits);
+  if (found) return found;
+  // So that the report names the missing column.
+  const hasName =
+    people.includes('last_name') || people.includes('full_name') || people.includes('date_of_birth');
+  return named[0] ?? (hasName ? 'patients' : (likely[0] ?? 'none'));
+}

@@ -1,0 +1,75 @@
+import { acceptPatient, skippedPatient, type PatientDraft } from '../records/acceptPatient';
+import { patientKey } from '../records/keys';
+import { Unreadable, type PatientRecord, type SkippedRecord } from '../records/record';
+import { joined, quoted, splitName, tidy } from '../records/text';
+import type { Row } from './row';
+
+export function nameIn(row: Row): { first_name: string; last_name: string } {
+  const whole = row.text('full_name');
+  const [first_name, last_name] = [row.text('first_name'), row.text('last_name')];
+  if (first_name && last_name) return { first_name, last_name };
+  if (!whole) return last_name.includes(',') ? splitName(last_name) : { first_name, last_name };
+  // Beside a column for one half of the name, "Name" is the other half.
+  if (row.has('first_name') !== row.has('last_name') && !whole.includes(first_name || last_name))
+    return { first_name: first_name || whole, last_name: last_name || whole };
+  return splitName(whole);
+}
+
+function postalCodeIn(row: Row): string {
+  const written = row.optional(() => row.identifier('postal_code')) ?? '';
+  if (!/^(\d{3,4}|\d{7,8})$/.test(written)) return written;
+  const code = written.padStart(written.length < 5 ? 5 : 9, '0');
+  row.notices.push(`ZIP code ${quoted(written)} was read as ${code}, since spreadsheets drop leading zeros`);
+  return code;
+}
+
+function deceasedIn(row: Row): boolean | undefined {
+  const said = row.text('deceased');
+  // A status column also says "Active" or "Y", which is not a death.
+  if (/status/i.test(row.heading('deceased'))) return /^(deceased|dead|expired)$/i.test(said) || undefined;
+  if (/^(n|no|false|0|alive|living)$/i.test(said)) return false;
+  if (/^(y|yes|true|1|x|deceased|dead|expired)$|\d{4}/i.test(said)) return true;
+  if (said) row.notices.push(`Deceased ${quoted(said)} was left out: write yes or no`);
+  return undefined;
+}
+
+/** The keys of the patient whom a row is about, when it gives only an identifier. */
+export function referenceIn(row: Row): { keys: string[]; otherwise?: string[] } {
+  const [id, chart] = [row.identifier('patient_id'), row.identifier('chart_number')];
+  const keys = [id && patientKey('table', id), chart && patientKey('chart', chart)].filter(Boolean);
+  return id && !chart ? { keys, otherwise: [patientKey('fhir', id), patientKey('chart', id)] } : { keys };
+}
+
+export function readPatientRow(row: Row): PatientRecord | SkippedRecord {
+  const id = row.identifier('patient_id');
+  const died = row.optional(() => row.date('deceased_on'));
+  const entry: PatientDraft['entry'] = {
+    ...nameIn(row),
+    chart_number: row.identifier('chart_number') || (row.has('chart_number') ? null : id),
+    date_of_birth: '',
+    phone: row.optional(() => row.identifier('phone')),
+    address_line: joined(row.texts('address_line').map(tidy), ', '),
+    city: row.text('city'),
+    region: row.text('region'),
+    postal_code: postalCodeIn(row),
+    insurance_payer: row.text('insurance_payer'),
+    insurance_member_id: row.optional(() => row.identifier('insurance_member_id')),
+    deceased: died || /\d/.test(row.text('deceased_on')) ? true : deceasedIn(row),
+    deceased_on: died?.date,
+  };
+  const draft: PatientDraft = {
+    ...row.take(),
+    keys: id ? [patientKey('table', id)] : [],
+    sex: row.text('sex'),
+    entry,
+  };
+  try {
+    const born = row.date('date_of_birth');
+    entry.date_of_birth = born?.date ?? '';
+    if (born?.assumed) draft.notices?.push(`Date of birth ${born.assumed}`);
+  } catch (error) {
+    if (error instanceof Unreadable) return skippedPatient(draft, error.message);
+    throw error;
+  }
+  return acceptPatient(draft, row.layout.context.today);
+}

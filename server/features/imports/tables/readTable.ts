@@ -1,0 +1,155 @@
+import { formatCount } from '../../../../src/models/common/formats';
+import type { RecordType } from '../../../../src/models/imports/importRun';
+import { columnProblem, type TableKind } from '../../../../src/models/imports/tableKinds';
+import { acceptItem } from '../records/acceptItem';
+import { acceptVisit } from '../records/acceptVisit';
+import { contentKeys, sourceKey } from '../records/keys';
+import { skipped, Unreadable, type PatientRef, type ReadContext, type SourceRecord } from '../records/record';
+import { quoted, tidy } from '../records/text';
+import type { Grid } from './grid';
+import { itemKindOf } from './guessKind';
+import { itemIn, listedIn, vitalsIn, type RowItem } from './itemRow';
+import { readPatientRow, referenceIn } from './patientRow';
+import { layoutOf, Row } from './row';
+import { isBlank, type Table } from './table';
+import { practitionerIn, visitIn } from './visitRow';
+
+const RECORD_TYPE: Record<TableKind, RecordType> = {
+  patients: 'patient',
+  appointments: 'appointment',
+  allergies: 'allergy',
+  medications: 'medication',
+  problems: 'problem',
+  vitals: 'vital',
+  notes: 'note',
+  items: 'other',
+  practitioners: 'other',
+  none: 'other',
+};
+
+const ROWS_AT_A_TIME = 250;
+
+class RowReader {
+  private readonly keyOf = contentKeys();
+  private readonly mentioned = new Map<string, PatientRef>();
+  readonly records: SourceRecord[] = [];
+
+  constructor(private readonly table: Table) {}
+
+  /** Adds the record that `read` gives, or the reason that it gives none. */
+  private attempt(row: Row, read: () => SourceRecord | undefined): void {
+    try {
+      const record = read();
+      if (record) this.records.push(record);
+    } catch (error) {
+      if (!(error instanceof Unreadable)) throw error;
+      this.records.push(skipped(row, RECORD_TYPE[this.table.kind], row.text('title'), error.message));
+    }
+  }
+
+  read(row: Row): void {
+    this.attempt(row, () => {
+      const { kind, headings } = this.table;
+      if (!isBlank(row.cells.slice(headings.length)))
+        throw new Unreadable(
+          'It has more cells than the header. A value with a separator in it needs quotes',
+        );
+      if (row.cells.every((cell, column) => tidy(cell) === (headings[column] ?? '')))
+        throw new Unreadable('It repeats the header');
+      if (kind === 'practitioners')
+        return { type: 'practitioner', ...row.take(), practitioner: practitionerIn(row) };
+      if (kind === 'patients') return this.readPatient(row);
+
+      const [patient, owner] = this.patientOf(row);
+      if (kind === 'appointments') {
+        const visit = visitIn(row);
+        const key = this.key(row, 'appointment', owner, visit.starts_at);
+        return acceptVisit({ ...visit, ...row.take(), key, patient }, row.layout.context);
+      }
+      const vitals = kind === 'vitals' ? vitalsIn(row) : [];
+      for (const vital of vitals) this.attempt(row, () => this.item(row, vital(), patient, owner, false));
+      if (vitals.length > 0) return undefined;
+      const itemKind = itemKindOf(kind === 'items' ? row.text('kind') : RECORD_TYPE[kind]);
+      if (!itemKind)
+        throw new Unreadable(
+          `The kind ${quoted(row.text('kind'))} is not problem, medication, allergy, vital or note`,
+        );
+      return this.item(row, itemIn(row, itemKind), patient, owner, true);
+    });
+  }
+
+  private readPatient(row: Row): undefined {
+    const record = readPatientRow(row);
+    this.records.push(record);
+    for (const item of listedIn(row))
+      this.records.push(this.item(row, item, { record }, record.keys?.[0] ?? '', false));
+  }
+
+  /** A row that gives a name and a birth date is checked against the chart that its identifier leads to. */
+  private patientOf(row: Row): [PatientRef, string] {
+    const reference = referenceIn(row);
+    const [key = ''] = reference.keys;
+    const name = row.text('full_name') + row.text('last_name');
+    if (!name || !row.text('date_of_birth')) return [reference, key];
+    const owner = [key, name, row.text('first_name'), row.text('date_of_birth')].join('|');
+    let patient = this.mentioned.get(owner);
+    if (!patient) {
+      const record = readPatientRow(row);
+      if (record.type === 'patient') record.mention = true;
+      this.records.push(record);
+      this.mentioned.set(owner, (patient = { record }));
+    }
+    return [patient, owner];
+  }
+
+  private key(
+    row: Row | null,
+    kind: string,
+    owner: string,
+    ...content: (string | null | undefined)[]
+  ): string {
+    const id = row?.identifier('record_id');
+    return id ? sourceKey(`${kind}/`, id) : this.keyOf(owner, kind, ...content);
+  }
+
+  private item(row: Row, item: RowItem, patient: PatientRef, owner: string, ownsRow: boolean): SourceRecord {
+    const key = this.key(ownsRow ? row : null, item.kind, owner, item.title, item.recorded_at);
+    return acceptItem({ ...item, ...row.take(), key, patient });
+  }
+}
+
+function unusedAllergyColumns({ name, kind, headings, columns }: Table): SourceRecord[] {
+  if (kind === 'allergies') return [];
+  return headings
+    .filter((heading, column) => !columns[column] && /allerg/i.test(heading))
+    .map((heading) =>
+      skipped({ where: name }, 'allergy', heading, `The column ${quoted(heading)} is not imported`),
+    );
+}
+
+export async function* readTable(
+  grid: Grid,
+  table: Table,
+  context: ReadContext,
+): AsyncGenerator<SourceRecord[]> {
+  const { name, kind, columns, rows } = table;
+  const problem =
+    kind === 'none'
+      ? 'Its columns are not those of patients, appointments or clinical items'
+      : columnProblem(kind, columns);
+  if (problem) {
+    const reason = `${problem}, so ${formatCount(rows, 'row was', 'rows were')} not imported`;
+    const whole = skipped({ where: name }, RECORD_TYPE[kind], 'Whole table', reason);
+    return yield [{ ...whole, count: Math.max(rows, 1), refused_file: true }];
+  }
+
+  const layout = layoutOf(table, context);
+  const reader = new RowReader(table);
+  let number = 0;
+  for await (const cells of grid.rows()) {
+    if (++number <= table.header_row || isBlank(cells)) continue;
+    reader.read(new Row(layout, `${name}, row ${number}`, cells));
+    if (reader.records.length >= ROWS_AT_A_TIME) yield reader.records.splice(0);
+  }
+  yield [...reader.records, ...unusedAllergyColumns(table)];
+}

@@ -1,0 +1,50 @@
+import { fullName } from '../../../../src/models/patients/names';
+import type { VisitDraft } from '../records/acceptVisit';
+import { sourceKey } from '../records/keys';
+import { parseClock } from '../records/moments';
+import { Unreadable, type Practitioner } from '../records/record';
+import { quoted, tidy } from '../records/text';
+import { nameIn } from './patientRow';
+import type { Row } from './row';
+
+function minutesIn(row: Row): number | undefined {
+  const written = row.text('duration').normalize('NFKC');
+  if (!written) return undefined;
+  const [, hours = 0, minutes = 0] =
+    /^(\d+):(\d\d)(?::00)?$/.exec(written) ??
+    /^(?:([\d.]+) ?h[a-z]*)? ?(?:([\d.]+) ?(?:m[a-z]*)?)?$/i.exec(written) ??
+    [];
+  const total = Number(hours) * 60 + Number(minutes);
+  if (!total) throw new Unreadable(`Minutes ${quoted(written)} is not a length of time`);
+  return total;
+}
+
+function endIn(row: Row, date: string): string | null {
+  const clock = parseClock(row.text('end'));
+  const end = clock ? { date, clock } : row.date('end', true);
+  return end?.clock ? row.moment(end) : null;
+}
+
+export function visitIn(row: Row): Omit<VisitDraft, 'where' | 'key' | 'patient'> {
+  const start = row.start(true);
+  const [named, npi] = [row.text('practitioner'), row.identifier('npi')];
+  const key = named || npi;
+  return {
+    practitioner: key
+      ? { key: sourceKey('table/', key), name: /[ ,]/.test(named) ? named : null, npi: npi || null }
+      : null,
+    starts_at: start?.clock ? row.moment(start) : null,
+    ends_at: start && endIn(row, start.date),
+    duration_min: minutesIn(row),
+    type: row.text('visit_type'),
+    reason: row.text('reason'),
+    room: row.text('room'),
+    status: row.text('status'),
+  };
+}
+
+export function practitionerIn(row: Row): Practitioner {
+  const name = row.text('full_name') || tidy(fullName(nameIn(row)));
+  const npi = row.identifier('npi') || null;
+  return { key: sourceKey('table/', row.identifier('record_id') || name), name: name || null, npi };
+}
