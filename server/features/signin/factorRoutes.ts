@@ -47,8 +47,6 @@ export const factorRoutes = [
   }),
 
   manualRoute(api.changePassword, async ({ platform, actor, body }) => {
-    if (body.new_password === body.password)
-      throw invalid({ new_password: 'Choose a password that differs from the current one' });
     const hash = await hashPassword(body.new_password);
     await confirmed(platform, actor, 'change_password', body, async (tx, { person }) => {
       await storePassword(tx, person, hash);

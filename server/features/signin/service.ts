@@ -4,7 +4,7 @@ import type { Tx } from '../../db/database';
 import type { Platform } from '../../platform';
 import { clearLockOuts } from './attempts';
 import { issueToken } from './oneTimeTokens';
-import { readUser, type Person } from './people';
+import { readHashes, readUser, type Person } from './people';
 import { endSessionsOf } from './sessions';
 
 export interface IssuedLink {
@@ -65,7 +65,7 @@ async function removeSecondFactors(tx: Tx, user_id: string): Promise<void> {
 /** For a lost authenticator: a link to enrol a new one, which asks for the password. */
 export async function resetSecondFactor(platform: Platform, tx: Tx, user_id: string): Promise<IssuedLink> {
   await removeSecondFactors(tx, user_id);
-  return replaceLink(platform, tx, 'second_factor', user_id);
+  return replaceLink(platform, tx, (await readHashes(tx, user_id)) ? 'second_factor' : 'invitation', user_id);
 }
 
 /** Removes everything that a person signs in with, and what is known of their devices. */

@@ -26,6 +26,8 @@ export interface SecondFactor {
   biometric: { name: string; state: 'waiting' | 'checking' | 'passed'; check: () => Promise<void> } | null;
   /** Swaps between the biometric check and the password. Null when there is no choice. */
   swap: (() => void) | null;
+  /** The name of a biometric check that this device has, but that is not turned on. */
+  unusedBiometric: string | null;
   asksPassword: boolean;
   password: string;
   setPassword: (password: string) => void;
@@ -135,6 +137,7 @@ export function useSecondFactor({
         ? { name, state: assertion ? 'passed' : checking ? 'checking' : 'waiting', check }
         : null,
     swap: enrolled ? () => setPrefersPassword(!prefersPassword) : null,
+    unusedBiometric: name && !enrolled ? name : null,
     asksPassword,
     password,
     setPassword: typing('password', setPassword),

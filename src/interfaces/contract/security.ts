@@ -1,13 +1,13 @@
 import * as z from 'zod';
 import { byId, id, listOf } from '../../models/common/fields';
 import { biometricChallenge, biometricRegistration } from '../../models/signin/factors';
-import { typedPassword } from '../../models/signin/secrets';
 import {
   authenticator,
   biometricKey,
   confirmation,
   newAuthenticator,
   passwordChange,
+  passwordOnly,
   recoveryCodes,
   securityOverview,
   signedInDevice,
@@ -96,7 +96,7 @@ export const enrolBiometricKey = endpoint({
   method: 'POST',
   path: '/auth/biometric-keys',
   summary: "Enrol this device's biometric key",
-  body: z.object({ password: typedPassword, registration: biometricRegistration }),
+  body: passwordOnly.extend({ registration: biometricRegistration }),
   reply: biometricKey,
   status: 201,
   errors: { ...LOCKED_OUT, 409: 'You have too many keys' },

@@ -17,29 +17,29 @@ export const typedPassword = z
   .min(1, 'Enter your password')
   .max(256, 'That password is too long');
 
-const ONLY_A_COMMON_WORD = /^[\W\d]*(?:(?:password|qwerty(?:uiop)?|letmein|welcome|admin)[\W\d]*)*$/i;
+const USUAL_PARTS = /password|qwerty(?:uiop)?|letmein|welcome|admin|0?1234(?:5(?:67?8?9?0?)?)?/gi;
+
+/** Once the parts that everyone tries first are gone, there must be something left. */
+function hasVariety(password: string): boolean {
+  return new Set(password.replace(USUAL_PARTS, '')).size >= 5;
+}
 
 /** Length is the defence (NIST 800-63B): there are no rules about kinds of character. */
 export const newPassword = z
   .string('Choose a password')
   .min(PASSWORD_MIN_LENGTH, `Use at least ${PASSWORD_MIN_LENGTH} characters`)
   .max(256, 'Use at most 256 characters')
-  .refine(
-    (value) => new Set(value).size >= 5 && (/\P{ASCII}/u.test(value) || !ONLY_A_COMMON_WORD.test(value)),
-    'That password is too easy to guess',
-  );
+  .refine(hasVariety, 'That password is too easy to guess');
 
 const compact = (value: string): string => value.replace(/[\s-]/g, '').toUpperCase();
 const CODE_NEEDED = 'Enter the 6-digit code';
-
-export const isOneTimeCode = (code: string): boolean => /^\d{6}$/.test(code);
 
 /** Authenticators show a code as `123 456`, and people paste it so. */
 export const oneTimeCode = z
   .string(CODE_NEEDED)
   .max(20, CODE_NEEDED)
   .overwrite(compact)
-  .refine(isOneTimeCode, CODE_NEEDED);
+  .regex(/^\d{6}$/, CODE_NEEDED);
 
 /** Where a recovery code may stand in for the authenticator's. */
 export const signInCode = z

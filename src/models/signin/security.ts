@@ -8,6 +8,9 @@ export const MAX_AUTHENTICATORS = 5;
 export const MAX_BIOMETRIC_KEYS = 10;
 export const MAX_DEVICES_LISTED = 100;
 
+/** What a prescriber attests of an authenticator (21 CFR 1311.115(b)). */
+export const SEPARATE_DEVICE = 'I attest that it is separate from the device I sign on';
+
 export const signedInDevice = z.object({
   id,
   client: clientKind,
@@ -50,7 +53,14 @@ export const recoveryCodes = z.object({ recovery_codes: z.array(z.string()) });
 export const confirmation = z.object({ password: typedPassword, code: oneTimeCode });
 export type Confirmation = z.infer<typeof confirmation>;
 
-export const passwordChange = z.object({ password: typedPassword, new_password: newPassword });
+export const passwordOnly = confirmation.pick({ password: true });
+
+export const passwordChange = passwordOnly
+  .extend({ new_password: newPassword })
+  .refine(({ password, new_password }) => password !== new_password, {
+    path: ['new_password'],
+    error: 'Choose a password that differs from the current one',
+  });
 
 export const newAuthenticator = confirmation.extend({
   id: id.optional(),

@@ -1,4 +1,55 @@
-import type { ReactNode } from 'react';
-export function LinkPage(_: { token: string; onClose: () => void }): ReactNode {
-  return null;
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../components/kit/Button';
+import { QueryView } from '../../components/kit/QueryView';
+import { Door } from '../../components/signin/Door';
+import { toast } from '../../hooks/core/toast';
+import { useLink } from '../../hooks/signin/useLink';
+import { RecoveryCodes } from './RecoveryCodes';
+import { RedeemLink } from './RedeemLink';
+import { SetUp } from './SetUp';
+
+/** What opens for a set-up, invitation or reset link. */
+export function LinkPage({ token, onClose }: { token: string; onClose: () => void }): ReactNode {
+  const link = useLink(token);
+  const [codes, setCodes] = useState<string[]>();
+
+  function done(recoveryCodes: string[]): void {
+    if (recoveryCodes.length > 0) return setCodes(recoveryCodes);
+    onClose();
+    toast('Your password is changed');
+  }
+
+  if (codes)
+    return (
+      <Door title="Save your recovery codes" subtitle="Your account is ready" needsConnection={false}>
+        <RecoveryCodes codes={codes} />
+        <Button kind="primary" onClick={onClose}>
+          I have saved them
+        </Button>
+      </Door>
+    );
+  if (link.data) {
+    const { purpose, person, secret } = link.data;
+    if (person) return <RedeemLink {...{ token, purpose, person, secret }} onDone={done} />;
+    if (secret) return <SetUp token={token} secret={secret} onDone={done} />;
+  }
+  if (link.error?.status === 410 || link.error?.status === 400)
+    return (
+      <Door title="This link no longer works" subtitle="It has expired or has already been used">
+        <p>
+          Ask your administrator for a new one. If you are setting up the practice, restart the server and
+          open the link that it prints.
+        </p>
+        <Button kind="primary" onClick={onClose}>
+          Go to sign-in
+        </Button>
+      </Door>
+    );
+  return (
+    <Door title="Opening your link" needsConnection={false}>
+      <QueryView compact query={link} what="this link">
+        {() => null}
+      </QueryView>
+    </Door>
+  );
 }

@@ -1,5 +1,5 @@
 import { fingerPrint } from 'ionicons/icons';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/kit/Button';
 import { Callout } from '../../components/kit/Callout';
 import { Field } from '../../components/kit/Field';
@@ -7,13 +7,15 @@ import { CODE_INPUT } from '../../components/signin/codeInput';
 import type { SecondFactor } from '../../hooks/signin/useSecondFactor';
 import { useSession } from '../../hooks/signin/useSession';
 import { BIOMETRICS_BLOCKED } from '../../models/signin/factors';
+import { BiometricSheet } from './BiometricSheet';
 import { DemoCode, NextCodeIn } from './DemoHints';
 import { PasswordInput } from './PasswordInput';
 
 /** The biometric check or the password, then the code. */
 export function SecondFactorFields({ factor }: { factor: SecondFactor }): ReactNode {
   const { signOut } = useSession();
-  const { email, biometric, swap, errors } = factor;
+  const [enrolling, setEnrolling] = useState(false);
+  const { email, biometric, unusedBiometric, swap, errors } = factor;
   if (factor.blocked)
     return (
       <Callout
@@ -56,6 +58,14 @@ export function SecondFactorFields({ factor }: { factor: SecondFactor }): ReactN
           onChange={factor.setPassword}
           error={errors.password}
         />
+      )}
+      {unusedBiometric && (
+        <Button kind="quiet" small onClick={() => setEnrolling(true)}>
+          Turn on {unusedBiometric}
+        </Button>
+      )}
+      {enrolling && unusedBiometric && (
+        <BiometricSheet name={unusedBiometric} onClose={() => setEnrolling(false)} />
       )}
       {swap && !passed && (
         <Button kind="quiet" small onClick={swap}>

@@ -1,0 +1,54 @@
+import { keyOutline, listOutline } from 'ionicons/icons';
+import { useState, type ReactNode } from 'react';
+import { Chip } from '../../components/kit/Chip';
+import { Page } from '../../components/kit/Page';
+import { QueryView } from '../../components/kit/QueryView';
+import { List, Row } from '../../components/kit/Row';
+import { Section } from '../../components/kit/Section';
+import { useClock } from '../../hooks/core/useClock';
+import { useSecurity } from '../../hooks/signin/useSecurity';
+import { AuthenticatorSection } from './AuthenticatorSection';
+import { BiometricSection } from './BiometricSection';
+import { PasswordSheet } from './PasswordSheet';
+import { RecoveryCodesSheet } from './RecoveryCodesSheet';
+
+const FEW_CODES = 3;
+
+export function SecurityPage(): ReactNode {
+  const clock = useClock();
+  const security = useSecurity();
+  const [sheet, setSheet] = useState<'password' | 'recovery'>();
+  const close = (): void => setSheet(undefined);
+
+  return (
+    <Page title="Sign-in and security">
+      <QueryView query={security} what="your sign-in details">
+        {({ password_changed_at, recovery_codes_left: left, authenticators, biometric_keys }) => (
+          <>
+            <Section>
+              <List>
+                <Row
+                  icon={keyOutline}
+                  title="Change password"
+                  detail={password_changed_at && `Last set ${clock.date(password_changed_at)}`}
+                  onClick={() => setSheet('password')}
+                />
+                <Row
+                  icon={listOutline}
+                  title="New recovery codes"
+                  detail="To sign in without your authenticator"
+                  end={<Chip tone={left > FEW_CODES ? 'neutral' : 'caution'}>{left || 'None'} left</Chip>}
+                  onClick={() => setSheet('recovery')}
+                />
+              </List>
+            </Section>
+            <AuthenticatorSection authenticators={authenticators} />
+            <BiometricSection keys={biometric_keys} />
+          </>
+        )}
+      </QueryView>
+      {sheet === 'password' && <PasswordSheet onClose={close} />}
+      {sheet === 'recovery' && <RecoveryCodesSheet onClose={close} />}
+    </Page>
+  );
+}
