@@ -5,7 +5,7 @@ import { platformActor, SYSTEM } from '../db/actor';
 import { seedClinic } from '../demo/seed/clinic';
 import { FEATURES } from '../features';
 import { contentsOf } from '../testing/contents';
-import { inputsFor } from '../testing/contractInputs';
+import { inputsFor, UUID } from '../testing/contractInputs';
 import { idsIn, recordsOf } from '../testing/practiceRecords';
 import { startTestServer } from '../testing/server';
 
@@ -18,7 +18,6 @@ const guarded = endpoints
   .filter(({ access }) => access !== 'public')
   .map((endpoint) => [`${endpoint.method} ${endpoint.path}`, endpoint]);
 
-const UUID = /[\da-f]{8}-[\da-f-]{27}/g;
 const target = await server.newPractice();
 await seedClinic(platform, target.sample, 20);
 const records = await recordsOf(platform, target.practice.id);

@@ -6,6 +6,8 @@ type Schema = z.core.JSONSchema.JSONSchema;
 /** Ids to use for a field, by the field's name. */
 export type IdsFor = (field: string) => string[];
 
+export const UUID = /[\da-f]{8}-[\da-f-]{27}/g;
+
 const HOSTILE_TEXT = [
   '',
   ' ',

@@ -56,19 +56,24 @@ const NOWHERE = 'http://127.0.0.1:9';
 export async function signInDirectly(
   { platform, url }: Pick<RunningServer, 'platform' | 'url'>,
   user: User,
+  seconds?: number,
 ): Promise<SignedIn> {
   const { id: user_id, practice_id, role, is_admin } = user;
   const { id: session_id } = await platform.database.withActor(platformActor(practice_id), (tx) =>
     tx.db.insertInto('session').values({ practice_id, user_id }).returning('id').executeTakeFirstOrThrow(),
   );
   const actor: UserActor = { kind: 'user', practice_id, user_id, session_id, role, is_admin };
-  const token = await issueAccessToken(platform.keys, {
-    sub: user_id,
-    sid: session_id,
-    practice_id,
-    role,
-    is_admin,
-  });
+  const token = await issueAccessToken(
+    platform.keys,
+    {
+      sub: user_id,
+      sid: session_id,
+      practice_id,
+      role,
+      is_admin,
+    },
+    seconds,
+  );
   return { ...callerFor(url, token), actor, transact: (work) => platform.database.withActor(actor, work) };
 }
 

@@ -1,4 +1,7 @@
 import type { Check, Finding, SystemStatus } from '../../../src/models/operations/check';
+import { probeMail } from '../../gateways/mail/probe';
+import { probeNppes } from '../../gateways/nppes/probe';
+import { probePharmacy } from '../../gateways/pharmacy/probe';
 import { stuckJobsOf } from '../../jobs/stuckJobs';
 import { OperatorError } from '../../operatorError';
 import { VERSION } from '../../packageFiles';
@@ -15,6 +18,9 @@ const PROBES: Record<string, Probe> = {
   Clock: checkClock,
   Disk: checkDisk,
   Backups: checkBackups,
+  Mail: probeMail,
+  'NPI registry': probeNppes,
+  Pharmacy: probePharmacy,
 };
 
 async function run(platform: Platform, name: string, probe: Probe): Promise<Check> {

@@ -3,7 +3,7 @@
   flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  padding: 0 6px 4px;
+  padding: 4px 6px;
 }
 .week-month {
   display: flex;
@@ -74,7 +74,7 @@
 }
 
 .visit-time {
-  width: min(3.9rem, 22vw);
+  width: min(4.1rem, 22vw);
   font-size: var(--text-small);
   font-weight: 650;
   line-height: 1.35;
@@ -123,7 +123,7 @@
 }
 
 .day-summary {
-  padding: var(--space-3) var(--gutter) 0;
+  padding: var(--space-2) var(--gutter) 0;
   color: var(--ink-soft);
   font-size: var(--text-small);
 }
@@ -131,16 +131,18 @@
   margin-top: var(--space-2);
 }
 .provider-filter {
-  padding: var(--space-3) var(--gutter) 0;
+  padding-top: var(--space-2);
+}
+.free-times {
+  margin-inline: calc(-1 * var(--gutter));
 }
 
 /* With nothing open beside it, the schedule takes the whole window. */
 .list-pane:has(.schedule-board) {
   width: 100%;
 }
-.schedule-board .page-body,
-.schedule-board .page-pinned > * {
-  max-width: none;
+.schedule-board {
+  --measure: min(100rem, 100% - 32px);
 }
 .provider-days {
   display: grid;

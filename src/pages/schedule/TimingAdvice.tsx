@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Callout } from '../../components/kit/Callout';
+import '../../components/schedule/schedule.css';
 import { Choices } from '../../components/kit/Segments';
 import { useClock } from '../../hooks/core/useClock';
 import { useFreeTimes, useOverlaps } from '../../hooks/schedule/useSchedule';
@@ -26,7 +27,15 @@ export function FreeTimes({ search, chosen, onChoose }: FreeTimesProps): ReactNo
   return (
     <div className="field">
       <div className="field-label">Next free times</div>
-      <Choices label="Next free times" layout="scroll" options={options} value={chosen} onChange={onChoose} />
+      <div className="free-times">
+        <Choices
+          label="Next free times"
+          layout="scroll"
+          options={options}
+          value={chosen}
+          onChange={onChoose}
+        />
+      </div>
     </div>
   );
 }

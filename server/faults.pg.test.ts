@@ -1,0 +1,168 @@
+// A short run by default. `npm run faults` makes the long one; FAULT_KILLS and FAULT_SEED vary it.
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
+import { TOTP } from 'otpauth';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { registerDevice } from '../src/interfaces/contract/push';
+import { SYSTEM } from './db/actor';
+import { diceFor } from './demo/patients/dice';
+import { seedPractice } from './demo/seed/practice';
+import { openPlatform } from './openPlatform';
+import { readSettings } from './settings';
+import { Teardown } from './teardown';
+import { runCommand } from './testing/command';
+import { startRig } from './testing/faultRig';
+import { LINK_MODES } from './testing/faultyLink';
+import { workUntil } from './testing/mixedLoad';
+import { signInDirectly } from './testing/server';
+import { createTestDatabase } from './testing/testDatabase';
+
+const KILLS = Number(process.env.FAULT_KILLS ?? 4);
+const dice = diceFor(process.env.FAULT_SEED ?? 'faults');
+const teardown = new Teardown();
+afterAll(() => teardown.run());
+
+const rig = await startRig(teardown);
+const backupFile = join(rig.folder, 'under-load.backup');
+const acknowledged = {};
+let beforeBackup;
+
+const rowsOf = async (query, { database } = rig.platform) =>
+  (await database.withActor(SYSTEM, (tx) => query.execute(tx.db))).rows;
+
+async function injectFaults() {
+  for (let kills = 0; kills < KILLS; kills++) {
+    for (const link of rig.gateways) link.become(dice.chance(0.5) ? 'sound' : dice.pick(LINK_MODES));
+    await sleep(dice.between(200, 1200));
+    rig.front.become('sound');
+    await sleep(dice.between(0, 600));
+    if (kills === Math.floor(KILLS / 2)) {
+      beforeBackup = structuredClone(acknowledged);
+      expect(await runCommand(['backup', backupFile], rig.environment)).toMatchObject({ code: 0 });
+    }
+    await (kills % 3 === 1 ? rig.killPostgres() : rig.killServer());
+  }
+  for (const link of rig.gateways) link.become('sound');
+}
+
+beforeAll(
+  async () => {
+    const sample = await seedPractice(rig.platform);
+    const callers = {};
+    for (const key of ['admin', 'staff', 'provider'])
+      callers[key] = await signInDirectly(rig, sample.users[key], 86_400);
+    await callers.provider.call(registerDevice, { body: { platform: 'android', token: 'android-phone' } });
+    await callers.staff.call(registerDevice, { body: { platform: 'ios', token: 'A1'.repeat(32) } });
+
+    // A real prescriber gets a new code every 30 seconds, which would sign too little here.
+    async function freshCode() {
+      await rowsOf(
+        sql`with forgiven as (delete from attempt_limit) update authenticator set used_steps = '{}'`,
+      ).catch(() => undefined);
+      return new TOTP({ secret: sample.accounts.provider.totp_secret }).generate();
+    }
+    const stop = new AbortController();
+    await Promise.all([
+      workUntil(stop.signal, { sample, callers, freshCode }, acknowledged),
+      injectFaults().finally(() => stop.abort()),
+    ]);
+    const counts = Object.entries(acknowledged).map(([table, ids]) => `${ids.length} ${table}`);
+    console.log(`${KILLS} kills; acknowledged: ${counts.join(', ')}`);
+  },
+  120_000 + KILLS * 20_000,
+);
+
+const TABLES = [
+  'patient',
+  'appointment',
+  'clinical_item',
+  'thread',
+  'message',
+  'prescription_request',
+  'app_user',
+];
+
+test.each(TABLES)('every acknowledged %s is stored, with one audit event of its making', async (table) => {
+  const rows = await rowsOf(sql`
+    select t.id, count(e.id) as events from ${sql.table(table)} t
+    left join audit_event e on e.entity_id = t.id and e.action in ('create', 'send', 'invite')
+    where t.id = any (${acknowledged[table]}::uuid[]) group by t.id`);
+  expect(rows).toHaveLength(acknowledged[table].length);
+  expect(rows.filter(({ events }) => events !== 1)).toEqual([]);
+});
+
+test('no retry made a second record', async () => {
+  for (const table of TABLES.filter((name) => name !== 'app_user' && name !== 'clinical_item')) {
+    expect(await rowsOf(sql`select count(*) from ${sql.table(table)}`), table).toEqual([
+      { count: acknowledged[table].length },
+    ]);
+  }
+});
+
+test('each prescription was signed once, and reached the pharmacy once with a status that says so', async () => {
+  const signatures = await rowsOf(sql`select prescription_id as id from prescription_signature`);
+  expect(signatures.map(({ id }) => id).sort()).toEqual(acknowledged.signed.toSorted());
+
+  // Makes each waiting retry due now, in place of sitting out its back-off.
+  await rowsOf(sql`update transmission set due_at = now() where due_at is not null`);
+  await rig.killServer();
+  await expect
+    .poll(() => rowsOf(sql`select id from transmission where state = 'open' and due_at is not null`), {
+      timeout: 240_000,
+    })
+    .toEqual([]);
+
+  const { received } = rig.standIns.pharmacy;
+  const held = new Set(received.map(({ header }) => header.MessageID));
+  const sent = await rowsOf(sql`
+    select t.message_id, p.status, p.delivery from transmission t join prescription_request p on p.id = t.prescription_id`);
+  expect(sent).toHaveLength(acknowledged.signed.length);
+  expect(new Set(received.map(({ header }) => header.PrescriberOrderNumber)).size).toBe(received.length);
+  expect(received.filter(({ identical }) => !identical)).toEqual([]);
+  // A link that stayed broken through every retry leaves the outcome unknown, and visibly so.
+  const misreported = sent.filter(
+    ({ message_id, status, delivery }) =>
+      delivery !== 'unknown' && held.has(message_id) !== (status === 'transmitted'),
+  );
+  expect(misreported).toEqual([]);
+  expect(sent.filter(({ status }) => status === 'transmitted').length).toBeGreaterThan(0);
+}, 300_000);
+
+test('the audit chain verifies, the server never fell by itself, and its log holds no patient data', async () => {
+  expect(await runCommand(['verify-audit'], rig.environment)).toMatchObject({ code: 0 });
+  expect(rig.crashes(), rig.log().slice(-3000)).toBe(0);
+  expect(rig.log()).not.toMatch(/Rivera|Lorazepam|Latex|Room 2/);
+});
+
+test('the backup taken under load restores to the same data', async () => {
+  const environment = {
+    DATA_DIR: join(rig.folder, 'restored'),
+    KEYS_FILE: join(rig.folder, 'keys.json'),
+    DATABASE_URL: await createTestDatabase(),
+  };
+  expect(await runCommand(['restore', backupFile], environment)).toMatchObject({
+    code: 0,
+    output: expect.stringMatching(/^Restored and verified/),
+  });
+  const { platform: restored, close } = await openPlatform(readSettings(environment));
+  teardown.add(close);
+
+  // Prescriptions and threads move on after a backup; these rows never change.
+  for (const table of ['patient', 'appointment', 'message', 'prescription_signature', 'audit_event']) {
+    const query = sql`select md5(t::text) as digest, to_jsonb(t) ->> 'id' as id from ${sql.table(table)} t`;
+    const [copies, originals] = [
+      await rowsOf(query, restored),
+      new Set((await rowsOf(query)).map(({ digest }) => digest)),
+    ];
+    const copied = new Set(copies.map(({ id }) => id));
+    expect(
+      copies.filter(({ digest }) => !originals.has(digest)),
+      table,
+    ).toEqual([]);
+    expect(
+      (beforeBackup[table] ?? []).filter((id) => !copied.has(id)),
+      table,
+    ).toEqual([]);
+  }
+}, 300_000);

@@ -1,0 +1,104 @@
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { startPrivatePostgres } from '../db/private/privatePostgres';
+import { startStandIns, type StandIns } from '../demo/startStandIns';
+import { openPlatform } from '../openPlatform';
+import type { Platform } from '../platform';
+import { readSettings } from '../settings';
+import type { Teardown } from '../teardown';
+import { startServe } from './command';
+import { startFaultyLink, type FaultyLink } from './faultyLink';
+
+/** A real server process and PostgreSQL, with a breakable link in front of the server and of each gateway. */
+export interface Rig {
+  /** This process's own view of the installation. */
+  platform: Platform;
+  environment: Record<string, string>;
+  folder: string;
+  url: string;
+  standIns: Pick<StandIns, 'pharmacy'>;
+  front: FaultyLink;
+  gateways: FaultyLink[];
+  /** How often the server ended without being killed. */
+  crashes(): number;
+  log(): string;
+  killServer(): Promise<void>;
+  killPostgres(): Promise<void>;
+}
+
+const loopback = (port: string): { host: string; port: number } => ({
+  host: '127.0.0.1',
+  port: Number(port),
+});
+
+export async function startRig(teardown: Teardown): Promise<Rig> {
+  const folder = mkdtempSync(join(tmpdir(), 'practice-faults-'));
+  teardown.add(() => rmSync(folder, { recursive: true }));
+  const postgres = await startPrivatePostgres(folder, process.env.POSTGRES_BIN);
+  teardown.add(() => postgres.stop());
+  const { standIns, settings } = await startStandIns(
+    ['nppes', 'mail', 'push', 'pharmacy', 'fhirSource'],
+    teardown,
+  );
+
+  const gateways: FaultyLink[] = [];
+  for (const name of ['NPPES_URL', 'SMTP_URL', 'FCM_URL', 'APNS_URL', 'PHARMACY_URL']) {
+    const url = new URL(settings[name] ?? '');
+    const { port } = url;
+    const link = await startFaultyLink(() => loopback(port));
+    teardown.add(() => link.close());
+    gateways.push(link);
+    url.port = String(link.port);
+    settings[name] = url.href;
+  }
+  const environment = {
+    ...settings,
+    DATA_DIR: folder,
+    DATABASE_URL: postgres.url,
+    REQUESTS_PER_MINUTE: '1000000',
+    PHARMACY_TIMEOUT_MS: '1000',
+    PHARMACY_RETRY_MS: '200',
+  };
+  const { platform, close } = await openPlatform(readSettings({ ...environment, LOG_LEVEL: 'silent' }));
+  teardown.add(close);
+
+  let server = await startServe(environment);
+  let [crashes, log] = [0, ''];
+  async function stopServer(): Promise<void> {
+    if (server.child.exitCode !== null) crashes++;
+    server.child.kill('SIGKILL');
+    await server.exited;
+    log += server.output();
+  }
+  teardown.add(stopServer);
+  const front = await startFaultyLink(() => loopback(new URL(server.url).port));
+  teardown.add(() => front.close());
+
+  async function untilDatabaseAnswers(): Promise<void> {
+    while (!(await platform.database.practiceIds().catch(() => false))) await sleep(50);
+  }
+
+  return {
+    platform,
+    environment,
+    folder,
+    standIns,
+    gateways,
+    front,
+    url: `http://127.0.0.1:${front.port}`,
+    crashes: () => crashes + Number(server.child.exitCode !== null),
+    log: () => log + server.output(),
+    async killServer() {
+      await stopServer();
+      server = await startServe(environment);
+    },
+    async killPostgres() {
+      process.kill(parseInt(readFileSync(join(folder, 'postgres/postmaster.pid'), 'utf8')), 'SIGKILL');
+      // Its other processes take a moment to notice, and would still answer.
+      await sleep(300);
+      await untilDatabaseAnswers();
+    },
+  };
+}

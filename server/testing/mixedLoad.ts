@@ -1,0 +1,138 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { createClinicalItem } from '../../src/interfaces/contract/chart';
+import { lookUpNpi } from '../../src/interfaces/contract/credentials';
+import type { Endpoint, InputOf } from '../../src/interfaces/contract/endpoint';
+import { createThread, sendMessage } from '../../src/interfaces/contract/messages';
+import { createPatient } from '../../src/interfaces/contract/patients';
+import { approvePrescription, stepUp } from '../../src/interfaces/contract/prescriptions';
+import { createRequest } from '../../src/interfaces/contract/requests';
+import { createAppointment } from '../../src/interfaces/contract/schedule';
+import { inviteUser } from '../../src/interfaces/contract/users';
+import type { AccountKey, SamplePractice } from '../demo/seed/context';
+import type { Attempt, Caller } from './caller';
+import { SOMEONE } from './patients';
+
+/** What the server said it had stored, by table. */
+export type Acknowledged = Record<string, string[]>;
+
+interface Clinic {
+  sample: SamplePractice;
+  callers: Record<Extract<AccountKey, 'admin' | 'staff' | 'provider'>, Caller>;
+  freshCode(): Promise<string>;
+}
+
+/** Retries through outages, with the same ids, as a person pressing Save again would. */
+async function persist<E extends Endpoint>(
+  caller: Caller,
+  endpoint: E,
+  input: InputOf<E>,
+  ...alsoFine: number[]
+): Promise<Attempt<E>> {
+  for (;;) {
+    const attempt = await caller.attempt(endpoint, input as object).catch((error: unknown) => {
+      if (!(error instanceof TypeError)) throw error;
+    });
+    if (attempt && (attempt.status < 400 || alsoFine.includes(attempt.status))) return attempt;
+    if (attempt && attempt.status !== 503) throw new Error(`${endpoint.path}: ${JSON.stringify(attempt)}`);
+    await sleep(50);
+  }
+}
+
+/** Works a clinic's day over and over, until the signal. */
+export async function workUntil(
+  signal: AbortSignal,
+  clinic: Clinic,
+  acknowledged: Acknowledged,
+): Promise<void> {
+  const { admin, staff, provider } = clinic.callers;
+  const { users } = clinic.sample;
+
+  async function store(table: string, save: (id: string) => Promise<unknown>): Promise<string> {
+    const id = randomUUID();
+    await save(id);
+    (acknowledged[table] ??= []).push(id);
+    return id;
+  }
+  const addPatient = (): Promise<string> =>
+    store('patient', (id) => persist(staff, createPatient, { body: { ...SOMEONE, id } }));
+
+  async function frontDesk(): Promise<void> {
+    const patient_id = await addPatient();
+    const visit = {
+      patient_id,
+      provider_id: users.provider.id,
+      starts_at: new Date().toISOString(),
+      duration_min: 20,
+      type: 'Follow-up',
+    };
+    await store('appointment', (id) => persist(staff, createAppointment, { body: { ...visit, id } }));
+    await store('clinical_item', (id) =>
+      persist(staff, createClinicalItem, { body: { id, patient_id, kind: 'allergy', title: 'Latex' } }),
+    );
+  }
+
+  async function chat(): Promise<void> {
+    const thread = await store('thread', (id) =>
+      persist(staff, createThread, { body: { id, member_ids: [users.provider.id] } }),
+    );
+    for (const sender of [staff, provider, staff, staff]) {
+      await store('message', (id) =>
+        persist(sender, sendMessage, { params: { id: thread }, body: { id, body: 'Room 2 is ready' } }),
+      );
+    }
+  }
+
+  async function prescribe(): Promise<void> {
+    const request = {
+      patient_id: await addPatient(),
+      provider_id: users.provider.id,
+      drug_name: 'Lorazepam',
+      strength: '0.5 mg',
+      dosage_form: 'tablet',
+      schedule: 'IV',
+      quantity: 30,
+      days_supply: 30,
+      directions: 'Take 1 tablet by mouth daily',
+      refills: 0,
+      pharmacy_name: 'Harbor Pharmacy',
+    } as const;
+    const id = await store('prescription_request', (id) =>
+      persist(staff, createRequest, { body: { ...request, id } }),
+    );
+    let proof: string | undefined;
+    // A step-up whose reply was lost has spent its code, so the retry is a 400.
+    while (!proof) {
+      const factors = { code: await clinic.freshCode(), password: clinic.sample.accounts.provider.password };
+      ({ proof } = (
+        await persist(
+          provider,
+          stepUp,
+          { body: { ...factors, prescriptions: [{ id, version: 1 }] } },
+          400,
+          429,
+        )
+      ).body);
+    }
+    // Likewise a lost approval is "already handled".
+    await persist(provider, approvePrescription, { params: { id }, body: { proof, version: 1 } }, 409);
+    (acknowledged.signed ??= []).push(id);
+  }
+
+  async function administer(): Promise<void> {
+    const colleague = {
+      full_name: 'New Colleague',
+      email: `${randomUUID()}@harbor.example`,
+      role: 'staff',
+    } as const;
+    await store('app_user', (id) => persist(admin, inviteUser, { body: { ...colleague, id } }));
+    await persist(admin, lookUpNpi, { params: { id: users.provider2.id } });
+    await sleep(500);
+  }
+
+  await Promise.all(
+    [frontDesk, frontDesk, chat, chat, prescribe, administer].map(async (task) => {
+      while (!signal.aborted) await task().then(() => sleep(30));
+    }),
+  );
+}
