@@ -1,4 +1,5 @@
 import type { Handover } from '../../../src/models/accounts/account';
+import type { User } from '../../../src/models/accounts/user';
 import { conflict } from '../../../src/models/common/errors';
 import { formatDateTime } from '../../../src/models/common/formats';
 import type { Tx, UserTx } from '../../db/database';
@@ -6,24 +7,19 @@ import { sendMail, type Mail } from '../../gateways/mail/sendMail';
 import type { Platform } from '../../platform';
 import { announce } from '../../realtime/announce';
 import { audit } from '../audit/record';
-import { issueInvitation, issuePasswordReset, resetSecondFactor } from '../signin/service';
+import { issueInvitation, issuePasswordReset, resetSecondFactor, type IssuedLink } from '../signin/service';
 import { lockUser, readPractice, readStatus, readUser } from './queries';
 import { suspendSigning } from './standing';
 
-interface Link {
-  link: string;
-  expires_at: string;
-}
-
 /** A link that has been issued, and the e-mail that will carry it once the transaction commits. */
-export interface Letter extends Link {
+export interface Letter extends IssuedLink {
   mail: Mail;
 }
 
 async function letterFor(
   tx: Tx,
   user_id: string,
-  issued: Link,
+  issued: IssuedLink,
   subject: string,
   reason: string,
 ): Promise<Letter> {
@@ -59,17 +55,18 @@ export async function renewInvitation(platform: Platform, tx: Tx, user_id: strin
   return invitationLetter(platform, tx, user_id);
 }
 
-async function assertRecoverable(tx: UserTx, user_id: string): Promise<void> {
-  await lockUser(tx, user_id);
+async function recoverableUser(tx: UserTx, user_id: string): Promise<User> {
+  const user = await lockUser(tx, user_id);
   // Otherwise whoever picked up an unlocked phone could replace its owner's factors.
   if (user_id === tx.user_id) throw conflict('own_account', 'Another administrator must do this for you');
   if ((await readStatus(tx, user_id)) !== 'active') {
     throw conflict('not_active', 'This account is deactivated or has not been set up');
   }
+  return user;
 }
 
 export async function passwordLetter(platform: Platform, tx: UserTx, user_id: string): Promise<Letter> {
-  await assertRecoverable(tx, user_id);
+  await recoverableUser(tx, user_id);
   const issued = await issuePasswordReset(platform, tx, user_id);
   await audit(tx, { entity: 'user', entity_id: user_id, action: 'issue_password_reset' });
   const reason = 'has sent you a link to choose a new password. You will need your one-time code';
@@ -77,9 +74,9 @@ export async function passwordLetter(platform: Platform, tx: UserTx, user_id: st
 }
 
 export async function secondFactorLetter(platform: Platform, tx: UserTx, user_id: string): Promise<Letter> {
-  await assertRecoverable(tx, user_id);
+  const { role, npi } = await recoverableUser(tx, user_id);
   const issued = await resetSecondFactor(platform, tx, user_id);
-  await suspendSigning(tx, user_id);
+  if (role === 'provider' || npi) await suspendSigning(tx, user_id);
   await audit(tx, { entity: 'user', entity_id: user_id, action: 'reset_second_factor' });
   await announce(tx, 'signin');
   const reason = 'has reset your second factor. Set up a new authenticator here';

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { foldWords } from '../patients/names';
 
 export const npiFailure = z.enum(['not_found', 'deactivated', 'organization', 'unreachable']);
 export type NpiFailure = z.infer<typeof npiFailure>;
@@ -20,21 +21,15 @@ export const registeredProvider = z.object({
 });
 export type RegisteredProvider = z.infer<typeof registeredProvider>;
 
-export const npiLookup = z.union([registeredProvider, z.object({ outcome: npiFailure, message: z.string() })]);
+export const npiLookup = z.union([
+  registeredProvider,
+  z.object({ outcome: npiFailure, message: z.string() }),
+]);
 export type NpiLookup = z.infer<typeof npiLookup>;
-
-function wordsOf(name: string): string[] {
-  return name
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\p{M}'’]/gu, '')
-    .split(/\P{L}+/u)
-    .filter(Boolean);
-}
 
 /** Whether the registry's first and last names both appear in the account's name. */
 export function namesAgree(registryName: string, fullName: string): boolean {
-  const registered = wordsOf(registryName);
-  const own = wordsOf(fullName);
+  const registered = foldWords(registryName);
+  const own = foldWords(fullName);
   return [registered.at(0), registered.at(-1)].every((word) => word !== undefined && own.includes(word));
 }

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { Form, SubmitButton } from '../../components/kit/Form';
-import { TextField } from '../../components/kit/FormFields';
 import { Sheet } from '../../components/kit/Sheet';
 import { useCompleteGrant } from '../../hooks/accounts/useCredentials';
 import { toast } from '../../hooks/core/toast';
 import { useAppForm } from '../../hooks/core/useAppForm';
+import { useViewer } from '../../hooks/core/useViewer';
 import type { Credentials } from '../../models/accounts/credentials';
 import { formatDeaNumber } from '../../models/accounts/identifiers';
 import { twoFactors } from '../../models/signin/factors';
+import { CodeField, PasswordField } from '../signin/SecretFields';
 
 const passwordAndCode = twoFactors.pick({ password: true, code: true }).required();
 
@@ -18,6 +19,7 @@ export function CompleteGrantSheet({
   credentials: Credentials;
   onClose: () => void;
 }): ReactNode {
+  const { email } = useViewer().me;
   const complete = useCompleteGrant();
   const form = useAppForm({
     schema: passwordAndCode,
@@ -42,20 +44,8 @@ export function CompleteGrantSheet({
           controlled-substance prescriptions under {credentials.registrations.map(formatDeaNumber).join(', ')}
           .
         </p>
-        <TextField
-          form={form}
-          name="password"
-          label="Your password"
-          type="password"
-          autoComplete="current-password"
-        />
-        <TextField
-          form={form}
-          name="code"
-          label="One-time code"
-          inputMode="numeric"
-          autoComplete="one-time-code"
-        />
+        <PasswordField form={form} name="password" email={email} />
+        <CodeField form={form} name="code" of={{ email }} />
       </Form>
     </Sheet>
   );
