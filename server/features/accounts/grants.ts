@@ -8,6 +8,7 @@ import { conflict, forbidden } from '../../../src/models/common/errors';
 import type { TwoFactors } from '../../../src/models/signin/factors';
 import type { UserActor } from '../../db/actor';
 import type { Tx, UserTx } from '../../db/database';
+import { NOW } from '../../db/values';
 import type { Platform } from '../../platform';
 import { verifyTwoFactors } from '../signin/twoFactors';
 import { lockUser, readUser } from './queries';
@@ -57,10 +58,11 @@ export async function completeSigningGrant(
   return platform.database.withActor(actor, async (tx) => {
     await lockUser(tx, user_id);
     await assertSecondPerson(platform, tx, user_id);
-    await saveCredential(tx, user_id, {
-      grant_completed_by: tx.user_id,
-      grant_completed_at: new Date().toISOString(),
-    });
+    await tx.db
+      .updateTable('prescriber_credential')
+      .set({ grant_completed_by: tx.user_id, grant_completed_at: NOW })
+      .where('user_id', '=', user_id)
+      .execute();
     await noteCredentialChange(tx, user_id, 'complete_grant', { factors });
     return readCredentials(platform, tx, user_id);
   });

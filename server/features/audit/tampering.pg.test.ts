@@ -9,7 +9,7 @@ import { runCommand } from '../../testing/command';
 import { startTestServer, type TestPractice } from '../../testing/server';
 import { createTestDatabase } from '../../testing/testDatabase';
 import { writeIncidentReports } from './dailyReport';
-import { formatHead, headsDirectory, readHeads } from './heads';
+import { formatHead, headsDirectory, readHead, readHeads } from './heads';
 import { audit } from './record';
 import { sealAuditTrail } from './sealer';
 import { verifyChain } from './verify';
@@ -47,7 +47,13 @@ async function addSeal(practice: TestPractice, ...actions: string[]): Promise<vo
 /** A practice whose chain is three seals long, with events a to f. */
 async function sealedPractice(): Promise<TestPractice> {
   const practice = await server.newPractice();
-  for (const pair of ['ab', 'cd', 'ef']) await addSeal(practice, ...pair);
+  for (const [index, pair] of ['ab', 'cd', 'ef'].entries()) {
+    await addSeal(practice, ...pair);
+    // The server's own sealer may have got there first, and still be writing the head.
+    await expect
+      .poll(() => readHead(headsDirectory(platform), practice.practice.id))
+      .toMatchObject({ seq: index + 1 });
+  }
   return practice;
 }
 
