@@ -9,6 +9,9 @@ import { writeSealed } from './sealedFile';
 
 const NAME = /^practice-(\d{4}-\d\d-\d\dT\d\d)(\d\d)(\d\d)Z\.backup$/;
 
+// Unlogged tables hold only files that are on their way into an import.
+const DUMP_OPTIONS = ['--format=custom', '--compress=1', '--no-unlogged-table-data'];
+
 export function backupDirOf({ BACKUP_DIR, DATA_DIR }: Settings): string {
   return BACKUP_DIR ?? join(DATA_DIR, 'backups');
 }
@@ -34,7 +37,7 @@ export async function backUp({ databaseUrl, keys, settings }: Platform, path: st
   await mkdir(dirname(path), { recursive: true, mode: 0o700 });
 
   const draft = `${path}.partial`;
-  const dump = runTool('pg_dump', databaseUrl, ['--format=custom', '--compress=1'], settings.POSTGRES_BIN);
+  const dump = runTool('pg_dump', databaseUrl, DUMP_OPTIONS, settings.POSTGRES_BIN);
   try {
     await Promise.all([dump.finished, writeSealed(keys, dump.stdout, draft)]);
     await rename(draft, path);

@@ -13,6 +13,18 @@ import type { AccountKey, SamplePractice } from '../demo/seed/context';
 import type { Attempt, Caller } from './caller';
 import { SOMEONE } from './patients';
 
+export const LORAZEPAM = {
+  drug_name: 'Lorazepam',
+  strength: '0.5 mg',
+  dosage_form: 'tablet',
+  schedule: 'IV',
+  quantity: 30,
+  days_supply: 30,
+  directions: 'Take 1 tablet by mouth daily',
+  refills: 0,
+  pharmacy_name: 'Harbor Pharmacy',
+} as const;
+
 /** What the server said it had stored, by table. */
 export type Acknowledged = Record<string, string[]>;
 
@@ -87,16 +99,8 @@ export async function workUntil(
     const request = {
       patient_id: await addPatient(),
       provider_id: users.provider.id,
-      drug_name: 'Lorazepam',
-      strength: '0.5 mg',
-      dosage_form: 'tablet',
-      schedule: 'IV',
-      quantity: 30,
-      days_supply: 30,
-      directions: 'Take 1 tablet by mouth daily',
-      refills: 0,
-      pharmacy_name: 'Harbor Pharmacy',
-    } as const;
+      ...LORAZEPAM,
+    };
     const id = await store('prescription_request', (id) =>
       persist(staff, createRequest, { body: { ...request, id } }),
     );
