@@ -1,0 +1,87 @@
+import { TOTP } from 'otpauth';
+import { expect } from 'vitest';
+import { approvePrescription, getPrescription, stepUp } from '../../src/interfaces/contract/prescriptions';
+import { createRequest } from '../../src/interfaces/contract/requests';
+import type { Prescription } from '../../src/models/prescriptions/prescription';
+import type { RequestInput } from '../../src/models/requests/requestInput';
+import { addTestPatient } from './patients';
+import type { Person, TestPractice } from './server';
+
+export const ADDERALL = {
+  drug_name: 'Adderall',
+  strength: '10 mg',
+  dosage_form: 'tablet',
+  schedule: 'II',
+  quantity: 30,
+  days_supply: 30,
+  directions: 'Take 1 tablet by mouth every morning',
+  refills: 0,
+  pharmacy_name: 'Corner Pharmacy',
+} as const;
+
+export const ZOLPIDEM = {
+  drug_name: 'Zolpidem',
+  strength: '5 mg',
+  schedule: 'IV',
+  directions: 'Take 1 tablet by mouth at bedtime',
+} as const;
+
+/** A request from staff to `provider`, for a new patient unless `fields` names one. */
+export async function addTestRequest(
+  practice: TestPractice,
+  fields: Partial<RequestInput> = {},
+): Promise<Prescription> {
+  const patient_id = fields.patient_id ?? (await addTestPatient(practice.staff)).id;
+  return practice.staff.call(createRequest, {
+    body: { ...ADDERALL, provider_id: practice.provider.id, ...fields, patient_id },
+  });
+}
+
+/** The password and the current code, which is first made unused so that a test need not wait for the next. */
+export async function freshFactors(person: Person): Promise<{ password: string; code: string }> {
+  await person.transact((tx) =>
+    tx.db.updateTable('authenticator').set({ used_steps: [] }).where('user_id', '=', person.id).execute(),
+  );
+  return { password: person.password, code: new TOTP({ secret: person.totp_secret }).generate() };
+}
+
+export async function proofFor(person: Person, ...requests: Prescription[]): Promise<string> {
+  const prescriptions = requests.map(({ id, version }) => ({ id, version }));
+  return (await person.call(stepUp, { body: { ...(await freshFactors(person)), prescriptions } })).proof;
+}
+
+export function approvalOf(
+  { id, version }: Prescription,
+  proof: string,
+): { params: { id: string }; body: { proof: string; version: number } } {
+  return { params: { id }, body: { proof, version } };
+}
+
+export async function signTestRequest(person: Person, request: Prescription): Promise<Prescription> {
+  return person.call(approvePrescription, approvalOf(request, await proofFor(person, request)));
+}
+
+/** Waits until a request has these fields, and returns it. */
+export async function settledAs(
+  practice: TestPractice,
+  { id }: { id: string },
+  fields: Partial<Prescription>,
+): Promise<Prescription> {
+  const read = (): Promise<Prescription> => practice.staff.call(getPrescription, { params: { id } });
+  await expect.poll(read).toMatchObject(fields);
+  return read();
+}
+
+/** What the audit trail holds about a request, oldest first, without the views. */
+export async function auditTrailOf(practice: TestPractice, { id }: { id: string }): Promise<string[]> {
+  const events = await practice.transact((tx) =>
+    tx.db
+      .selectFrom('audit_event')
+      .selectAll()
+      .where('entity_id', '=', id)
+      .where('action', '<>', 'view')
+      .orderBy('at')
+      .execute(),
+  );
+  return events.map(({ action, outcome }) => `${action} ${outcome}`);
+}
