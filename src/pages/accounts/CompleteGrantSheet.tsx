@@ -1,6 +1,4 @@
 import type { ReactNode } from 'react';
-import { Form, SubmitButton } from '../../components/kit/Form';
-import { Sheet } from '../../components/kit/Sheet';
 import { useCompleteGrant } from '../../hooks/accounts/useCredentials';
 import { toast } from '../../hooks/core/toast';
 import { useAppForm } from '../../hooks/core/useAppForm';
@@ -8,6 +6,7 @@ import { useViewer } from '../../hooks/core/useViewer';
 import type { Credentials } from '../../models/accounts/credentials';
 import { formatDeaNumber } from '../../models/accounts/identifiers';
 import { twoFactors } from '../../models/signin/factors';
+import { FormSheet } from '../signin/FormSheet';
 import { CodeField, PasswordField } from '../signin/SecretFields';
 
 const passwordAndCode = twoFactors.pick({ password: true, code: true }).required();
@@ -33,20 +32,13 @@ export function CompleteGrantSheet({
   });
 
   return (
-    <Sheet
-      title="Complete the grant"
-      onClose={onClose}
-      footer={<SubmitButton form={form}>Grant signing rights</SubmitButton>}
-    >
-      <Form form={form} padded>
-        <p>
-          As a DEA registrant, you are allowing <strong>{credentials.full_name}</strong> to sign
-          controlled-substance prescriptions under {credentials.registrations.map(formatDeaNumber).join(', ')}
-          .
-        </p>
-        <PasswordField form={form} name="password" email={email} />
-        <CodeField form={form} name="code" of={{ email }} />
-      </Form>
-    </Sheet>
+    <FormSheet title="Complete the grant" form={form} action="Grant signing rights" onClose={onClose}>
+      <p>
+        As a DEA registrant, you are allowing <strong>{credentials.full_name}</strong> to sign
+        controlled-substance prescriptions under {credentials.registrations.map(formatDeaNumber).join(', ')}.
+      </p>
+      <PasswordField form={form} name="password" email={email} />
+      <CodeField form={form} name="code" of={{ email }} />
+    </FormSheet>
   );
 }

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Callout } from '../../components/kit/Callout';
-import { Form, SubmitButton } from '../../components/kit/Form';
 import { ChoiceField, TextAreaField } from '../../components/kit/FormFields';
-import { Sheet } from '../../components/kit/Sheet';
 import { useDecideDeletion } from '../../hooks/accounts/useDeletionRequests';
 import { toast } from '../../hooks/core/toast';
 import { useAppForm } from '../../hooks/core/useAppForm';
 import type { Account } from '../../models/accounts/account';
 import { deletionDecision, RETENTION_NOTICE } from '../../models/accounts/deletion';
+import { FormSheet } from '../signin/FormSheet';
 import { SuccessorField } from './SuccessorField';
 
 const DECISIONS = [
@@ -46,34 +45,29 @@ export function DecideDeletionSheet({
   const erasing = useWatch({ control: form.control, name: 'status' }) === 'completed';
 
   return (
-    <Sheet
+    <FormSheet
       title={`Request from ${person.full_name}`}
       form={form}
+      action={erasing ? 'Erase data' : 'Send answer'}
+      danger={erasing}
       onClose={onClose}
-      footer={
-        <SubmitButton form={form} kind={erasing ? 'danger' : 'primary'}>
-          {erasing ? 'Erase data' : 'Send answer'}
-        </SubmitButton>
-      }
     >
-      <Form form={form} padded>
-        <ChoiceField form={form} name="status" label="Decision" layout="stack" options={DECISIONS} />
-        {erasing && (
-          <>
-            <Callout tone="caution" title="This cannot be undone">
-              {RETENTION_NOTICE}
-            </Callout>
-            <SuccessorField form={form} leaving={person} successors={successors} />
-          </>
-        )}
-        <TextAreaField
-          form={form}
-          name="note"
-          label="Note"
-          optional={erasing}
-          hint={`${person.full_name} will see it.`}
-        />
-      </Form>
-    </Sheet>
+      <ChoiceField form={form} name="status" label="Decision" layout="stack" options={DECISIONS} />
+      {erasing && (
+        <>
+          <Callout tone="caution" title="This cannot be undone">
+            {RETENTION_NOTICE}
+          </Callout>
+          <SuccessorField form={form} leaving={person} successors={successors} />
+        </>
+      )}
+      <TextAreaField
+        form={form}
+        name="note"
+        label="Note"
+        optional={erasing}
+        hint={`${person.full_name} will see it.`}
+      />
+    </FormSheet>
   );
 }

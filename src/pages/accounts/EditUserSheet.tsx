@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Form, SubmitButton } from '../../components/kit/Form';
-import { Sheet } from '../../components/kit/Sheet';
 import { useChangeUser } from '../../hooks/accounts/useAccounts';
 import { toast } from '../../hooks/core/toast';
 import { useAppForm } from '../../hooks/core/useAppForm';
 import type { Account } from '../../models/accounts/account';
 import { handingOver, profile } from '../../models/accounts/userInput';
+import { FormSheet } from '../signin/FormSheet';
 import { ProfileFields } from './ProfileFields';
 import { SuccessorField } from './SuccessorField';
 
@@ -35,16 +34,9 @@ export function EditUserSheet({ account, successors, onClose }: EditUserSheetPro
   const becomesStaff = useWatch({ control: form.control, name: 'role' }) === 'staff';
 
   return (
-    <Sheet
-      title="Edit user"
-      form={form}
-      onClose={onClose}
-      footer={<SubmitButton form={form}>Save</SubmitButton>}
-    >
-      <Form form={form} padded>
-        <ProfileFields form={form} />
-        {becomesStaff && <SuccessorField form={form} leaving={account} successors={successors} />}
-      </Form>
-    </Sheet>
+    <FormSheet title="Edit user" form={form} action="Save" onClose={onClose}>
+      <ProfileFields form={form} />
+      {becomesStaff && <SuccessorField form={form} leaving={account} successors={successors} />}
+    </FormSheet>
   );
 }

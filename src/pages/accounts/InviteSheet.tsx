@@ -1,12 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { Form, SubmitButton } from '../../components/kit/Form';
-import { Sheet } from '../../components/kit/Sheet';
 import { useInviteUser } from '../../hooks/accounts/useAccounts';
 import { toast } from '../../hooks/core/toast';
 import { useAppForm } from '../../hooks/core/useAppForm';
 import { useNavigation } from '../../hooks/core/useNavigation';
 import type { User } from '../../models/accounts/user';
 import { profile } from '../../models/accounts/userInput';
+import { FormSheet } from '../signin/FormSheet';
 import { HandoverSheet, type LinkToHand } from './HandoverSheet';
 import { ProfileFields } from './ProfileFields';
 
@@ -37,15 +36,8 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactNode {
 
   if (unsent) return <HandoverSheet {...unsent.toHand} onClose={() => finish(unsent.user)} />;
   return (
-    <Sheet
-      title="Invite a user"
-      form={form}
-      onClose={onClose}
-      footer={<SubmitButton form={form}>Send invitation</SubmitButton>}
-    >
-      <Form form={form} padded>
-        <ProfileFields form={form} />
-      </Form>
-    </Sheet>
+    <FormSheet title="Invite a user" form={form} action="Send invitation" onClose={onClose}>
+      <ProfileFields form={form} />
+    </FormSheet>
   );
 }

@@ -3,7 +3,6 @@ import { useWatch } from 'react-hook-form';
 import { Button } from '../../components/kit/Button';
 import { Callout } from '../../components/kit/Callout';
 import { Fact, Facts } from '../../components/kit/Facts';
-import { Form, SubmitButton } from '../../components/kit/Form';
 import { TextField } from '../../components/kit/FormFields';
 import { Sheet } from '../../components/kit/Sheet';
 import { useChangeUser } from '../../hooks/accounts/useAccounts';
@@ -13,6 +12,7 @@ import { useAppForm } from '../../hooks/core/useAppForm';
 import type { Credentials } from '../../models/accounts/credentials';
 import { namesAgree, type NpiLookup, type RegisteredProvider } from '../../models/accounts/npiLookup';
 import { npiInput } from '../../models/accounts/userInput';
+import { FormSheet } from '../signin/FormSheet';
 
 interface NpiSheetProps {
   credentials: Credentials;
@@ -45,34 +45,30 @@ export function NpiSheet({ credentials, onClose }: NpiSheetProps): ReactNode {
   }
   const failure = form.formState.isDirty ? undefined : answer;
   return (
-    <Sheet
+    <FormSheet
       title={`NPI of ${credentials.full_name}`}
       form={form}
+      action={isCleared ? 'Remove NPI' : failure ? 'Retry' : 'Look up'}
       onClose={onClose}
-      footer={
-        <SubmitButton form={form}>{isCleared ? 'Remove NPI' : failure ? 'Retry' : 'Look up'}</SubmitButton>
-      }
     >
-      <Form form={form} padded>
-        {failure && (
-          <Callout alert tone="danger" title="Verification failed">
-            {failure.message}
-          </Callout>
-        )}
-        <TextField
-          form={form}
-          name="npi"
-          label="NPI"
-          inputMode="numeric"
-          autoFocus
-          hint={
-            credentials.npi_verified_at
-              ? 'A different number stops signing until it has been verified.'
-              : 'Ten digits. It is checked against the national provider registry.'
-          }
-        />
-      </Form>
-    </Sheet>
+      {failure && (
+        <Callout alert tone="danger" title="Verification failed">
+          {failure.message}
+        </Callout>
+      )}
+      <TextField
+        form={form}
+        name="npi"
+        label="NPI"
+        inputMode="numeric"
+        autoFocus
+        hint={
+          credentials.npi_verified_at
+            ? 'A different number stops signing until it has been verified.'
+            : 'Ten digits. It is checked against the national provider registry.'
+        }
+      />
+    </FormSheet>
   );
 }
 

@@ -16,6 +16,7 @@ import { toast } from '../../hooks/core/toast';
 import { useViewer } from '../../hooks/core/useViewer';
 import { describeRole, isActiveProvider, successorsOf, type Account } from '../../models/accounts/account';
 import { formatCount } from '../../models/common/formats';
+import { DeviceList } from '../settings/DeviceList';
 import { CredentialSections } from './CredentialSections';
 import { EditUserSheet } from './EditUserSheet';
 import { HandOverRequestsSheet } from './HandOverRequestsSheet';
@@ -94,6 +95,12 @@ function UserDetails({ account, successors }: { account: Account; successors: Ac
       )}
       {isActiveProvider(account) && <CredentialSections userId={id} />}
       {account.active && !isMe && <SignInHelp account={account} />}
+
+      {status === 'active' && (
+        <Section title="Signed-in devices">
+          <DeviceList userId={id} />
+        </Section>
+      )}
 
       <Section title="Records">
         <List>
