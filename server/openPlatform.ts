@@ -3,7 +3,7 @@ import { createDatabase } from './db/database';
 import type { Engine } from './db/engine';
 import { migrate } from './db/migrate';
 import { openPostgres } from './db/postgresEngine';
-import { FEATURES } from './features';
+import { FEATURES } from './featureList';
 import { startJobs } from './jobs/jobs';
 import { openKeyring } from './keys/openKeyring';
 import { createLog } from './log';

@@ -1,6 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
-import { FEATURES } from './features';
+import { FEATURES } from './featureList';
 import { createHttpServer } from './http/httpServer';
 import type { Route } from './http/route';
 import { openPlatform, publicUrlOf, type OpenPlatform, type PlatformOptions } from './openPlatform';

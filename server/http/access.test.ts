@@ -3,7 +3,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 import { hasAccess } from '../../src/models/accounts/access';
 import { platformActor, SYSTEM } from '../db/actor';
 import { seedClinic } from '../demo/seed/clinic';
-import { FEATURES } from '../features';
+import { FEATURES } from '../featureList';
 import { contentsOf } from '../testing/contents';
 import { inputsFor, UUID } from '../testing/contractInputs';
 import { idsIn, recordsOf } from '../testing/practiceRecords';

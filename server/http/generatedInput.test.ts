@@ -3,7 +3,7 @@ import { afterAll, expect, test } from 'vitest';
 import { sendEvent, typingEvent } from '../../src/interfaces/contract/events';
 import { hasAccess } from '../../src/models/accounts/access';
 import { seedClinic } from '../demo/seed/clinic';
-import { FEATURES } from '../features';
+import { FEATURES } from '../featureList';
 import { inputsFor, UUID } from '../testing/contractInputs';
 import { idsIn, recordsOf } from '../testing/practiceRecords';
 import { startTestServer } from '../testing/server';
