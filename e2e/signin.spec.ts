@@ -1,5 +1,7 @@
+import { resetUserPassword } from '../src/interfaces/contract/users';
 import { expect, test } from './support/fixtures';
 import { capture, expectAccessible } from './support/screens';
+import { button, enterPassword } from './support/signin';
 
 test('a newcomer is in with one tap, and stays in across a reload', async ({ page }) => {
   await page.goto('/');
@@ -16,12 +18,9 @@ test('a newcomer is in with one tap, and stays in across a reload', async ({ pag
 test('password, then code, then the address that was asked for', async ({ page, demo, codeFor }) => {
   const { email, password } = demo.accounts.staff;
   await page.goto('/patients');
-  await page.getByLabel('E-mail').fill(email);
-  await page.getByLabel('Password').fill('not the password');
-  await page.getByRole('button', { name: 'Sign in' }).click();
+  await enterPassword(page, { email, password: 'not the password' });
   await expect(page.getByRole('alert')).toHaveText('That e-mail and password do not match');
-  await page.getByLabel('Password').fill(password);
-  await page.getByRole('button', { name: 'Sign in' }).click();
+  await enterPassword(page, { email, password });
 
   const code = await codeFor('staff');
   await page.getByLabel('One-time code').fill(code === '000000' ? '111111' : '000000');
@@ -33,4 +32,27 @@ test('password, then code, then the address that was asked for', async ({ page, 
   await page.getByRole('button', { name: 'Verify' }).click();
   await expect(page.getByRole('tab', { name: /^Patients/ })).toBeVisible();
   await expect(page).toHaveURL('/patients');
+});
+
+test('case 24: a lock-out says when it ends, and a reset link ends it', async ({ page, demo, apiAs }) => {
+  const { id, email } = demo.accounts.provider2;
+  await page.goto('/');
+  for (let guess = 0; guess < 5; guess++) {
+    const refused = page.waitForResponse('**/auth/login');
+    await enterPassword(page, { email, password: `wrong guess ${guess}` });
+    await refused;
+  }
+  await expect(page.getByRole('alert')).toHaveText('Too many attempts. Try again in 15 minutes.');
+  await button(page, 'Forgot password?').click();
+  await expect(page.getByText('Ask your administrator for a reset link')).toBeVisible();
+
+  const { link } = await (await apiAs('admin'))(resetUserPassword, { params: { id } });
+  await page.goto(link ?? '');
+  await page.getByLabel('New password').fill('lantern orchard bicycle');
+  await button(page, 'Fill in code').click();
+  await expectAccessible(page);
+  await capture(page, 'reset');
+  await button(page, 'Save password').click();
+  await expect(page.getByRole('tab', { name: /^Approvals/ })).toBeVisible();
+  await expect(page).toHaveURL('/schedule');
 });

@@ -1,5 +1,4 @@
 import { generateKeyPairSync, randomUUID, sign } from 'node:crypto';
-import { TOTP } from 'otpauth';
 import { vi } from 'vitest';
 import { enrolBiometricKey, getBiometricChallenge } from '../../src/interfaces/contract/security';
 import { answerChallenge, login } from '../../src/interfaces/contract/signin';
@@ -7,16 +6,7 @@ import type { ClientKind, SignedIn } from '../../src/models/signin/account';
 import type { BiometricAssertion } from '../../src/models/signin/factors';
 import type { Account } from '../demo/seed/context';
 import { callerFor, type Caller } from './caller';
-
-/** What an authenticator shows now, or so many 30-second steps away. */
-export function codeOf(secret: string, steps = 0): string {
-  return new TOTP({ secret }).generate({ timestamp: Date.now() + steps * 30_000 });
-}
-
-export function wrongCodeFor(secret: string): string {
-  const right = [-1, 0, 1, 2].map((steps) => codeOf(secret, steps));
-  return ['000000', '111111', '222222', '333333', '444444'].find((code) => !right.includes(code)) as string;
-}
+import { codeOf } from './codes';
 
 /** Moves the process's clock on and holds it there, until `vi.useRealTimers()`. */
 export function advanceClock(ms: number): void {

@@ -10,7 +10,8 @@ import {
 } from '../../../src/interfaces/contract/signin';
 import { BACKGROUND_LOCK_MS } from '../../../src/models/signin/lock';
 import { startTestServer } from '../../testing/server';
-import { advanceClock, codeOf, signInWith } from '../../testing/signin';
+import { codeOf } from '../../testing/codes';
+import { advanceClock, signInWith } from '../../testing/signin';
 
 const server = await startTestServer();
 const { anonymous } = server;

@@ -5,7 +5,8 @@ import * as api from '../../../src/interfaces/contract/security';
 import { getAccount, refresh } from '../../../src/interfaces/contract/signin';
 import { addTestPatient } from '../../testing/patients';
 import { startTestServer, type Person } from '../../testing/server';
-import { advanceClock, codeOf, enrolPhoneKey, signInWith } from '../../testing/signin';
+import { codeOf } from '../../testing/codes';
+import { advanceClock, enrolPhoneKey, signInWith } from '../../testing/signin';
 import { newSecret } from './authenticators';
 import { eraseSignIn } from './service';
 

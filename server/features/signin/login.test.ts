@@ -12,7 +12,8 @@ import { changeUser } from '../../../src/interfaces/contract/users';
 import { LOCK_OUT_MS } from '../../../src/models/signin/attempts';
 import { callerFor } from '../../testing/caller';
 import { startTestServer, type Person } from '../../testing/server';
-import { advanceClock, codeOf, signInWith, wrongCodeFor } from '../../testing/signin';
+import { codeOf, wrongCodeFor } from '../../testing/codes';
+import { advanceClock, signInWith } from '../../testing/signin';
 import { tidySignIns } from './tidying';
 
 const server = await startTestServer();

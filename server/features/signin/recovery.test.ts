@@ -4,7 +4,8 @@ import * as api from '../../../src/interfaces/contract/security';
 import { getAccount, login, requestPasswordReset } from '../../../src/interfaces/contract/signin';
 import { inviteUser, resendInvitation, resetUserSecondFactor } from '../../../src/interfaces/contract/users';
 import { startTestServer, type Person } from '../../testing/server';
-import { advanceClock, codeOf, signInWith, tokenOf, wrongCodeFor } from '../../testing/signin';
+import { codeOf, wrongCodeFor } from '../../testing/codes';
+import { advanceClock, signInWith, tokenOf } from '../../testing/signin';
 import { signingStanding } from '../accounts/standing';
 import { resetAccess } from './operator';
 

@@ -3,7 +3,8 @@ import * as api from '../../../src/interfaces/contract/security';
 import type { AppError } from '../../../src/models/common/errors';
 import type { TwoFactors } from '../../../src/models/signin/factors';
 import { startTestServer, type SignedIn } from '../../testing/server';
-import { advanceClock, codeOf, enrolPhoneKey, signInWith, wrongCodeFor } from '../../testing/signin';
+import { codeOf, wrongCodeFor } from '../../testing/codes';
+import { advanceClock, enrolPhoneKey, signInWith } from '../../testing/signin';
 import { verifyTwoFactors, type FactorRules } from './twoFactors';
 
 const server = await startTestServer();
