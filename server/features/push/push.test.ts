@@ -5,6 +5,7 @@ import { listDevices, registerDevice, removeDevice } from '../../../src/interfac
 import { describeMissedAlerts, receiptOf } from '../../../src/models/messages/receipt';
 import type { PushPlatform } from '../../../src/models/push/device';
 import { NOW } from '../../db/values';
+import { probePush } from '../../gateways/push/probe';
 import { openPushSenders } from '../../gateways/push/senders';
 import { listenAs } from '../../testing/listener';
 import { startTestServer, type Person } from '../../testing/server';
@@ -118,6 +119,7 @@ describe('a refusal', () => {
     apns.refuse(token, { status: 400, reason: 'BadDeviceToken' });
     await alertApproval(provider);
     await eventually(() => devicesOf(provider)).toMatchObject([{ fault: 'refused' }]);
+    expect((await probePush(platform)).detail).toContain('APNs: refused');
     await alertApproval(provider);
     expect(await jobsFor(provider.id)).toHaveLength(1);
     await addPhone(provider, 'ios', token);

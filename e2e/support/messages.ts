@@ -1,0 +1,76 @@
+import { test, type Locator, type Page, type WebSocketRoute } from '@playwright/test';
+import { createThread, sendMessage } from '../../src/interfaces/contract/messages';
+import type { Api } from './api';
+import { screen } from './screens';
+
+export interface TestThread {
+  id: string;
+  path: string;
+  subject: string;
+  say: (body: string, urgent?: boolean) => Promise<unknown>;
+}
+
+/** A thread of the running test's own, started by `api`'s user, who also speaks through `say`. */
+export async function startThread(api: Api, member_ids: string[], patient_id?: string): Promise<TestThread> {
+  const subject = `Thread ${test.info().line}`;
+  const { id } = await api(createThread, { body: { member_ids, subject, patient_id } });
+  return {
+    id,
+    subject,
+    path: `/messages/thread/${id}`,
+    say: (body, urgent) => api(sendMessage, { params: { id }, body: { body, urgent } }),
+  };
+}
+
+export const composer = (page: Page): Locator =>
+  screen(page).getByRole('textbox', { name: 'Message', exact: true });
+export const sendButton = (page: Page): Locator =>
+  screen(page).getByRole('button', { name: 'Send', exact: true });
+export const bubbles = (page: Page): Locator => screen(page).locator('.bubble p');
+export const threadRow = (page: Page, text: string): Locator =>
+  page.locator('.thread-row:visible').filter({ hasText: text });
+
+export async function send(page: Page, text: string): Promise<void> {
+  await composer(page).fill(text);
+  await sendButton(page).click();
+}
+
+export interface SocketLine {
+  /** Sees each frame on its way, and loses it by returning false. */
+  passes: (frame: string, direction: 'up' | 'down') => boolean;
+  /** While false, new sockets fail. */
+  open: boolean;
+  /** Puts this token into the next handshake. */
+  nextToken?: string;
+  handshakes: number;
+  cut: () => Promise<void>;
+}
+
+/** Puts a faulty line between the page and the server's socket, and reloads so that the app uses it. */
+export async function tapSocket(page: Page): Promise<SocketLine> {
+  let ends: WebSocketRoute[] = [];
+  const line: SocketLine = {
+    passes: () => true,
+    open: true,
+    handshakes: 0,
+    cut: async () => void (await Promise.all(ends.map((end) => end.close()))),
+  };
+  await page.routeWebSocket(/socket\.io/, (app) => {
+    if (!line.open) return app.close();
+    const server = app.connectToServer();
+    ends = [app, server];
+    app.onMessage((frame) => {
+      const text = String(frame);
+      const token = text.startsWith('40') ? line.nextToken : undefined;
+      if (token) line.nextToken = undefined;
+      if (line.passes(text, 'up')) server.send(token ? `40${JSON.stringify({ token })}` : frame);
+    });
+    server.onMessage((frame) => {
+      if (String(frame).startsWith('40')) line.handshakes += 1;
+      if (line.passes(String(frame), 'down')) app.send(frame);
+    });
+  });
+  await page.reload();
+  await test.expect.poll(() => line.handshakes).toBe(1);
+  return line;
+}
