@@ -22,7 +22,7 @@ export const auditRoutes: ScreenRoute[] = [
     },
   },
   {
-    path: '/settings/audit',
+    path: 'audit',
     access: 'admin',
     load: async () => (await import('./AuditPage')).AuditPage,
     settings: {
