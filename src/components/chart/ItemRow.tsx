@@ -19,6 +19,8 @@ const PREVIEW_LENGTH = 400;
 /** A clinical item with its date and source. */
 export function ItemRow({ item, dates, onOpen }: ItemRowProps): ReactNode {
   const isNote = item.kind === 'note';
+  // Some sources mark every note but the latest as superseded, yet a note does not stop being true.
+  const over = isNote ? isRetracted(item) : !item.active;
   const ended = describeEnd(item, dates);
   return (
     <Row
@@ -27,8 +29,8 @@ export function ItemRow({ item, dates, onOpen }: ItemRowProps): ReactNode {
         item.kind === 'allergy' && item.active && !item.asserts_none && 'item-allergy',
       )}
       title={(item.kind === 'vital' && formatReading(item)) || item.title}
-      muted={!item.active}
-      end={!item.active && <Chip>{endLabel(item)}</Chip>}
+      muted={over}
+      end={over && <Chip>{endLabel(item)}</Chip>}
       onClick={() => onOpen(item)}
     >
       {item.detail && (

@@ -18,7 +18,8 @@ function plot(points: TrendPoint[]): Plot {
   const [least, most] = [Math.min(...values), Math.max(...values)];
   const slack = Math.max(0, most * MIN_SPAN_SHARE - (most - least)) / 2;
   const low = Math.floor(least - slack);
-  const high = Math.max(Math.ceil(most + slack), low + 1);
+  // An even span puts the middle mark on a whole number.
+  const high = low + 2 * Math.max(1, Math.ceil((most + slack - low) / 2));
   const [start = 0, end = 0] = [points[0]?.at, points.at(-1)?.at];
   const lines = (['value', 'diastolic'] as const).map((part) =>
     points.flatMap(({ at, [part]: value }, index) => {

@@ -25,7 +25,7 @@ const LOOKS = {
 };
 
 // The banner never scrolls away, so it cannot grow without limit. It says how many it leaves out.
-const MAX_ALLERGIES = 5;
+const MAX_ALLERGIES = 10;
 
 function AllergyLine({ status }: { status: AllergyStatus | null }): ReactNode {
   const { tone, icon } = LOOKS[status?.allergy_state ?? 'unavailable'];

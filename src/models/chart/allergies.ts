@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { foldWords } from '../patients/names';
 import { isRetracted, type AllergyScope, type ClinicalItem } from './clinicalItem';
+import { shortTitle } from './itemText';
 
 export const allergyState = z.enum(['listed', 'asserts-none', 'not-recorded']);
 export type AllergyState = z.infer<typeof allergyState>;
@@ -93,7 +94,7 @@ export function allergyStatusOf<Item extends AllergyFacts>(items: readonly Item[
 /** The allergy state in words. Null stands for a list that failed to load. */
 export function describeAllergies(status: AllergyStatus | null): string {
   if (!status) return ALLERGIES_UNAVAILABLE;
-  if (status.allergy_state === 'listed') return status.allergies.map(({ title }) => title).join(', ');
+  if (status.allergy_state === 'listed') return status.allergies.map(shortTitle).join(', ');
   if (!status.allergy_statement) return ALLERGIES_NOT_RECORDED;
   return STATEMENT_TITLES[status.allergy_statement.asserts_none === 'all' ? 'all' : 'drug'];
 }

@@ -6,12 +6,12 @@ export interface DateWriter {
   dateTime: (at: string) => string;
 }
 
-/** `Mar 4, 2026 · Dana Lee`, or `Mar 4, 2026 · From FHIR import`. */
+/** `Mar 4, 2026 · Dana Lee`, or `Mar 4, 2026 · Previous system`. */
 export function describeOrigin(item: ClinicalItem, dates: DateWriter): string {
   // A vital sign may be taken several times in a day.
   const write = item.kind === 'vital' ? dates.dateTime : dates.date;
   const when = item.undated ? 'Date not recorded' : write(item.recorded_at);
-  const where = item.source ? `From ${item.source}` : (item.recorded_by_name ?? 'Entered here');
+  const where = item.source ?? item.recorded_by_name ?? 'Entered here';
   return `${when} · ${where}`;
 }
 
@@ -43,4 +43,9 @@ export function searchWords(text: string): string[] {
 export function mentions({ title, detail }: ClinicalItem, words: string[]): boolean {
   const text = `${title} ${detail ?? ''}`.toLowerCase();
   return words.every((word) => text.includes(word));
+}
+
+/** A title for a summary, without the category that SNOMED appends: `Peanut (substance)` is `Peanut`. */
+export function shortTitle({ title }: Pick<ClinicalItem, 'title'>): string {
+  return title.replace(/ \((substance|finding|disorder|situation|organism|product)\)$/, '');
 }

@@ -141,10 +141,3 @@ export function formatReading({ value, diastolic, unit }: Reading): string | nul
   const shown = displayUnit(unit ?? '');
   return numbers.join('/') + (/^(%|\/|$)/.test(shown) ? shown : `\u00a0${shown}`);
 }
-
-/** Reads `154`, `98.6` or `128/82`; null for anything else. */
-export function parseReading(text: string): { value: number; diastolic: number | null } | null {
-  const [, value, diastolic] =
-    /^(\d{1,6}(?:\.\d{0,6})?|\.\d{1,6})(?:\s*\/\s*(\d{1,3}))?$/.exec(text.trim()) ?? [];
-  return value ? { value: Number(value), diastolic: diastolic ? Number(diastolic) : null } : null;
-}

@@ -13,15 +13,11 @@ function monthsOld(born: string, on: string): number {
   return monthOf(on) - monthOf(born) - (on.slice(8) < born.slice(8) ? 1 : 0);
 }
 
-export function yearsOld(date_of_birth: string, today: string): number {
-  return Math.floor(monthsOld(date_of_birth, today) / 12);
-}
-
 /** `63 y`; under two years `14 mo`; under a month `12 d`. */
 export function formatAge(date_of_birth: string, today: string): string {
   const months = monthsOld(date_of_birth, today);
   if (months < 1) return `${Math.max(0, daysBetween(date_of_birth, today))} d`;
-  return months < 24 ? `${months} mo` : `${yearsOld(date_of_birth, today)} y`;
+  return months < 24 ? `${months} mo` : `${Math.floor(months / 12)} y`;
 }
 
 export type Address = Pick<Patient, 'address_line' | 'city' | 'region' | 'postal_code'>;

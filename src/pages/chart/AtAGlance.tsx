@@ -4,6 +4,7 @@ import { Section } from '../../components/kit/Section';
 import { useClock } from '../../hooks/core/useClock';
 import type { Chart } from '../../models/chart/chart';
 import type { ItemKind } from '../../models/chart/clinicalItem';
+import { shortTitle } from '../../models/chart/itemText';
 import { vitalSeries } from '../../models/chart/trends';
 import { formatReading } from '../../models/chart/vitals';
 
@@ -26,8 +27,8 @@ export function AtAGlance({ chart, onShow }: { chart: Chart; onShow: (kind: Item
       : [],
   );
   const lines: [ItemKind, string, string[]][] = [
-    ['problem', 'Active problems', active('problem').map(({ title }) => title)],
-    ['medication', 'Active medications', active('medication').map(({ title }) => title)],
+    ['problem', 'Active problems', active('problem').map(shortTitle)],
+    ['medication', 'Active medications', active('medication').map(shortTitle)],
     ['vital', day ? `Vitals on ${day}` : 'Latest vitals', latest],
   ];
   return (

@@ -13,6 +13,7 @@ import { formatAddress } from '../../models/patients/demographics';
 import type { Patient } from '../../models/patients/patient';
 import { formatPhone, phoneLink } from '../../models/patients/phoneDisplay';
 import { AtAGlance } from '../chart/AtAGlance';
+import { PatientThreads } from '../messages/PatientThreads';
 import { PatientPharmacy } from '../pharmacies/PatientPharmacy';
 import { PatientPrescriptions } from '../prescriptions/PatientPrescriptions';
 import { Renewals } from '../requests/Renewals';
@@ -60,6 +61,7 @@ export function PatientInfo({
       <PatientVisits patientId={patient.id} />
       <AtAGlance chart={chart} onShow={onShow} />
       <PatientPrescriptions patientId={patient.id} />
+      <PatientThreads patientId={patient.id} />
       <PatientPharmacy patientId={patient.id} />
       <Section title="Record">
         <Facts>
