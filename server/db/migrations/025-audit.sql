@@ -8,12 +8,11 @@ create index audit_event_by_actor on audit_event (actor_id, at) where actor_id i
 create index audit_event_failures on audit_event (practice_id, at) where outcome = 'failure';
 
 -- Events that wait for their seal. Commits arrive out of order, so "newer than the last seal"
--- would skip some. The table is emptied every second and has no index. Vacuum must not truncate
--- it: that takes a lock which every request would wait for.
+-- would skip some. The table is emptied every second and has no index.
 create table audit_queue (
   practice_id uuid not null,
   event_id uuid not null
-) with (vacuum_truncate = false);
+);
 call protect_table('audit_queue', privileges => 'select, insert');
 grant delete on audit_queue to practice_system;
 

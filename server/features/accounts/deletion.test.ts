@@ -49,6 +49,9 @@ test('acceptance check 12: a request is open, and only its maker and administrat
     [staff, admin, provider, other_practice_staff].map((one) => one.call(api.listDeletionRequests)),
   );
   expect(lists.map(({ items }) => items)).toEqual([[request], [request], [], []]);
+  await expect
+    .poll(() => server.standIns.mail.inbox.filter(({ to }) => to === admin.email))
+    .toMatchObject([{ subject: 'Marcus Bell has asked for their data to be deleted' }]);
 });
 
 test('a refusal needs a note, changes nothing, and is final', async () => {

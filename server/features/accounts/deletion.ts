@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import { isActiveAdmin } from '../../../src/models/accounts/account';
 import {
   RETENTION_NOTICE,
   type DeletionDecision,
@@ -8,12 +9,12 @@ import {
 import { conflict, found } from '../../../src/models/common/errors';
 import type { Tx, UserTx } from '../../db/database';
 import { idInUse } from '../../db/replay';
-import type { Mail } from '../../gateways/mail/sendMail';
+import { sendMail, type Mail } from '../../gateways/mail/sendMail';
 import type { Platform } from '../../platform';
 import { announce } from '../../realtime/announce';
 import { audit } from '../audit/record';
 import { eraseSignIn } from '../signin/service';
-import { lockUser, readPractice } from './queries';
+import { lockUser, readPractice, readUsers } from './queries';
 import type { DeletionRow } from './tables';
 import { updateUser } from './users';
 
@@ -35,7 +36,22 @@ export async function readDeletionRequests(tx: UserTx): Promise<DeletionRequest[
   return rows.map(withNotice);
 }
 
-export async function openDeletionRequest(tx: UserTx, id: string = randomUUID()): Promise<DeletionRequest> {
+/** Nobody has a reason to open the list until there is something on it, so administrators are told. */
+async function tellAdministrators(platform: Platform, tx: UserTx): Promise<void> {
+  const users = await readUsers(tx);
+  const subject = `${users.find(({ id }) => id === tx.user_id)?.full_name} has asked for their data to be deleted`;
+  const text = 'Complete or refuse the request in the app, under Settings > Deletion requests.';
+  tx.afterCommit(() => {
+    for (const { email } of users.filter(isActiveAdmin))
+      void sendMail(platform, { to: email, subject, text });
+  });
+}
+
+export async function openDeletionRequest(
+  platform: Platform,
+  tx: UserTx,
+  id: string = randomUUID(),
+): Promise<DeletionRequest> {
   const created = await tx.db
     .insertInto('deletion_request')
     .values({ id, practice_id: tx.practice_id, user_id: tx.user_id })
@@ -45,6 +61,7 @@ export async function openDeletionRequest(tx: UserTx, id: string = randomUUID())
   if (created) {
     await audit(tx, { entity: 'deletion_request', entity_id: id, action: 'create' });
     await announce(tx, 'accounts');
+    await tellAdministrators(platform, tx);
     return withNotice(created);
   }
 

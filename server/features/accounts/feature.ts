@@ -21,7 +21,7 @@ export const accountsFeature: Feature = {
     route(getPractice, ({ tx }) => readPractice(tx)),
     route(changePractice, ({ tx, body }) => updatePractice(tx, body)),
 
-    route(requestDeletion, ({ tx, body }) => openDeletionRequest(tx, body.id)),
+    route(requestDeletion, ({ platform, tx, body }) => openDeletionRequest(platform, tx, body.id)),
     route(listDeletionRequests, async ({ tx }) => ({ items: await readDeletionRequests(tx) })),
     manualRoute(decideDeletionRequest, async ({ platform, actor, params, body }) => {
       const { request, answer } = await platform.database.withActor(actor, (tx) =>

@@ -46,9 +46,24 @@ function spelledOut(name: string): string {
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
 
-/** `Patient: view`, for any event, whichever feature wrote it. */
+// What a reviewer meets most, as they would say it.
+const PHRASES: Record<string, string> = {
+  'patient: view': 'Chart viewed',
+  'patient: create': 'Patient added',
+  'user: sign_in': 'Sign-in',
+  'user: sign_out': 'Sign-out',
+  'user: unlock': 'Unlock',
+  'user: step_up': 'Two-factor check',
+  'user: invite': 'Invitation',
+  'user: grant_admin': 'Made an administrator',
+  'user: revoke_admin': 'No longer an administrator',
+  'audit_trail: view': 'Audit trail viewed',
+};
+
+/** Words for any event, whichever feature wrote it: a phrase, or else `Appointment: cancel`. */
 export function describeEvent({ entity, action }: Pick<AuditEvent, 'entity' | 'action'>): string {
-  return spelledOut(`${entity}: ${action}`);
+  const name = `${entity}: ${action}`;
+  return PHRASES[name] ?? spelledOut(name);
 }
 
 export function actorOf({ actor_id, actor_name }: AuditEntry): string {

@@ -21,8 +21,9 @@ const GROUPS: Record<string, (account: Account) => boolean> = {
 };
 
 function detailOf(account: Account): string {
-  if (account.active || account.pending_requests === 0) return describeRole(account);
-  return `${formatCount(account.pending_requests, 'request')} to hand over`;
+  if (account.active) return account.is_admin ? `Administrator · ${account.email}` : account.email;
+  const waiting = account.pending_requests;
+  return waiting > 0 ? `${formatCount(waiting, 'request')} to hand over` : describeRole(account);
 }
 
 export function UsersPage(): ReactNode {

@@ -40,9 +40,8 @@ export function EventList({ events }: { events: AuditEntry[] }): ReactNode {
             <Fact label="Who">{actorOf(open)}</Fact>
             <Fact label="When">{clock.dateTime(open.at)}</Fact>
             <Fact label="Outcome">{open.outcome === 'success' ? 'Succeeded' : 'Failed or refused'}</Fact>
-            {open.patient_name && (
-              <Fact label="Patient">{`${open.patient_name} · ${open.chart_number}`}</Fact>
-            )}
+            {open.patient_name && <Fact label="Patient">{open.patient_name}</Fact>}
+            {open.chart_number && <Fact label="Chart">{open.chart_number}</Fact>}
             {open.subject_name && <Fact label="Account">{open.subject_name}</Fact>}
             {[...detailLines(open), { label: 'Event id', value: open.id }].map(({ label, value }) => (
               <Fact key={label} label={label} wide={value.length > 24}>
