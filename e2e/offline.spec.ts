@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { listAuditEvents } from '../src/interfaces/contract/audit';
-import { listMessages } from '../src/interfaces/contract/messages';
+import { deleteMessage, listMessages } from '../src/interfaces/contract/messages';
 import { createAppointment } from '../src/interfaces/contract/schedule';
 import { addDays, dateIn, instantAt } from '../src/models/common/calendar';
 import { createPatient } from '../src/interfaces/contract/patients';
@@ -238,4 +238,29 @@ test('case 29: a form that cannot reach the server says "Needs a connection" and
 
   await page.getByRole('button', { name: 'Start conversation' }).click();
   await expect(composer(page)).toBeVisible();
+});
+
+test('text that was deleted while a device was away leaves its copy too, without the thread being opened', async ({
+  openAs,
+  apiAs,
+  demo,
+}) => {
+  const api = await apiAs('staff');
+  const thread = await startThread(api, [demo.accounts.provider.id]);
+  const { id } = await thread.say('Sent in error');
+  const page = await openAs('provider', '/messages');
+  await threadRow(page, thread.subject).click();
+  await expect(bubbles(page)).toHaveText(['Sent in error']);
+  await screen(page).getByRole('button', { name: 'Back' }).click();
+
+  await page.context().setOffline(true);
+  await expect(screen(page)).toContainText(BANNER);
+  await api(deleteMessage, { params: { id } });
+  await thread.say('The right one');
+  await page.context().setOffline(false);
+  await expect(threadRow(page, thread.subject)).toContainText('The right one');
+
+  await page.context().setOffline(true);
+  await threadRow(page, thread.subject).click();
+  await expect(bubbles(page)).toHaveText(['The right one']);
 });

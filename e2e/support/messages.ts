@@ -1,5 +1,6 @@
 import { test, type Locator, type Page, type WebSocketRoute } from '@playwright/test';
 import { createThread, sendMessage } from '../../src/interfaces/contract/messages';
+import type { Message } from '../../src/models/messages/message';
 import type { Api } from './api';
 import { screen } from './screens';
 
@@ -7,7 +8,7 @@ export interface TestThread {
   id: string;
   path: string;
   subject: string;
-  say: (body: string, urgent?: boolean) => Promise<unknown>;
+  say: (body: string, urgent?: boolean) => Promise<Message>;
 }
 
 /** A thread of the running test's own, started by `api`'s user, who also speaks through `say`. */

@@ -17,9 +17,7 @@ import { publish } from '../../realtime/signals';
 import { audit } from '../audit/record';
 import { dispatchAlertsSoon } from './alerts';
 import { threadNews } from './news';
-import { lockThread, recount } from './queries';
-
-const AFTER_EVERY_SEQ = 2 ** 31 - 1;
+import { AFTER_EVERY_SEQ, lockThread, recount } from './queries';
 
 function findMessage(tx: UserTx, id: string): Promise<Message | undefined> {
   return tx.db.selectFrom('message').selectAll().where('id', '=', id).executeTakeFirst();
@@ -101,7 +99,7 @@ async function selectPage(
   const rows = sql`select * from message where thread_id = ${thread_id}`;
   const page =
     after === undefined
-      ? sql<Message>`${rows} and seq < ${before} order by seq desc limit ${limit}`
+      ? sql<Message>`select * from messages_before(${thread_id}, ${before}, ${limit})`
       : sql<Message>`
           select * from (
             (${rows} and seq > ${after} and deleted_seq is null order by seq limit ${limit})

@@ -32,16 +32,18 @@ export function selectMembers(tx: UserTx, thread_ids: string[]): Promise<ThreadM
     .execute();
 }
 
-/** Each thread's newest message that meets a condition. */
-export async function selectNewest(
+export const AFTER_EVERY_SEQ = 2 ** 31 - 1;
+
+/** One message for each thread that has one, chosen by a query on `wanted.id`. By default, the newest. */
+export async function selectOneEach(
   tx: UserTx,
   thread_ids: string[],
-  condition = sql`true`,
+  choice = sql`select * from messages_before(wanted.id, ${AFTER_EVERY_SEQ}, 1)`,
 ): Promise<Map<string, Message>> {
   const { rows } = await sql<Message>`
-    select newest.* from unnest(${thread_ids}::uuid[]) as wanted(id), lateral (
-      select * from message where thread_id = wanted.id and ${condition} order by seq desc limit 1
-    ) newest`.execute(tx.db);
+    select chosen.* from unnest(${thread_ids}::uuid[]) as wanted(id), lateral (${choice}) chosen`.execute(
+    tx.db,
+  );
   return new Map(rows.map((message) => [message.thread_id, message]));
 }
 
@@ -53,6 +55,8 @@ export async function selectThreads(
 ): Promise<Thread[]> {
   const { rows } = await sql<Omit<Thread, 'members' | 'last_message'>>`
     select t.*, me.unread_count, me.unread_urgent,
+      (select coalesce(max(deleted_seq), 0) from message where thread_id = t.id and deleted_seq is not null)
+        as deleted_seq,
       case when p.id is not null then json_build_object(
         'id', p.id, 'first_name', p.first_name, 'last_name', p.last_name, 'date_of_birth', p.date_of_birth
       ) end as patient
@@ -65,7 +69,7 @@ export async function selectThreads(
   if (rows.length === 0) return [];
 
   const ids = rows.map(({ id }) => id);
-  const [members, newest] = await Promise.all([selectMembers(tx, ids), selectNewest(tx, ids)]);
+  const [members, newest] = await Promise.all([selectMembers(tx, ids), selectOneEach(tx, ids)]);
   return rows.map((row) => ({
     ...row,
     members: members.filter(({ thread_id }) => thread_id === row.id),

@@ -4,7 +4,7 @@ import type { Table } from '../../db/tables';
 
 export type ThreadRow = Omit<
   Thread,
-  'patient' | 'members' | 'last_message' | 'unread_count' | 'unread_urgent'
+  'patient' | 'members' | 'last_message' | 'deleted_seq' | 'unread_count' | 'unread_urgent'
 >;
 
 interface MemberRow

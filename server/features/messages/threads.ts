@@ -8,7 +8,7 @@ import { NOW } from '../../db/values';
 import { announce } from '../../realtime/announce';
 import { publish } from '../../realtime/signals';
 import { threadNews } from './news';
-import { findThread, lockThread, recount, selectNewest, selectThreads, UNREAD_COLUMNS } from './queries';
+import { findThread, lockThread, recount, selectOneEach, selectThreads, UNREAD_COLUMNS } from './queries';
 
 const MAX_MATCHES = 50;
 const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
@@ -38,10 +38,10 @@ export async function matchThreads(tx: UserTx, words: string): Promise<ThreadMat
   const inMessages = sql`(select seq from message where thread_id = t.id and ${inBody} order by seq desc limit 1) is not null`;
 
   const threads = await selectThreads(tx, sql`(${inNames} or ${inMessages})`, MAX_MATCHES);
-  const matches = await selectNewest(
+  const matches = await selectOneEach(
     tx,
     threads.map(({ id }) => id),
-    inBody,
+    sql`select * from message where thread_id = wanted.id and ${inBody} order by seq desc limit 1`,
   );
   return threads.map((thread) => ({ thread, match: matches.get(thread.id) ?? null }));
 }

@@ -113,3 +113,12 @@
 .composer-count {
   margin-inline-start: auto;
 }
+
+/* It never scrolls away, so with large text it must leave room for the messages. */
+.chat-patient {
+  --text-small: min(0.875rem, 18px);
+  font-size: min(var(--text-body), 22px);
+}
+.chat-patient .row-body {
+  padding-block: 6px;
+}

@@ -12,8 +12,8 @@
 .person-choice:active {
   background-image: linear-gradient(var(--pressed) 0 0);
 }
-.person-choice > span:not(.avatar) {
-  flex: 1;
+.checkbox.person-choice > .avatar {
+  flex: none;
 }
 .person-choice b {
   font-weight: 600;

@@ -115,6 +115,15 @@ export function applyReadMarker(marker: ReadMarker): void {
   }));
 }
 
+/** Drops copies that missed a deletion while the device was away. One on screen catches up by itself. */
+export function dropErasedCopies(threads: Thread[]): void {
+  for (const { id, deleted_seq } of threads) {
+    const queryKey = timelineKey(id);
+    const cursor = queryClient.getQueryData<Timeline>(queryKey)?.cursor ?? Infinity;
+    if (cursor < deleted_seq) void queryClient.resetQueries({ queryKey, type: 'inactive' });
+  }
+}
+
 /** Removes all that this device holds of a thread that its user is no longer in. */
 export function forgetThread(id: string): void {
   patchUnread(id);

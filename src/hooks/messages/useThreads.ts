@@ -12,13 +12,19 @@ import { useDebounced } from '../core/useDebounced';
 import { queryClient, queryKeyOf } from '../core/queryClient';
 import { usePageVisible } from '../core/usePageVisible';
 import { useViewer } from '../core/useViewer';
-import { listedThreads } from './threadCache';
+import { dropErasedCopies, listedThreads } from './threadCache';
 
 /** The viewer's threads, or those about one patient. Sort them with `byActivity`: messages change them in place. */
 export function useThreads(patient_id?: string): Pages<Thread> {
   return useApiPages(api.listThreads, { query: { patient_id } }, ({ items, has_more }) =>
     has_more ? { before: items.at(-1)?.active_at, before_id: items.at(-1)?.id } : null,
   );
+}
+
+/** Keeps the list at hand for a lost connection, even if its tab is never opened. */
+export function useKeptThreads(): void {
+  const threads = useThreads().data?.items;
+  useEffect(() => dropErasedCopies(threads ?? []), [threads]);
 }
 
 export function useThreadSearch(typed: string): UseQueryResult<{ items: ThreadMatch[] }> {

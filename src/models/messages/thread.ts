@@ -37,6 +37,8 @@ export const thread = z.object({
   created_by: id,
   created_at: instant,
   seq: z.int(),
+  /** The number of its latest deletion, or 0. A copy from before that may hold erased text. */
+  deleted_seq: z.int(),
   active_at: instant,
   patient: z
     .object({ id, first_name: z.string(), last_name: z.string(), date_of_birth: plainDate })

@@ -17,7 +17,7 @@ export function othersIn({ members }: Pick<Thread, 'members'>, user_id: string):
 
 export function participantsOf(thread: Pick<Thread, 'members'>, user_id: string): string {
   const names = othersIn(thread, user_id).map(({ full_name }) => full_name);
-  if (names.length > 3) return `${names.slice(0, 2).join(', ')} and ${names.length - 2} others`;
+  if (names.length > 3) return `${names.slice(0, 2).join(', ')} +${names.length - 2}`;
   return names.join(', ') || 'Only you';
 }
 
@@ -30,13 +30,19 @@ export function textOf(message: Message, reader: Pick<Reader, 'id' | 'nameOf'>):
 }
 
 /** A list row's last line. The sender is named unless it can only be the other person. */
-export function lastLineOf(thread: Thread, message: Message | null, reader: Pick<Reader, 'id' | 'nameOf'>): string {
+export function lastLineOf(
+  thread: Thread,
+  message: Message | null,
+  reader: Pick<Reader, 'id' | 'nameOf'>,
+): string {
   if (!message) return 'No messages yet';
   const text = textOf(message, reader);
   if (message.kind !== 'text' || message.deleted_at) return text;
   if (message.sender_id === reader.id) return `You: ${text}`;
   const [only, second] = othersIn(thread, reader.id);
-  return !second && only?.user_id === message.sender_id ? text : `${reader.nameOf(message.sender_id)}: ${text}`;
+  return !second && only?.user_id === message.sender_id
+    ? text
+    : `${reader.nameOf(message.sender_id)}: ${text}`;
 }
 
 export function dayLabel(date: string, today: string): string {

@@ -16,6 +16,9 @@ import { previewOf, type Timeline } from '../../models/messages/timeline';
 import { typingLabel } from '../../models/messages/wording';
 import { MessageList } from './MessageList';
 
+// Opening at the first unread message loads earlier pages until it is reached, but only this far back.
+const FURTHEST_OPENING = 200;
+
 function OutgoingBubble({ unsent }: { unsent: Outgoing }): ReactNode {
   const online = useOnline();
   return (
@@ -114,7 +117,7 @@ function Messages({
 
   return (
     <ChatScroller
-      startAt={firstUnreadSeq}
+      startAt={messages.length <= FURTHEST_OPENING ? firstUnreadSeq : null}
       jumpKey={outgoing.findLast(({ failure }) => !failure)?.id}
       unread={thread.unread_count}
       onAtEnd={setAtEnd}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useKeptDrafts } from '../../hooks/messages/useComposer';
-import { useThreads } from '../../hooks/messages/useThreads';
+import { useKeptThreads } from '../../hooks/messages/useThreads';
 import { useOfflineCopy } from '../../hooks/offline/useOfflineCopy';
 import { usePushRegistration, usePushTaps } from '../../hooks/push/usePush';
 import { useRealtime } from '../../hooks/realtime/useRealtime';
@@ -12,7 +12,6 @@ export function LiveServices({ locked }: { locked: boolean }): ReactNode {
   useKeptDrafts();
   usePushRegistration(locked);
   usePushTaps(locked);
-  // The list is there for a lost connection even if its tab was never opened.
-  useThreads();
+  useKeptThreads();
   return <UrgentReminder />;
 }

@@ -27,9 +27,10 @@ function PatientTag({ patient }: { patient: NonNullable<Thread['patient']> }): R
   return (
     <List label="About">
       <Row
+        className="chat-patient"
         icon={personOutline}
         title={bannerName(patient)}
-        detail={`Born ${formatDate(patient.date_of_birth)} · Open chart`}
+        detail={`Born ${formatDate(patient.date_of_birth)}`}
         to={`patient/${patient.id}`}
       />
     </List>
