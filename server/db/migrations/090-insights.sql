@@ -18,13 +18,15 @@ create table supply_line (
   patient_id uuid not null,
   ingredient text not null,
   product text not null,
+  -- Where the patient's visits are now, which differs from patient_id after a merge.
+  chart_id uuid not null,
   provider_id uuid not null,
   ends_on date not null,
   -- All the days ever prescribed of the ingredient, which rules out most one-off courses.
   ingredient_days integer not null,
   primary key (practice_id, patient_id, ingredient, product)
 );
-create index on supply_line (practice_id, ends_on, patient_id) include (provider_id, ingredient_days);
+create index on supply_line (practice_id, ends_on, chart_id) include (provider_id, ingredient_days);
 call protect_table('supply_line');
 
 create function refresh_supply_lines() returns trigger language plpgsql as $$
@@ -46,8 +48,9 @@ begin
 
   delete from supply_line line using unnest(practices, patients) touched (practice_id, patient_id)
     where (line.practice_id, line.patient_id) = (touched.practice_id, touched.patient_id);
-  insert into supply_line (practice_id, patient_id, ingredient, product, provider_id, ends_on, ingredient_days)
-    select touched.practice_id, touched.patient_id, line.*
+  insert into supply_line (practice_id, patient_id, chart_id, ingredient, product, provider_id, ends_on, ingredient_days)
+    select touched.practice_id, touched.patient_id,
+      (select coalesce(merged_into, id) from patient where id = touched.patient_id), line.*
     from unnest(practices, patients) touched (practice_id, patient_id), lateral (
       select coalesce(ingredient, ''), concat_ws(' ', drug_name, strength, dosage_form),
         (array_agg(provider_id order by approved_at desc))[1],
@@ -64,6 +67,15 @@ create trigger supply_inserted after insert on prescription_request referencing 
   for each statement execute function refresh_supply_lines();
 create trigger supply_updated after update on prescription_request referencing new table as changed
   for each statement execute function refresh_supply_lines();
+
+create function follow_merged_supply() returns trigger language plpgsql as $$
+begin
+  update supply_line set chart_id = coalesce(new.merged_into, new.id)
+    where practice_id = new.practice_id and patient_id = new.id;
+  return null;
+end $$;
+create trigger supply_merged after update of merged_into on patient
+  for each row when (new.merged_into is distinct from old.merged_into) execute function follow_merged_supply();
 
 -- Someone decided that this prescription's running out needs nothing. A new one is listed afresh.
 create table gap_dismissal (

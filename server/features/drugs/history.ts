@@ -20,14 +20,16 @@ export async function readHistories(
   patient_ids: readonly string[],
   days = HISTORY_DAYS,
 ): Promise<Map<string, PastPrescription[]>> {
+  // `offset 0` keeps the planner on the patient's index, which the limit could tempt it from.
   const { rows } = await sql<PastPrescription & { asked_for: string }>`
-    select asked_for, past.* from unnest(${patient_ids}::uuid[]) asked_for, chart_ids(asked_for) charts, lateral (
+    select asked_for, past.* from unnest(${patient_ids}::uuid[]) asked_for, lateral (
       select r.*,
         (select full_name from app_user where id = r.provider_id) as provider_name,
         (select active from clinical_item where id = r.medication_id) as on_list
-      from prescription_request r
-      where r.patient_id = any (charts) and (r.status = 'pending' or is_live(r.status, r.printed_at)
-        and supply_end(r.issue_date, r.earliest_fill_date, r.days_supply, r.refills, r.schedule) > current_date - ${days}::int)
+      from unnest(chart_ids(asked_for)) chart,
+        lateral (select * from prescription_request where patient_id = chart offset 0) r
+      where r.status = 'pending' or is_live(r.status, r.printed_at)
+        and supply_end(r.issue_date, r.earliest_fill_date, r.days_supply, r.refills, r.schedule) > current_date - ${days}::int
       order by r.created_at desc limit ${MAX_HISTORY}
     ) past`.execute(tx.db);
   const histories = new Map(patient_ids.map((id): [string, PastPrescription[]] => [id, []]));

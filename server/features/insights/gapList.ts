@@ -20,18 +20,19 @@ async function candidates(
   { today, timezone }: PracticeClock,
   after: Partial<Position>,
 ): Promise<Position[]> {
-  const booked = sql`
-    select from appointment visit
-    where visit.patient_id = coalesce(merged.merged_into, line.patient_id)
-      and visit.status in ('scheduled', 'checked_in') and visit.starts_at >= ${instantAt(today, '00:00', timezone)}`;
+  // One index probe for each line, in order, until the batch is full. `offset 0` keeps that plan.
   const { rows } = await sql<Position>`
-    select distinct line.ends_on as after_date, line.patient_id as after_patient
-    from supply_line line left join patient merged on merged.id = line.patient_id and merged.merged_into is not null
+    select distinct line.ends_on as after_date, line.chart_id as after_patient
+    from supply_line line, lateral (
+      select (min(starts_at) at time zone ${timezone})::date as day from appointment
+      where patient_id = line.chart_id and status in ('scheduled', 'checked_in')
+        and starts_at >= ${instantAt(today, '00:00', timezone)}
+      offset 0
+    ) visit
     where line.ends_on >= ${addDays(today, -LAPSED_DAYS)} and line.ingredient_days >= ${CONTINUING_DAYS}
-      ${after.after_date && after.after_patient ? sql`and (line.ends_on, line.patient_id) > (${after.after_date}::date, ${after.after_patient}::uuid)` : sql``}
+      ${after.after_date && after.after_patient ? sql`and (line.ends_on, line.chart_id) > (${after.after_date}::date, ${after.after_patient}::uuid)` : sql``}
       ${tx.actor.role === 'provider' ? sql`and line.provider_id = ${tx.user_id}` : sql``}
-      and not exists (${booked} and visit.starts_at < (greatest(line.ends_on, ${today}::date) + 1)::timestamp at time zone ${timezone})
-      and (line.ends_on <= ${addDays(today, UNBOOKED_DAYS)} or exists (${booked}))
+      and coalesce(visit.day > greatest(line.ends_on, ${today}::date), line.ends_on <= ${addDays(today, UNBOOKED_DAYS)})
     order by 1, 2 limit ${GAPS_PAGE}`.execute(tx.db);
   return rows;
 }

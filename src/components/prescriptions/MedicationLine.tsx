@@ -15,7 +15,8 @@ type Medication = Named &
 export function DrugName({ drug }: { drug: Named }): ReactNode {
   return (
     <span className="drug-name">
-      <strong>{drug.drug_name}</strong> <strong className="drug-strength">{drug.strength}</strong>{' '}
+      <strong>{drug.drug_name}</strong>{' '}
+      {drug.strength && <strong className="drug-strength">{drug.strength}</strong>}{' '}
       <span>{drug.dosage_form}</span>
     </span>
   );

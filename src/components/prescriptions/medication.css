@@ -53,6 +53,7 @@
 .safety .callout {
   margin: 0;
   overflow-wrap: anywhere;
+  white-space: pre-line;
 }
 .safety .callout-text > strong {
   display: flex;

@@ -49,9 +49,19 @@ describe('the drug sets the schedule', () => {
     expect(identify({ drug_name: 'Aderall' })).toMatchObject({ schedule: 'II', verified: false });
   });
 
-  test.each(['apomorphine', 'clonidine', 'oxybutynin', 'Toradol', 'Tylenol', 'lithium', 'Inderal', 'methazolamide', 'oxytocin', 'Zestril'])(
-    '%s is not taken for a controlled drug',
-    (drug_name) => expect(identify({ drug_name })).toMatchObject({ schedule: null, verified: false }),
+  test.each([
+    'apomorphine',
+    'clonidine',
+    'oxybutynin',
+    'Toradol',
+    'Tylenol',
+    'lithium',
+    'Inderal',
+    'methazolamide',
+    'oxytocin',
+    'Zestril',
+  ])('%s is not taken for a controlled drug', (drug_name) =>
+    expect(identify({ drug_name })).toMatchObject({ schedule: null, verified: false }),
   );
 
   test('every product is recognised as itself, and each strength has one amount for each ingredient', () => {
@@ -70,9 +80,15 @@ describe('the drug sets the schedule', () => {
 
   test('no text makes it fail, and words around a name do not hide it', () => {
     fc.assert(
-      fc.property(fc.string({ unit: 'binary', maxLength: 60 }), fc.constantFrom('Concerta', 'oxycodone', 'Vyvanse'), (noise, name) => {
-        expect(identify({ drug_name: `${noise} ${name}`, strength: noise, dosage_form: noise }).schedule).toBe('II');
-      }),
+      fc.property(
+        fc.string({ unit: 'binary', maxLength: 60 }),
+        fc.constantFrom('Concerta', 'oxycodone', 'Vyvanse'),
+        (noise, name) => {
+          expect(
+            identify({ drug_name: `${noise} ${name}`, strength: noise, dosage_form: noise }).schedule,
+          ).toBe('II');
+        },
+      ),
       { seed: 17 },
     );
   });
@@ -93,7 +109,10 @@ describe('a practice’s own list', () => {
       { ...entry, name: 'Newbrand', schedule: 'II' as const, ingredients: 'oxycodone HCl' },
     ];
     expect(identify({ drug_name: 'Neurontin' }, list)).toMatchObject({ schedule: 'V', verified: true });
-    expect(identify({ drug_name: 'Newbrand ER' }, list)).toMatchObject({ ingredient: 'oxycodone', classes: ['opioid'] });
+    expect(identify({ drug_name: 'Newbrand ER' }, list)).toMatchObject({
+      ingredient: 'oxycodone',
+      classes: ['opioid'],
+    });
   });
 
   test('it cannot loosen a federal schedule', () => {
@@ -105,9 +124,9 @@ describe('a practice’s own list', () => {
 test('search finds a drug by brand or generic, its own name first', () => {
   const names = (query: string) => searchDrugs(query).map(({ name }) => name);
   expect(names('conc')[0]).toBe('Concerta');
-  expect(names('alpraz')[0]).toBe('alprazolam');
+  expect(names('alpraz')[0]).toBe('Alprazolam');
   expect(names('alpraz')).toContain('Xanax');
-  expect(names('methylphenidate er 54')).toEqual(['methylphenidate', 'Concerta', 'Relexxii']);
+  expect(names('methylphenidate er 54')).toEqual(['Methylphenidate', 'Concerta', 'Relexxii']);
   expect(names('aderall')).toContain('Adderall XR');
   expect(names('lisinopril')).toEqual([]);
   expect(strengthsFor({ drug_name: 'Concerta' }, [])).toEqual(['18 mg', '27 mg', '36 mg', '54 mg']);

@@ -1,6 +1,6 @@
 import type { FieldErrors } from '../common/errors';
 import type { DrugClass } from './drugClass';
-import { unitOfForm } from './forms';
+import { type QuantityUnit, unitOfForm } from './forms';
 import { brandStem, namedIn, RELEASE_WORDS, wordsOf } from './names';
 import type { PracticeDrug, PracticeDrugInput } from './practiceDrug';
 import { type DrugSchedule, isStricter, strictest } from './schedule';
@@ -33,17 +33,33 @@ export interface Drug {
 
 const recipeOf = (ingredients: string[]): string => ingredients.toSorted().join('/');
 
-const byRecipe = new Map<string, Product[]>();
-for (const product of PRODUCTS) {
-  const recipe = recipeOf(product.generic.split('/'));
-  byRecipe.set(recipe, [...(byRecipe.get(recipe) ?? []), product]);
-}
-
 const isSlow = (text: string): boolean => wordsOf(text).some((word) => RELEASE_WORDS.has(word));
 
+/** A product with what text is compared by, worked out once: a list identifies hundreds of prescriptions. */
+interface Candidate {
+  product: Product;
+  brand: string | undefined;
+  unit: QuantityUnit;
+  strengths: string[];
+  slow: boolean;
+}
+
+const byRecipe = new Map<string, Candidate[]>();
+for (const product of PRODUCTS) {
+  const recipe = recipeOf(product.generic.split('/'));
+  const candidate = {
+    product,
+    brand: product.is_brand ? brandStem(product.name) : undefined,
+    unit: unitOfForm(product.dosage_form),
+    strengths: product.strengths.map(strengthKey),
+    slow: isSlow(product.dosage_form),
+  };
+  byRecipe.set(recipe, [...(byRecipe.get(recipe) ?? []), candidate]);
+}
+
 /** Applies each test in turn, passing over one that would leave nothing. */
-function narrowed(products: Product[], tests: ((product: Product) => boolean)[]): Product[] {
-  return tests.reduce((kept, test) => (kept.some(test) ? kept.filter(test) : kept), products);
+function narrowed(candidates: Candidate[], tests: ((candidate: Candidate) => boolean)[]): Candidate[] {
+  return tests.reduce((kept, test) => (kept.some(test) ? kept.filter(test) : kept), candidates);
 }
 
 function mainIngredient(ingredients: string[]): string | undefined {
@@ -69,15 +85,16 @@ export function identify(text: DrugText, practiceList: PracticeList = []): Drug 
   const added = namedIn(entries.map((entry) => entry.ingredients ?? '').join(' '));
   const ingredients = [...new Set([...written.ingredients, ...added.ingredients])];
 
-  const described = `${drug_name} ${dosage_form}`;
+  const slow = isSlow(`${drug_name} ${dosage_form}`);
   const unit = unitOfForm(dosage_form || drug_name);
   const dose = strengthKey(strength || drug_name);
-  const products = narrowed(byRecipe.get(recipeOf(ingredients)) ?? [], [
-    (product) => (written.brand ? brandStem(product.name) === written.brand : !product.is_brand),
-    (product) => unitOfForm(product.dosage_form) === unit,
-    (product) => product.strengths.some((listed) => strengthKey(listed) === dose),
-    (product) => isSlow(product.dosage_form) === isSlow(described),
+  const candidates = narrowed(byRecipe.get(recipeOf(ingredients)) ?? [], [
+    (candidate) => candidate.brand === written.brand,
+    (candidate) => candidate.unit === unit,
+    (candidate) => candidate.strengths.includes(dose),
+    (candidate) => candidate.slow === slow,
   ]);
+  const products = candidates.map(({ product }) => product);
 
   const federal = products.length > 0 ? products : ingredients.flatMap((name) => INGREDIENTS.get(name) ?? []);
   const [schedule, ...others] = [...federal, ...entries].flatMap((source) => source.schedule ?? []);
@@ -93,8 +110,7 @@ export function identify(text: DrugText, practiceList: PracticeList = []): Drug 
     classes: [...new Set(classes)],
     schedule: schedule ? strictest(schedule, ...others) : null,
     verified: (products.length > 0 || entries.length > 0) && !written.guessed,
-    slow_release:
-      isSlow(described) || (products.length > 0 && products.every((product) => isSlow(product.dosage_form))),
+    slow_release: slow || (candidates.length > 0 && candidates.every((candidate) => candidate.slow)),
     products,
   };
 }

@@ -8,21 +8,36 @@ const offered = (known: Partial<SafetyContext>) =>
   renewalsOf(chartWith(known)).map(({ values }) => `${values.drug_name} ${values.strength}`);
 
 test('case 19: with 10 mg stopped and 20 mg current, renewing either copies 20 mg', () => {
-  const [stopped, current] = [signed(60, { strength: '10 mg', on_list: false }), signed(30, { on_list: true })];
+  const [stopped, current] = [
+    signed(60, { strength: '10 mg', on_list: false }),
+    signed(30, { on_list: true }),
+  ];
   const renewals = renewalsOf(chartWith({ history: [current, stopped] }));
   expect(renewals).toHaveLength(1);
-  expect(findRenewal(renewals, stopped.id)?.values).toMatchObject({ strength: '20 mg', renews_id: current.id });
+  expect(findRenewal(renewals, stopped.id)?.values).toMatchObject({
+    strength: '20 mg',
+    renews_id: current.id,
+  });
 });
 
 test('case 19: the same when the stopped dose is the newer, or the current one is only on the medication list', () => {
   const stopped = signed(10, { strength: '10 mg', on_list: false });
   expect(offered({ history: [signed(40, { on_list: true }), stopped] })).toEqual(['Adderall 20 mg']);
-  expect(offered({ history: [stopped], medications: [chartItem('Adderall 20 MG Oral Tablet')] })).toEqual(['Adderall 20 mg']);
-  expect(offered({ history: [signed(40, { strength: '10 mg' })], medications: [chartItem('Adderall 20 mg', null, 5)] })).toEqual(['Adderall 20 mg']);
+  expect(offered({ history: [stopped], medications: [chartItem('Adderall 20 MG Oral Tablet')] })).toEqual([
+    'Adderall 20 mg',
+  ]);
+  expect(
+    offered({
+      history: [signed(40, { strength: '10 mg' })],
+      medications: [chartItem('Adderall 20 mg', null, 5)],
+    }),
+  ).toEqual(['Adderall 20 mg']);
 });
 
 test('a drug that was stopped altogether is not offered at an earlier dose', () => {
-  expect(offered({ history: [signed(60, { strength: '10 mg' }), signed(30, { on_list: false })] })).toEqual([]);
+  expect(offered({ history: [signed(60, { strength: '10 mg' }), signed(30, { on_list: false })] })).toEqual(
+    [],
+  );
 });
 
 test('two strengths issued together are both current', () => {
@@ -40,12 +55,21 @@ test('a renewal copies the regular prescription rather than its bridge, and know
 
 test('an imported medication fills in only what can be read from it', () => {
   const medications = [
-    chartItem('Acetaminophen 325 MG / Oxycodone Hydrochloride 10 MG Oral Tablet [Percocet]', 'Started in hospital'),
+    chartItem(
+      'Acetaminophen 325 MG / Oxycodone Hydrochloride 10 MG Oral Tablet [Percocet]',
+      'Started in hospital',
+    ),
     chartItem('clonazepam', 'Take 1 tablet twice daily'),
     chartItem('Lisinopril 10 MG Oral Tablet'),
   ];
   expect(renewalsOf(chartWith({ medications })).map(({ values }) => values)).toMatchObject([
-    { drug_name: 'Percocet', strength: '10-325 mg', dosage_form: 'tablet', schedule: 'II', directions: undefined },
-    { drug_name: 'clonazepam', strength: '', directions: 'Take 1 tablet twice daily' },
+    {
+      drug_name: 'Percocet',
+      strength: '10-325 mg',
+      dosage_form: 'tablet',
+      schedule: 'II',
+      directions: undefined,
+    },
+    { drug_name: 'Clonazepam', strength: '', directions: 'Take 1 tablet twice daily' },
   ]);
 });

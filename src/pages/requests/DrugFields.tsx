@@ -156,7 +156,9 @@ export function DrugFields({ state }: { state: RequestFormState }): ReactNode {
         hint={
           drug.schedule
             ? 'The drug sets its schedule.'
-            : draft.drug_name && 'This drug is not listed, so it is marked unverified.'
+            : draft.drug_name &&
+              suggestions.length === 0 &&
+              'This drug is not listed, so it is marked unverified.'
         }
       />
     </Section>

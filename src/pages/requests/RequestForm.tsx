@@ -61,7 +61,7 @@ export function RequestForm({ title, renewId, onStartOver, ...options }: Request
               onClick={() => checks.current?.scrollIntoView({ block: 'center', behavior: 'smooth' })}
             >
               <Icon icon={worst.severity === 'serious' ? alertCircle : warning} />
-              <span role="status">{`${worst.title}${more.length > 0 ? `, and ${more.length} more` : ''}`}</span>
+              <span aria-live="polite">{`${worst.title}${more.length > 0 ? `, and ${more.length} more` : ''}`}</span>
             </button>
           )}
           <SubmitButton form={form}>{action}</SubmitButton>

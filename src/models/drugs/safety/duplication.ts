@@ -17,7 +17,7 @@ function describe(courses: Course[]): string {
       ? `${nameOf(course)}, prescribed ${formatDate(issue_date)} by ${provider_name}, lasts until ${formatDate(course.end)}.`
       : `${nameOf(course)} is waiting for ${provider_name} to sign.`;
   });
-  return [...new Set(lines)].slice(-3).join(' ');
+  return [...new Set(lines)].slice(-3).join('\n');
 }
 
 function supplyLeft({ drug, span, others, concurrent, context }: Subject): Warning[] {

@@ -24,7 +24,8 @@ export function line(
 ): Product[] {
   const [, amounts = '', unit = ''] = /^(.*?\d)( ?[a-z%].*)$/.exec(strengths) ?? [];
   const product = (name: string, own = amounts): Product => ({
-    name,
+    // A lower-case l reads as a capital I at the start of a name.
+    name: name.charAt(0).toUpperCase() + name.slice(1),
     generic,
     is_brand: name !== generic,
     schedule,

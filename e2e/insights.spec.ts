@@ -1,0 +1,140 @@
+import type { Page } from '@playwright/test';
+import { listSupplyGaps } from '../src/interfaces/contract/insights';
+import { listPrescriptions } from '../src/interfaces/contract/prescriptions';
+import { createAppointment, getAppointment, getPatientVisits } from '../src/interfaces/contract/schedule';
+import { instantAt } from '../src/models/common/calendar';
+import { formatDate } from '../src/models/common/formats';
+import { DESKTOP, expect, test as base } from './support/fixtures';
+import { addPatient, field } from './support/patients';
+import { addRequest, day, signAndSend, ZONE } from './support/requests';
+import { capture, expectAccessible, screen } from './support/screens';
+
+/** A patient whose 30 days of Adderall were signed today, with a visit so many days from now. */
+const test = base.extend<{
+  onAdderall: (last_name: string, visitIn: number) => Promise<Record<'patient' | 'visit', { id: string }>>;
+}>({
+  onAdderall: ({ apiAs, codeFor, demo }, provide) =>
+    provide(async (last_name, visitIn) => {
+      const staff = await apiAs('staff');
+      const patient = await addPatient(staff, { last_name });
+      await signAndSend(await apiAs('provider'), demo, await codeFor('provider'), [
+        await addRequest(staff, demo, patient),
+      ]);
+      const planned = {
+        patient_id: patient.id,
+        provider_id: demo.accounts.provider.id,
+        duration_min: 20,
+        type: 'Follow-up',
+      };
+      return {
+        patient,
+        visit: await staff(createAppointment, {
+          body: { ...planned, starts_at: instantAt(day(visitIn), '07:00', ZONE) },
+        }),
+      };
+    }),
+});
+
+const rowOf = (page: Page, name: string) =>
+  screen(page)
+    .getByRole('listitem')
+    .filter({ hasText: new RegExp(name, 'i') });
+const typed = (offset: number) => formatDate(day(offset), 'MM/DD/YYYY');
+
+test('the sample practice shows what changed, a year’s timeline, and who runs out', async ({ openAs }) => {
+  const page = await openAs('provider', '/approvals');
+  await expect(page.getByText('Same as last time, due today, seen 3 weeks ago')).toBeVisible();
+  await capture(page, 'insights-queue');
+  await page.getByText('27 → 36 mg').click();
+  await expect(screen(page).getByText('27 → 36 mg, 9 days early')).toBeVisible();
+  await screen(page)
+    .getByText(/^1 gap \(\d+ days\), 1 overlap \(9 days\)$/)
+    .click();
+  await expect(screen(page).getByText(/Gap, \d+ days/)).toBeVisible();
+  await expectAccessible(page);
+  await capture(page, 'insights-timeline');
+
+  const wide = await openAs('provider', '/approvals', { ...DESKTOP, colorScheme: 'dark' });
+  await wide.getByRole('link', { name: /^Runs out before the next visit/ }).click();
+  await expect(wide.getByRole('button', { name: 'Bridge 5 days' })).toBeVisible();
+  await expectAccessible(wide);
+  await capture(wide, 'insights-gaps-desktop-dark');
+});
+
+test('moving a visit warns of a 5-day gap; one tap requests those days; the signer sees what changed', async ({
+  openAs,
+  apiAs,
+  onAdderall,
+}) => {
+  const staff = await apiAs('staff');
+  const { patient, visit } = await onAdderall('Bridgewater', 28);
+  const page = await openAs('staff', `/schedule/appointment/${visit.id}`);
+  await field(page, 'Date').fill(typed(35));
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText(/which leaves 5 days before the visit/)).toBeVisible();
+  await capture(page, 'insights-move');
+  await page.getByRole('button', { name: 'Move anyway' }).click();
+  await expect
+    .poll(async () => (await staff(getAppointment, { params: { id: visit.id } })).starts_at)
+    .toBe(instantAt(day(35), '07:00', ZONE));
+
+  await page.goto('/patients/requests');
+  await page.getByRole('link', { name: /^Runs out before the next visit/ }).click();
+  await expect(rowOf(page, 'Bridgewater')).toBeVisible();
+  await capture(page, 'insights-gaps');
+  await rowOf(page, 'Bridgewater').getByRole('button', { name: 'Bridge 5 days' }).click();
+  await expect(rowOf(page, 'Bridgewater')).toHaveCount(0);
+  const [bridge] = (await staff(listPrescriptions, { query: { patient_id: patient.id } })).items;
+  expect(bridge).toMatchObject({
+    status: 'pending',
+    days_supply: 5,
+    quantity: 5,
+    earliest_fill_date: day(30),
+  });
+
+  const signer = await openAs('provider', `/approvals/request/${bridge?.id}`);
+  await expect(
+    screen(signer).getByText(`5-day bridge, due ${formatDate(day(30), 'MMM D')}, no visit on record`),
+  ).toBeVisible();
+});
+
+test('a gap can be dismissed and brought back, or closed by booking a visit', async ({
+  openAs,
+  apiAs,
+  onAdderall,
+}) => {
+  const staff = await apiAs('staff');
+  const { patient } = await onAdderall('Dismissable', 40);
+  const isListed = async () =>
+    (await staff(listSupplyGaps, { query: {} })).items.some((gap) => gap.patient.id === patient.id);
+  const page = await openAs('staff', '/patients/running-out');
+  await rowOf(page, 'Dismissable').getByRole('button', { name: 'Dismiss', exact: true }).click();
+  await expect(rowOf(page, 'Dismissable')).toHaveCount(0);
+  expect(await isListed()).toBe(false);
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await rowOf(page, 'Dismissable').getByRole('link', { name: 'Book visit' }).click();
+  await expect(field(page, 'Date')).toHaveValue(typed(30));
+  await page.getByLabel('Start').fill('06:00');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect.poll(isListed).toBe(false);
+  expect((await staff(getPatientVisits, { params: { id: patient.id } })).items).toHaveLength(2);
+});
+
+test('cancelling the only visit warns, and keeping it changes nothing', async ({
+  openAs,
+  apiAs,
+  onAdderall,
+}) => {
+  const { visit } = await onAdderall('Keeper', 0);
+  const page = await openAs('staff', '/schedule');
+  await page.getByRole('button', { name: /^More for .*Keeper/i }).click();
+  await page.getByRole('button', { name: 'Cancel visit', exact: true }).click();
+  await expect(
+    page.getByText(/Adderall 20 mg is prescribed until .*, and no other visit is booked/),
+  ).toBeVisible();
+  await page.getByRole('button', { name: 'Keep visit' }).click();
+  expect(await (await apiAs('staff'))(getAppointment, { params: { id: visit.id } })).toMatchObject({
+    status: 'scheduled',
+  });
+});

@@ -1,0 +1,257 @@
+import type { Page } from '@playwright/test';
+import { createClinicalItem, endClinicalItem } from '../src/interfaces/contract/chart';
+import { listPharmacies, setPatientPharmacy } from '../src/interfaces/contract/pharmacies';
+import { listPrescriptions } from '../src/interfaces/contract/prescriptions';
+import { editRequest } from '../src/interfaces/contract/requests';
+import type { NewPatient } from '../src/models/patients/patientInput';
+import type { Api } from './support/api';
+import { DESKTOP, expect, test } from './support/fixtures';
+import { addPatient, field } from './support/patients';
+import { addRequest, day, signAndSend } from './support/requests';
+import { capture, expectAccessible, screen } from './support/screens';
+
+async function patientWithPharmacy(staff: Api, fields: Partial<NewPatient>) {
+  const patient = await addPatient(staff, fields);
+  const [pharmacy] = (await staff(listPharmacies)).items;
+  await staff(setPatientPharmacy, {
+    params: { id: patient.id },
+    body: { pharmacy_id: pharmacy?.id ?? null },
+  });
+  return patient;
+}
+
+const formFor = ({ id }: { id: string }) => `/patients/prescribe?patient=${id}`;
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
+const checks = (page: Page) => screen(page).getByRole('list', { name: 'Safety checks' });
+const storedFor = async (api: Api, { id }: { id: string }) =>
+  (await api(listPrescriptions, { query: { patient_id: id } })).items;
+
+async function pick(page: Page, typed: string, product: RegExp, strength: string): Promise<void> {
+  await field(page, 'Drug name').fill(typed);
+  await page
+    .getByRole('list', { name: 'Matching drugs' })
+    .getByRole('button', { name: product })
+    .first()
+    .click();
+  await page.getByRole('radio', { name: strength, exact: true }).check();
+  await page.getByRole('list', { name: 'Common directions' }).getByRole('button').first().click();
+  await field(page, 'Quantity').fill('30');
+}
+
+test('acceptance check 4: a schedule II request with 2 refills is blocked', async ({
+  openAs,
+  apiAs,
+  demo,
+}) => {
+  const staff = await apiAs('staff');
+  const patient = await patientWithPharmacy(staff, { last_name: 'Refill' });
+  const page = await openAs('staff', `/patients/patient/${patient.id}`);
+  await page.getByRole('link', { name: 'Request prescription' }).click();
+  await expect(page.getByRole('list', { name: 'Favourites' })).toBeVisible();
+  await capture(page, 'request-empty');
+  await field(page, 'Drug name').fill('adder');
+  await capture(page, 'request-search');
+  await pick(page, 'adder', /^Adderall tablet/, '20 mg');
+  await expect(page.getByRole('radio', { name: 'II', exact: true })).toBeChecked();
+  await expect(page.getByRole('radio', { name: 'IV', exact: true })).toBeDisabled();
+  await expect(field(page, 'Days’ supply')).toHaveValue('30');
+
+  // The prescriber is still unchosen: one fault must not hide the other.
+  await field(page, 'Refills').fill('2');
+  await button(page, 'Send request').click();
+  await expect(page.getByRole('alert')).toContainText('Schedule II allows no refills');
+  await expect(page.getByRole('alert')).toContainText('Choose a prescriber');
+  expect(await storedFor(staff, patient)).toEqual([]);
+  await expectAccessible(page);
+  await capture(page, 'request-errors');
+
+  await field(page, 'Refills').fill('0');
+  await page.getByRole('combobox', { name: 'Prescriber' }).selectOption(demo.accounts.provider.id);
+  await button(page, 'Send request').click();
+  await expect(page.getByText(/^Sent to .* to sign$/)).toBeVisible();
+  expect(await storedFor(staff, patient)).toMatchObject([
+    { drug_name: 'Adderall', strength: '20 mg', schedule: 'II', status: 'pending' },
+  ]);
+});
+
+test('case 19: a renewal takes two taps from the chart, no typing, and copies the current 20 mg', async ({
+  openAs,
+  apiAs,
+  codeFor,
+  demo,
+}) => {
+  const [staff, provider] = [await apiAs('staff'), await apiAs('provider')];
+  const patient = await addPatient(staff, { last_name: 'Renewal' });
+  const requests = [
+    await addRequest(staff, demo, patient),
+    await addRequest(staff, demo, patient, { strength: '10 mg' }),
+  ];
+  const [current, stopped] = await signAndSend(provider, demo, await codeFor('provider'), requests);
+  await provider(endClinicalItem, {
+    params: { id: stopped?.medication_id ?? '' },
+    body: { reason: 'stopped' },
+  });
+
+  const page = await openAs('staff', `/patients/patient/${patient.id}`);
+  await page.evaluate(() => {
+    const counts = Object.assign(window, { taps: 0, keys: 0 });
+    addEventListener('pointerdown', () => (counts.taps += 1), true);
+    addEventListener('input', () => (counts.keys += 1), true);
+  });
+  const renew = page.getByRole('link', { name: /^Renew Adderall/ });
+  await expect(renew).toBeInViewport();
+  await capture(page, 'renew-chart');
+  await renew.tap();
+  await expect(checks(page)).toContainText('30 days of supply left');
+  await expectAccessible(page);
+  await capture(page, 'renew-form');
+  await button(page, 'Send request').tap();
+  await expect(page.getByRole('link', { name: 'Requested' })).toBeVisible();
+
+  expect(await page.evaluate('[window.taps, window.keys]')).toEqual([2, 0]);
+  const pending = (await storedFor(staff, patient)).filter(({ status }) => status === 'pending');
+  expect(pending).toMatchObject([
+    {
+      strength: '20 mg',
+      quantity: 30,
+      directions: current?.directions,
+      pharmacy_id: current?.pharmacy_id,
+      renews_id: current?.id,
+    },
+  ]);
+});
+
+test('case 16: Xanax for a patient allergic to alprazolam warns staff, then the signer', async ({
+  openAs,
+  apiAs,
+  demo,
+}) => {
+  const staff = await apiAs('staff');
+  const patient = await patientWithPharmacy(staff, { last_name: 'Allergic' });
+  await staff(createClinicalItem, {
+    body: { patient_id: patient.id, kind: 'allergy', title: 'alprazolam', detail: 'Swelling' },
+  });
+  await staff(createClinicalItem, {
+    body: { patient_id: patient.id, kind: 'medication', title: 'Oxycodone 5 MG Oral Tablet' },
+  });
+  const page = await openAs('staff', formFor(patient), { colorScheme: 'dark' });
+  await pick(page, 'xanax', /^Xanax tablet/, '0.5 mg');
+  await button(page, /^Allergy: alprazolam/).click();
+  await expect(checks(page).getByRole('listitem')).toHaveText([
+    /Allergy: alprazolam.*Xanax contains alprazolam/,
+    /Opioid with benzodiazepine/,
+  ]);
+  await expect(checks(page)).toBeInViewport({ ratio: 1 });
+  await expectAccessible(page);
+  await capture(page, 'request-allergy-dark');
+  await page.getByRole('combobox', { name: 'Prescriber' }).selectOption(demo.accounts.provider.id);
+  await button(page, 'Send request').click();
+  await expect(page.getByText(/^Sent to /)).toBeVisible();
+
+  const [request] = await storedFor(staff, patient);
+  const signer = await openAs('provider', `/approvals/request/${request?.id}`);
+  await expect(checks(signer)).toContainText('Allergy: alprazolam');
+  await expect(field(signer, 'Reason to sign despite: Allergy: alprazolam')).toBeVisible();
+});
+
+test('case 20: a provider writes Concerta 54 mg as 3 × 30 days and goes straight to signing', async ({
+  openAs,
+  apiAs,
+}) => {
+  const staff = await apiAs('staff');
+  const patient = await patientWithPharmacy(staff, { last_name: 'Series' });
+  const page = await openAs('provider', formFor(patient), DESKTOP);
+  await pick(page, 'concerta', /^Concerta/, '54 mg');
+  await page.getByRole('radio', { name: '3 × 30 days' }).check();
+  await capture(page, 'request-series-desktop');
+  await button(page, 'Review and sign').click();
+  await expect(page.getByRole('group', { name: /^Request \d/ })).toHaveCount(3);
+  const dates = (await storedFor(staff, patient)).map(({ earliest_fill_date }) => earliest_fill_date);
+  expect(dates.sort()).toEqual([day(0), day(30), day(60)]);
+});
+
+test('case 23: the form names a missing address, and keeps what was typed while it is added', async ({
+  openAs,
+  apiAs,
+}) => {
+  const patient = await addPatient(await apiAs('staff'), { last_name: 'Nowhere', address_line: null });
+  const page = await openAs('staff', formFor(patient));
+  await page
+    .getByRole('list', { name: 'Favourites' })
+    .getByRole('button', { name: /^Vyvanse/ })
+    .click();
+  await expect(screen(page).getByText('This patient’s address is missing')).toBeVisible();
+  await capture(page, 'request-address');
+  await page.getByRole('link', { name: 'Add address' }).click();
+  await page.getByRole('textbox', { name: /^Street/ }).fill('4 Pier Rd');
+  await button(page, /^Save/).click();
+  await expect(field(page, 'Drug name')).toHaveValue('Vyvanse');
+  await expect(page.getByText('This patient’s address is missing')).toHaveCount(0);
+});
+
+test('an edit that someone else has overtaken is refused, and can start again from theirs', async ({
+  openAs,
+  apiAs,
+  demo,
+}) => {
+  const staff = await apiAs('staff');
+  const patient = await addPatient(staff, { last_name: 'Edited' });
+  const { id } = await addRequest(staff, demo, patient);
+  const page = await openAs('staff', `${formFor(patient)}&edit=${id}`);
+  await field(page, 'Quantity').fill('15');
+  await expect(field(page, 'Days’ supply')).toHaveValue('15');
+  await (
+    await apiAs('provider')
+  )(editRequest, { params: { id }, body: { version: 1, strength: '10 mg' } });
+  await button(page, 'Save changes').click();
+  await expect(page.getByText(/^Someone else has just changed this request/)).toBeVisible();
+
+  await button(page, 'Load their version').click();
+  await expect(field(page, 'Strength')).toHaveValue('10 mg');
+  await field(page, 'Quantity').fill('15');
+  await button(page, 'Save changes').click();
+  await expect(page.getByText('Request updated')).toBeVisible();
+  expect(await storedFor(staff, patient)).toMatchObject([
+    { version: 3, strength: '10 mg', quantity: 15, days_supply: 15 },
+  ]);
+});
+
+test('an unlisted drug is unverified until an administrator adds it, and can become a favourite', async ({
+  openAs,
+  apiAs,
+}) => {
+  const patient = await addPatient(await apiAs('staff'), { last_name: 'Unlisted' });
+  const page = await openAs('staff', formFor(patient));
+  await field(page, 'Drug name').fill('gabapentin');
+  await expect(checks(page)).toContainText('Unverified drug');
+
+  const admin = await openAs('admin', '/settings/drugs');
+  await button(admin, 'Add drug').click();
+  await field(admin, 'Name').fill('gabapentin');
+  await admin.getByRole('radio', { name: 'V', exact: true }).check();
+  await field(admin, 'Form').fill('capsule');
+  await field(admin, 'Strengths').fill('100 mg, 300 mg');
+  await capture(admin, 'drugs-add');
+  await admin.getByRole('dialog').getByRole('button', { name: 'Add drug' }).click();
+  await expect(button(admin, 'Remove gabapentin')).toBeVisible();
+
+  await pick(page, 'gaba', /^gabapentin capsule/, '300 mg');
+  await expect(checks(page)).not.toContainText('Unverified drug');
+  await button(page, 'Save as favourite').click();
+  await expect(button(admin, 'Remove gabapentin 300 mg')).toBeVisible();
+  await expectAccessible(admin);
+  await capture(admin, 'drugs-list');
+});
+
+test('the form fits 320 px with text at 200%', async ({ openAs, apiAs }) => {
+  const patient = await addPatient(await apiAs('staff'), { last_name: 'Large' });
+  const page = await openAs('staff', formFor(patient), { viewport: { width: 320, height: 640 } });
+  await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+  await pick(page, 'concerta', /^Concerta/, '54 mg');
+  await capture(page, 'request-large-text');
+  expect(
+    await screen(page)
+      .locator('form')
+      .evaluate((form) => form.scrollWidth),
+  ).toBeLessThanOrEqual(320);
+});
