@@ -39,6 +39,8 @@ test('a key enrolled at signing takes the password’s place, and also unlocks',
   const page = await openAs('provider');
   const recognise = await addBiometrics(page);
   await beginSigning(page, id);
+  await expect(page.getByLabel('Password')).toBeVisible();
+  await capture(page, 'signing-password');
   await button(page, 'Turn on biometrics').click();
   await turnOn(page);
 
@@ -69,12 +71,14 @@ test('three biometric failures block approval until the next sign-in', async ({ 
   await button(page, 'Turn on for this device').click();
   await turnOn(page);
 
-  await beginSigning(page, id);
   await recognise(false);
-  for (const outcome of ['2 tries left', '1 try left', 'Approval is blocked']) {
+  await beginSigning(page, id);
+  for (const left of ['2 tries left', '1 try left']) {
+    await expect(page.getByText(left)).toBeVisible();
+    await capture(page, 'signing-biometric-failed');
     await button(page, 'Verify with biometrics').click();
-    await expect(page.getByText(outcome)).toBeVisible();
   }
+  await expect(page.getByText('Approval is blocked')).toBeVisible();
   await expect(button(page, SIGN)).toBeDisabled();
   await expect(page.getByLabel('Password')).toHaveCount(0);
   await capture(page, 'signing-blocked');

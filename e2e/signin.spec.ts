@@ -56,3 +56,12 @@ test('case 24: a lock-out says when it ends, and a reset link ends it', async ({
   await expect(page.getByRole('tab', { name: /^Approvals/ })).toBeVisible();
   await expect(page).toHaveURL('/schedule');
 });
+
+test('the sign-in screen fits 320 px with text at 200%', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/');
+  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  await expect(page.getByRole('button', { name: /^Provider/ })).toBeVisible();
+  await capture(page, 'sign-in-large-text');
+  expect(await page.getByRole('main').evaluate((main) => main.scrollWidth)).toBeLessThanOrEqual(320);
+});

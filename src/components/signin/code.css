@@ -26,6 +26,3 @@
 .field + .demo-hint {
   margin-top: calc(-1 * var(--space-2));
 }
-.second-factor {
-  gap: var(--space-3);
-}

@@ -19,6 +19,7 @@
   background: var(--sunken);
   font-family: var(--font-mono);
   font-size: var(--text-small);
+  text-wrap: balance;
   user-select: all;
 }
 .recovery-codes {

@@ -15,5 +15,5 @@ export interface Session extends Account {
 export function useSession(): Session {
   const account = use(AccountContext);
   if (!account) throw new Error('useSession needs a signed-in screen');
-  return { ...account, inBrowser: inBrowser(), lock: lockApp, signOut: () => void signOut() };
+  return { ...account, inBrowser: inBrowser(), lock: () => lockApp(), signOut: () => void signOut() };
 }

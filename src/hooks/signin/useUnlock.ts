@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { device } from '../../interfaces/device/device';
 import { signOut } from '../../interfaces/session/session';
 import { inBrowser } from '../../interfaces/session/state';
@@ -20,7 +20,7 @@ export interface Unlock {
   switchUser: () => void;
 }
 
-export function useUnlock(who: LockedAccount): Unlock {
+export function useUnlock(who: LockedAccount, away: boolean): Unlock {
   const [error, setError] = useState<string>();
   const name = useBiometricName();
   const browser = inBrowser();
@@ -40,10 +40,14 @@ export function useUnlock(who: LockedAccount): Unlock {
     [fail],
   );
 
-  // A phone asks by itself on coming to the front. A browser allows the prompt only after a tap.
-  const asks = useStore(inForeground) && !browser && biometric !== null;
+  // A phone asks by itself when its owner comes back; a browser allows the prompt only after a tap.
+  // It asks once, because Android's prompt itself sends the app to the background and back.
+  const asks = useStore(inForeground) && away && !browser && biometric !== null;
+  const asked = useRef(false);
   useEffect(() => {
-    if (asks) void withBiometrics();
+    if (!asks || asked.current) return;
+    asked.current = true;
+    void withBiometrics();
   }, [asks, withBiometrics]);
 
   return {

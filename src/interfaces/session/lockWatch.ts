@@ -31,7 +31,7 @@ export function watchForAbsence(): () => void {
   function notice(event: PresenceEvent): void {
     const now = Date.now();
     const next = nextPresence(presence, event, now);
-    if (next === 'lock') return lockApp();
+    if (next === 'lock') return lockApp({ away: presence.hidden_since !== null });
     presence = next;
     const moved = event.type === 'hidden' || event.type === 'shown';
     const beat = presence.hidden_since === null && event.type !== 'held' && now - reportedAt >= HEARTBEAT_MS;

@@ -76,15 +76,15 @@ export function open({ access_token, account }: SignedIn, fresh = false): void {
   tellOtherTabs({ type: 'opened' });
 }
 
-function lockHere(): void {
+function lockHere(away = false): void {
   if (inBrowser()) currentToken.set(null);
-  dispatch({ type: 'locked' });
+  dispatch({ type: 'locked', away });
 }
 
 /** A phone's lock is its own, so that it opens offline. A browser's is held by the server. */
-export function lockApp(): void {
+export function lockApp({ away = false } = {}): void {
   if (sessionState.get().status !== 'open') return;
-  lockHere();
+  lockHere(away);
   if (!inBrowser()) return;
   tellOtherTabs({ type: 'locked' });
   void order('lock');

@@ -3,7 +3,7 @@ import { lockedView, type Account } from './account';
 import { accountOf, nextSession, type SessionEvent, type SessionState } from './session';
 
 function accountFor(session_id: string, full_name = 'Hannah Lee'): Account {
-  return { session_id, me: { full_name }, credential_ids: [] } as unknown as Account;
+  return { session_id, me: { full_name }, credential_ids: [], biometric_failures: 0 } as unknown as Account;
 }
 
 const account = accountFor('first');
@@ -28,6 +28,11 @@ test('a late reply neither unlocks the app, revives an ended sign-in nor replace
   expect(accountOf(after({ type: 'opened', account: accountFor('second') }, late))?.session_id).toBe(
     'second',
   );
+});
+
+test('a biometric failure stays counted for the rest of the sign-in', () => {
+  const failed: SessionEvent = { type: 'account_changed', account: { ...account, biometric_failures: 3 } };
+  expect(accountOf(after(opened, failed, { type: 'account_changed', account }))?.biometric_failures).toBe(3);
 });
 
 test('the first reason for ending is the one shown', () => {

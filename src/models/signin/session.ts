@@ -6,8 +6,11 @@ export type SessionState =
   /** A browser could not ask the server whether its cookie is signed in. */
   | { status: 'unreachable' }
   | { status: 'signed_out'; notice: string | null }
-  /** `account` is set while the app stays mounted behind the lock, keeping what was typed. */
-  | { status: 'locked'; who: LockedAccount; account: Account | null }
+  /**
+   * `account` is set while the app stays mounted behind the lock, keeping what was typed.
+   * `away` means that it locked out of sight, so whoever sees the lock has just come back.
+   */
+  | { status: 'locked'; who: LockedAccount; account: Account | null; away: boolean }
   /** `fresh` lasts from typing the code until the offer of a PIN has been answered. */
   | { status: 'open'; account: Account; fresh: boolean };
 
@@ -17,7 +20,7 @@ export type SessionEvent =
   | { type: 'opened'; account: Account; fresh?: boolean }
   | { type: 'account_changed'; account: Account }
   | { type: 'settled' }
-  | { type: 'locked' }
+  | { type: 'locked'; away?: boolean }
   | { type: 'ended'; notice: string | null };
 
 export function accountOf(state: SessionState): Account | null {
@@ -31,21 +34,29 @@ export function nextSession(state: SessionState, event: SessionEvent): SessionSt
       return state.status === 'starting' ? { status: 'unreachable' } : state;
     case 'found_locked': {
       const same = current?.session_id === event.who.session_id;
-      return { status: 'locked', who: event.who, account: same ? current : null };
+      return { status: 'locked', who: event.who, account: same ? current : null, away: true };
     }
     case 'opened':
       return { status: 'open', account: event.account, fresh: event.fresh ?? false };
-    case 'account_changed':
+    case 'account_changed': {
       // A reply that arrives late must not unlock the app or bring back an ended sign-in.
       if (current?.session_id !== event.account.session_id) return state;
-      return state.status === 'open'
-        ? { ...state, account: event.account }
-        : { status: 'locked', who: lockedView(event.account), account: event.account };
+      // Nor may it forget a failure that the server has not heard of.
+      const biometric_failures = Math.max(current.biometric_failures, event.account.biometric_failures);
+      const account = { ...event.account, biometric_failures };
+      if (state.status === 'locked') return { ...state, account, who: lockedView(account) };
+      return state.status === 'open' ? { ...state, account } : state;
+    }
     case 'settled':
       return state.status === 'open' ? { ...state, fresh: false } : state;
     case 'locked':
       if (state.status !== 'open') return state;
-      return { status: 'locked', who: lockedView(state.account), account: state.account };
+      return {
+        status: 'locked',
+        who: lockedView(state.account),
+        account: state.account,
+        away: event.away ?? false,
+      };
     case 'ended':
       // Several calls may be refused at once; the first refusal is the one that explains.
       return state.status === 'signed_out' ? state : { status: 'signed_out', notice: event.notice };

@@ -1,4 +1,4 @@
-import { codeSlashOutline, desktopOutline, phonePortraitOutline } from 'ionicons/icons';
+import { codeSlashOutline, globeOutline, phonePortraitOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/kit/Button';
 import { Chip } from '../../components/kit/Chip';
@@ -11,7 +11,7 @@ import { useClock } from '../../hooks/core/useClock';
 import { useDevices, useRevokeDevice } from '../../hooks/signin/useSecurity';
 import type { SignedInDevice } from '../../models/signin/security';
 
-const ICONS = { browser: desktopOutline, phone: phonePortraitOutline, api: codeSlashOutline };
+const ICONS = { browser: globeOutline, phone: phonePortraitOutline, api: codeSlashOutline };
 
 /** Where someone is signed in: oneself, or for an administrator the colleague with `userId`. */
 export function DeviceList({ userId }: { userId?: string }): ReactNode {

@@ -9,8 +9,8 @@ import type { LockedAccount } from '../../models/signin/account';
 import { PasswordUnlock } from './PasswordUnlock';
 
 /** It is in the first load, and uses no form library, so that the app can lock with no connection. */
-export function LockScreen({ who }: { who: LockedAccount }): ReactNode {
-  const unlock = useUnlock(who);
+export function LockScreen({ who, away }: { who: LockedAccount; away: boolean }): ReactNode {
+  const unlock = useUnlock(who, away);
   const [prefersPassword, setPrefersPassword] = useState(false);
   const byPin = who.has_pin && !prefersPassword;
   const biometric = unlock.biometric && {

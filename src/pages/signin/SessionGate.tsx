@@ -63,7 +63,7 @@ export function SessionGate({ children }: SessionGateProps): ReactNode {
           )}
         </AccountContext>
       )}
-      {locked && <LockScreen who={state.who} />}
+      {locked && <LockScreen who={state.who} away={state.away} />}
     </>
   );
 }
