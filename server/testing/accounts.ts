@@ -1,9 +1,8 @@
 import { createRequest } from '../../src/interfaces/contract/requests';
 import type { AuditEvent } from '../../src/models/audit/auditEvent';
 import type { Prescription } from '../../src/models/prescriptions/prescription';
-import { stepAt } from '../../src/models/signin/totp';
 import type { Account } from '../demo/seed/context';
-import { codeAt } from '../features/signin/authenticators';
+import { codeOf } from './codes';
 import { addTestPatient } from './patients';
 import type { TestPractice } from './server';
 
@@ -25,7 +24,7 @@ export async function waitingRequest({ staff, provider }: TestPractice): Promise
 }
 
 export function factorsOf({ password, totp_secret }: Account): { password: string; code: string } {
-  return { password, code: codeAt(totp_secret, stepAt(Date.now())) };
+  return { password, code: codeOf(totp_secret) };
 }
 
 /** The audit events about one record, oldest first. */

@@ -1,0 +1,218 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { test as base, expect, type Page } from '@playwright/test';
+import { startMailStandIn, type MailStandIn } from '../server/demo/standIns/mail';
+import { startNppesStandIn, type NppesStandIn } from '../server/demo/standIns/nppes';
+import { startPharmacyStandIn } from '../server/demo/standIns/pharmacy';
+import { codeOf } from '../server/testing/codes';
+import { runCommand, startServe } from '../server/testing/command';
+import { CONFIRMATION } from '../src/models/prescriptions/signedContent';
+import { SEPARATE_DEVICE } from '../src/models/signin/security';
+import { secondsToNextCode } from '../src/models/signin/totp';
+import { field } from './support/patients';
+import { capture, expectAccessible, openTab, screen } from './support/screens';
+import { button, enrolAuthenticator } from './support/signin';
+
+const JANE = { email: 'jane@elm.example', password: 'meadow anchor violin' };
+
+interface Installation {
+  setUpLink: string;
+  settings: Record<string, string>;
+  mail: MailStandIn;
+  nppes: NppesStandIn;
+}
+
+/** What `npm start` runs, on an empty database. Every outside service is a stand-in on loopback. */
+const test = base.extend<{ live: boolean; installation: Installation; colleague: Page }>({
+  live: [false, { option: true }],
+
+  installation: async ({ live }, provide) => {
+    const [mail, nppes, pharmacy] = await Promise.all([
+      startMailStandIn(),
+      startNppesStandIn(),
+      startPharmacyStandIn(),
+    ]);
+    const connection = {
+      ...pharmacy.settings,
+      PHARMACY_SIMULATED: 'false',
+      PHARMACY_CERTIFICATION: 'A test’s audit',
+    };
+    const DATA_DIR = await mkdtemp(join(tmpdir(), 'practice-first-'));
+    const settings = { DATA_DIR, ...mail.settings, ...nppes.settings, ...(live && connection) };
+    const server = await startServe(settings);
+    const [, setUpLink = ''] = await server.prints(/one-time link.*: (http\S+)/);
+    await provide({ setUpLink, settings, mail, nppes });
+
+    server.child.kill();
+    await Promise.all([server.exited, mail.close(), nppes.close(), pharmacy.close()]);
+    await rm(DATA_DIR, { recursive: true });
+  },
+
+  colleague: async ({ browser }, provide) => {
+    const context = await browser.newContext();
+    await provide(await context.newPage());
+    await context.close();
+  },
+});
+test.describe.configure({ timeout: 240_000 });
+
+async function fill(page: Page, values: Record<string, string>): Promise<void> {
+  for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
+}
+
+const visit = (page: Page, path: string): Promise<unknown> => page.goto(new URL(path, page.url()).href);
+
+async function setUpPractice(page: Page, link: string): Promise<void> {
+  await page.goto(link);
+  await fill(page, {
+    'Practice name': 'Elm Street Clinic',
+    'Street address': '12 Elm Street',
+    City: 'Salem',
+    'ZIP code': '01970',
+    Phone: '978 555 0142',
+  });
+  await page.getByLabel('State').selectOption('MA');
+  await button(page, 'Continue').click();
+  await fill(page, {
+    'Your name': 'Ada Moreno',
+    'E-mail': 'ada@elm.example',
+    Password: 'lantern orchard bicycle',
+  });
+  await button(page, 'Continue').click();
+  await enrolAuthenticator(page, 'Create practice');
+  await button(page, 'Not now').click();
+}
+
+async function inviteProvider(page: Page, nppes: NppesStandIn): Promise<void> {
+  await button(page, 'Settings').click();
+  await page.getByRole('link', { name: /User management/ }).click();
+  await button(page, 'Invite a user').click();
+  await fill(page, { 'Full name': 'Jane Doe', 'E-mail': JANE.email });
+  await page.getByRole('radio', { name: /^Provider/ }).check();
+  await button(page, 'Send invitation').click();
+  await expect(screen(page)).toContainText('No NPI is recorded');
+
+  nppes.outage = 'maintenance';
+  await button(page, 'Add NPI').click();
+  await fill(page, { NPI: '1234567893' });
+  await button(page, 'Look up').click();
+  await expect(page.getByRole('dialog')).toContainText('The NPI registry could not be reached');
+  nppes.outage = null;
+  await button(page, 'Retry').click();
+  await expect(page.getByRole('dialog')).toContainText('JANE DOE');
+  await button(page, 'Yes, confirm').click();
+
+  await button(page, 'Add DEA registration').click();
+  await fill(page, { 'DEA number': 'FD1234563', 'Expiry date': '01/31/2099' });
+  await button(page, 'Save').click();
+  await expect(screen(page)).toContainText('until Jan 31, 2099');
+}
+
+/** Returns the new authenticator's key. */
+async function acceptInvitation(page: Page, mail: MailStandIn): Promise<string> {
+  await page.goto(mail.linkFor(JANE.email));
+  await page.getByLabel('New password').fill(JANE.password);
+  const { secret } = await enrolAuthenticator(page, 'Join');
+  await button(page, 'Not now').click();
+  return secret;
+}
+
+async function requestPrescription(page: Page): Promise<void> {
+  await openTab(page, 'Patients');
+  await page.getByRole('link', { name: 'Add patient' }).first().click();
+  await fill(page, {
+    'First name': 'Ana',
+    'Last name': 'Rivera',
+    'Date of birth': '03/04/1961',
+    'Street address': '8 Oak Lane',
+    City: 'Salem',
+    'ZIP code': '01970',
+  });
+  await page.getByRole('radio', { name: 'Female', exact: true }).check();
+  await page.getByLabel('State').selectOption('MA');
+  await button(page, 'Save patient').click();
+
+  await page.getByRole('link', { name: 'Request prescription' }).click();
+  await fill(page, { 'Drug name': 'zolpidem' });
+  await page.getByRole('list', { name: 'Matching drugs' }).getByRole('button').first().click();
+  await page.getByRole('radio', { name: '5 mg', exact: true }).check();
+  await fill(page, { Directions: 'Take 1 tablet by mouth at bedtime', Quantity: '30' });
+  await page.getByRole('button', { name: /^Pharmacy:/ }).click();
+  await button(page, 'Add a pharmacy').click();
+  await page.getByRole('button', { name: /DERBY SQUARE/ }).click();
+  await fill(page, { 'NCPDP ID': '2299001' });
+  await button(page, 'Save pharmacy').click();
+  await page.getByRole('combobox', { name: 'Prescriber' }).selectOption({ label: 'Jane Doe' });
+  await button(page, 'Send request').click();
+}
+
+async function sign(page: Page, secret: string): Promise<void> {
+  await openTab(page, 'Approvals');
+  await screen(page)
+    .getByRole('link', { name: /Rivera/i })
+    .click();
+  await button(page, 'Approve').click();
+  // Enrolment spent the current code. The next one is accepted too.
+  await fill(page, { Password: JANE.password, 'One-time code': codeOf(secret, 1) });
+  await button(page, CONFIRMATION).click();
+}
+
+test('from an empty database to a newly invited provider signing a prescription', async ({
+  page,
+  colleague,
+  installation,
+}) => {
+  await setUpPractice(page, installation.setUpLink);
+  await inviteProvider(page, installation.nppes);
+  await expect(screen(page)).toContainText('Can sign controlled-substance prescriptions');
+  const secret = await acceptInvitation(colleague, installation.mail);
+  await requestPrescription(page);
+  await sign(colleague, secret);
+  await expect(colleague.getByText('Approved, not sent').first()).toBeVisible();
+
+  await visit(colleague, '/settings/prescription-log');
+  await colleague.getByRole('button', { name: /Zolpidem.*Rivera, Ana/i }).click();
+  await button(colleague, 'Verify signature').click();
+  await expect(colleague.getByRole('dialog')).toContainText('The signature is valid');
+  const { code, output } = await runCommand(['verify-audit'], installation.settings);
+  expect(output).toMatch(/intact, \d\d+ sealed events/);
+  expect(code).toBe(0);
+});
+
+test.describe('with a live pharmacy connection', () => {
+  test.use({ live: true });
+
+  test('the new provider signs only after a grant by two people', async ({
+    page,
+    colleague,
+    installation,
+  }) => {
+    await setUpPractice(page, installation.setUpLink);
+    await inviteProvider(page, installation.nppes);
+    await expect(screen(page)).toContainText('Signing rights have not been granted');
+    await button(page, 'Enter grant').click();
+    await button(page.getByRole('alertdialog'), 'Enter grant').click();
+    await expect(screen(page)).toContainText('A second person must complete the grant');
+    await expect(button(page, 'Complete grant')).toBeHidden();
+
+    const secret = await acceptInvitation(colleague, installation.mail);
+    await visit(colleague, '/settings/security');
+    await colleague.getByLabel(SEPARATE_DEVICE).check();
+    await button(colleague, 'Back').click();
+    await colleague.getByRole('link', { name: 'Prescribing credentials' }).click();
+    await expectAccessible(colleague);
+    await capture(colleague, 'grant-waiting');
+    await button(colleague, 'Complete grant').click();
+    await fill(colleague, { Password: JANE.password, 'One-time code': codeOf(secret, 1) });
+    const nextCodeAt = Date.now() + secondsToNextCode(Date.now()) * 1000;
+    await capture(colleague, 'grant-complete');
+    await button(colleague, 'Grant signing rights').click();
+    await expect(screen(colleague)).toContainText('Can sign controlled-substance prescriptions');
+
+    await requestPrescription(page);
+    await expect.poll(Date.now, { timeout: 35_000 }).toBeGreaterThan(nextCodeAt);
+    await sign(colleague, secret);
+    await expect(colleague.getByText('Transmitted').first()).toBeVisible();
+  });
+});
