@@ -1,4 +1,4 @@
-import { callOutline, gitMergeOutline } from 'ionicons/icons';
+import { callOutline, eyeOutline, gitMergeOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { Fact, Facts } from '../../components/kit/Facts';
 import { Icon } from '../../components/kit/Icon';
@@ -73,6 +73,7 @@ export function PatientInfo({
         </Facts>
         {me.is_admin && (
           <List>
+            <Row icon={eyeOutline} title="Who opened this chart" to={`audit?patient=${patient.id}`} />
             <Row icon={gitMergeOutline} title="Merge a duplicate" to={`patient/${patient.id}/merge`} />
           </List>
         )}
