@@ -1,0 +1,32 @@
+import type { Locator, Page } from '@playwright/test';
+import type { Behaviour } from '../../server/demo/pharmacy/behaviours';
+import { getPharmacyConnection } from '../../src/interfaces/contract/transmission';
+import { CONFIRMATION } from '../../src/models/prescriptions/signedContent';
+import type { Api } from './api';
+import type { Account } from './demo';
+import { field } from './patients';
+import { screen } from './screens';
+
+export function action(page: Page, name: string | RegExp): Locator {
+  return screen(page).getByRole('button', { name, exact: true });
+}
+
+export function progress(page: Page): Locator {
+  return screen(page).getByRole('list', { name: 'Progress' });
+}
+
+/** Types both factors on the signing step, and confirms. */
+export async function confirmWithPassword(page: Page, { password }: Account, code: string): Promise<void> {
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await field(page, 'One-time code').fill(code);
+  await action(page, CONFIRMATION).click();
+}
+
+export async function simulatorUrl(api: Api): Promise<string> {
+  return (await api(getPharmacyConnection)).simulator_url ?? '';
+}
+
+/** Tells the demo's simulator how to answer for one pharmacy. */
+export async function behave(api: Api, behaviour: Behaviour, pharmacy: string): Promise<void> {
+  await fetch(`${await simulatorUrl(api)}/behaviour`, { method: 'POST', body: new URLSearchParams({ behaviour, pharmacy }) });
+}
