@@ -12,10 +12,14 @@ import { addBiometrics, capture, expectAccessible, openTab, screen } from './sup
 import { action, confirmWithPassword, progress } from './support/signing';
 
 const reviewOf = ({ id }: { id: string }): string => `/approvals/request/${id}`;
-const queueRow = (page: Page, name: string): Locator => page.getByRole('list', { name: 'Waiting for your signature' }).getByRole('link', { name });
+const queueRow = (page: Page, name: string): Locator =>
+  page.getByRole('list', { name: 'Waiting for your signature' }).getByRole('link', { name });
 const approvalsTab = (page: Page): Locator => page.getByRole('tab', { name: /^Approvals/ });
 
-async function turnOnBiometrics(page: Page, password: string): Promise<(recognised: boolean) => Promise<void>> {
+async function turnOnBiometrics(
+  page: Page,
+  password: string,
+): Promise<(recognised: boolean) => Promise<void>> {
   const recognise = await addBiometrics(page);
   await page.goto('/settings/security');
   await action(page, 'Turn on for this device').click();
@@ -25,12 +29,18 @@ async function turnOnBiometrics(page: Page, password: string): Promise<(recognis
   return recognise;
 }
 
-test('acceptance check 5: the badge shows 1 and the detail lists the patient’s allergies', async ({ openAs, apiAs, demo }) => {
+test('acceptance check 5: the badge shows 1 and the detail lists the patient’s allergies', async ({
+  openAs,
+  apiAs,
+  demo,
+}) => {
   const page = await openAs('provider2', '/approvals');
   await expect(page.getByText('Nothing to sign.')).toBeVisible();
   const staff = await apiAs('staff');
   const patient = await addPatient(staff, { last_name: 'Badge' });
-  await staff(createClinicalItem, { body: { patient_id: patient.id, kind: 'allergy', title: 'Penicillin', detail: 'Hives' } });
+  await staff(createClinicalItem, {
+    body: { patient_id: patient.id, kind: 'allergy', title: 'Penicillin', detail: 'Hives' },
+  });
   const request = await addRequest(staff, demo, patient, { provider_id: demo.accounts.provider2.id });
 
   await expect(approvalsTab(page)).toHaveAccessibleName(/\b1 pending/);
@@ -58,7 +68,12 @@ test('acceptance check 6: without a verified NPI, Approve is disabled', async ({
   await capture(page, 'review-unverified');
 });
 
-test('acceptance check 7: a renewal is signed in four taps, the biometric check and the code', async ({ openAs, apiAs, codeFor, demo }) => {
+test('acceptance check 7: a renewal is signed in four taps, the biometric check and the code', async ({
+  openAs,
+  apiAs,
+  codeFor,
+  demo,
+}) => {
   const page = await openAs('provider');
   await turnOnBiometrics(page, demo.accounts.provider.password);
   await page.goto('/schedule');
@@ -82,7 +97,15 @@ test('acceptance check 7: a renewal is signed in four taps, the biometric check 
   await action(page, 'Approve').tap();
   await expect(page.getByText('Biometric check passed')).toBeVisible();
   await expect(field(page, 'One-time code')).toBeFocused();
-  for (const text of ['Adderall XR', '30 capsules', 'every morning', /DEA F/, '40 Harbor Street', 'Issue date', LEGAL_STATEMENT]) {
+  for (const text of [
+    'Adderall XR',
+    '30 capsules',
+    'every morning',
+    /DEA F/,
+    '40 Harbor Street',
+    'Issue date',
+    LEGAL_STATEMENT,
+  ]) {
     await expect(screen(page).getByText(text)).toBeInViewport({ ratio: 1 });
   }
   await page.keyboard.type(await codeFor('provider'));
@@ -93,9 +116,14 @@ test('acceptance check 7: a renewal is signed in four taps, the biometric check 
   await expect(progress(page)).toContainText('Simulated pharmacy accepted');
   expect(await page.evaluate('window.taps')).toBe(4);
   await capture(page, 'signed');
-  expect((await provider(contract.trackPrescription, { params })).signed?.factors).toEqual(['webauthn', 'totp']);
+  expect((await provider(contract.trackPrescription, { params })).signed?.factors).toEqual([
+    'webauthn',
+    'totp',
+  ]);
   const { items } = await (await apiAs('admin'))(listAuditEvents, { query: { entity_id: params.id } });
-  expect(items).toContainEqual(expect.objectContaining({ action: 'approve', actor_id: demo.accounts.provider.id }));
+  expect(items).toContainEqual(
+    expect.objectContaining({ action: 'approve', actor_id: demo.accounts.provider.id }),
+  );
   expect((await provider(contract.listApprovals)).items.map(({ id }) => id)).not.toContain(params.id);
 
   await action(page, 'Verify').click();
@@ -104,21 +132,29 @@ test('acceptance check 7: a renewal is signed in four taps, the biometric check 
   await expect(banner(page)).toContainText('NÚÑEZ-HALL');
 });
 
-test('acceptance check 8: staff have no Approvals, and their call to approve is refused', async ({ openAs, apiAs, demo }) => {
+test('acceptance check 8: staff have no Approvals, and their call to approve is refused', async ({
+  openAs,
+  apiAs,
+  demo,
+}) => {
   const staff = await apiAs('staff');
   const request = await addRequest(staff, demo, await addPatient(staff, { last_name: 'Forbidden' }));
   const page = await openAs('staff', `/patients/request/${request.id}`);
   await expect(progress(page)).toContainText('Waiting for Hannah Lee');
   await expect(approvalsTab(page)).toHaveCount(0);
   await expect(page.getByRole('button', { name: 'Approve' })).toHaveCount(0);
-  await expect(staff(contract.approvePrescription, { params: request, body: { proof: 'none', version: 1 } })).rejects.toMatchObject({ status: 403 });
+  await expect(
+    staff(contract.approvePrescription, { params: request, body: { proof: 'none', version: 1 } }),
+  ).rejects.toMatchObject({ status: 403 });
 });
 
 test('three failed biometric checks block approval for that sign-in', async ({ openAs, apiAs, demo }) => {
   const staff = await apiAs('staff');
   const request = await addRequest(staff, demo, await addPatient(staff, { last_name: 'Fingers' }));
   const page = await openAs('provider');
-  await (await turnOnBiometrics(page, demo.accounts.provider.password))(false);
+  await (
+    await turnOnBiometrics(page, demo.accounts.provider.password)
+  )(false);
   await page.goto(reviewOf(request));
   await action(page, 'Approve').click();
   for (const left of ['2 tries', '1 try']) {
@@ -129,14 +165,23 @@ test('three failed biometric checks block approval for that sign-in', async ({ o
   await expect(action(page, CONFIRMATION)).toBeDisabled();
 });
 
-test('a series is marked ready and signed with one code, by keyboard alone', async ({ openAs, apiAs, codeFor, demo }) => {
+test('a series is marked ready and signed with one code, by keyboard alone', async ({
+  openAs,
+  apiAs,
+  codeFor,
+  demo,
+}) => {
   const staff = await apiAs('staff');
   const patient = await addPatient(staff, { last_name: 'Keyboard' });
   await addRequest(staff, demo, patient, { series_count: 3, provider_id: demo.accounts.provider2.id });
   const page = await openAs('provider2', '/approvals', DESKTOP);
   async function press(target: Locator, key: string): Promise<void> {
     await expect(target).toBeVisible();
-    for (let tabs = 0; tabs < 80 && !(await target.evaluate((element) => element === document.activeElement)); tabs++) {
+    for (
+      let tabs = 0;
+      tabs < 80 && !(await target.evaluate((element) => element === document.activeElement));
+      tabs++
+    ) {
       await page.keyboard.press('Tab');
     }
     await expect(target).toBeFocused();
@@ -147,7 +192,8 @@ test('a series is marked ready and signed with one code, by keyboard alone', asy
   await expect(page.getByRole('checkbox', { name: 'Ready to sign' })).toHaveCount(3);
   await press(action(page, 'Approve'), 'Enter');
   await expect(page.getByText('Mark each request that you want to sign')).toBeVisible();
-  for (const mark of await page.getByRole('checkbox', { name: 'Ready to sign' }).all()) await press(mark, 'Space');
+  for (const mark of await page.getByRole('checkbox', { name: 'Ready to sign' }).all())
+    await press(mark, 'Space');
   await capture(page, 'review-series-desktop');
   await press(action(page, 'Approve 3 of 3'), 'Enter');
   await press(page.getByLabel('Password', { exact: true }), demo.accounts.provider2.password);
@@ -178,7 +224,11 @@ test('case 21: a change by staff during signing stops it, and is shown', async (
   await expect(progress(page)).toContainText('Withdrawn');
 });
 
-test('with no live updates, the server’s refusal says that the request was already handled', async ({ openAs, apiAs, demo }) => {
+test('with no live updates, the server’s refusal says that the request was already handled', async ({
+  openAs,
+  apiAs,
+  demo,
+}) => {
   const staff = await apiAs('staff');
   const request = await addRequest(staff, demo, await addPatient(staff, { last_name: 'Overtaken' }));
   const page = await openAs('provider');
@@ -192,7 +242,12 @@ test('with no live updates, the server’s refusal says that the request was alr
   await expect(progress(page)).toContainText('Withdrawn');
 });
 
-test('the signer edits, gives a reason for a serious warning, and signs despite a dropped connection', async ({ openAs, apiAs, codeFor, demo }) => {
+test('the signer edits, gives a reason for a serious warning, and signs despite a dropped connection', async ({
+  openAs,
+  apiAs,
+  codeFor,
+  demo,
+}) => {
   const page = await openAs('provider', '/approvals', { colorScheme: 'dark' });
   await queueRow(page, 'Lindqvist').click();
   await action(page, 'Edit').click();
@@ -208,6 +263,14 @@ test('the signer edits, gives a reason for a serious warning, and signs despite 
   await capture(page, 'review-allergy-dark');
   await page.keyboard.type('Rechallenged in clinic without reaction');
   await action(page, 'Approve').click();
+  for (const part of [
+    screen(page).getByText('Xanax', { exact: true }),
+    screen(page).getByText(LEGAL_STATEMENT),
+    field(page, 'One-time code'),
+  ]) {
+    await expect(part).toBeInViewport({ ratio: 1 });
+  }
+  await expectAccessible(page);
   await capture(page, 'sign-dark');
   await page.route('**/approve', (route) => route.abort(), { times: 1 });
   await confirmWithPassword(page, demo.accounts.provider, await codeFor('provider'));
@@ -222,7 +285,11 @@ test('the signer edits, gives a reason for a serious warning, and signs despite 
   });
 });
 
-test('case 13: a pending request for a deceased patient is flagged, and cannot be signed', async ({ openAs, apiAs, demo }) => {
+test('case 13: a pending request for a deceased patient is flagged, and cannot be signed', async ({
+  openAs,
+  apiAs,
+  demo,
+}) => {
   const staff = await apiAs('staff');
   const patient = await addPatient(staff, { last_name: 'Late' });
   await addRequest(staff, demo, patient);
@@ -252,11 +319,31 @@ test('allergies that fail to load block signing', async ({ openAs, apiAs, demo }
   const staff = await apiAs('staff');
   const request = await addRequest(staff, demo, await addPatient(staff, { last_name: 'Unloaded' }));
   const page = await openAs('provider');
-  await page.route('**/review', (route) => route.fulfill({ status: 500, json: { code: 'internal', message: 'Try again' } }));
+  await page.route('**/review', (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal', message: 'Try again' } }),
+  );
   await page.goto(reviewOf(request));
   await expect(banner(page)).toContainText('Allergies unavailable');
   await expect(action(page, 'Approve')).toBeDisabled();
   await page.unroute('**/review');
   await action(page, 'Retry').click();
   await expect(action(page, 'Approve')).toBeEnabled();
+});
+
+test('the review and the signing step fit 320 px at twice the text size', async ({ openAs }) => {
+  const page = await openAs('provider', '/approvals', { viewport: { width: 320, height: 640 } });
+  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  const overflow = (): Promise<number> =>
+    screen(page)
+      .locator('.page-body')
+      .evaluate((body) => body.scrollWidth - body.clientWidth);
+  await queueRow(page, 'Prescott').click();
+  await expect(action(page, 'Edit')).toBeAttached();
+  expect(await overflow()).toBe(0);
+  await capture(page, 'review-large');
+  await action(page, 'Approve').click();
+  await field(page, 'One-time code').click();
+  await expect(field(page, 'One-time code')).toBeInViewport();
+  expect(await overflow()).toBe(0);
+  await capture(page, 'sign-large');
 });

@@ -9,16 +9,27 @@ import { capture, expectAccessible, screen } from './support/screens';
 import { action, behave, confirmWithPassword, progress, simulatorUrl } from './support/signing';
 
 const trackerOf = ({ id }: { id: string }): string => `/patients/request/${id}`;
-const inSheet = (page: Page, name: string | RegExp): Locator => page.getByRole('dialog').last().getByRole('button', { name });
+const inSheet = (page: Page, name: string | RegExp): Locator =>
+  page.getByRole('dialog').last().getByRole('button', { name });
 const problems = (page: Page): Locator => screen(page).getByRole('list', { name: 'Needs attention' });
 const unlisted = (pharmacy_name: string) => ({ pharmacy_id: null, pharmacy_name });
 
-test('where is my prescription: the chart says who it waits for, then that the pharmacy has it', async ({ openAs, apiAs, codeFor, demo }) => {
+test('where is my prescription: the chart says who it waits for, then that the pharmacy has it', async ({
+  openAs,
+  apiAs,
+  codeFor,
+  demo,
+}) => {
   const staff = await apiAs('staff');
   const patient = await addPatient(staff, { last_name: 'Caller' });
   const request = await addRequest(staff, demo, patient);
   const start = Math.floor(Date.now() / 60_000) * 60_000 - 60_000;
-  const visit = { patient_id: patient.id, provider_id: request.provider_id, type: 'Procedure', duration_min: 240 };
+  const visit = {
+    patient_id: patient.id,
+    provider_id: request.provider_id,
+    type: 'Procedure',
+    duration_min: 240,
+  };
   await staff(createAppointment, { body: { ...visit, starts_at: new Date(start).toISOString() } });
 
   const page = await openAs('staff', `/patients/patient/${patient.id}`);
@@ -30,10 +41,17 @@ test('where is my prescription: the chart says who it waits for, then that the p
 
   const [sent] = await signAndSend(await apiAs('provider'), demo, await codeFor('provider'), [request]);
   await expect(progress(page)).toContainText(`Signed ${formatTime(sent?.approved_at ?? '', ZONE)}`);
-  await expect(progress(page)).toContainText(`Simulated pharmacy accepted ${formatTime(sent?.transmitted_at ?? '', ZONE)}`);
+  await expect(progress(page)).toContainText(
+    `Simulated pharmacy accepted ${formatTime(sent?.transmitted_at ?? '', ZONE)}`,
+  );
 });
 
-test('a cancellation reaches the pharmacy, whose page shows both messages', async ({ openAs, apiAs, codeFor, demo }) => {
+test('a cancellation reaches the pharmacy, whose page shows both messages', async ({
+  openAs,
+  apiAs,
+  codeFor,
+  demo,
+}) => {
   const staff = await apiAs('staff');
   const request = await addRequest(staff, demo, await addPatient(staff, { last_name: 'Cancelled' }));
   await signAndSend(await apiAs('provider'), demo, await codeFor('provider'), [request]);
@@ -42,21 +60,31 @@ test('a cancellation reaches the pharmacy, whose page shows both messages', asyn
   await inSheet(page, 'Therapy changed').click();
   await inSheet(page, 'Cancel prescription').click();
   await expect(screen(page).getByText('Cancelled (simulated)')).toBeVisible();
-  expect(await staff(contract.getPrescription, { params: request })).toMatchObject({ status: 'cancelled', cancel_reason: 'Therapy changed' });
+  expect(await staff(contract.getPrescription, { params: request })).toMatchObject({
+    status: 'cancelled',
+    cancel_reason: 'Therapy changed',
+  });
 
   await page.goto(await simulatorUrl(staff));
-  await expect(page.getByRole('article').filter({ hasText: 'Ana Cancelled' }).getByRole('heading')).toHaveText([
-    'CancelRx: Cancelled',
-    'NewRx: Accepted',
-  ]);
+  await expect(
+    page.getByRole('article').filter({ hasText: 'Ana Cancelled' }).getByRole('heading'),
+  ).toHaveText(['CancelRx: Cancelled', 'NewRx: Accepted']);
   await capture(page, 'simulator');
 });
 
-test('case 22: a late Error is seen by signer and requester until it is resubmitted', async ({ openAs, apiAs, codeFor, demo }) => {
+test('case 22: a late Error is seen by signer and requester until it is resubmitted', async ({
+  openAs,
+  apiAs,
+  codeFor,
+  demo,
+}) => {
   const staff = await apiAs('staff');
   await behave(staff, 'late_error', 'Closed Drugs');
   const patient = await addPatient(staff, { last_name: 'Stranded' });
-  const request = await addRequest(staff, demo, patient, { ...unlisted('Closed Drugs'), provider_id: demo.accounts.provider2.id });
+  const request = await addRequest(staff, demo, patient, {
+    ...unlisted('Closed Drugs'),
+    provider_id: demo.accounts.provider2.id,
+  });
   const signer = await openAs('provider2', `/approvals/request/${request.id}`);
   await action(signer, 'Approve').click();
   await confirmWithPassword(signer, demo.accounts.provider2, await codeFor('provider2'));
@@ -73,14 +101,22 @@ test('case 22: a late Error is seen by signer and requester until it is resubmit
   await capture(page, 'requests');
   await row.getByRole('button', { name: 'Resubmit' }).click();
   await expect(row).toHaveCount(0);
-  expect(await staff(contract.getPrescription, { params: request })).toMatchObject({ status: 'pending', version: 2 });
+  expect(await staff(contract.getPrescription, { params: request })).toMatchObject({
+    status: 'pending',
+    version: 2,
+  });
   await expect(screen(signer).getByText('An earlier version failed to send')).toBeVisible();
 });
 
-test('a failed prescription is printed for a hand signature, and can then never be sent', async ({ openAs, apiAs }) => {
+test('a failed prescription is printed for a hand signature, and can then never be sent', async ({
+  openAs,
+  apiAs,
+}) => {
   const page = await openAs('staff', '/patients/requests', DESKTOP);
   await capture(page, 'requests-desktop');
-  await problems(page).getByRole('link', { name: /O'Rourke/ }).click();
+  await problems(page)
+    .getByRole('link', { name: /O'Rourke/ })
+    .click();
   await action(page, 'Print').click();
   // The page is only in its frame until the print dialog closes, which here is at once.
   const printed = page.evaluate(
@@ -96,35 +132,61 @@ test('a failed prescription is printed for a hand signature, and can then never 
   await expect(progress(page)).toContainText('Printed for a hand signature');
   await expect(action(page, 'Resubmit')).toHaveCount(0);
   const params = { id: page.url().split('/').at(-1) ?? '' };
-  await expect((await apiAs('staff'))(contract.resubmitPrescription, { params, body: {} })).rejects.toMatchObject({ status: 409 });
+  await expect(
+    (await apiAs('staff'))(contract.resubmitPrescription, { params, body: {} }),
+  ).rejects.toMatchObject({ status: 409 });
 
   await page.setContent(await printed);
-  for (const text of ["Desmond O'Rourke", 'Zolpidem 5 mg tablet', 'the transmission failed', 'Not valid until signed by hand']) {
+  for (const text of [
+    "Desmond O'Rourke",
+    'Zolpidem 5 mg tablet',
+    'the transmission failed',
+    'Not valid until signed by hand',
+  ]) {
     await expect(page.getByText(text)).toBeVisible();
   }
   await capture(page, 'printout');
 });
 
-test('an unknown outcome offers neither paper nor a second signature, and settles when the pharmacy answers', async ({ openAs, apiAs, codeFor, demo }) => {
+test('an unknown outcome offers neither paper nor a second signature, and settles when the pharmacy answers', async ({
+  openAs,
+  apiAs,
+  codeFor,
+  demo,
+}) => {
   const staff = await apiAs('staff');
   await behave(staff, 'stall', 'Silent Drugs');
   const patient = await addPatient(staff, { last_name: 'Unanswered' });
-  const request = await addRequest(staff, demo, patient, { ...unlisted('Silent Drugs'), provider_id: demo.accounts.provider2.id });
+  const request = await addRequest(staff, demo, patient, {
+    ...unlisted('Silent Drugs'),
+    provider_id: demo.accounts.provider2.id,
+  });
   const page = await openAs('provider2', `/approvals/request/${request.id}`);
   await action(page, 'Approve').click();
   await confirmWithPassword(page, demo.accounts.provider2, await codeFor('provider2'));
   await expect(progress(page)).toContainText('Not known whether Silent Drugs has it');
-  await expect(screen(page).locator('.request-actions').getByRole('button')).toHaveText(['Try again', 'Out of stock', 'Cancel prescription']);
+  await expect(screen(page).locator('.request-actions').getByRole('button')).toHaveText([
+    'Try again',
+    'Out of stock',
+    'Cancel prescription',
+  ]);
   await capture(page, 'tracker-unknown');
   await behave(staff, 'accept', 'Silent Drugs');
   await expect(progress(page)).toContainText('Simulated pharmacy accepted');
 });
 
-test('out of stock is one action: it cancels, drafts every month again, warns, and marks the pharmacy', async ({ openAs, apiAs, codeFor, demo }) => {
+test('out of stock is one action: it cancels, drafts every month again, warns, and marks the pharmacy', async ({
+  openAs,
+  apiAs,
+  codeFor,
+  demo,
+}) => {
   const [staff, provider] = [await apiAs('staff'), await apiAs('provider')];
   const patient = await addPatient(staff, { last_name: 'Shortage' });
   const first = await addRequest(staff, demo, patient, { series_count: 2 });
-  const months = (await provider(contract.reviewPrescription, { params: first })).items.map(({ prescription }) => prescription);
+  const months = (await provider(contract.reviewPrescription, { params: first })).items.map(
+    ({ prescription }) => prescription,
+  );
   await signAndSend(provider, demo, await codeFor('provider'), months);
   await behave(staff, 'unavailable', first.pharmacy_name);
 
@@ -143,11 +205,18 @@ test('out of stock is one action: it cancels, drafts every month again, warns, a
   await expect(screen(page).getByText('Two copies may be live')).toHaveCount(0, { timeout: 30_000 });
   const { items } = await staff(contract.listPrescriptions, { query: { patient_id: patient.id } });
   expect(items.map(({ status }) => status).sort()).toEqual(['cancelled', 'cancelled', 'pending', 'pending']);
-  expect(items.flatMap(({ replaces_id }) => replaces_id ?? []).sort()).toEqual(months.map(({ id }) => id).sort());
+  expect(items.flatMap(({ replaces_id }) => replaces_id ?? []).sort()).toEqual(
+    months.map(({ id }) => id).sort(),
+  );
 
   await page.getByRole('link', { name: 'Edit', exact: true }).click();
   await action(page, /^Pharmacy:/).click();
-  await expect(page.getByRole('list', { name: 'Pharmacies' }).getByRole('listitem').filter({ hasText: 'reported out of stock' })).toContainText(first.pharmacy_name);
+  await expect(
+    page
+      .getByRole('list', { name: 'Pharmacies' })
+      .getByRole('listitem')
+      .filter({ hasText: 'reported out of stock' }),
+  ).toContainText(first.pharmacy_name);
   await capture(page, 'out-of-stock-picker');
 });
 
@@ -163,5 +232,8 @@ test('staff reassign a request, then withdraw it', async ({ openAs, apiAs, demo 
   await inSheet(page, 'No longer needed').click();
   await inSheet(page, 'Withdraw').click();
   await expect(progress(page)).toContainText('Withdrawn');
-  expect(await staff(contract.getPrescription, { params: request })).toMatchObject({ status: 'withdrawn', provider_id: demo.accounts.provider2.id });
+  expect(await staff(contract.getPrescription, { params: request })).toMatchObject({
+    status: 'withdrawn',
+    provider_id: demo.accounts.provider2.id,
+  });
 });

@@ -28,5 +28,8 @@ export async function simulatorUrl(api: Api): Promise<string> {
 
 /** Tells the demo's simulator how to answer for one pharmacy. */
 export async function behave(api: Api, behaviour: Behaviour, pharmacy: string): Promise<void> {
-  await fetch(`${await simulatorUrl(api)}/behaviour`, { method: 'POST', body: new URLSearchParams({ behaviour, pharmacy }) });
+  await fetch(`${await simulatorUrl(api)}/behaviour`, {
+    method: 'POST',
+    body: new URLSearchParams({ behaviour, pharmacy }),
+  });
 }

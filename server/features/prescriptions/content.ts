@@ -10,6 +10,7 @@ import {
   prescriptionContent,
 } from '../../../src/models/prescriptions/signedContent';
 import type { Tx } from '../../db/database';
+import { readPharmacy } from '../pharmacies/service';
 
 export function sha256(text: string): string {
   return createHash('sha256').update(text).digest('base64url');
@@ -30,9 +31,7 @@ export async function destinationOf(
   tx: Tx,
   { pharmacy_id, pharmacy_name }: Pick<Prescription, 'pharmacy_id' | 'pharmacy_name'>,
 ): Promise<Destination> {
-  const listed =
-    pharmacy_id &&
-    (await tx.db.selectFrom('pharmacy').selectAll().where('id', '=', pharmacy_id).executeTakeFirst());
+  const listed = pharmacy_id ? await readPharmacy(tx, pharmacy_id) : null;
   return destination.parse(listed ?? { ...UNLISTED, name: pharmacy_name });
 }
 

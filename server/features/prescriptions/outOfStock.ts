@@ -9,6 +9,7 @@ import type { Prescription } from '../../../src/models/prescriptions/prescriptio
 import type { StockReport } from '../../../src/models/prescriptions/views';
 import type { Tx, UserTx } from '../../db/database';
 import type { Platform } from '../../platform';
+import { readPractice } from '../accounts/queries';
 import { requirePatient } from '../patients/service';
 import {
   alreadyHandled,
@@ -17,7 +18,6 @@ import {
   lockLaterMonths,
   lockRequest,
   notYours,
-  practiceOf,
 } from './queries';
 import { notifyQueueChanged, requireProvider } from './queue';
 import { cancelLocked } from './signed';
@@ -69,7 +69,7 @@ export async function moveToPharmacy(
     chosenPharmacy(tx, input),
     replacementsOf(tx, months),
     requirePatient(tx, request.patient_id),
-    practiceOf(tx),
+    readPractice(tx),
   ]);
   const replacement = earlier.find(({ replaces_id }) => replaces_id === id);
   if (replacement && replacement.id === input.id && isSamePharmacy(replacement, pharmacy)) return earlier;

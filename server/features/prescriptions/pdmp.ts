@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { conflict } from '../../../src/models/common/errors';
 import { PDMP_HOURS } from '../../../src/models/prescriptions/blockers';
 import type { PdmpCheck } from '../../../src/models/prescriptions/views';
 import type { Tx, UserTx } from '../../db/database';
+import { idInUse } from '../../db/replay';
 import { announce } from '../../realtime/announce';
+import { readPractice } from '../accounts/queries';
 import { audit } from '../audit/record';
 import { requirePatient } from '../patients/service';
 import { ofPatient } from './listing';
-import { practiceOf } from './queries';
 
 const checksOf = (tx: Tx, patient_id: string) =>
   tx.db
@@ -34,7 +34,7 @@ export async function addPdmpCheck(
   const { id = randomUUID() } = input;
   const [{ id: patient_id }, { pdmp_url }] = await Promise.all([
     requirePatient(tx, input.patient_id),
-    practiceOf(tx),
+    readPractice(tx),
   ]);
   const inserted = await tx.db
     .insertInto('pdmp_check')
@@ -43,7 +43,7 @@ export async function addPdmpCheck(
     .returning('id')
     .executeTakeFirst();
   const check = await checksOf(tx, patient_id).where('pdmp_check.id', '=', id).executeTakeFirst();
-  if (check?.checked_by !== tx.user_id) throw conflict('id_taken', 'This id belongs to another check');
+  if (check?.checked_by !== tx.user_id) throw idInUse();
   if (inserted) {
     await Promise.all([
       audit(tx, { entity: 'pdmp_check', entity_id: id, patient_id, action: 'create' }),

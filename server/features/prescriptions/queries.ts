@@ -1,5 +1,4 @@
 import type { UpdateObject } from 'kysely';
-import type { Practice } from '../../../src/models/accounts/practice';
 import { conflict, forbidden, found, type AppError } from '../../../src/models/common/errors';
 import { type Action, isAllowed, isPossible } from '../../../src/models/prescriptions/actions';
 import type { Prescription } from '../../../src/models/prescriptions/prescription';
@@ -89,8 +88,4 @@ export async function changeRequest(
     announce(tx, 'prescriptions', 'insights'),
   ]);
   return changed;
-}
-
-export async function practiceOf(tx: Tx): Promise<Practice> {
-  return tx.db.selectFrom('practice').selectAll().executeTakeFirstOrThrow();
 }

@@ -11,11 +11,12 @@ import type { PdmpCheck, Review } from '../../../src/models/prescriptions/views'
 import type { UserTx } from '../../db/database';
 import { pharmacyConnection } from '../../gateways/pharmacy/settings';
 import type { Platform } from '../../platform';
+import { readPractice } from '../accounts/queries';
 import { signingStanding } from '../accounts/standing';
 import { requirePatient } from '../patients/service';
 import { contentOf, destinationOf, digestOf, prescriberAt } from './content';
 import { currentPdmpCheck } from './pdmp';
-import { alreadyHandled, practiceOf } from './queries';
+import { alreadyHandled } from './queries';
 
 /** What is the same for every prescription that the caller would sign for one patient. */
 export interface SigningContext {
@@ -35,7 +36,7 @@ export async function signingContext(
   patient_id: string,
 ): Promise<SigningContext> {
   const [practice, patient, standing, pdmpCheck] = await Promise.all([
-    practiceOf(tx),
+    readPractice(tx),
     requirePatient(tx, patient_id),
     signingStanding(platform, tx, tx.user_id),
     currentPdmpCheck(tx, patient_id),
@@ -71,6 +72,7 @@ export async function readinessOf(
     ...context,
     content,
     deceased: patient.deceased,
+    ingredient: request.ingredient,
     pdmpOutstanding: practice.pdmp_required && !pdmpCheck,
   });
   return { content, digest: digestOf(content), blockers };

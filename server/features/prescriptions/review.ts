@@ -12,9 +12,9 @@ import {
 } from '../../../src/models/prescriptions/views';
 import type { UserTx } from '../../db/database';
 import type { Platform } from '../../platform';
-import { audit } from '../audit/record';
 import { clinicalSummary } from '../chart/service';
 import { assessPrescriptions } from '../drugs/assess';
+import { auditView } from '../patients/service';
 import { ofPatient, OLDEST_FIRST, PENDING, selectListed } from './listing';
 import { notYours, readRequest } from './queries';
 import { countPending } from './queue';
@@ -52,13 +52,7 @@ export async function readReview(platform: Platform, tx: UserTx, id: string): Pr
       order: OLDEST_FIRST,
       limit: MAX_QUEUE,
     }),
-    audit(tx, {
-      entity: 'patient',
-      entity_id: patient_id,
-      patient_id,
-      action: 'view',
-      detail: { prescription_id: id },
-    }),
+    auditView(tx, patient_id, { part: 'signing' }),
   ]);
   const { practice, prescriber, dea_numbers, connection } = context;
   const opened = waiting.findIndex((request) => request.id === id);

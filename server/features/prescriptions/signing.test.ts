@@ -195,6 +195,24 @@ describe('what blocks signing', () => {
     expect((await signTestRequest(provider, request)).status).toBe('approved');
   });
 
+  it('oxybate with no medical need stated', async () => {
+    const oxybate = {
+      drug_name: 'Xyrem',
+      strength: '500 mg/mL',
+      dosage_form: 'oral solution',
+      schedule: 'III',
+      quantity: 270,
+      directions: 'Take 9 mL by mouth at bedtime',
+    } as const;
+    const request = await addTestRequest(practice, oxybate);
+    expect((await tryStepUp(request)).body.code).toBe('medical_need_missing');
+    const edited = await staff.call(editRequest, {
+      params: request,
+      body: { version: 1, pharmacy_note: 'For narcolepsy' },
+    });
+    expect((await tryStepUp(edited)).status).toBe(200);
+  });
+
   it('a required monitoring database check, which the signature then records', async () => {
     const own = await server.newPractice();
     const url = 'https://pdmp.example/search';

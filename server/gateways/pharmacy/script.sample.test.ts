@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { XMLParser } from 'fast-xml-parser';
 import { expect, it } from 'vitest';
-import { SIGNED } from '../../../src/models/prescriptions/examples';
+import { SIGNED } from '../../testing/prescriptionExamples';
 import { SCHEDULE_CODES, UNIT_CODES, writeNewRx } from './messages';
 import { readReply } from './replies';
 

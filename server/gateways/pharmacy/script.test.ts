@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { SIGNED } from '../../../src/models/prescriptions/examples';
+import { SIGNED } from '../../testing/prescriptionExamples';
 import { readOrder } from '../../demo/pharmacy/received';
 import { startPharmacyStandIn } from '../../demo/standIns/pharmacy';
 import { writeReply } from './envelope';

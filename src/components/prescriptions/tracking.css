@@ -58,3 +58,7 @@
 .request-marks:empty {
   display: none;
 }
+.tracker-drug {
+  padding: var(--space-4) var(--gutter) 0;
+  font-size: var(--text-large);
+}

@@ -15,6 +15,7 @@ export const blocker = z.object({
     'credentials_incomplete',
     'patient_deceased',
     'address_missing',
+    'medical_need_missing',
     'pdmp_unchecked',
     'pharmacy_unreachable',
     'message_too_long',
@@ -41,6 +42,7 @@ export interface SigningFacts {
   content: PrescriptionContent;
   missingCredentials: string[];
   deceased: boolean;
+  ingredient: string | null;
   pdmpOutstanding: boolean;
   connection: PharmacyConnection;
 }
@@ -60,6 +62,14 @@ export function signingBlockers(facts: SigningFacts): Blocker[] {
   if (facts.deceased) block('patient_deceased', 'This patient is recorded as deceased');
   if (gaps.length > 0) {
     block('address_missing', 'The patient’s address is needed to sign', `Missing: ${gaps.join(', ')}`);
+  }
+  // 21 CFR 1306.05(c).
+  if (facts.ingredient === 'oxybate' && !content.medication.pharmacy_note) {
+    block(
+      'medical_need_missing',
+      'Oxybate must state the patient’s medical need',
+      'Add it as the note to the pharmacy.',
+    );
   }
   if (facts.pdmpOutstanding) {
     block('pdmp_unchecked', 'Check the state monitoring database first', 'Your practice requires it.');

@@ -10,7 +10,7 @@ import {
   type Outcome,
   RECEIVED_AFTER_ALL,
 } from './delivery';
-import { WAITING } from './examples';
+import { WAITING } from '../../../server/testing/prescriptionExamples';
 import type { Prescription } from './prescription';
 import { mayMove } from './status';
 

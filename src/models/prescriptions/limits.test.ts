@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { signingBlockers } from './blockers';
-import { SIGNED } from './examples';
+import { SIGNED } from '../../../server/testing/prescriptionExamples';
 import { addressLines, MESSAGE_LIMITS, messageProblems, splitFullName } from './limits';
 
 const named = (last_name: string): typeof SIGNED => ({
@@ -26,6 +26,7 @@ it('holds a length against a prescription only when it would be sent', () => {
     content: named('x'.repeat(36)),
     missingCredentials: [],
     deceased: false,
+    ingredient: null,
     pdmpOutstanding: false,
   };
   expect(signingBlockers({ ...facts, connection: 'none' })).toEqual([]);

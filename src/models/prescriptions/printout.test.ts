@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { SIGNED } from './examples';
+import { SIGNED } from '../../../server/testing/prescriptionExamples';
 import { COPY_ONLY, printoutHtml } from './printout';
 import type { Printout } from './views';
 

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { formatTime, formatDate } from '../common/formats';
 import { describeEdit } from './edits';
-import { SIGNED, WAITING } from './examples';
+import { SIGNED, WAITING } from '../../../server/testing/prescriptionExamples';
 import { groupByPatient } from './queue';
 import { latestStep, statusLabel, type TrackerClock, trackerSteps } from './tracker';
 

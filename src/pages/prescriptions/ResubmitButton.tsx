@@ -31,7 +31,7 @@ export function ResubmitButton({
       </Button>
       {choosing && (
         <PrescriberSheet
-          verb="Resubmit"
+          action="Resubmit"
           prescription={prescription}
           save={send}
           onClose={() => setChoosing(false)}

@@ -7,7 +7,7 @@ import { type QueryState, QueryView } from '../../components/kit/QueryView';
 import { List } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
 import { PatientBanner } from '../../components/patients/PatientBanner';
-import { MedicationLine } from '../../components/prescriptions/MedicationLine';
+import { DrugName, MedicationLine } from '../../components/prescriptions/MedicationLine';
 import { RequestRow } from '../../components/prescriptions/RequestRow';
 import { StatusChip } from '../../components/prescriptions/StatusChip';
 import { Tracker } from '../../components/prescriptions/Tracker';
@@ -76,6 +76,9 @@ export function TrackerScreen({ query, tracking, visit }: TrackerScreenProps): R
             {visit === 'reviewing' && <Callout alert tone="caution" title={ALREADY_HANDLED} />}
             <TwoCopiesWarning prescription={prescription} />
             <Section title="Where it is" action={<StatusChip prescription={prescription} />}>
+              <p className="tracker-drug">
+                <DrugName drug={prescription} />
+              </p>
               <Tracker prescription={prescription} clock={clock} />
               <RequestActions prescription={prescription} />
             </Section>

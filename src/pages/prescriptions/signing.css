@@ -63,8 +63,8 @@
   --sheet-inset: 0px;
   display: grid;
   grid-template-columns: minmax(0, 1fr);
-  gap: var(--space-3);
-  padding: var(--space-3) var(--gutter);
+  gap: var(--space-2);
+  padding: 10px var(--gutter);
   border-radius: var(--sheet-radius);
   background: var(--surface);
 }
@@ -80,10 +80,72 @@
 .sign-item {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
-  gap: var(--space-1);
-  padding-bottom: var(--space-3);
+  gap: 2px;
+  padding-bottom: var(--space-2);
   border-bottom: 1px solid var(--line);
+}
+.sign-item .medication {
+  gap: 2px;
+}
+.sign-item .medication-heading .drug-name {
+  font-size: var(--text-body);
+}
+.sign-item .medication dl {
+  gap: 0 var(--space-3);
+  font-size: var(--text-small);
+}
+.sign-item .medication :is(dt, dd) {
+  display: inline;
+}
+.sign-item .medication dt {
+  margin-inline-end: var(--space-1);
+}
+.sign-sheet .signing-terms {
+  row-gap: 0;
+  font-size: var(--text-caption);
 }
 .sign-sheet .second-factor {
   gap: var(--space-2);
+}
+.sign-sheet .second-factor > .callout {
+  padding-block: 6px;
+}
+.sign-sheet .field + .demo-hint {
+  margin-top: 0;
+  padding-block: 2px;
+}
+.sign-sheet .code-input {
+  padding-block: 0;
+}
+.sign-step .page-footer > .button {
+  padding-inline: var(--space-2);
+  font-size: 0.90625rem;
+}
+
+/* The password and the code side by side, where that fits. */
+@container page (min-width: 22rem) {
+  .sign-sheet .second-factor:has([data-field='password']) {
+    grid-auto-flow: dense;
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    align-items: start;
+  }
+  .sign-sheet .second-factor:has([data-field='password']) > * {
+    grid-column: 1 / -1;
+  }
+  .sign-sheet .second-factor:has([data-field='password']) > :is(.field, .demo-hint) {
+    grid-column: 1;
+  }
+  .sign-sheet
+    .second-factor:has([data-field='password'])
+    > :is([data-field='code'], [data-field='code'] + .demo-hint) {
+    grid-column: 2;
+  }
+}
+@container page (min-width: 40rem) {
+  .sign-sheet {
+    gap: var(--space-3);
+  }
+  .sign-step .page-footer > .button {
+    padding-inline: var(--space-5);
+  }
 }

@@ -110,7 +110,9 @@ export function SignStep({
       <form id={formId} ref={form} className="sign-sheet" noValidate onSubmit={(event) => void submit(event)}>
         {ready.map(({ prescription, pharmacy }) => (
           <div key={prescription.id} className="sign-item">
-            <LastEdit prescription={prescription} />
+            {prescription.last_change?.by !== prescription.provider_id && (
+              <LastEdit prescription={prescription} />
+            )}
             <MedicationLine prescription={prescription} />
             <p className="quiet">
               To {pharmacy.name}

@@ -7,7 +7,7 @@ import { useNavigation } from '../../../hooks/core/useNavigation';
 import { useRequestActions } from '../../../hooks/prescriptions/useRequestActions';
 import { unitWord } from '../../../models/drugs/forms';
 import { requestEdit, requestFields } from '../../../models/requests/requestInput';
-import { FormSheet, type SheetProps } from './FormSheet';
+import { RequestFormSheet, type SheetProps } from './RequestFormSheet';
 
 const quickEdit = requestFields
   .pick({ quantity: true, days_supply: true, directions: true })
@@ -33,7 +33,7 @@ export function EditSheet(sheet: SheetProps): ReactNode {
   }
 
   return (
-    <FormSheet {...sheet} title="Edit request" verb="Save changes" form={form}>
+    <RequestFormSheet {...sheet} title="Edit request" action="Save changes" form={form}>
       <FieldRow>
         <NumberField form={form} name="quantity" label="Quantity" unit={unitWord(quantity_unit, 2)} />
         <NumberField form={form} name="days_supply" label="Days’ supply" inputMode="numeric" />
@@ -42,6 +42,6 @@ export function EditSheet(sheet: SheetProps): ReactNode {
       <Button kind="quiet" onClick={() => void editInFull()}>
         Change the drug, pharmacy or dates
       </Button>
-    </FormSheet>
+    </RequestFormSheet>
   );
 }

@@ -10,7 +10,7 @@ import { useRequestActions } from '../../../hooks/prescriptions/useRequestAction
 import { formatCount } from '../../../models/common/formats';
 import { outOfStockInput } from '../../../models/prescriptions/inputs';
 import { PharmacyPicker } from '../../pharmacies/PharmacyPicker';
-import { FormSheet, type SheetProps } from './FormSheet';
+import { RequestFormSheet, type SheetProps } from './RequestFormSheet';
 import { prescriberOptions } from './prescriberOptions';
 
 export function OutOfStockSheet(sheet: SheetProps): ReactNode {
@@ -35,7 +35,7 @@ export function OutOfStockSheet(sheet: SheetProps): ReactNode {
   });
 
   return (
-    <FormSheet {...sheet} title="Out of stock" verb="Cancel and draft replacement" form={form}>
+    <RequestFormSheet {...sheet} title="Out of stock" action="Cancel and draft replacement" form={form}>
       <PharmacyPicker
         label="Send to instead"
         name="pharmacy_name"
@@ -61,6 +61,6 @@ export function OutOfStockSheet(sheet: SheetProps): ReactNode {
         This cancels it at {prescription.pharmacy_name}
         {prescription.series_id && ', with any later months,'} and drafts the same again for a new signature.
       </Callout>
-    </FormSheet>
+    </RequestFormSheet>
   );
 }

@@ -5,12 +5,12 @@ import { EmptyState } from '../../../components/kit/States';
 import { useColleagues } from '../../../hooks/accounts/useColleagues';
 import { useAppForm } from '../../../hooks/core/useAppForm';
 import { successor } from '../../../models/prescriptions/inputs';
-import { FormSheet, type SheetProps } from './FormSheet';
+import { RequestFormSheet, type SheetProps } from './RequestFormSheet';
 import { prescriberOptions } from './prescriberOptions';
 
 const chosenPrescriber = successor.required();
 
-type PrescriberSheetProps = SheetProps & { verb: string; save: (provider_id: string) => Promise<unknown> };
+type PrescriberSheetProps = SheetProps & { action: string; save: (provider_id: string) => Promise<unknown> };
 
 export function PrescriberSheet({ save, ...sheet }: PrescriberSheetProps): ReactNode {
   const colleagues = useColleagues();
@@ -23,7 +23,7 @@ export function PrescriberSheet({ save, ...sheet }: PrescriberSheetProps): React
     guard: false,
   });
   return (
-    <FormSheet {...sheet} title="Choose another prescriber" form={form}>
+    <RequestFormSheet {...sheet} title="Choose another prescriber" form={form}>
       <QueryView
         compact
         query={colleagues}
@@ -35,6 +35,6 @@ export function PrescriberSheet({ save, ...sheet }: PrescriberSheetProps): React
           <ChoiceField form={form} name="provider_id" label="Prescriber" layout="stack" options={options} />
         )}
       </QueryView>
-    </FormSheet>
+    </RequestFormSheet>
   );
 }

@@ -3,11 +3,11 @@ import { Actions, Button } from '../../../components/kit/Button';
 import { TextAreaField } from '../../../components/kit/FormFields';
 import { useAppForm } from '../../../hooks/core/useAppForm';
 import { reasonInput } from '../../../models/prescriptions/inputs';
-import { FormSheet, type SheetProps } from './FormSheet';
+import { RequestFormSheet, type SheetProps } from './RequestFormSheet';
 
 export interface ReasonWording {
   title: string;
-  verb: string;
+  action: string;
   label?: string;
   hint: string;
   /** Common reasons, each one tap. */
@@ -31,7 +31,7 @@ export function ReasonSheet({
     onSaved: sheet.onClose,
   });
   return (
-    <FormSheet {...sheet} form={form}>
+    <RequestFormSheet {...sheet} form={form}>
       <TextAreaField form={form} name="reason" label={label} hint={hint} maxLength={500} rows={2} />
       {suggestions && (
         <Actions>
@@ -46,6 +46,6 @@ export function ReasonSheet({
           ))}
         </Actions>
       )}
-    </FormSheet>
+    </RequestFormSheet>
   );
 }

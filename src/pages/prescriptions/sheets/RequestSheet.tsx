@@ -5,7 +5,7 @@ import { type Action, mayBeAtPharmacy } from '../../../models/prescriptions/acti
 import type { Prescription } from '../../../models/prescriptions/prescription';
 import type { Act } from '../visit';
 import { EditSheet } from './EditSheet';
-import type { SheetProps } from './FormSheet';
+import type { SheetProps } from './RequestFormSheet';
 import { OutOfStockSheet } from './OutOfStockSheet';
 import { PrescriberSheet } from './PrescriberSheet';
 import { ReasonSheet, type ReasonWording } from './ReasonSheet';
@@ -23,28 +23,28 @@ function cancelHint(request: Prescription): string {
 const wordingFor = (request: Prescription): Record<Reasoned, ReasonWording> => ({
   reject: {
     title: 'Reject request',
-    verb: 'Reject',
+    action: 'Reject',
     hint: 'Whoever requested it will see this.',
     suggestions: ['Needs a visit first', 'Too early', 'Wrong drug or dose'],
     danger: true,
   },
   withdraw: {
     title: 'Withdraw request',
-    verb: 'Withdraw',
+    action: 'Withdraw',
     hint: 'It leaves the prescriber’s queue unsigned.',
     suggestions: ['Entered in error', 'No longer needed'],
     danger: true,
   },
   cancel: {
     title: 'Cancel prescription',
-    verb: 'Cancel prescription',
+    action: 'Cancel prescription',
     hint: cancelHint(request),
     suggestions: ['Therapy changed', 'Entered in error', 'Patient’s request'],
     danger: true,
   },
   confirm_cancelled: {
     title: 'Pharmacy confirmed by phone',
-    verb: 'Mark as cancelled',
+    action: 'Mark as cancelled',
     label: 'Who confirmed it',
     hint: 'Only if the pharmacy said that it will not fill this prescription.',
   },
@@ -65,7 +65,7 @@ export function RequestSheet({ action, act = (call) => call(), ...sheet }: Reque
   if (action === 'reassign') {
     const save = (provider_id: string): Promise<void> =>
       act(() => reassign.mutateAsync({ params, body: { provider_id } })).then(() => toast('Reassigned'));
-    return <PrescriberSheet {...sheet} verb="Reassign" save={save} />;
+    return <PrescriberSheet {...sheet} action="Reassign" save={save} />;
   }
   const { mutateAsync } = { reject, withdraw, cancel, confirm_cancelled: confirmCancelled }[action];
   const save = (reason: string): Promise<unknown> => act(() => mutateAsync({ params, body: { reason } }));

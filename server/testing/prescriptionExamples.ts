@@ -1,5 +1,5 @@
-import { LEGAL_STATEMENT, type SignedContent } from './signedContent';
-import type { ListedPrescription } from './views';
+import { LEGAL_STATEMENT, type SignedContent } from '../../src/models/prescriptions/signedContent';
+import type { ListedPrescription } from '../../src/models/prescriptions/views';
 
 // Records for tests to vary.
 
