@@ -50,7 +50,7 @@ test('the sample practice shows what changed, a year’s timeline, and who runs 
   await screen(page)
     .getByText(/^1 gap \(\d+ days\), 1 overlap \(9 days\)$/)
     .click();
-  await expect(screen(page).getByText(/Gap, \d+ days/)).toBeVisible();
+  await expect(screen(page).getByText(/Gap of \d+ days/)).toBeVisible();
   await expectAccessible(page);
   await capture(page, 'insights-timeline');
 

@@ -157,6 +157,8 @@ test('case 16: Xanax for a patient allergic to alprazolam warns staff, then the 
 test('case 20: a provider writes Concerta 54 mg as 3 × 30 days and goes straight to signing', async ({
   openAs,
   apiAs,
+  codeFor,
+  demo,
 }) => {
   const staff = await apiAs('staff');
   const patient = await patientWithPharmacy(staff, { last_name: 'Series' });
@@ -166,7 +168,9 @@ test('case 20: a provider writes Concerta 54 mg as 3 × 30 days and goes straigh
   await capture(page, 'request-series-desktop');
   await button(page, 'Review and sign').click();
   await expect(page.getByRole('group', { name: /^Request \d/ })).toHaveCount(3);
-  const dates = (await storedFor(staff, patient)).map(({ earliest_fill_date }) => earliest_fill_date);
+  const series = await storedFor(staff, patient);
+  const sent = await signAndSend(await apiAs('provider'), demo, await codeFor('provider'), series);
+  const dates = sent.map(({ earliest_fill_date }) => earliest_fill_date);
   expect(dates.sort()).toEqual([day(0), day(30), day(60)]);
 });
 

@@ -8,6 +8,8 @@ import './insights.css';
 
 const daysIn = ({ start, end }: Span): number => daysBetween(start, end);
 
+const lengthOf = (span: Span): string => formatCount(daysIn(span), 'day');
+
 function summary(spans: Span[], noun: string): string {
   if (spans.length === 0) return `no ${noun}s`;
   const days = spans.reduce((sum, span) => sum + daysIn(span), 0);
@@ -30,10 +32,10 @@ export function TimelineChart({ timeline }: { timeline: Timeline }): ReactNode {
           ...row.prescriptions.map((span) => ({
             ...span,
             kind: span.pending ? 'pending' : 'prescribed',
-            text: `${span.pending ? 'Requested' : 'Prescribed'}: ${span.label}`,
+            text: `${lengthOf(span)} ${span.pending ? 'requested' : 'prescribed'}: ${span.label}`,
           })),
-          ...row.gaps.map((span) => ({ ...span, kind: 'gap', text: 'Gap' })),
-          ...row.overlaps.map((span) => ({ ...span, kind: 'overlap', text: 'Overlap' })),
+          ...row.gaps.map((span) => ({ ...span, kind: 'gap', text: `Gap of ${lengthOf(span)}` })),
+          ...row.overlaps.map((span) => ({ ...span, kind: 'overlap', text: `Overlap of ${lengthOf(span)}` })),
         ];
         return (
           <details key={row.prescriptions[0]?.id}>
@@ -61,7 +63,7 @@ export function TimelineChart({ timeline }: { timeline: Timeline }): ReactNode {
                 .toSorted((a, b) => b.start.localeCompare(a.start))
                 .map((event, index) => (
                   <li key={index}>
-                    <span>{shortDate(event.start)}</span> {event.text}, {formatCount(daysIn(event), 'day')}
+                    <span>{shortDate(event.start)}</span> {event.text}
                   </li>
                 ))}
             </ol>

@@ -3,6 +3,7 @@
   margin: 2px 0 0;
   color: var(--ink-soft);
   font-size: var(--text-small);
+  font-weight: 400;
 }
 .comparison strong {
   color: var(--caution);
@@ -113,6 +114,13 @@
   vertical-align: -1px;
 }
 
+.gap-born {
+  margin-inline-start: var(--space-1);
+  color: var(--ink-soft);
+  font-size: var(--text-small);
+  font-weight: 400;
+  white-space: nowrap;
+}
 .gap-actions {
   margin-top: var(--space-2);
 }

@@ -47,7 +47,7 @@ function GapRow({ gap }: { gap: ListedGap }): ReactNode {
       title={
         <>
           <Link to={`patient/${patient.id}`}>{listName(patient)}</Link>{' '}
-          <span className="quiet nowrap">{formatDate(patient.date_of_birth)}</span>
+          <span className="gap-born">Born {formatDate(patient.date_of_birth)}</span>
         </>
       }
       detail={`${gap.drug_name} ${gap.strength}${gap.provider_id === me.id ? '' : ` · ${gap.provider_name}`}`}

@@ -5,27 +5,36 @@ import type { SafetyContext, Subject } from './subject';
 
 type Allergy = SafetyContext['allergies'][number];
 
+const MAX_DETAIL = 500;
+
 // Common allergens with no relative in the drug table. Any other unknown name is reported as unchecked.
 const UNRELATED =
   /\b(\w*cillins?|pcn|augmentin|ce(f|ph)\w+|keflex|\w+mycin|\w+floxacin|cipro|\w+cycline|\w+pril|\w+statin|metformin|iodine|contrast|latex|adhesive|tape|nickel|pollen|dander|mou?ld|dust|mites?|ragweed|grass|bees?|wasps?|venom|cats?|dogs?|seasonal|shellfish|shrimp|fish|eggs?|wheat|strawberr(y|ies)|nuts?)\b/;
 
-function isUnrelated({ title }: Allergy): boolean {
-  return title.split(/[,;/+&]| and /i).every((part) => UNRELATED.test(wordsOf(part).join(' ')));
+function namesDrug(text: string): boolean {
+  const { ingredients, classes } = namedIn(text);
+  return ingredients.length + classes.length > 0;
+}
+
+/** One entry may list several things, and a name that is known must not hide one that is not. */
+function isUnderstood(text: string): boolean {
+  return text
+    .split(/[,;+&]|\/(?=\D)| and /i)
+    .every((part) => namesDrug(part) || UNRELATED.test(wordsOf(part).join(' ')));
 }
 
 function match({ drug, draft }: Subject, allergy: Allergy): Warning | 'clear' | 'unknown' {
-  const inTitle = namedIn(allergy.title);
-  const titled = inTitle.ingredients.length + inTitle.classes.length > 0;
   // "Drug allergy" may name its drug only in the detail; otherwise the detail is the reaction.
-  const named = titled || isUnrelated(allergy) ? inTitle : namedIn(allergy.detail ?? '');
+  const understood = isUnderstood(allergy.title);
+  const named = namedIn(
+    understood ? allergy.title : `${allergy.title}; ${allergy.detail?.slice(0, MAX_DETAIL) ?? ''}`,
+  );
   const ingredient = named.ingredients.find((name) => drug.ingredients.includes(name));
   const family = named.classes.find((name) => drug.classes.includes(name));
   const [firstWord = ''] = wordsOf(draft.drug_name);
   const sameName =
     drug.ingredients.length === 0 && firstWord.length > 3 && wordsOf(allergy.title).includes(firstWord);
-  if (!ingredient && !family && !sameName) {
-    return named.ingredients.length + named.classes.length > 0 || isUnrelated(allergy) ? 'clear' : 'unknown';
-  }
+  if (!ingredient && !family && !sameName) return understood ? 'clear' : 'unknown';
 
   const link = ingredient
     ? `${draft.drug_name} contains ${ingredient}.`
@@ -37,7 +46,7 @@ function match({ drug, draft }: Subject, allergy: Allergy): Warning | 'clear' | 
     kind: 'allergy',
     severity: 'serious',
     title: `Allergy: ${allergy.title}`,
-    detail: allergy.detail ? `${link} Recorded reaction: ${allergy.detail.slice(0, 300)}` : link,
+    detail: allergy.detail ? `${link} Recorded reaction: ${allergy.detail.slice(0, MAX_DETAIL)}` : link,
   };
 }
 

@@ -8,10 +8,14 @@ import { readStrength, strengthKey } from '../strength';
 import { INGREDIENTS } from './ingredients';
 import { PRODUCTS } from './products';
 
-type Row = Record<'display_name' | 'brand' | 'ingredients' | 'strength' | 'route_form' | 'dea_schedule', string>;
+type Row = Record<
+  'display_name' | 'brand' | 'ingredients' | 'strength' | 'route_form' | 'dea_schedule',
+  string
+>;
 
-const read = <T>(name: string): T[] => parse(readFileSync(join(process.env.SAMPLE_DATA_DIR ?? '', 'drugs', name)), { columns: true });
-const rows = read<Row>('controlled_products.csv');
+const read = <T>(name: string): T[] =>
+  parse(readFileSync(join(process.env.SAMPLE_DATA_DIR ?? '', name)), { columns: true });
+const rows = read<Row>('drugs/controlled_products.csv');
 
 // Given only by a clinician. They are recognised by name, and not offered in the picker.
 const HOSPITAL_BRANDS = ['DSUVIA', 'IONSYS', 'GOPRELTO', 'NUMBRINO', 'BUPRENEX'];
@@ -25,14 +29,18 @@ const outpatient = rows.filter(
 );
 
 const nameOf = (row: Row): string => row.display_name.replace(/ \([^(]*\)$/, '');
-const drugOf = (row: Row) => identify({ drug_name: nameOf(row), strength: row.strength, dosage_form: row.route_form });
+const drugOf = (row: Row) =>
+  identify({ drug_name: nameOf(row), strength: row.strength, dosage_form: row.route_form });
 const distinct = (values: string[]): string[] => [...new Set(values)].sort();
 
 test('every name in the NLM list is recognised, with its ingredients and its schedule', () => {
   expect(rows).toHaveLength(1159);
   const disagreeing = rows.filter((row) => {
     const drug = drugOf(row);
-    return drug.schedule !== row.dea_schedule || distinct(drug.ingredients).join() !== distinct(namedIn(row.ingredients).ingredients).join();
+    return (
+      drug.schedule !== row.dea_schedule ||
+      distinct(drug.ingredients).join() !== distinct(namedIn(row.ingredients).ingredients).join()
+    );
   });
   expect(distinct(disagreeing.map((row) => `${row.display_name} ${row.strength}`))).toEqual([]);
 });
@@ -48,7 +56,9 @@ test('every outpatient generic and brand is in the picker', () => {
 /** The NLM lists Adderall as four equal salts, and the label as their sum. */
 function labelled({ strength, ingredients }: Row): string {
   const amounts = readStrength(strength)?.amounts ?? [];
-  return ingredients === 'amphetamine / dextroamphetamine' ? `${amounts.reduce((a, b) => a + b, 0)} mg` : strength;
+  return ingredients === 'amphetamine / dextroamphetamine'
+    ? `${amounts.reduce((a, b) => a + b, 0)} mg`
+    : strength;
 }
 
 const STATED_ANOTHER_WAY = [
@@ -71,18 +81,35 @@ const STATED_ANOTHER_WAY = [
 test('every outpatient strength is in the table, unless the label states it another way', () => {
   const missing = outpatient.filter((row) => {
     const recipe = distinct(drugOf(row).ingredients).join();
-    const listed = PRODUCTS.filter(({ generic }) => distinct(generic.split('/')).join() === recipe).flatMap(({ strengths }) => strengths);
+    const listed = PRODUCTS.filter(({ generic }) => distinct(generic.split('/')).join() === recipe).flatMap(
+      ({ strengths }) => strengths,
+    );
     return !listed.map(strengthKey).includes(strengthKey(labelled(row)));
   });
-  expect(distinct(missing.map(({ ingredients, strength }) => `${ingredients} ${strength}`))).toEqual(STATED_ANOTHER_WAY);
+  expect(distinct(missing.map(({ ingredients, strength }) => `${ingredients} ${strength}`))).toEqual(
+    STATED_ANOTHER_WAY,
+  );
 });
 
 test('an ingredient that the DEA lists by name has the DEA’s schedule', () => {
-  const listed = read<{ substance: string; schedule: string }>('dea_substances_2020.csv').flatMap(({ substance, schedule }) => {
-    const ingredient = INGREDIENTS.get(substance.toLowerCase());
-    return ingredient ? [{ name: ingredient.name, ours: ingredient.schedule, schedule }] : [];
-  });
+  const listed = read<{ substance: string; schedule: string }>('drugs/dea_substances_2020.csv').flatMap(
+    ({ substance, schedule }) => {
+      const ingredient = INGREDIENTS.get(substance.toLowerCase());
+      return ingredient ? [{ name: ingredient.name, ours: ingredient.schedule, schedule }] : [];
+    },
+  );
   expect(listed.length).toBeGreaterThan(50);
   // Difenoxin alone cannot be prescribed at all, so the table gives it the strictest schedule that it has.
-  expect(listed.filter(({ ours, schedule }) => ours !== schedule)).toEqual([{ name: 'difenoxin', ours: 'II', schedule: 'I' }]);
+  expect(listed.filter(({ ours, schedule }) => ours !== schedule)).toEqual([
+    { name: 'difenoxin', ours: 'II', schedule: 'I' },
+  ]);
+});
+
+test('among the medications of Synthea’s export, exactly the controlled ones are taken for controlled', () => {
+  const titles = distinct(
+    read<{ DESCRIPTION: string }>('csv/synthea/medications.csv').map(({ DESCRIPTION }) => DESCRIPTION),
+  );
+  const controlled = titles.filter((drug_name) => identify({ drug_name }).schedule);
+  expect(titles.length).toBe(32);
+  expect(controlled).toEqual([expect.stringContaining('HYDROcodone'), expect.stringContaining('Percocet')]);
 });
