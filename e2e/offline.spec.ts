@@ -28,11 +28,18 @@ async function bookNewPatient(
   return id;
 }
 
-const fetchedAhead = (page: Page, patient_id: string) =>
-  page.waitForResponse(
-    async (response) =>
-      response.url().endsWith('/offline/charts') && (await response.text()).includes(patient_id),
-  );
+/** Waits until the app has fetched these charts ahead, and has stopped loading its screens' code. */
+async function readyForOffline(page: Page, ...patient_ids: string[]): Promise<void> {
+  let asked = '';
+  let lastTraffic = Date.now();
+  page.on('requestfinished', (request) => {
+    lastTraffic = Date.now();
+    if (request.url().endsWith('/offline/charts')) asked += request.postData();
+  });
+  await expect
+    .poll(() => patient_ids.every((id) => asked.includes(id)) && Date.now() - lastTraffic > 2_000)
+    .toBe(true);
+}
 
 const bodiesOn = async (api: Api, id: string): Promise<string[]> =>
   (await api(listMessages, { params: { id }, query: {} })).items.map(({ body }) => body);
@@ -48,8 +55,7 @@ test('acceptance check 11: in airplane mode the schedule stays under the banner,
   const patient_id = await bookNewPatient(api, demo.accounts.provider.id, 'Airplane', 0);
   const b = await openAs('staff', thread.path);
   const a = await openAs('provider');
-  await fetchedAhead(a, patient_id);
-  await a.waitForLoadState('networkidle');
+  await readyForOffline(a, patient_id);
   await a.context().setOffline(true);
 
   await expect(screen(a)).toContainText(BANNER);
@@ -95,8 +101,7 @@ test('a chart fetched ahead is no view, and reading it offline is audited on rec
       ({ entity }) => entity === 'patient',
     );
   const page = await openAs('provider');
-  await Promise.all([fetchedAhead(page, patient_id), fetchedAhead(page, tomorrows)]);
-  await page.waitForLoadState('networkidle');
+  await readyForOffline(page, patient_id, tomorrows);
   expect(await views()).toEqual([]);
 
   await page.context().setOffline(true);

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { test, type Locator, type Page, type WebSocketRoute } from '@playwright/test';
 import { createThread, sendMessage } from '../../src/interfaces/contract/messages';
 import type { Message } from '../../src/models/messages/message';
@@ -39,7 +40,7 @@ export async function send(page: Page, text: string): Promise<void> {
 export interface SocketLine {
   /** Sees each frame on its way, and loses it by returning false. */
   passes: (frame: string, direction: 'up' | 'down') => boolean;
-  /** While false, new sockets fail. */
+  /** While false, new sockets get no answer. */
   open: boolean;
   /** Puts this token into the next handshake. */
   nextToken?: string;
@@ -56,8 +57,8 @@ export async function tapSocket(page: Page): Promise<SocketLine> {
     handshakes: 0,
     cut: async () => void (await Promise.all(ends.map((end) => end.close()))),
   };
-  await page.routeWebSocket(/socket\.io/, (app) => {
-    if (!line.open) return app.close();
+  await page.routeWebSocket(/socket\.io/, async (app) => {
+    while (!line.open) await sleep(50);
     const server = app.connectToServer();
     ends = [app, server];
     app.onMessage((frame) => {

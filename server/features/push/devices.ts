@@ -5,6 +5,7 @@ import type { Tx, UserTx } from '../../db/database';
 import { NOW } from '../../db/values';
 import { isPushConfigured } from '../../gateways/push/senders';
 import type { Platform } from '../../platform';
+import { announce } from '../../realtime/announce';
 import { audit } from '../audit/record';
 
 const MAX_DEVICES = 20;
@@ -32,6 +33,7 @@ async function saveDevice(
 
   const fault = isPushConfigured(settings, device.platform) ? null : ('not_configured' as const);
   const current = { ...device, user_id, session_id, fault, registered_at: NOW };
+  const couldBeAlerted = (await ownDevices(tx)).some((each) => each.fault === null);
   const saved = await tx.db
     .insertInto('push_device')
     .values({ ...current, id, practice_id })
@@ -53,6 +55,8 @@ async function saveDevice(
       action: 'register',
       detail: { platform: device.platform },
     }),
+    // Senders' screens show who can be alerted. A phone that only repeats its token changes nothing there.
+    !couldBeAlerted && !fault && announce(tx, 'messages'),
   ]);
   return saved;
 }
@@ -78,6 +82,7 @@ export async function forgetDevice(tx: UserTx, id: string): Promise<void> {
     .returning('id')
     .executeTakeFirst();
   await audit(tx, { entity: 'push_device', entity_id: found(removed, 'Device').id, action: 'delete' });
+  await announce(tx, 'messages');
 }
 
 /** Stops notifications to a person's devices, or to one sign-in's. */

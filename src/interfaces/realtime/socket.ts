@@ -6,7 +6,7 @@ import { accessToken, renewToken } from '../api/tokenSource';
 import type { ClientEvents, Refusal, ServerEvents } from '../contract/events';
 import type { Unsubscribe } from '../device/capabilities';
 
-const ACKNOWLEDGE_WITHIN_MS = 10_000;
+const ANSWER_WITHIN_MS = 10_000;
 const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 15_000;
 
@@ -25,6 +25,7 @@ export function connectSocket(listeners: ServerEvents, onConnect: () => void): U
     auth: (send) => send({ token: (token = accessToken()) }),
     autoConnect: false,
     forceNew: true,
+    timeout: ANSWER_WITHIN_MS,
     reconnectionDelay: FIRST_RETRY_MS,
     reconnectionDelayMax: LONGEST_RETRY_MS,
   });
@@ -76,7 +77,7 @@ export function connectSocket(listeners: ServerEvents, onConnect: () => void): U
 export async function sendOverSocket(message: Parameters<ClientEvents['message:send']>[0]): Promise<Message> {
   if (!current || !online.get()) throw needsConnection();
   const reply = await current
-    .timeout(ACKNOWLEDGE_WITHIN_MS)
+    .timeout(ANSWER_WITHIN_MS)
     .emitWithAck('message:send', message)
     .catch(() => {
       markUnreachable();

@@ -1,0 +1,74 @@
+import { listDevices } from '../src/interfaces/contract/push';
+import { test } from './native/phone';
+import { button, PIN, setPin, signInAsProvider, title } from './native/steps';
+import { expect } from './support/fixtures';
+import { bubbles, composer, startThread, threadRow } from './support/messages';
+import { capture, expectAccessible, openTab, screen } from './support/screens';
+
+test.use({ platform: 'ios', firebase: true });
+
+test('case 27: the sender is told that no alert went only while the phone has notifications off', async ({
+  phone,
+  openAs,
+  apiAs,
+  demo,
+}) => {
+  const { page } = phone;
+  const devices = async () => (await (await apiAs('provider'))(listDevices)).items;
+  const thread = await startThread(await apiAs('staff'), [demo.accounts.provider.id]);
+  const receipt = screen(await openAs('staff', thread.path)).getByRole('log');
+  await signInAsProvider(phone);
+  await openTab(page, 'Messages');
+  await thread.say('Before any permission');
+  await expect(threadRow(page, thread.subject)).toContainText('1 unread');
+  await expect(receipt).toContainText('No alert went to Hannah Lee');
+  await capture(page, 'push-offer');
+
+  await button(phone, 'Turn on notifications').click();
+  await expect.poll(devices).toMatchObject([{ platform: 'ios', fault: null }]);
+  await thread.say('With notifications on');
+  await expect(receipt).toContainText(/With notifications on.*Unread$/);
+
+  await button(phone, 'Settings').click();
+  const setting = page.getByRole('switch', { name: 'Notify me on this phone' });
+  await expect(setting).toBeChecked();
+  await expectAccessible(page);
+  await setting.scrollIntoViewIfNeeded();
+  await capture(page, 'push-setting');
+  await setting.click();
+  await expect.poll(devices).toEqual([]);
+  await thread.say('With notifications off');
+  await expect(receipt).toContainText(/With notifications off.*No alert went to Hannah Lee/);
+});
+
+test('a notification tapped while locked opens its thread after unlocking, and nothing is read before', async ({
+  phone,
+  openAs,
+  apiAs,
+  demo,
+}) => {
+  const { page, bridge, hardware } = phone;
+  const thread = await startThread(await apiAs('staff'), [demo.accounts.provider.id]);
+  const receipt = screen(await openAs('staff', thread.path)).getByRole('log');
+  await signInAsProvider(phone);
+  await button(phone, 'Settings').click();
+  await setPin(phone);
+  hardware.finger = 'biometryNotEnrolled';
+  await phone.leaveFor(6);
+  await expect(title(phone)).toHaveText('Locked');
+
+  await thread.say('Call the lab');
+  const notification = { data: { kind: 'message', target_id: thread.id } };
+  await bridge.emit('PushNotifications', 'pushNotificationActionPerformed', {
+    actionId: 'tap',
+    notification,
+  });
+  await expect(receipt).toContainText('Unread');
+  await expect(title(phone)).toHaveText('Locked');
+  await expect(page.locator('body')).not.toContainText('Call the lab');
+
+  await page.getByLabel('Enter your PIN').fill(PIN);
+  await expect(bubbles(page)).toHaveText(['Call the lab']);
+  await expect(composer(page)).toBeVisible();
+  await expect(receipt.locator('.note-read')).toBeVisible();
+});
