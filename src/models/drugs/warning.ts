@@ -1,11 +1,11 @@
 import * as z from 'zod';
 
 /** Worst first. `unchecked` names a check that could not be made: silence never means safe. */
-export const severity = z.enum(['serious', 'caution', 'unchecked', 'info']);
+const severity = z.enum(['serious', 'caution', 'unchecked', 'info']);
 export type Severity = z.infer<typeof severity>;
 
 /** Within one severity, warnings are shown in this order. */
-export const warningKind = z.enum([
+const warningKind = z.enum([
   'allergy',
   'opioid_benzodiazepine',
   'morphine_equivalents',
@@ -17,7 +17,6 @@ export const warningKind = z.enum([
   'abbreviation',
   'drug',
 ]);
-export type WarningKind = z.infer<typeof warningKind>;
 
 export const warning = z.object({
   /** The same finding has the same key each time, so a recorded reason can name what it answers. */

@@ -44,7 +44,7 @@ export const supplyGap = z.object({
 });
 export type SupplyGap = z.infer<typeof supplyGap>;
 
-export const listedGap = supplyGap.extend({ patient: patientIdentity });
+const listedGap = supplyGap.extend({ patient: patientIdentity });
 export type ListedGap = z.infer<typeof listedGap>;
 
 export const gapPage = z.object({

@@ -45,7 +45,6 @@ export const requestFields = z.object({
   note: optionalText('Note', 500),
   one_off: z.boolean().optional(),
 });
-export type RequestFields = z.output<typeof requestFields>;
 
 export const requestInput = requestFields.extend({
   id: id.optional(),
