@@ -37,7 +37,10 @@ export default defineConfig({
     chunkSizeWarningLimit: 800,
     rolldownOptions: {
       // Ionic has no per-component imports for React; this drops the components that nothing uses.
-      treeshake: { moduleSideEffects: [{ test: /@ionic[\\/]core[\\/]components[\\/]/, sideEffects: false }] },
+      treeshake: {
+        manualPureFunctions: ['createReactComponent', 'createForwardRef'],
+        moduleSideEffects: [{ test: /@ionic[\\/]core[\\/]components[\\/]/, sideEffects: false }],
+      },
     },
   },
   // `npx vite` beside a running demo reloads screens as they are edited.

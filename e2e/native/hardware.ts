@@ -6,13 +6,19 @@ import { SqlitePlugin } from './sqlitePlugin';
 type Emit = (plugin: string, event: string, data?: object) => void;
 
 /** How the next biometric prompt ends: a pass, or one of the plugin's error codes. */
-type Finger = 'recognised' | 'authenticationFailed' | 'userCancel' | 'biometryLockout' | 'biometryNotEnrolled';
+type Finger =
+  'recognised' | 'authenticationFailed' | 'userCancel' | 'biometryLockout' | 'biometryNotEnrolled';
 
 const THIS_DEVICE_ONLY = 1;
 const STRONG_BIOMETRY = 1;
 const FACE_ID = 2;
 const FINGERPRINT = 3;
 const done = (): void => undefined;
+
+/** Ionic itself asks Android's keyboard for something that only iOS has, and expects this answer. */
+function unimplemented(): never {
+  throw new Rejection('not implemented', 'UNIMPLEMENTED');
+}
 
 /** The state of one phone, and the native half of each plugin over it. */
 export class Hardware {
@@ -57,9 +63,10 @@ export class Hardware {
         },
       },
       Network: { getStatus: () => this.networkStatus() },
-      // Both of these are declared on either platform, and refuse as unimplemented on the other one.
       App: ios ? {} : { minimizeApp: done },
-      Keyboard: ios ? { setAccessoryBarVisible: done } : {},
+      Keyboard: ios
+        ? { setAccessoryBarVisible: done, getResizeMode: () => ({ mode: 'native' }) }
+        : { getResizeMode: unimplemented },
       Haptics: { impact: done, notification: done },
       PrivacyScreen: { enable: done },
       SystemBars: { setStyle: done },
@@ -79,7 +86,8 @@ export class Hardware {
         this.keychain.set(prefixedKey, data);
       },
       internalRemoveItem: ({ prefixedKey }: Item) => ({ success: this.keychain.delete(prefixedKey) }),
-      internalClearItemsWithPrefix: ({ prefix }: Item) => keysUnder(prefix).forEach((key) => this.keychain.delete(key)),
+      internalClearItemsWithPrefix: ({ prefix }: Item) =>
+        keysUnder(prefix).forEach((key) => this.keychain.delete(key)),
       internalGetPrefixedKeys: ({ prefix }: Item) => ({ keys: keysUnder(prefix) }),
     };
   }
@@ -92,7 +100,10 @@ export class Hardware {
         const code = isAvailable ? '' : this.finger;
         return { isAvailable, strongBiometryIsAvailable: isAvailable, biometryType, code, strongCode: code };
       },
-      internalAuthenticate: (options: { allowDeviceCredential?: boolean; androidBiometryStrength?: number }) => {
+      internalAuthenticate: (options: {
+        allowDeviceCredential?: boolean;
+        androidBiometryStrength?: number;
+      }) => {
         if (options.allowDeviceCredential || options.androidBiometryStrength !== STRONG_BIOMETRY)
           throw new Error('The prompt would accept less than a strong biometric');
         if (this.finger !== 'recognised') throw new Rejection('Not authenticated', this.finger);

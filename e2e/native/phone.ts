@@ -28,7 +28,10 @@ export interface Phone {
 }
 
 function installedPlugins(platform: Platform, firebase: boolean) {
-  const packages = new Set([...(config[platform]?.includePlugins ?? []), ...(firebase ? FIREBASE_PLUGINS : [])]);
+  const packages = new Set([
+    ...(config[platform]?.includePlugins ?? []),
+    ...(firebase ? FIREBASE_PLUGINS : []),
+  ]);
   return [...[...packages].map((name) => headerOf(name, platform)), header('SystemBars', ['setStyle'])];
 }
 
@@ -38,7 +41,9 @@ export const test = base.extend<{ platform: Platform; firebase: boolean; phone: 
   firebase: [false, { option: true }],
 
   phone: async ({ demo, platform, firebase, launchOptions }, provide) => {
-    const { private: key, cert } = await generate([{ name: 'commonName', value: 'localhost' }], { keyType: 'ec' });
+    const { private: key, cert } = await generate([{ name: 'commonName', value: 'localhost' }], {
+      keyType: 'ec',
+    });
     const radio = await startRadio(demo.url, { key, cert });
     const files = await preview({
       configFile: false,
@@ -51,15 +56,19 @@ export const test = base.extend<{ platform: Platform; firebase: boolean; phone: 
       args: [`--host-resolver-rules=MAP localhost:443 127.0.0.1:${filesPort}`],
     });
     const { userAgent } = devices[platform === 'ios' ? 'iPhone 15' : 'Pixel 7'];
-    const page = await browser.newPage({ userAgent, ignoreHTTPSErrors: true });
+    const page = await (await browser.newContext({ userAgent, ignoreHTTPSErrors: true })).newPage();
     const crashes: Error[] = [];
     page.on('pageerror', (error) => crashes.push(error));
 
     const hardware = new Hardware(platform, await initSqlJs(), (...event) => void bridge.emit(...event));
-    const bridge: Bridge = new Bridge(installedPlugins(platform, firebase), hardware.plugins(), async (result) => {
-      // The page that asked may have gone by now, as it can on a phone.
-      await Promise.allSettled([page.evaluate(`Capacitor.fromNative(${JSON.stringify(result)})`)]);
-    });
+    const bridge: Bridge = new Bridge(
+      installedPlugins(platform, firebase),
+      hardware.plugins(),
+      async (result) => {
+        // The page that asked may have gone by now, as it can on a phone.
+        await Promise.allSettled([page.evaluate(`Capacitor.fromNative(${JSON.stringify(result)})`)]);
+      },
+    );
     await page.exposeFunction('toNative', (call: Call) => bridge.receive(call));
     await page.addInitScript(bridgeScript(platform, bridge.headers));
     page.on('request', (request) => {

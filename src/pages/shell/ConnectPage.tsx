@@ -30,7 +30,7 @@ export function ConnectPage(): ReactNode {
       }
     >
       <Form form={form}>
-        <Section padded note="Your practice runs its own server. Patient data stays between it and this app.">
+        <Section padded note="Each practice runs its own server. You need to enter this only once.">
           <TextField
             form={form}
             name="address"

@@ -1,4 +1,4 @@
-import { IonRouterOutlet, IonTabBar, IonTabButton, IonTabs } from '@ionic/react';
+import { IonRouterOutlet, IonTabBar, IonTabButton, IonTabs, isPlatform } from '@ionic/react';
 import { useMemo, type MouseEvent, type ReactNode } from 'react';
 import { matchPath, Navigate, Route, useLocation } from 'react-router-dom';
 import { classes } from '../../components/kit/classes';
@@ -60,16 +60,13 @@ export function HomeTabs(): ReactNode {
   const fallback = root !== pathname && tabs.some((tab) => tab.root === root) ? root : HOME;
 
   return (
-    <div
-      className={classes('home', wide && 'home-wide', pathname !== root && 'home-deep')}
-      onClickCapture={guardTabReset}
-    >
+    <div className={classes('home', wide && 'home-wide')} onClickCapture={guardTabReset}>
       {!known && pathname !== HOME && <Navigate to={fallback} replace />}
       <IonTabs>
         {wide && <ListPanes />}
         <IonRouterOutlet
           animated={!wide && !calm.matches}
-          {...(unsaved || wide ? { swipeGesture: false } : {})}
+          swipeGesture={isPlatform('ios') && !unsaved && !wide}
         >
           {routes}
         </IonRouterOutlet>

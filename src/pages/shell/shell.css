@@ -133,8 +133,17 @@ ion-tab-button:active .tab-mark {
   }
 }
 
+/* The edge swipe is Ionic's there, not the browser's. */
+:root.ios,
+.ios body {
+  overscroll-behavior-x: none;
+}
+
 .keyboard-open {
   --safe-bottom: 0px;
+}
+.keyboard-open .home:not(.home-wide) ion-tab-bar {
+  display: none;
 }
 
 .toasts {

@@ -1,0 +1,214 @@
+import { devices, type Locator, type Page } from '@playwright/test';
+import { DESKTOP, expect, test } from './support/fixtures';
+import { capture, expectAccessible, openTab, screen } from './support/screens';
+
+const FIRST_LOAD_BUDGET_BYTES = 250_000;
+
+const heading = (page: Page): Locator => screen(page).getByRole('heading', { level: 1 });
+const button = (page: Page, name: string): Locator => page.getByRole('button', { name, exact: true });
+const patientRows = (page: Page): Locator => page.locator('a[href^="/patients/patient/"]:visible');
+
+type Point = { x: number; y: number };
+
+async function swipe(page: Page, from: Point, to: Point): Promise<void> {
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [from] });
+  for (let part = 0.05; part < 1; part += 0.05) {
+    const point = { x: from.x + (to.x - from.x) * part, y: from.y + (to.y - from.y) * part };
+    await devtools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+  }
+  await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+test('each role has its tabs, and an address outside them leads home', async ({ openAs }) => {
+  const provider = await openAs('provider');
+  const tabs = (page: Page) => page.locator('ion-tab-button:visible .tab-label');
+  await expect(tabs(provider)).toHaveText(['Schedule', 'Patients', 'Messages', 'Approvals']);
+
+  const staff = await openAs('staff', '/approvals');
+  await expect(tabs(staff)).toHaveText(['Schedule', 'Patients', 'Messages']);
+  await expect(staff).toHaveURL('/schedule');
+  await staff.goto('/settings/users');
+  await expect(staff).toHaveURL('/settings');
+});
+
+test('each tab keeps its place, and Settings returns to where it was opened', async ({ openAs }) => {
+  const page = await openAs('provider', '/patients');
+  await patientRows(page).first().click();
+  await expect(heading(page)).toHaveText('Chart');
+  const chart = page.url();
+
+  await openTab(page, 'Schedule');
+  await button(page, 'Settings').click();
+  await expect(heading(page)).toHaveText('Settings');
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL('/schedule');
+  await openTab(page, 'Patients');
+  await expect(page).toHaveURL(chart);
+
+  await page.reload();
+  await button(page, 'Back').click();
+  await expect(heading(page)).toHaveText('Patients');
+});
+
+test('every way out of a form asks before typing is lost, and the next visit starts blank', async ({
+  openAs,
+}) => {
+  const page = await openAs('staff', '/patients');
+  await page.getByRole('link', { name: 'Add patient' }).click();
+  await page.getByLabel('First name').fill('Ana');
+
+  for (const leave of [
+    () => button(page, 'Back').click(),
+    () => page.goBack(),
+    () => openTab(page, 'Patients'),
+  ]) {
+    await leave();
+    await button(page, 'Keep editing').click();
+    await expect(page).toHaveURL('/patients/new-patient');
+    await expect(page.getByLabel('First name')).toHaveValue('Ana');
+  }
+
+  await page.goBack();
+  await button(page, 'Discard').click();
+  await page.getByRole('link', { name: 'Add patient' }).click();
+  await expect(page.getByLabel('First name')).toHaveValue('');
+});
+
+test('a failed save focuses a summary that leads to each field', async ({ openAs }) => {
+  const page = await openAs('staff', '/patients/new-patient');
+  await page.getByRole('button', { name: /^Save/ }).click();
+  await expect(page.locator('.error-summary')).toBeFocused();
+  await expectAccessible(page);
+  await page
+    .getByRole('alert')
+    .getByRole('button', { name: /last name/i })
+    .click();
+  await expect(page.getByLabel('Last name')).toBeFocused();
+  await expect(page.getByLabel('Last name')).toHaveAccessibleDescription(/last name/i);
+});
+
+test('a list that fails offers Retry, and one already loaded stays while offline', async ({ openAs }) => {
+  const page = await openAs('staff');
+  const failure = { status: 500, json: { code: 'internal', message: 'The server had a problem' } };
+  await page.route(/\/api\/patients(\?|$)/, (route) => route.fulfill(failure));
+  await openTab(page, 'Patients');
+  await expect(screen(page).getByRole('alert')).toContainText('The server had a problem');
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await expect(patientRows(page).first()).toBeVisible();
+
+  await page.context().setOffline(true);
+  await expect(screen(page).getByText(/^Offline, showing data from \d\d:\d\d$/)).toBeVisible();
+  await expect(patientRows(page).first()).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(page.getByText(/^Offline/)).toHaveCount(0);
+});
+
+const IPHONE = { userAgent: devices['iPhone 15'].userAgent, reducedMotion: 'no-preference' } as const;
+
+for (const [style, options] of [
+  ['Material', {}],
+  ['iOS', IPHONE],
+] as const) {
+  test(`pulling down refreshes the list (${style})`, async ({ openAs }) => {
+    const page = await openAs('staff', '/patients', options);
+    await expect(patientRows(page).first()).toBeVisible();
+    const refetch = page.waitForRequest(/\/api\/patients(\?|$)/);
+    await swipe(page, { x: 200, y: 250 }, { x: 200, y: 650 });
+    expect((await (await refetch).response())?.status()).toBe(200);
+  });
+}
+
+test('on iOS a swipe from the edge goes back, except from a form with typing in it', async ({ openAs }) => {
+  const page = await openAs('staff', '/patients', IPHONE);
+  const swipeBack = () => swipe(page, { x: 5, y: 400 }, { x: 380, y: 400 });
+  await page.getByRole('link', { name: 'Add patient' }).click();
+  await expect(page.locator('h1:visible')).toHaveText(['New patient']);
+  await page.getByLabel('First name').fill('Ana');
+  await swipeBack();
+  await page.getByLabel('Last name').click();
+  await expect(page).toHaveURL('/patients/new-patient');
+
+  await page.getByLabel('First name').fill('');
+  await swipeBack();
+  await expect(page.locator('h1:visible')).toHaveText(['Patients']);
+});
+
+test('a wide window keeps the list beside the chart, and works by keyboard', async ({ openAs }) => {
+  const page = await openAs('provider', '/patients', { ...DESKTOP, colorScheme: 'dark' });
+  for (const row of [patientRows(page).nth(0), patientRows(page).nth(1)]) {
+    await row.press('Enter');
+    await expect(page).toHaveURL((await row.getAttribute('href')) as string);
+    await expect(row).toHaveAttribute('aria-current', 'true');
+    await expect(page.locator('h1:visible')).toHaveText(['Patients', 'Chart']);
+  }
+  await expectAccessible(page);
+  await capture(page, 'shell-wide');
+  await page.getByRole('tab', { name: 'Schedule' }).press('Enter');
+  await expect(page).toHaveURL('/schedule');
+});
+
+test('each tab fits 320 px with text at 200%', async ({ openAs }) => {
+  const page = await openAs('provider', '/schedule', { viewport: { width: 320, height: 640 } });
+  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  for (const tab of ['Schedule', 'Patients', 'Messages', 'Approvals']) {
+    await openTab(page, tab);
+    await expect(heading(page)).toHaveText(tab);
+    await expectAccessible(page);
+    await capture(page, `shell-large-${tab}`);
+    expect(
+      await screen(page)
+        .locator('.page-body')
+        .evaluate((body) => body.scrollWidth),
+    ).toBe(320);
+  }
+});
+
+test('the first load is within its budget, and breaks no content security rule', async ({ openAs }) => {
+  const page = await openAs('provider');
+  await page.addInitScript(() =>
+    addEventListener('securitypolicyviolation', ({ blockedURI }) => reportError(blockedURI)),
+  );
+  await page.reload();
+  await expect(heading(page)).toHaveText('Schedule');
+
+  const html = await (await page.request.get('/')).text();
+  const scripts = html.match(/\/assets\/[\w.-]+\.js/g) ?? [];
+  const copies = await Promise.all(scripts.map((path) => page.request.get(path)));
+  const bytes = copies.reduce((sum, copy) => sum + Number(copy.headers()['content-length']), 0);
+  expect(copies.map((copy) => copy.headers()['content-encoding'])).toContain('gzip');
+  expect(bytes).toBeLessThan(FIRST_LOAD_BUDGET_BYTES);
+});
+
+test('the browser build installs, and caches only its own code', async ({ openAs }) => {
+  const page = await openAs('provider', '/patients', { serviceWorkers: 'allow' });
+  const devtools = await page.context().newCDPSession(page);
+  const manifest = await devtools.send('Page.getAppManifest');
+  expect(manifest.errors).toEqual([]);
+  expect(JSON.parse(manifest.data ?? '')).toMatchObject({ display: 'standalone', short_name: 'Practice' });
+
+  await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
+  await patientRows(page).first().click();
+  await expect(page.getByRole('tab', { name: /^Problems/ })).toBeVisible();
+  const stored = await page.evaluate(async () => {
+    const requests = await Promise.all(
+      (await caches.keys()).map(async (name) => (await caches.open(name)).keys()),
+    );
+    return {
+      paths: requests.flat().map(({ url }) => new URL(url).pathname),
+      elsewhere: [
+        ...(await indexedDB.databases()),
+        ...Object.keys(localStorage),
+        ...Object.keys(sessionStorage),
+      ],
+    };
+  });
+  expect(stored.paths).toContain('/index.html');
+  expect(stored.paths.filter((path) => !/\.(js|css|html|svg|png|webmanifest)$/.test(path))).toEqual([]);
+  expect(stored.elsewhere).toEqual([]);
+
+  await page.context().setOffline(true);
+  await page.reload();
+  await expect(page.getByText('Needs a connection')).toBeVisible();
+});
