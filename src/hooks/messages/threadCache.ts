@@ -12,7 +12,7 @@ import {
   type Timeline,
 } from '../../models/messages/timeline';
 import { queryClient, queryKeyOf } from '../core/queryClient';
-import { patch, refetch } from '../realtime/refetch';
+import { discard, patch, refetch } from '../realtime/refetch';
 import { drafts, outbox } from './stores';
 
 type ThreadPages = InfiniteData<ReplyOf<typeof api.listThreads>>;
@@ -82,8 +82,8 @@ export function applyDeletion(deletion: Deletion): void {
     ...thread,
     last_message: thread.last_message && erased(thread.last_message, deletion),
   }));
-  void queryClient.resetQueries(every(api.searchThreads));
-  void queryClient.resetQueries({
+  discard(every(api.searchThreads));
+  discard({
     queryKey: queryKeyOf(api.listMessages, { params: { id: thread_id }, query: {} }),
   });
 }
@@ -117,10 +117,14 @@ export function applyReadMarker(marker: ReadMarker): void {
 
 /** Drops copies that missed a deletion while the device was away. One on screen catches up by itself. */
 export function dropErasedCopies(threads: Thread[]): void {
-  for (const { id, deleted_seq } of threads) {
+  for (const thread of threads) {
+    const { id, deleted_seq } = thread;
+    queryClient.setQueryData<Thread>(one(api.getThread, id).queryKey, (held) =>
+      held && held.seq < thread.seq ? thread : undefined,
+    );
     const queryKey = timelineKey(id);
     const cursor = queryClient.getQueryData<Timeline>(queryKey)?.cursor ?? Infinity;
-    if (cursor < deleted_seq) void queryClient.resetQueries({ queryKey, type: 'inactive' });
+    if (cursor < deleted_seq) discard({ queryKey, type: 'inactive' });
   }
 }
 
@@ -132,7 +136,7 @@ export function forgetThread(id: string): void {
     pages: data.pages.map((page) => ({ ...page, items: page.items.filter((thread) => thread.id !== id) })),
   }));
   for (const filters of [one(api.getThread, id), one(api.listMessages, id), every(api.searchThreads)]) {
-    void queryClient.resetQueries(filters);
+    discard(filters);
   }
   setEntry(drafts, id);
   for (const unsent of Object.values(outbox.get())) if (unsent.thread_id === id) setEntry(outbox, unsent.id);

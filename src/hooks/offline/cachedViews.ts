@@ -3,7 +3,7 @@ import { call } from '../../interfaces/api/client';
 import { online } from '../../interfaces/api/connection';
 import { getChart } from '../../interfaces/contract/chart';
 import type { Endpoint, ReplyOf } from '../../interfaces/contract/endpoint';
-import { getThread } from '../../interfaces/contract/messages';
+import { getThread, listMessages } from '../../interfaces/contract/messages';
 import { reportCachedViews } from '../../interfaces/contract/offline';
 import { reviewPrescription, trackPrescription } from '../../interfaces/contract/prescriptions';
 import type { Unsubscribe } from '../../interfaces/device/capabilities';
@@ -61,8 +61,13 @@ export function watchCachedViews(): Unsubscribe {
 
   return queryClient.getQueryCache().subscribe((event) => {
     const query = event.query as Query;
-    if (!AUDITED.has(query.queryKey[1])) return;
+    const path = query.queryKey[1];
+    // A thread's view is audited when its messages are read, while its patient is known from the thread.
+    if (!AUDITED.has(path) && path !== listMessages.path) return;
     const shown = query.isActive();
+    // Left waiting, the fetch would run on reconnection and put a view on record that nobody made.
+    if (!shown && query.state.fetchStatus === 'paused') void query.cancel({ revert: true });
+
     const fetched = event.type === 'updated' && event.action.type === 'success' && !event.action.manual;
     const showing = fetched ? 'on record' : (showings.get(query) ?? (shown ? viewOf(query) : undefined));
 

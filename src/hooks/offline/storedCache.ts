@@ -10,6 +10,7 @@ import { CACHE_LIFETIME_MS } from '../../models/offline/fetchAhead';
 import { reportCrash } from '../core/deviceActions';
 import { queryClient } from '../core/queryClient';
 import { inForeground } from '../core/usePageVisible';
+import { discard } from '../realtime/refetch';
 
 const STORED_TOPICS = new Set<unknown>(['schedule', 'patients', 'messages']);
 const STORED_MESSAGES = 200;
@@ -25,7 +26,7 @@ function shortened(data: object): object {
 
 /** An app that stays open must not show what a restart would no longer load. */
 function expire(): void {
-  void queryClient.resetQueries({
+  discard({
     predicate: (query) => isForOffline(query) && Date.now() - query.state.dataUpdatedAt > CACHE_LIFETIME_MS,
   });
 }

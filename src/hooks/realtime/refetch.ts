@@ -27,3 +27,12 @@ export function patch<Data>(filters: QueryFilters, change: (data: Data) => Data)
   queryClient.setQueriesData<Data>(filters, (data) => data && change(data));
   refetch({ ...filters, fetchStatus: 'fetching' });
 }
+
+/** Empties queries, and fetches those on screen again. A reset would bring back their initial data. */
+export function discard(filters: QueryFilters): void {
+  for (const query of queryClient.getQueryCache().findAll(filters)) {
+    query.reset();
+    query.setState({ data: undefined, dataUpdatedAt: 0, status: 'pending' });
+    refetch({ queryKey: query.queryKey, exact: true });
+  }
+}
