@@ -32,6 +32,8 @@ test('password, then code, then the address that was asked for', async ({ page, 
   await page.getByRole('button', { name: 'Verify' }).click();
   await expect(page.getByRole('tab', { name: /^Patients/ })).toBeVisible();
   await expect(page).toHaveURL('/patients');
+  const readable = await page.evaluate(() => [document.cookie, localStorage.length, sessionStorage.length]);
+  expect(readable, 'nothing of the sign-in is stored where a script can read it').toEqual(['', 0, 0]);
 });
 
 test('case 24: a lock-out says when it ends, and a reset link ends it', async ({ page, demo, apiAs }) => {

@@ -36,7 +36,7 @@ export function useGateAddress(status: SessionState['status']): GateAddress {
       if (location.pathname === SIGN_IN) history.replaceState(null, '', wanted.current);
       wanted.current = '/';
     }
-    // eslint-disable-next-line react-hooks/set-state-in-effect -- The router may mount only after the change above.
+    // The router may mount only after the change above.
     setAtSignIn(location.pathname === SIGN_IN);
   }, [status, link]);
 

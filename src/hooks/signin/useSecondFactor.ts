@@ -89,7 +89,7 @@ export function useSecondFactor({
         device.haptics.play('error');
         const left = await countFailure();
         setErrors({
-          assertion: `Not recognised. ${left === 1 ? '1 try' : `${left} tries`} left for this sign-in.`,
+          assertion: `Not recognized. ${left === 1 ? '1 try' : `${left} tries`} left for this sign-in.`,
         });
       }
     } catch (error) {

@@ -6,6 +6,7 @@ import { credentials, forgottenPassword, opaqueToken, signInCode } from '../../m
 import { endpoint } from './endpoint';
 
 const topic = 'signin';
+const open = { method: 'POST', topic, access: 'public' } as const;
 const LOCKED_OUT = 'Too many attempts; the message says when to try again';
 
 /** A browser sends no token: its cookie carries one. */
@@ -21,22 +22,18 @@ export const getServerStatus = endpoint({
 });
 
 export const login = endpoint({
-  method: 'POST',
+  ...open,
   path: '/auth/login',
-  topic,
   summary: 'Check an e-mail address and password, and get a challenge for the one-time code',
-  access: 'public',
   body: credentials,
   reply: z.object({ challenge: z.string() }),
   errors: { 401: 'Wrong e-mail or password', 423: 'The account is disabled', 429: LOCKED_OUT },
 });
 
 export const answerChallenge = endpoint({
-  method: 'POST',
+  ...open,
   path: '/auth/otp',
-  topic,
   summary: 'Answer a challenge with a one-time code or a recovery code, and sign in',
-  access: 'public',
   body: z.object({ challenge: opaqueToken, code: signInCode, client: clientKind.default('api') }),
   reply: signedIn,
   errors: {
@@ -47,40 +44,32 @@ export const answerChallenge = endpoint({
 });
 
 export const requestPasswordReset = endpoint({
-  method: 'POST',
+  ...open,
   path: '/auth/forgot-password',
-  topic,
   summary: 'E-mail a reset link. The answer is the same whether or not the address has an account',
-  access: 'public',
   body: forgottenPassword,
 });
 
 export const refresh = endpoint({
-  method: 'POST',
+  ...open,
   path: '/auth/refresh',
-  topic,
   summary: 'Exchange a refresh token for a new pair; reusing an old one ends the sign-in',
-  access: 'public',
   body: presented,
   reply: signedIn,
   errors: { 401: 'The sign-in has ended or is locked', 423: 'The account is disabled' },
 });
 
 export const logout = endpoint({
-  method: 'POST',
+  ...open,
   path: '/auth/logout',
-  topic,
   summary: 'End the sign-in of a refresh token, a cookie or else the access token',
-  access: 'public',
   body: presented,
 });
 
 export const resume = endpoint({
-  method: 'POST',
+  ...open,
   path: '/auth/resume',
-  topic,
   summary: "Pick up a browser's sign-in from its cookie",
-  access: 'public',
   reply: z.discriminatedUnion('status', [
     z.object({ status: z.literal('signed_out') }),
     z.object({ status: z.literal('locked'), who: lockedAccount }),
@@ -109,29 +98,23 @@ export const postponeLock = endpoint({
 });
 
 export const lock = endpoint({
-  method: 'POST',
+  ...open,
   path: '/auth/lock',
-  topic,
   summary: "Lock the sign-in of a browser's cookie",
-  access: 'public',
 });
 
 export const getUnlockChallenge = endpoint({
-  method: 'POST',
+  ...open,
   path: '/auth/unlock-challenge',
-  topic,
   summary: 'Get the text that a biometric key signs to unlock a browser',
-  access: 'public',
   reply: biometricChallenge,
   errors: { 401: 'The sign-in has ended' },
 });
 
 export const unlock = endpoint({
-  method: 'POST',
+  ...open,
   path: '/auth/unlock',
-  topic,
   summary: 'Unlock a browser with its PIN, the password or a biometric key',
-  access: 'public',
   body: unlocking,
   reply: signedIn,
   errors: { 401: 'The sign-in has ended, as it does after five wrong tries', 423: 'The account is disabled' },

@@ -22,7 +22,7 @@ export function BiometricSheet({ name, onClose }: { name: string; onClose: () =>
   return (
     <FormSheet title={`Turn on ${name}`} form={form} action="Turn on" onClose={onClose}>
       <p>
-        Anyone whom this device recognises could then stand in for your password. Turn it on only where that
+        Anyone whom this device recognizes could then stand in for your password. Turn it on only where that
         is you alone.
       </p>
       <PasswordField form={form} name="password" email={me.email} autoFocus />
