@@ -9,7 +9,6 @@ import { SYSTEM } from '../../db/actor';
 import { insertSigned } from '../../demo/seed/signedHistory';
 import { eventsAbout, factorsOf, ZOLPIDEM } from '../../testing/accounts';
 import { callerFor } from '../../testing/caller';
-import { tableNames } from '../../testing/contents';
 import { addTestPatient } from '../../testing/patients';
 import { startTestServer, type Person } from '../../testing/server';
 
@@ -25,7 +24,9 @@ async function erase(admin: Person, person: Person): Promise<void> {
 function tablesHolding(text: string): Promise<string[]> {
   return server.platform.database.withActor(SYSTEM, async (tx) => {
     const holders: string[] = [];
-    for (const table of await tableNames(tx)) {
+    const tables = await sql<{ table: string }>`
+      select tablename as table from pg_tables where schemaname = 'public' order by 1`.execute(tx.db);
+    for (const { table } of tables.rows) {
       const { rows } =
         await sql`select from ${sql.table(table)} t where strpos(t::text, ${text}) > 0 limit 1`.execute(
           tx.db,

@@ -6,7 +6,7 @@ import { MAX_USERS } from '../../../src/models/accounts/userInput';
 import { found } from '../../../src/models/common/errors';
 import type { Tx } from '../../db/database';
 
-export const PRACTICE_COLUMNS = [
+const PRACTICE_COLUMNS = [
   'id',
   'name',
   'timezone',

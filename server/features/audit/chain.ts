@@ -6,7 +6,7 @@ import type { AuditEvent } from '../../../src/models/audit/auditEvent';
 export const SEAL_PURPOSE = 'audit-seal';
 
 const HASH_BYTES = 16;
-export const DIGEST_BYTES = HASH_BYTES + 8;
+const DIGEST_BYTES = HASH_BYTES + 8;
 
 export interface Seal {
   practice_id: string;

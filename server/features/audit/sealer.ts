@@ -19,7 +19,7 @@ const BATCH = 2000;
 
 export type Sealing = Pick<Platform, 'database' | 'keys' | 'settings'>;
 
-export async function latestHeads(tx: Tx<SystemActor>, practice_ids: string[]): Promise<ChainHead[]> {
+async function latestHeads(tx: Tx<SystemActor>, practice_ids: string[]): Promise<ChainHead[]> {
   const { rows } = await sql<ChainHead>`
     select latest.* from unnest(${practice_ids}::uuid[]) practice(id), lateral (
       select practice_id, seq, mac from audit_seal where practice_id = practice.id order by seq desc limit 1

@@ -2,6 +2,7 @@ import { parse } from 'csv-parse/sync';
 import { sql } from 'kysely';
 import { afterAll, describe, expect, test } from 'vitest';
 import * as api from '../../../src/interfaces/contract/audit';
+import { mergePatients } from '../../../src/interfaces/contract/patients';
 import { login } from '../../../src/interfaces/contract/signin';
 import { changeUser } from '../../../src/interfaces/contract/users';
 import type { AuditEntry, AuditFilter } from '../../../src/models/audit/auditEvent';
@@ -53,6 +54,17 @@ test('it answers who opened a chart, and records that the question was asked', a
     { entity: 'audit_trail', action: 'view' },
   ]);
   expect(await search(await server.newPractice(), { patient_id: ana.id })).toEqual([]);
+});
+
+test('a patient’s events include those of a chart merged into theirs', async () => {
+  const practice = await server.newPractice();
+  const { admin, staff, provider } = practice;
+  const [kept, duplicate] = [await addTestPatient(staff), await addTestPatient(staff)];
+  await openChart(provider, duplicate);
+  await admin.call(mergePatients, { params: { id: kept.id }, body: { duplicate_id: duplicate.id } });
+  expect(await search(practice, { patient_id: kept.id, actor_id: provider.id })).toMatchObject([
+    { patient_id: duplicate.id },
+  ]);
 });
 
 test('dates are the practice’s, on the 25-hour day too', async () => {

@@ -1,4 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
+import { mergePatients } from '../../../src/interfaces/contract/patients';
 import * as api from '../../../src/interfaces/contract/pharmacies';
 import { eventsAbout } from '../../testing/accounts';
 import { addTestPatient } from '../../testing/patients';
@@ -83,4 +84,16 @@ test('a patient’s default is set, audited, hidden while it is retired, and cle
   expect([await usual(), await choose(id)]).toEqual([undefined, 400]);
   await staff.call(api.changePharmacy, { params: { id }, body: { active: true } });
   expect([await usual(), await choose(null), await usual()]).toEqual([id, 200, undefined]);
+});
+
+test('a chart inherits the default of a duplicate merged into it', async () => {
+  const { admin, staff } = await server.newPractice();
+  const [kept, duplicate] = [await addTestPatient(staff), await addTestPatient(staff)];
+  const pharmacy = await staff.call(api.addPharmacy, { body: TYPED });
+  await staff.call(api.setPatientPharmacy, {
+    params: { id: duplicate.id },
+    body: { pharmacy_id: pharmacy.id },
+  });
+  await admin.call(mergePatients, { params: { id: kept.id }, body: { duplicate_id: duplicate.id } });
+  expect(await staff.call(api.getPatientPharmacy, { params: { id: kept.id } })).toEqual({ pharmacy });
 });

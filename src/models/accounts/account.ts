@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { instant } from '../common/fields';
 import { user, type Role, type User } from './user';
 
-export const accountStatus = z.enum(['invited', 'active', 'deactivated', 'erased']);
+const accountStatus = z.enum(['invited', 'active', 'deactivated', 'erased']);
 export type AccountStatus = z.infer<typeof accountStatus>;
 
 /** A user as administrators see them. */

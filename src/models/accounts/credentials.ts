@@ -6,7 +6,7 @@ import type { User } from './user';
 export const CREDENTIALS_INCOMPLETE = 'Prescribing credentials incomplete';
 export const MAX_REGISTRATIONS = 60;
 
-export const deaRegistration = z.object({
+const deaRegistration = z.object({
   id,
   user_id: id,
   dea_number: z.string(),
@@ -17,7 +17,7 @@ export const deaRegistration = z.object({
 });
 export type DeaRegistration = z.infer<typeof deaRegistration>;
 
-export const suspension = z.enum(['second_factor_reset', 'revoked']);
+const suspension = z.enum(['second_factor_reset', 'revoked']);
 export type Suspension = z.infer<typeof suspension>;
 
 export const credentials = z.object({

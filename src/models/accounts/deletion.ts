@@ -8,7 +8,7 @@ export const RETENTION_NOTICE =
   'Audit records, signed prescriptions and the identity of their signer are kept, as required by law. ' +
   'Chart entries and messages remain part of the practice’s records, under their author’s name.';
 
-export const deletionStatus = z.enum(['open', 'completed', 'refused']);
+const deletionStatus = z.enum(['open', 'completed', 'refused']);
 export type DeletionStatus = z.infer<typeof deletionStatus>;
 
 export const deletionRequest = z.object({

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { foldWords } from '../patients/names';
 
-export const npiFailure = z.enum(['not_found', 'deactivated', 'organization', 'unreachable']);
+const npiFailure = z.enum(['not_found', 'deactivated', 'organization', 'unreachable']);
 export type NpiFailure = z.infer<typeof npiFailure>;
 
 export const NPI_FAILURES: Record<NpiFailure, string> = {
@@ -11,7 +11,7 @@ export const NPI_FAILURES: Record<NpiFailure, string> = {
   unreachable: 'The NPI registry could not be reached. Try again in a moment.',
 };
 
-export const registeredProvider = z.object({
+const registeredProvider = z.object({
   outcome: z.literal('found'),
   npi: z.string(),
   name: z.string(),

@@ -29,7 +29,6 @@ export const US_TIME_ZONES: Readonly<Record<string, string>> = {
 export const practiceDetails = premises.extend({
   timezone: requiredText('Time zone', 64).refine(isTimeZone, 'Choose a time zone'),
 });
-export type PracticeDetails = z.output<typeof practiceDetails>;
 
 const secureLink = z.url({ protocol: /^https$/ });
 

@@ -48,4 +48,3 @@ export const userChange = profile.partial().extend({
 export type UserChange = z.output<typeof userChange>;
 
 export const registrationInput = z.object({ dea_number: deaNumber, state: usState, expires_on: plainDate });
-export type RegistrationInput = z.output<typeof registrationInput>;

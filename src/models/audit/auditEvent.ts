@@ -3,9 +3,9 @@ import { id, instant, plainDate } from '../common/fields';
 
 export const AUDIT_PAGE_SIZE = 50;
 
-export const outcome = z.enum(['success', 'failure']);
+const outcome = z.enum(['success', 'failure']);
 
-export const auditEvent = z.object({
+const auditEvent = z.object({
   id,
   practice_id: id,
   /** Null when the platform itself acted. */

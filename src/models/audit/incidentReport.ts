@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { id, instant, optionalText, plainDate } from '../common/fields';
 
-export const chainFault = z.object({
+const chainFault = z.object({
   kind: z.enum(['changed', 'removed', 'reordered', 'inserted', 'broken_seal', 'cut_off']),
   /** The seal at which it was found. */
   seq: z.number().nullable(),

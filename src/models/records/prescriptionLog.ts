@@ -36,7 +36,7 @@ export function describeLogStatus({ status, simulated }: Pick<LogEntry, 'status'
   return simulated ? `${LOG_STATUSES[status]} (simulated)` : LOG_STATUSES[status];
 }
 
-export const logSort = z.enum(['date', 'patient', 'drug']);
+const logSort = z.enum(['date', 'patient', 'drug']);
 export type LogSort = z.infer<typeof logSort>;
 
 export const logFilter = period.safeExtend({

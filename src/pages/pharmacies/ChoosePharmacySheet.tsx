@@ -1,16 +1,13 @@
-import { add, storefrontOutline } from 'ionicons/icons';
+import { add } from 'ionicons/icons';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/kit/Button';
 import { Chip } from '../../components/kit/Chip';
-import { QueryView } from '../../components/kit/QueryView';
-import { List } from '../../components/kit/Row';
 import { SearchBox } from '../../components/kit/SearchBox';
 import { Sheet } from '../../components/kit/Sheet';
-import { EmptyState } from '../../components/kit/States';
 import { PharmacyRow } from '../../components/pharmacies/PharmacyRow';
-import { usePharmacies } from '../../hooks/pharmacies/usePharmacies';
-import { matchesPharmacy, type Pharmacy } from '../../models/pharmacies/pharmacy';
+import type { Pharmacy } from '../../models/pharmacies/pharmacy';
 import { AddPharmacySheet } from './AddPharmacySheet';
+import { PharmacyMatches } from './PharmacyMatches';
 
 interface ChoosePharmacySheetProps {
   chosenId?: string | null;
@@ -28,12 +25,8 @@ export function ChoosePharmacySheet({
   onChoose,
   onClose,
 }: ChoosePharmacySheetProps): ReactNode {
-  const pharmacies = usePharmacies();
   const [search, setSearch] = useState('');
   const [adding, setAdding] = useState(false);
-  const matches = (pharmacies.data?.items ?? [])
-    .filter((pharmacy) => pharmacy.active && matchesPharmacy(pharmacy, search))
-    .sort((a, b) => Number(b.id === usualId) - Number(a.id === usualId));
 
   if (adding) return <AddPharmacySheet onAdded={onChoose} onClose={() => setAdding(false)} />;
   return (
@@ -48,33 +41,18 @@ export function ChoosePharmacySheet({
         </Button>
       }
     >
-      <QueryView
-        query={pharmacies}
-        what="the pharmacies"
-        isEmpty={() => matches.length === 0}
-        empty={
-          <EmptyState
-            icon={storefrontOutline}
-            title={search ? 'No pharmacy matches' : 'No pharmacies yet'}
-            hint="Add it from the NPI registry, or type it in."
+      <PharmacyMatches search={search} first={({ id }) => id === usualId}>
+        {(pharmacy) => (
+          <PharmacyRow
+            key={pharmacy.id}
+            pharmacy={pharmacy}
+            note={noteFor?.(pharmacy)}
+            selected={pharmacy.id === chosenId}
+            end={pharmacy.id === usualId && <Chip tone="accent">Default</Chip>}
+            onClick={() => onChoose(pharmacy)}
           />
-        }
-      >
-        {() => (
-          <List label="Pharmacies">
-            {matches.map((pharmacy) => (
-              <PharmacyRow
-                key={pharmacy.id}
-                pharmacy={pharmacy}
-                note={noteFor?.(pharmacy)}
-                selected={pharmacy.id === chosenId}
-                end={pharmacy.id === usualId && <Chip tone="accent">Default</Chip>}
-                onClick={() => onChoose(pharmacy)}
-              />
-            ))}
-          </List>
         )}
-      </QueryView>
+      </PharmacyMatches>
     </Sheet>
   );
 }
