@@ -16,7 +16,7 @@ export const PENDING: Condition = sql`status = 'pending'`;
 const MAX_NEEDING_ATTENTION = 200;
 
 export const OLDEST_FIRST = sql`created_at, series_index, id`;
-export const NEWEST_FIRST = sql`created_at desc, id desc`;
+const NEWEST_FIRST = sql`created_at desc, id desc`;
 
 /** Requests with what a list shows beside them. `where` and `order` name columns of prescription_request. */
 export async function selectListed(

@@ -3,12 +3,12 @@ import { XMLBuilder, XMLParser } from 'fast-xml-parser';
 import manifest from '../../../package.json' with { type: 'json' };
 
 export const SCRIPT_MEDIA_TYPE = 'application/xml';
-export const MAX_MESSAGE_BYTES = 100_000;
+const MAX_MESSAGE_BYTES = 100_000;
 
 const VERSION = '20170715';
 
 /** `P` is a pharmacy, `D` a prescriber. */
-export interface Party {
+interface Party {
   qualifier: 'P' | 'D';
   id: string;
 }

@@ -2,7 +2,7 @@ import type { User } from '../accounts/user';
 import type { Prescription } from './prescription';
 import { isLive, mayMove, moverOf } from './status';
 
-export const ACTIONS = [
+const ACTIONS = [
   'edit',
   'reject',
   'reassign',
@@ -20,7 +20,7 @@ export type Action = (typeof ACTIONS)[number];
 type Facts = Pick<Prescription, 'status' | 'delivery' | 'printed_at' | 'needs_attention'>;
 
 /** Signed, and nobody can say whether the pharmacy has it. */
-export function isUnsettled({ status, delivery }: Pick<Facts, 'status' | 'delivery'>): boolean {
+function isUnsettled({ status, delivery }: Pick<Facts, 'status' | 'delivery'>): boolean {
   return status === 'approved' && (delivery === 'unknown' || delivery === 'relayed');
 }
 
@@ -38,7 +38,9 @@ const POSSIBLE: Record<Action, (request: Facts) => boolean> = {
   resend: ({ status, delivery, needs_attention }) =>
     status === 'approved' && delivery === 'unknown' && needs_attention,
   print: ({ status, delivery }) => status === 'failed' || (status === 'approved' && delivery === 'not_sent'),
-  out_of_stock: (request) => isLive(request) && request.status !== 'cancel_requested',
+  // It drafts a replacement, which an unknown outcome must never invite.
+  out_of_stock: (request) =>
+    isLive(request) && request.status !== 'cancel_requested' && !isUnsettled(request),
   cancel: ({ status }) => status === 'approved' || status === 'transmitted' || status === 'failed',
   confirm_cancelled: ({ status }) => status === 'cancel_requested',
   // An unknown outcome cannot be put aside: it is resolved by an answer, or by cancelling.

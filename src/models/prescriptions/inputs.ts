@@ -4,9 +4,9 @@ import { requestFields } from '../requests/requestInput';
 import { twoFactors } from '../signin/factors';
 import { MAX_SIGNED_TOGETHER } from './blockers';
 
-export const version = z.int('The version is required').min(1).max(1_000_000);
+const version = z.int('The version is required').min(1).max(1_000_000);
 
-export const reason = requiredText('Reason', 500);
+const reason = requiredText('Reason', 500);
 export const reasonInput = z.object({ reason });
 
 export const approval = z.object({

@@ -7,7 +7,7 @@ import { delivery, prescriptionStatus } from './status';
 const fieldValue = z.union([z.string(), z.number(), z.boolean(), z.null()]);
 
 /** The latest edit, as the database recorded it. `by` is null when the platform made it. */
-export const lastChange = z.object({
+const lastChange = z.object({
   by: id.nullable(),
   at: instant,
   changes: z.array(z.object({ field: z.string(), from: fieldValue, to: fieldValue })),

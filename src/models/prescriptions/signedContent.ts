@@ -22,7 +22,7 @@ const contact = z.object({
 });
 export type Contact = z.infer<typeof contact>;
 
-export const prescribedPatient = contact.extend({
+const prescribedPatient = contact.extend({
   id,
   first_name: z.string(),
   last_name: z.string(),

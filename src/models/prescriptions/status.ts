@@ -21,7 +21,6 @@ export type PrescriptionStatus = z.infer<typeof prescriptionStatus>;
  * has certainly not arrived yet. `unknown`: it may have. `relayed`: a network holds it.
  */
 export const delivery = z.enum(['not_sent', 'queued', 'unknown', 'relayed', 'delivered', 'refused']);
-export type Delivery = z.infer<typeof delivery>;
 
 /** Who is acting on a request. A `colleague` is any provider but its own. */
 export type Mover = 'prescriber' | 'staff' | 'colleague' | 'platform';

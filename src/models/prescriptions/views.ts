@@ -13,7 +13,7 @@ export const MAX_QUEUE = 200;
 export const SIMILAR_DAYS = 30;
 
 /** A request with the names that a list shows beside it. */
-export const listedPrescription = prescription.extend({
+const listedPrescription = prescription.extend({
   patient: patientIdentity,
   provider_name: z.string(),
   requested_by_name: z.string(),
@@ -34,7 +34,7 @@ export const requestPage = z.object({
   next: id.nullable(),
 });
 
-export const queuedPrescription = listedPrescription.extend({ serious_warnings: z.int() });
+const queuedPrescription = listedPrescription.extend({ serious_warnings: z.int() });
 export type QueuedPrescription = z.infer<typeof queuedPrescription>;
 
 export const approvalQueue = z.object({
@@ -53,7 +53,7 @@ export const pdmpCheck = z.object({
 });
 export type PdmpCheck = z.infer<typeof pdmpCheck>;
 
-export const reviewItem = z.object({
+const reviewItem = z.object({
   prescription: listedPrescription,
   pharmacy: destination,
   warnings: z.array(warning),

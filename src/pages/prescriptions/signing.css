@@ -104,43 +104,11 @@
   row-gap: 0;
   font-size: var(--text-caption);
 }
-.sign-sheet .second-factor {
-  gap: var(--space-2);
-}
-.sign-sheet .second-factor > .callout {
-  padding-block: 6px;
-}
-.sign-sheet .field + .demo-hint {
-  margin-top: 0;
-  padding-block: 2px;
-}
-.sign-sheet .code-input {
-  padding-block: 0;
-}
 .sign-step .page-footer > .button {
   padding-inline: var(--space-2);
   font-size: 0.90625rem;
 }
 
-/* The password and the code side by side, where that fits. */
-@container page (min-width: 22rem) {
-  .sign-sheet .second-factor:has([data-field='password']) {
-    grid-auto-flow: dense;
-    grid-template-columns: repeat(2, minmax(0, 1fr));
-    align-items: start;
-  }
-  .sign-sheet .second-factor:has([data-field='password']) > * {
-    grid-column: 1 / -1;
-  }
-  .sign-sheet .second-factor:has([data-field='password']) > :is(.field, .demo-hint) {
-    grid-column: 1;
-  }
-  .sign-sheet
-    .second-factor:has([data-field='password'])
-    > :is([data-field='code'], [data-field='code'] + .demo-hint) {
-    grid-column: 2;
-  }
-}
 @container page (min-width: 40rem) {
   .sign-sheet {
     gap: var(--space-3);

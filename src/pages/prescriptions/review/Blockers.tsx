@@ -7,6 +7,13 @@ import { PdmpActions } from './PdmpSection';
 
 function remedyFor(code: Blocker['code'], review: Review): ReactNode {
   if (code === 'pdmp_unchecked') return <PdmpActions review={review} />;
+  if (code === 'credentials_incomplete') {
+    return (
+      <Button small to="/settings/credentials">
+        See your credentials
+      </Button>
+    );
+  }
   if (code !== 'address_missing') return null;
   return (
     <Button small to={`patient/${review.summary.patient.id}/edit`}>
