@@ -10,7 +10,9 @@ import type { SourceFile } from './files/sourceFile';
 
 const CHUNK_BYTES = MB;
 
-async function* inChunks(source: AsyncIterable<Uint8Array>): AsyncGenerator<Buffer> {
+type Bytes = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
+
+async function* inChunks(source: Bytes): AsyncGenerator<Buffer> {
   let pieces: Uint8Array[] = [];
   let size = 0;
   for await (const piece of source) {
@@ -29,7 +31,7 @@ export async function storeFile(
   database: Database,
   actor: UserActor | PlatformActor,
   { run_id, name }: { run_id: string; name: string },
-  content: AsyncIterable<Uint8Array>,
+  content: Bytes,
 ): Promise<{ id: string; name: string; size: number }> {
   const { practice_id } = actor;
   const id = crypto.randomUUID();

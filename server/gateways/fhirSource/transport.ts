@@ -1,0 +1,129 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { RequestInit, Response } from 'undici';
+import * as z from 'zod';
+import { AppError } from '../../../src/models/common/errors';
+import type { Settings } from '../../settings';
+import { guardedFetch } from '../guardedFetch';
+
+export interface Transport {
+  settings: Settings;
+  signal: AbortSignal;
+  /** How often a request that meets throttling, an outage or a lost connection is made. */
+  tries: number;
+}
+
+export function sourceFailed(message: string): AppError {
+  return new AppError(502, 'source_failed', message);
+}
+
+const MAX_JSON_BYTES = 8 * 1024 * 1024;
+const MAX_REDIRECTS = 5;
+const LONGEST_WAIT_MS = 10 * 60_000;
+
+/** A reply's JSON, or undefined when it has none. */
+export async function jsonOf(response: Response): Promise<unknown> {
+  const chunks: Uint8Array[] = [];
+  let size = 0;
+  for await (const chunk of (response.body ?? []) as AsyncIterable<Uint8Array>) {
+    if ((size += chunk.length) > MAX_JSON_BYTES)
+      throw sourceFailed('The existing system sent a reply that is too large');
+    chunks.push(chunk);
+  }
+  try {
+    return JSON.parse(new TextDecoder().decode(Buffer.concat(chunks)));
+  } catch {
+    return undefined;
+  }
+}
+
+const complaint = z.object({
+  error: z.string().optional(),
+  error_description: z.string().optional(),
+  issue: z
+    .array(
+      z.object({
+        code: z.string().optional(),
+        severity: z.string().optional(),
+        diagnostics: z.string().optional(),
+        details: z.object({ text: z.string().optional() }).optional(),
+      }),
+    )
+    .default([]),
+});
+
+/** What an OperationOutcome or an OAuth error says. */
+export function complaintIn(body: unknown): { words: string; transient: boolean; harmless: boolean } {
+  const { error, error_description, issue = [] } = complaint.safeParse(body).data ?? {};
+  const words = error_description ?? error ?? issue[0]?.diagnostics ?? issue[0]?.details?.text ?? '';
+  return {
+    words: words.replace(/[\p{Cc}\p{Surrogate}]/gu, ' ').slice(0, 300),
+    transient: issue.some(({ code = '' }) =>
+      /^(transient|throttled|timeout|lock-error|no-store)$/.test(code),
+    ),
+    harmless:
+      issue.length > 0 && issue.every(({ severity }) => severity === 'information' || severity === 'warning'),
+  };
+}
+
+/** Waits as `Retry-After` asks, in seconds or as a date, or else longer each time. */
+export async function pause(
+  { signal }: Transport,
+  response: Response | undefined,
+  round: number,
+): Promise<void> {
+  const asked = response?.headers.get('retry-after') ?? '';
+  const wanted = /^\d+$/.test(asked) ? Number(asked) * 1000 : Date.parse(asked) - Date.now();
+  const wait = Number.isNaN(wanted) ? Math.min(500 * 2 ** round, 60_000) : wanted;
+  await sleep(Math.min(Math.max(wait, 100), LONGEST_WAIT_MS), undefined, { signal });
+}
+
+type Request = Omit<RequestInit, 'headers'> & { headers: Record<string, string> };
+
+async function follow({ settings, signal }: Transport, address: string, request: Request): Promise<Response> {
+  let url = new URL(address);
+  const headers = { ...request.headers };
+  for (let hop = 0; hop <= MAX_REDIRECTS; hop++) {
+    const response = await guardedFetch(settings, url, { ...request, headers, signal });
+    const location = response.headers.get('location');
+    if (response.status < 300 || response.status > 308 || !location || request.method) return response;
+    await response.body?.cancel();
+    const next = new URL(location, url);
+    if (next.origin !== url.origin) delete headers.authorization;
+    url = next;
+  }
+  throw sourceFailed('The existing system redirects too many times');
+}
+
+/**
+ * Makes a request until it succeeds or is refused for good. `prepare` runs for each try, told
+ * whether the last was a 401. `doing` completes "…while".
+ */
+export async function send(
+  transport: Transport,
+  doing: string,
+  url: string,
+  prepare: (unauthorized: boolean) => Request | Promise<Request>,
+): Promise<Response> {
+  let unauthorized = false;
+  for (let round = 1; ; round++) {
+    const request: Request = await prepare(unauthorized);
+    const response = await follow(transport, url, request).catch((error: Error) => {
+      if (error instanceof AppError || transport.signal.aborted) throw error;
+      const code = (error.cause as NodeJS.ErrnoException | undefined)?.code ?? 'no answer';
+      if (round >= transport.tries)
+        throw sourceFailed(`${new URL(url).host} could not be reached while ${doing} (${code})`);
+      return undefined;
+    });
+    if (response?.ok) return response;
+    if (response) {
+      const { status } = response;
+      const { words, transient } = complaintIn(await jsonOf(response).catch(() => undefined));
+      const expired: boolean = status === 401 && !unauthorized && 'authorization' in request.headers;
+      unauthorized = expired;
+      if (expired) continue;
+      if (round >= transport.tries || !(transient || [408, 429, 502, 503, 504].includes(status)))
+        throw sourceFailed(`The existing system answered ${status} while ${doing}${words && `: ${words}`}`);
+    }
+    await pause(transport, response, round);
+  }
+}
