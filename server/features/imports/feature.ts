@@ -14,7 +14,12 @@ import {
   uploadImportFile,
 } from '../../../src/interfaces/contract/imports';
 import { AppError, conflict } from '../../../src/models/common/errors';
-import { importChoices, type ImportChoices, type ImportRun } from '../../../src/models/imports/importRun';
+import {
+  importChoices,
+  importLine,
+  type ImportChoices,
+  type ImportRun,
+} from '../../../src/models/imports/importRun';
 import { IMPORT_LIMITS } from '../../../src/models/imports/limits';
 import { platformActor } from '../../db/actor';
 import type { Tx } from '../../db/database';
@@ -33,10 +38,9 @@ import { storedFiles, storeFile } from './storedFiles';
 const importJob = defineJob<Ticket>('import', { retryLimit: 0, expireInSeconds: 12 * 3600 });
 
 async function begin(platform: Platform, tx: Tx, id: string, choices?: ImportChoices): Promise<ImportRun> {
-  const { files, report, origin, status } = await readRun(tx, id, true);
+  const { files, origin, status } = await readRun(tx, id, true);
   if (files.length === 0 || origin !== 'upload') throw conflict('no_files', 'Choose the files to import');
-  if (!choices && (!report || status === 'draft'))
-    throw conflict('not_previewed', 'Preview the import first');
+  if (!choices && status !== 'previewed') throw conflict('not_previewed', 'Preview the import first');
   await platform.jobs.enqueue(
     tx,
     importJob,
@@ -90,7 +94,7 @@ const routes = [
     await readRun(tx, id);
     const lines = await linesAfter(tx, id, outcome, after, PAGE_OF_LINES + 1);
     await audit(tx, { entity: 'import', entity_id: id, action: 'view', detail: { outcome } });
-    const items = lines.slice(0, PAGE_OF_LINES).map(({ content: _, ...line }) => line);
+    const items = lines.slice(0, PAGE_OF_LINES).map((line) => importLine.parse(line));
     return { items, next: lines.length > PAGE_OF_LINES ? (items.at(-1)?.position ?? null) : null };
   }),
 

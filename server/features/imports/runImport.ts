@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { AppError } from '../../../src/models/common/errors';
-import { totalOf, type ImportReport } from '../../../src/models/imports/importRun';
+import { tableReport, totalOf, type ImportReport } from '../../../src/models/imports/importRun';
 import { platformActor } from '../../db/actor';
 import type { Tx } from '../../db/database';
 import { practiceTimeZone } from '../../db/practiceClock';
@@ -121,7 +121,7 @@ export async function runImport(
     counts: ledger.counts,
     notices: ledger.notices,
     refused_files: ledger.refused_files,
-    tables: reader.tables.map(({ header_row: _, ...table }) => table),
+    tables: reader.tables.map((table) => tableReport.parse(table)),
     practitioners: providers.report(),
   });
 

@@ -56,7 +56,7 @@ export async function beginAttempt(
   await tx.db.deleteFrom('import_line').where('run_id', '=', run_id).execute();
   const { attempt } = await tx.db
     .updateTable('import_run')
-    .set({ status, progress: 0, error: null, updated_at: NOW, attempt: sql`attempt + 1` })
+    .set({ status, progress: 0, error: null, report: null, updated_at: NOW, attempt: sql`attempt + 1` })
     .set({ choices: choices && json(choices), created_by: tx.user_id ?? undefined })
     .where('id', '=', run_id)
     .returning('attempt')

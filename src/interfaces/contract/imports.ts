@@ -70,7 +70,7 @@ export const startImport = endpoint({
   ...aboutRun,
   method: 'POST',
   path: '/imports/:id/run',
-  summary: 'Run a previewed import, or one that was interrupted',
+  summary: 'Run an import as it was previewed',
   reply: importRun,
   status: 202,
   errors: { 409: 'The import has not been previewed, or its files are gone' },

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { id, instant, requiredText } from '../common/fields';
 import { patientIdentity } from '../patients/patient';
 import { IMPORT_LIMITS } from './limits';
-import { field, tableKind } from './tableKinds';
+import { columnProblem, field, tableKind } from './tableKinds';
 
 export const DEFAULT_SOURCE = 'Previous system';
 export const sourceName = requiredText('Source name', 60);
@@ -93,7 +93,7 @@ export const importChoices = providerChoices.extend({
 });
 export type ImportChoices = z.infer<typeof importChoices>;
 
-const tableReport = tableChoice.extend({
+export const tableReport = tableChoice.extend({
   rows: z.int(),
   headings: z.array(z.string()),
   /** The first value in each column. */
@@ -102,6 +102,15 @@ const tableReport = tableChoice.extend({
   ambiguous_date: z.string().nullable(),
 });
 export type TableReport = z.infer<typeof tableReport>;
+
+/** What an administrator must settle before a table can be imported, or null. */
+export function tableProblem({ kind, columns, date_order, ambiguous_date }: TableReport): string | null {
+  const unordered = kind !== 'none' && ambiguous_date && !date_order;
+  return (
+    columnProblem(kind, columns) ??
+    (unordered ? `Choose the date order: “${ambiguous_date}” is ambiguous` : null)
+  );
+}
 
 const practitionerMatch = z.object({
   key: z.string(),

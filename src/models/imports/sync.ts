@@ -18,11 +18,18 @@ export const ALL_CONTENTS = Object.keys(SYNC_CONTENTS) as [SyncContent, ...SyncC
 
 export const SYNC_INTERVALS = [0, 1, 4, 24] as const;
 
+export function describeInterval(hours: number): string {
+  return { 0: 'Only on request', 1: 'Every hour', 24: 'Every day' }[hours] ?? `Every ${hours} hours`;
+}
+
 export const syncSettings = z.object({
   source: sourceName,
   base_url: requiredText('FHIR address', 500)
     .pipe(z.url({ protocol: /^https?$/, error: 'Enter an address that starts with https://' }))
-    .refine((address) => !/[?#@]/.test(address), 'Enter the base address alone, without a query or a password'),
+    .refine(
+      (address) => !/[?#@]/.test(address),
+      'Enter the base address alone, without a query or a password',
+    ),
   client_id: requiredText('Client ID', 200),
   /** Without one, every patient is exported. */
   group_id: optionalText('Group ID', 200),

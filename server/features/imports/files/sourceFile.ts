@@ -4,6 +4,7 @@ import { basename, join } from 'node:path';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { formatNumber } from '../../../../src/models/common/formats';
+import { isClutter } from '../../../../src/models/imports/fileChoice';
 import { formatBytes, IMPORT_LIMITS } from '../../../../src/models/imports/limits';
 import { Unreadable } from '../records/record';
 
@@ -22,11 +23,6 @@ export function memoryFile(name: string, content: Buffer | string): SourceFile {
     size: bytes.length,
     open: (start, end) => Promise.resolve(Readable.from([bytes.subarray(start, end)], { objectMode: false })),
   };
-}
-
-/** What operating systems and office programs leave beside people's files. */
-export function isClutter(name: string): boolean {
-  return /(^|\/)(\.[^./]|~\$|__MACOSX(\/|$)|thumbs\.db$|desktop\.ini$)/i.test(name);
 }
 
 export function tooManyFiles(): Unreadable {

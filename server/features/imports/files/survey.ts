@@ -1,7 +1,8 @@
+import { isClutter } from '../../../../src/models/imports/fileChoice';
 import { formatBytes, IMPORT_LIMITS } from '../../../../src/models/imports/limits';
 import { skipped, Unreadable, type SkippedRecord } from '../records/record';
 import { NOT_UTF8 } from './decode';
-import { isClutter, memoryFile, readHead, readWhole, tooManyFiles, type SourceFile } from './sourceFile';
+import { memoryFile, readHead, readWhole, tooManyFiles, type SourceFile } from './sourceFile';
 import { zipEntries } from './zip';
 
 export type Format = 'json' | 'ndjson' | 'xml' | 'csv' | 'xlsx';

@@ -140,7 +140,7 @@ export async function* readTable(
   if (problem) {
     const reason = `${problem}, so ${formatCount(rows, 'row was', 'rows were')} not imported`;
     const whole = skipped({ where: name }, RECORD_TYPE[kind], 'Whole table', reason);
-    return yield [{ ...whole, count: Math.max(rows, 1), refused_file: true }];
+    return yield [{ ...whole, count: Math.max(rows, 1), refused_file: kind !== 'none' || !table.chosen }];
   }
 
   const layout = layoutOf(table, context);

@@ -13,6 +13,8 @@ import { guessKind } from './guessKind';
 export interface Table extends TableReport {
   /** The row that holds the headings, counted from 1. */
   header_row: number;
+  /** An administrator has seen to its kind and columns. */
+  chosen: boolean;
 }
 
 const DATE_FIELDS: (Field | null)[] = ['date_of_birth', 'deceased_on', 'start', 'end', 'time'];
@@ -106,6 +108,7 @@ export async function inspectTable(grid: Grid, choices: ImportChoices): Promise<
     ),
     rows,
     header_row: index + 1,
+    chosen: choice !== undefined,
     date_order: choice?.date_order ?? choices.date_order ?? proven,
     ambiguous_date: proven ? null : ambiguous,
   };

@@ -1,0 +1,90 @@
+import { useState, type ReactNode } from 'react';
+import type { User } from '../../models/accounts/user';
+import { formatCount } from '../../models/common/formats';
+import type { PractitionerMatch, ProviderChoices } from '../../models/imports/importRun';
+import { Button } from '../kit/Button';
+import { Field } from '../kit/Field';
+import { Section } from '../kit/Section';
+
+interface ProviderMatchesProps {
+  practitioners: PractitionerMatch[];
+  providers: User[];
+  value: ProviderChoices;
+  onChange: (choices: ProviderChoices) => void;
+}
+
+const HOW = { choice: 'your choice', npi: 'matched by NPI', name: 'matched by name', default: 'no match' };
+const SHOWN_AT_FIRST = 5;
+
+/** Whose schedule each of the source's practitioners' visits go to. */
+export function ProviderMatches({
+  practitioners,
+  providers,
+  value,
+  onChange,
+}: ProviderMatchesProps): ReactNode {
+  const [all, setAll] = useState(false);
+  if (practitioners.length === 0) return null;
+  const isOwn = ({ matched_by }: PractitionerMatch): boolean =>
+    matched_by !== null && matched_by !== 'default';
+  const unmatched = practitioners.filter((practitioner) => !isOwn(practitioner));
+  const options = providers.map(({ id, full_name }) => (
+    <option key={id} value={id}>
+      {full_name}
+    </option>
+  ));
+
+  function choose(key: string, provider_id: string): void {
+    const others = value.practitioners.filter((choice) => choice.key !== key);
+    onChange({ ...value, practitioners: provider_id ? [...others, { key, provider_id }] : others });
+  }
+
+  return (
+    <Section title="Providers" padded>
+      {unmatched.length > 0 && (
+        <Field
+          label="Visits with no matching provider"
+          hint={`${formatCount(unmatched.length, 'practitioner')} in the source matched nobody here.`}
+        >
+          {(control) => (
+            <select
+              {...control}
+              value={value.default_provider_id ?? ''}
+              onChange={({ target }) => onChange({ ...value, default_provider_id: target.value || null })}
+            >
+              <option value="">Skip them</option>
+              {options}
+            </select>
+          )}
+        </Field>
+      )}
+      {practitioners.slice(0, all ? undefined : SHOWN_AT_FIRST).map((practitioner) => {
+        const { key, name, appointments, provider_id, matched_by } = practitioner;
+        const chosen = value.practitioners.find((choice) => choice.key === key)?.provider_id;
+        return (
+          <Field
+            key={key}
+            label={name}
+            hint={`${formatCount(appointments, 'visit')}, ${HOW[matched_by ?? 'default']}`}
+          >
+            {(control) => (
+              <select
+                {...control}
+                value={chosen ?? (isOwn(practitioner) ? (provider_id ?? '') : '')}
+                onChange={({ target }) => choose(key, target.value)}
+              >
+                {!isOwn(practitioner) && <option value="">No matching provider</option>}
+                {options}
+              </select>
+            )}
+          </Field>
+        );
+      })}
+      {!all && practitioners.length > SHOWN_AT_FIRST && (
+        <Button kind="quiet" onClick={() => setAll(true)}>
+          Show all {practitioners.length} practitioners
+        </Button>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../components/kit/Button';
+import { Callout } from '../../components/kit/Callout';
+import { Field } from '../../components/kit/Field';
+import { Choices } from '../../components/kit/Segments';
+import { Sheet } from '../../components/kit/Sheet';
+import { matchColumns } from '../../models/imports/columnNames';
+import { tableProblem, type TableReport } from '../../models/imports/importRun';
+import { field, FIELD_LABELS, JOINED_FIELDS, TABLE_KINDS, tableKind } from '../../models/imports/tableKinds';
+
+interface ColumnsSheetProps {
+  table: TableReport;
+  onChange: (table: TableReport) => void;
+  onClose: () => void;
+}
+
+const DATE_ORDERS = [
+  { value: 'month-first', label: 'Month first' },
+  { value: 'day-first', label: 'Day first' },
+] as const;
+
+export function ColumnsSheet({ table, onChange, onClose }: ColumnsSheetProps): ReactNode {
+  const { kind, columns, headings, examples, ambiguous_date } = table;
+  const problem = tableProblem(table);
+
+  function setKind(value: string): void {
+    const chosen = tableKind.parse(value);
+    onChange({ ...table, kind: chosen, columns: matchColumns(chosen, headings) });
+  }
+
+  function setColumn(index: number, value: string): void {
+    const chosen = field.safeParse(value).data ?? null;
+    const taken = chosen && !JOINED_FIELDS.includes(chosen) ? chosen : undefined;
+    onChange({
+      ...table,
+      columns: columns.map((other, at) => (at === index ? chosen : other === taken ? null : other)),
+    });
+  }
+
+  return (
+    <Sheet
+      tall
+      title={table.name}
+      onClose={onClose}
+      pinned={problem && <Callout alert tone="caution" title={problem} />}
+      footer={
+        <Button kind="primary" onClick={onClose}>
+          Done
+        </Button>
+      }
+    >
+      <div className="section-padded stack">
+        <Field label="This table lists">
+          {(control) => (
+            <select {...control} value={kind} onChange={({ target }) => setKind(target.value)}>
+              {Object.entries(TABLE_KINDS).map(([value, { label }]) => (
+                <option key={value} value={value}>
+                  {label}
+                </option>
+              ))}
+            </select>
+          )}
+        </Field>
+        {kind !== 'none' && (ambiguous_date ?? table.date_order) && (
+          <Field label="Date order" hint={ambiguous_date && `“${ambiguous_date}” can be read both ways.`}>
+            {() => (
+              <Choices
+                label="Date order"
+                options={DATE_ORDERS}
+                value={table.date_order}
+                onChange={(date_order) => onChange({ ...table, date_order })}
+              />
+            )}
+          </Field>
+        )}
+        {kind !== 'none' &&
+          headings.map(
+            (heading, index) =>
+              (heading || examples[index]) && (
+                <Field
+                  key={index}
+                  label={heading || `Column ${index + 1}`}
+                  hint={examples[index] ? `For example ${examples[index]}` : 'Empty in the first rows'}
+                >
+                  {(control) => (
+                    <select
+                      {...control}
+                      value={columns[index] ?? ''}
+                      onChange={({ target }) => setColumn(index, target.value)}
+                    >
+                      <option value="">Not imported</option>
+                      {TABLE_KINDS[kind].fields.map((name) => (
+                        <option key={name} value={name}>
+                          {FIELD_LABELS[name]}
+                        </option>
+                      ))}
+                    </select>
+                  )}
+                </Field>
+              ),
+          )}
+      </div>
+    </Sheet>
+  );
+}

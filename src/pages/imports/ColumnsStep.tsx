@@ -1,0 +1,86 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../components/kit/Button';
+import { Callout } from '../../components/kit/Callout';
+import { Fact, Facts } from '../../components/kit/Facts';
+import { Page } from '../../components/kit/Page';
+import { Section } from '../../components/kit/Section';
+import { formatCount } from '../../models/common/formats';
+import { tableProblem, type TableReport } from '../../models/imports/importRun';
+import { FIELD_LABELS, TABLE_KINDS } from '../../models/imports/tableKinds';
+import { ColumnsSheet } from './ColumnsSheet';
+
+interface ColumnsStepProps {
+  found: TableReport[];
+  busy: boolean;
+  actions: ReactNode;
+  onDone: (tables: TableReport[]) => void;
+}
+
+function TableSummary({ table, onEdit }: { table: TableReport; onEdit: () => void }): ReactNode {
+  const { name, kind, rows, headings, columns } = table;
+  const problem = tableProblem(table);
+  const unused = headings.filter((heading, index) => heading && !columns[index]);
+  return (
+    <Section
+      title={`${TABLE_KINDS[kind].label} · ${formatCount(rows, 'row')}`}
+      action={
+        <Button small kind="quiet" aria-label={`Change ${name}`} onClick={onEdit}>
+          Change
+        </Button>
+      }
+      note={kind !== 'none' && unused.length > 0 && `Not imported: ${unused.join(', ')}`}
+    >
+      {problem && <Callout tone="caution" title={problem} />}
+      <Facts>
+        <Fact wide label="File">
+          {name}
+        </Fact>
+        {columns.map(
+          (field, index) =>
+            field && (
+              <Fact key={index} label={headings[index] || `Column ${index + 1}`}>
+                {FIELD_LABELS[field]}
+              </Fact>
+            ),
+        )}
+      </Facts>
+    </Section>
+  );
+}
+
+/** Shows how each table's columns were matched, and lets them be corrected. */
+export function ColumnsStep({ found, busy, actions, onDone }: ColumnsStepProps): ReactNode {
+  const [tables, setTables] = useState(found);
+  const [editing, setEditing] = useState<string>();
+  const edited = tables.find(({ name }) => name === editing);
+  const unsettled = tables.find(tableProblem);
+
+  return (
+    <Page
+      title="Check columns"
+      refreshable={false}
+      actions={actions}
+      footer={
+        <Button
+          kind="primary"
+          needsConnection
+          busy={busy}
+          onClick={() => (unsettled ? setEditing(unsettled.name) : onDone(tables))}
+        >
+          Preview
+        </Button>
+      }
+    >
+      {tables.map((table) => (
+        <TableSummary key={table.name} table={table} onEdit={() => setEditing(table.name)} />
+      ))}
+      {edited && (
+        <ColumnsSheet
+          table={edited}
+          onChange={(changed) => setTables(tables.map((table) => (table === edited ? changed : table)))}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,83 @@
+import { close, documentAttachOutline, documentOutline, folderOpenOutline } from 'ionicons/icons';
+import { useRef, type ChangeEvent, type ReactNode } from 'react';
+import { Actions, Button, IconButton } from '../../components/kit/Button';
+import { List, Row } from '../../components/kit/Row';
+import { Section } from '../../components/kit/Section';
+import { useWide } from '../../hooks/core/useWide';
+import { formatCount } from '../../models/common/formats';
+import { isClutter } from '../../models/imports/fileChoice';
+import { formatBytes } from '../../models/imports/limits';
+
+const SHOWN = 20;
+const pathOf = (file: File): string => file.webkitRelativePath || file.name;
+
+export function FileChooser({
+  files,
+  onChange,
+}: {
+  files: File[];
+  onChange: (files: File[]) => void;
+}): ReactNode {
+  const picker = useRef<HTMLInputElement>(null);
+  const folderPicker = useRef<HTMLInputElement>(null);
+  // Phones' pickers cannot choose a folder.
+  const wide = useWide();
+
+  function add({ target }: ChangeEvent<HTMLInputElement>): void {
+    const chosen = [...files, ...(target.files ?? [])].filter((file) => !isClutter(pathOf(file)));
+    onChange([...new Map(chosen.map((file) => [pathOf(file), file])).values()]);
+    target.value = '';
+  }
+
+  return (
+    <Section
+      title="Files"
+      action={
+        files.length > 1 && (
+          <Button small kind="quiet" onClick={() => onChange([])}>
+            Clear
+          </Button>
+        )
+      }
+      note="FHIR R4 (JSON or NDJSON), C-CDA, CSV or Excel, or a zip of these. You see a preview before anything changes."
+    >
+      {files.length > 0 && (
+        <List label="Chosen files">
+          {files.slice(0, SHOWN).map((file) => (
+            <Row
+              key={pathOf(file)}
+              className="import-line"
+              icon={documentOutline}
+              title={pathOf(file)}
+              detail={formatBytes(file.size)}
+              action={
+                <IconButton
+                  icon={close}
+                  label={`Remove ${file.name}`}
+                  onClick={() => onChange(files.filter((other) => other !== file))}
+                />
+              }
+            />
+          ))}
+          {files.length > SHOWN && (
+            <Row muted title={`and ${formatCount(files.length - SHOWN, 'more file')}`} />
+          )}
+        </List>
+      )}
+      <div className="section-padded">
+        <Actions>
+          <Button icon={documentAttachOutline} onClick={() => picker.current?.click()}>
+            {files.length > 0 ? 'Add files' : 'Choose files'}
+          </Button>
+          {wide && (
+            <Button icon={folderOpenOutline} onClick={() => folderPicker.current?.click()}>
+              Choose a folder
+            </Button>
+          )}
+        </Actions>
+      </div>
+      <input ref={picker} type="file" multiple hidden onChange={add} />
+      {wide && <input ref={folderPicker} type="file" hidden onChange={add} {...{ webkitdirectory: '' }} />}
+    </Section>
+  );
+}

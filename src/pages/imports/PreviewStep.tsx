@@ -1,0 +1,79 @@
+import { useState, type ReactNode } from 'react';
+import { ProviderMatches } from '../../components/imports/ProviderMatches';
+import { Button } from '../../components/kit/Button';
+import { Callout } from '../../components/kit/Callout';
+import { Page } from '../../components/kit/Page';
+import { useProviders } from '../../hooks/schedule/useProviders';
+import { formatCount } from '../../models/common/formats';
+import {
+  totalOf,
+  type ImportReport,
+  type ImportRun,
+  type ProviderChoices,
+} from '../../models/imports/importRun';
+import { RunCounts } from './RunCounts';
+import { RunLines } from './RunLines';
+
+interface PreviewStepProps {
+  run: ImportRun;
+  report: ImportReport;
+  busy: boolean;
+  actions: ReactNode;
+  onColumns: () => void;
+  onProviders: (choices: ProviderChoices) => void;
+  onImport: () => void;
+}
+
+export function PreviewStep({
+  run,
+  report,
+  busy,
+  actions,
+  onColumns,
+  onProviders,
+  onImport,
+}: PreviewStepProps): ReactNode {
+  const providers = useProviders();
+  const [matches, setMatches] = useState<ProviderChoices>();
+  const total = totalOf(report.counts);
+  const arriving = total.new + total.changed + total.held;
+
+  const footer = matches ? (
+    <Button kind="primary" needsConnection busy={busy} onClick={() => onProviders(matches)}>
+      Update preview
+    </Button>
+  ) : (
+    <Button
+      kind="primary"
+      needsConnection
+      busy={busy}
+      disabled={arriving === 0 || run.files.length === 0}
+      onClick={onImport}
+    >
+      {arriving > 0 ? `Import ${formatCount(arriving, 'record')}` : 'Nothing to import'}
+    </Button>
+  );
+  const columns = report.tables.length > 0 && run.files.length > 0 && (
+    <Button small kind="quiet" onClick={onColumns}>
+      Columns
+    </Button>
+  );
+
+  return (
+    <Page title="Preview" subtitle={run.choices.source} actions={actions} footer={footer}>
+      {arriving === 0 && total.unchanged > 0 && (
+        <Callout tone="accent" title="The charts already hold everything that could be read" />
+      )}
+      <RunCounts title="What the import will do" report={report} action={columns} />
+      {run.files.length > 0 && (
+        <ProviderMatches
+          practitioners={report.practitioners}
+          providers={providers}
+          value={matches ?? run.choices}
+          onChange={setMatches}
+        />
+      )}
+      <RunLines id={run.id} report={report} />
+    </Page>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { CountsTable } from '../../components/imports/CountsTable';
+import { Callout } from '../../components/kit/Callout';
+import { Section } from '../../components/kit/Section';
+import { formatCount } from '../../models/common/formats';
+import type { ImportReport } from '../../models/imports/importRun';
+
+interface RunCountsProps {
+  title: string;
+  report: ImportReport;
+  action?: ReactNode;
+}
+
+/** The counts of a preview, an import or a sync, under a warning for whatever could do harm if overlooked. */
+export function RunCounts({ title, report: { counts, refused_files }, action }: RunCountsProps): ReactNode {
+  const allergies = counts.allergy?.skipped;
+  return (
+    <>
+      {refused_files > 0 && (
+        <Callout
+          tone="danger"
+          title={`${formatCount(refused_files, 'file or table', 'files or tables')} could not be read`}
+        >
+          The reason is under Skipped.
+        </Callout>
+      )}
+      {Boolean(allergies) && (
+        <Callout
+          tone="danger"
+          title={`${formatCount(allergies ?? 0, 'allergy entry', 'allergy entries')} skipped`}
+        >
+          Check each one under Skipped. A skipped allergy is on no chart.
+        </Callout>
+      )}
+      <Section title={title} action={action}>
+        <CountsTable counts={counts} />
+      </Section>
+    </>
+  );
+}

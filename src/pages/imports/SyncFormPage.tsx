@@ -1,0 +1,143 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../components/kit/Button';
+import { Checkbox } from '../../components/kit/Field';
+import { Form, SubmitButton } from '../../components/kit/Form';
+import { SelectField, TextField } from '../../components/kit/FormFields';
+import { Page } from '../../components/kit/Page';
+import { QueryView } from '../../components/kit/QueryView';
+import { Section } from '../../components/kit/Section';
+import { confirm } from '../../hooks/core/confirm';
+import { useAppForm } from '../../hooks/core/useAppForm';
+import { useNavigation } from '../../hooks/core/useNavigation';
+import { useSync, useSyncActions } from '../../hooks/imports/useSync';
+import {
+  ALL_CONTENTS,
+  describeInterval,
+  SYNC_CONTENTS,
+  SYNC_INTERVALS,
+  syncSetup,
+  type SyncSetup,
+} from '../../models/imports/sync';
+
+const VERBATIM = { autoCapitalize: 'off', autoCorrect: 'off', spellCheck: false } as const;
+
+function SyncForm({ settings }: { settings: SyncSetup | undefined }): ReactNode {
+  const { save, remove } = useSyncActions();
+  const navigation = useNavigation();
+  const form = useAppForm({
+    schema: syncSetup,
+    defaultValues: settings ?? {
+      source: '',
+      base_url: '',
+      client_id: '',
+      contents: ALL_CONTENTS,
+      every_hours: 24,
+    },
+    save: (body) => save.mutateAsync({ body }),
+    onSaved: () => navigation.back(),
+  });
+  const contents = form.watch('contents') ?? [];
+
+  async function disconnect(): Promise<void> {
+    const message = 'Charts keep what they have, and stop being updated. The key is deleted.';
+    if (await confirm({ title: 'Remove the connection?', message, action: 'Remove', danger: true }))
+      remove.mutate({}, { onSuccess: () => navigation.back() });
+  }
+
+  return (
+    <Page
+      title={settings ? 'Edit connection' : 'Set up sync'}
+      refreshable={false}
+      footer={<SubmitButton form={form}>Save</SubmitButton>}
+    >
+      <Form form={form}>
+        <Section padded>
+          <TextField
+            form={form}
+            name="source"
+            label="Source name"
+            hint="Charts show it beside every synced item."
+          />
+          <TextField
+            form={form}
+            name="base_url"
+            label="FHIR address"
+            inputMode="url"
+            placeholder="https://"
+            {...VERBATIM}
+          />
+          <TextField
+            form={form}
+            name="client_id"
+            label="Client ID"
+            hint="If the vendor wants your key first, enter anything and change it later."
+            {...VERBATIM}
+          />
+          <SelectField
+            form={form}
+            name="every_hours"
+            label="Runs"
+            options={SYNC_INTERVALS.map((value) => ({ value, label: describeInterval(value) }))}
+          />
+        </Section>
+        <Section
+          title="What to pull besides patients"
+          padded
+          note="Leave out whatever the existing system cannot export."
+        >
+          {ALL_CONTENTS.map((content) => (
+            <Checkbox
+              key={content}
+              label={SYNC_CONTENTS[content].label}
+              checked={contents.includes(content)}
+              onChange={(on) =>
+                form.setValue(
+                  'contents',
+                  ALL_CONTENTS.filter((one) => (one === content ? on : contents.includes(one))),
+                  { shouldDirty: true },
+                )
+              }
+            />
+          ))}
+        </Section>
+        <Section title="If the vendor gives them" padded>
+          <TextField
+            form={form}
+            name="group_id"
+            label="Group ID"
+            optional
+            hint="Without one, every patient is pulled."
+            {...VERBATIM}
+          />
+          <TextField
+            form={form}
+            name="scope"
+            label="Scope"
+            optional
+            hint="Such as system/*.read"
+            {...VERBATIM}
+          />
+        </Section>
+      </Form>
+      {settings && (
+        <Section padded>
+          <Button kind="danger" needsConnection busy={remove.isPending} onClick={() => void disconnect()}>
+            Remove connection
+          </Button>
+        </Section>
+      )}
+    </Page>
+  );
+}
+
+export function SyncFormPage(): ReactNode {
+  const query = useSync();
+  if (query.data) return <SyncForm settings={query.data.connection?.settings} />;
+  return (
+    <Page title="Sync">
+      <QueryView query={query} what="the connection">
+        {() => null}
+      </QueryView>
+    </Page>
+  );
+}

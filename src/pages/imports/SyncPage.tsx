@@ -1,0 +1,123 @@
+import { syncOutline } from 'ionicons/icons';
+import { useState, type ReactNode } from 'react';
+import { Progress } from '../../components/imports/Progress';
+import { ProviderMatches } from '../../components/imports/ProviderMatches';
+import { Button } from '../../components/kit/Button';
+import { Callout } from '../../components/kit/Callout';
+import { Fact, Facts } from '../../components/kit/Facts';
+import { Page } from '../../components/kit/Page';
+import { QueryView } from '../../components/kit/QueryView';
+import { Section } from '../../components/kit/Section';
+import { EmptyState } from '../../components/kit/States';
+import { useClock } from '../../hooks/core/useClock';
+import { useSync, useSyncActions } from '../../hooks/imports/useSync';
+import { useProviders } from '../../hooks/schedule/useProviders';
+import { isBusy, totalOf, type ProviderChoices } from '../../models/imports/importRun';
+import type { SyncConnection } from '../../models/imports/sync';
+import { HeldCallout } from './HeldCallout';
+import { RunCounts } from './RunCounts';
+import { RunLines } from './RunLines';
+import { SyncDetails } from './SyncDetails';
+
+function Connected({ connection }: { connection: SyncConnection }): ReactNode {
+  const { save, start } = useSyncActions();
+  const providers = useProviders();
+  const clock = useClock();
+  const [matches, setMatches] = useState<ProviderChoices>();
+  const { settings, last_run: run, last_success_at, last_error, last_error_at } = connection;
+  const busy = run !== null && isBusy(run);
+  const report = run && !busy ? run.report : null;
+
+  function sync(full: boolean): void {
+    const pull = (): void => {
+      setMatches(undefined);
+      start.mutate({ body: { full } });
+    };
+    if (matches) save.mutate({ body: { ...settings, ...matches } }, { onSuccess: pull });
+    else pull();
+  }
+
+  const footer = busy ? (
+    <Progress
+      label={run.progress > 0 ? 'Adding records to charts' : `Waiting for ${settings.source}`}
+      fraction={run.progress}
+    />
+  ) : (
+    <Button
+      kind="primary"
+      icon={syncOutline}
+      needsConnection
+      busy={start.isPending || save.isPending}
+      onClick={() => sync(false)}
+    >
+      {matches ? 'Save and sync' : 'Sync now'}
+    </Button>
+  );
+
+  return (
+    <Page title="Sync" subtitle={settings.source} footer={footer}>
+      {last_error && (
+        <Callout alert tone="danger" title="The last sync failed">
+          {last_error}
+        </Callout>
+      )}
+      <HeldCallout />
+      <Section
+        title="Status"
+        action={
+          last_success_at && (
+            <Button small kind="quiet" needsConnection disabled={busy} onClick={() => sync(true)}>
+              Pull everything again
+            </Button>
+          )
+        }
+      >
+        <Facts>
+          <Fact label="Last success">{last_success_at ? clock.dateTime(last_success_at) : 'Never'}</Fact>
+          <Fact label="Last error">{last_error_at ? clock.dateTime(last_error_at) : 'None'}</Fact>
+        </Facts>
+      </Section>
+      {report && totalOf(report.counts).read === 0 && !last_error && (
+        <Callout tone="accent" title="Nothing had changed in the source" />
+      )}
+      {report && totalOf(report.counts).read > 0 && <RunCounts title="Last sync" report={report} />}
+      {report && (
+        <ProviderMatches
+          practitioners={report.practitioners}
+          providers={providers}
+          value={matches ?? settings}
+          onChange={setMatches}
+        />
+      )}
+      <SyncDetails connection={connection} />
+      {run && report && <RunLines key={run.id} id={run.id} report={report} />}
+    </Page>
+  );
+}
+
+export function SyncPage(): ReactNode {
+  const query = useSync();
+  if (query.data?.connection) return <Connected connection={query.data.connection} />;
+  return (
+    <Page
+      title="Sync"
+      footer={
+        query.data && (
+          <Button kind="primary" to="/settings/sync/edit">
+            Set up sync
+          </Button>
+        )
+      }
+    >
+      <QueryView query={query} what="the connection">
+        {() => (
+          <EmptyState
+            icon={syncOutline}
+            title="Not connected"
+            hint="Keep charts and visits current from any system that offers FHIR Bulk Data. Ask its vendor for the FHIR address and a backend client ID."
+          />
+        )}
+      </QueryView>
+    </Page>
+  );
+}
