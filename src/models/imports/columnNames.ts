@@ -24,7 +24,8 @@ const USUAL: Names = {
   insurance_payer:
     'insurancepayer insurance primaryinsurance payer payor insurer insurancename insurancecompany ' +
     'insurancecarrier insuranceprovider carrier',
-  insurance_member_id: 'insurancememberid memberid insuranceid subscriberid policynumber policyno membernumber',
+  insurance_member_id:
+    'insurancememberid memberid insuranceid subscriberid policynumber policyno membernumber',
   deceased: 'deceased died dead isdeceased status',
   deceased_on: 'deceasedon dateofdeath deathdate deceaseddate dod',
   allergies:
@@ -39,7 +40,8 @@ const USUAL: Names = {
   detail: 'detail details comment comments note notes',
   code: 'code snomed snomedcode rxnorm rxcui rxnormcode icd10 icd10code icd icdcode loinc ndc',
   status: 'status clinicalstatus active isactive',
-  start: 'start startdate date recordedat recordeddate daterecorded recorded onset onsetdate datetime entered',
+  start:
+    'start startdate date recordedat recordeddate daterecorded recorded onset onsetdate datetime entered',
   time: 'time starttime',
   end: 'stop stopdate end enddate resolveddate dateresolved discontinueddate abatement',
   value: 'value result reading',
@@ -64,10 +66,11 @@ const USUAL: Names = {
 
 // Tried before the usual names in a table of that kind.
 const PARTICULAR: Partial<Record<TableKind, Names>> = {
-  patients: { patient_id: 'patientid id identifier', full_name: 'fullname patientname name patient' },
+  patients: { patient_id: 'patientid id identifier' },
   appointments: {
     record_id: 'appointmentid apptid encounterid visitid',
-    start: 'startsat start appointmentdatetime appointmentdate apptdate visitdate encounterdate dateofservice',
+    start:
+      'startsat start appointmentdatetime appointmentdate apptdate visitdate encounterdate dateofservice',
     time: 'appointmenttime appttime visittime',
     end: 'endtime endsat',
     status: 'appointmentstatus apptstatus visitstatus',
@@ -113,19 +116,30 @@ export function countHeadings(row: readonly string[]): number {
   return new Set(row.map((cell) => unprefixed(plainHeading(cell))).filter((name) => KNOWN.has(name))).size;
 }
 
+/** A column headed "Patient" holds names in some files and identifiers in others. Its first value tells which. */
+export function clarifiedHeadings(headings: readonly string[], examples: readonly string[]): string[] {
+  return headings.map((heading, column) =>
+    plainHeading(heading) === 'patient' && /\p{L}.*[ ,].*\p{L}/u.test(examples[column] ?? '')
+      ? 'Patient name'
+      : heading,
+  );
+}
+
 /** Matches headings to the fields of a kind of table by their usual names. */
 export function matchColumns(kind: TableKind, headings: readonly string[]): Columns {
   const plain = headings.map(plainHeading);
   const columns: Columns = headings.map(() => null);
   const fields: readonly Field[] = TABLE_KINDS[kind].fields;
-  const namesOf = (name: Field): string[] => `${PARTICULAR[kind]?.[name] ?? ''} ${USUAL[name]}`.trim().split(' ');
+  const namesOf = (name: Field): string[] =>
+    `${PARTICULAR[kind]?.[name] ?? ''} ${USUAL[name]}`.trim().split(' ');
 
   // An item's name chooses first: beside a chart number, "Name" is the item's and not the patient's.
   const single = fields.filter((name) => !JOINED_FIELDS.includes(name));
   for (const name of single.toSorted((a, b) => Number(b === 'title') - Number(a === 'title'))) {
     for (const usual of namesOf(name)) {
       const index = plain.findIndex(
-        (heading, at) => !columns[at] && (heading === usual || (name !== 'title' && unprefixed(heading) === usual)),
+        (heading, at) =>
+          !columns[at] && (heading === usual || (name !== 'title' && unprefixed(heading) === usual)),
       );
       if (index < 0) continue;
       columns[index] = name;

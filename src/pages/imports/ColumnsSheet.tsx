@@ -4,7 +4,7 @@ import { Callout } from '../../components/kit/Callout';
 import { Field } from '../../components/kit/Field';
 import { Choices } from '../../components/kit/Segments';
 import { Sheet } from '../../components/kit/Sheet';
-import { matchColumns } from '../../models/imports/columnNames';
+import { clarifiedHeadings, matchColumns } from '../../models/imports/columnNames';
 import { tableProblem, type TableReport } from '../../models/imports/importRun';
 import { field, FIELD_LABELS, JOINED_FIELDS, TABLE_KINDS, tableKind } from '../../models/imports/tableKinds';
 
@@ -25,7 +25,11 @@ export function ColumnsSheet({ table, onChange, onClose }: ColumnsSheetProps): R
 
   function setKind(value: string): void {
     const chosen = tableKind.parse(value);
-    onChange({ ...table, kind: chosen, columns: matchColumns(chosen, headings) });
+    onChange({
+      ...table,
+      kind: chosen,
+      columns: matchColumns(chosen, clarifiedHeadings(headings, examples)),
+    });
   }
 
   function setColumn(index: number, value: string): void {

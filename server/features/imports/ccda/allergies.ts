@@ -1,7 +1,7 @@
 import { readAllergyStatement } from '../../../../src/models/chart/allergies';
 import type { AllergyScope } from '../../../../src/models/chart/clinicalItem';
 import { all, attribute, first, textOf, type Element } from '../files/xml';
-import { isName, isPlaceholder } from '../records/acceptItem';
+import { deniesAnything, isName, isPlaceholder } from '../records/acceptItem';
 import { skipped, type SourceRecord } from '../records/record';
 import { joined, quoted } from '../records/text';
 import { codeOf, isNegated, namesOf, related, standingOf, statusCodeOf, wordsOf, type Entry } from './entry';
@@ -15,7 +15,6 @@ const ANY_SUBSTANCE = ['105590001', '410942007', '373873005', '255620007'];
 const A_KIND =
   /^(propensity to )?((drug|food|medication|environmental|substance) )?(adverse reactions?|allerg(y|ies)|intolerance|substance|drug or medica\w+)( to (drug|food|substance)s?)?( \(\w+\))?$/i;
 
-const DENIAL = /\b(no|not|none|nil|nk[dmf]?a|denie[sd]|negative)\b/i;
 const NO_INFORMATION =
   /no (\w+ )?(information|data)\b|not (available|recorded|asked|assessed|on file)|unable to/i;
 const NONE_KNOWN = /no known|\bnk[dm]?a\b/i;
@@ -73,7 +72,7 @@ function readDenial(concern: Element, observation: Element, entry: Entry): Sourc
   const { narrative } = entry;
   const doubtful =
     !NONE_KNOWN.test(narrative) &&
-    (NO_INFORMATION.test(narrative) || (isName(narrative) && !DENIAL.test(narrative)));
+    (NO_INFORMATION.test(narrative) || (isName(narrative) && !deniesAnything(narrative)));
   if (doubtful)
     return skipped(
       entry.at,
@@ -104,7 +103,7 @@ export function readAllergy(concern: Element, observation: Element, entry: Entry
     const named = names.some((name) => !readAllergyStatement(name, code) && !isPlaceholder(name));
     if (!named && (!code || readAllergyStatement('', code))) return readDenial(concern, observation, entry);
     // Some systems set the negation on real allergies. A reaction, or a text that denies nothing, gives them away.
-    if (reactions.length === 0 && (DENIAL.test(entry.narrative) || !isName(entry.narrative)))
+    if (reactions.length === 0 && (deniesAnything(entry.narrative) || !isName(entry.narrative)))
       return skipped(entry.at, 'allergy', title, 'The source says that the patient is not allergic to this');
     notices.push(
       'The source marks it as negated but also lists it, so it is kept. Confirm it with the patient',

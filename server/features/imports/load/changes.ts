@@ -9,7 +9,7 @@ import { DETAIL_COLUMNS } from './versions';
 
 export type EntryTable = 'clinical_item' | 'appointment';
 
-const ENTRY_COLUMNS: Record<EntryTable, string[]> = {
+export const ENTRY_COLUMNS: Record<EntryTable, string[]> = {
   clinical_item:
     'kind title detail code value diastolic unit asserts_none recorded_at undated active end_reason ended_at'.split(
       ' ',

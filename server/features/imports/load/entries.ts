@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import type { Tx } from '../../../db/database';
 import { digestOf, stableId } from '../records/keys';
 import { recordTypeOf, subjectOf, type AppointmentRecord, type ItemRecord } from '../records/record';
-import type { Changes, EntryTable } from './changes';
+import { ENTRY_COLUMNS, type Changes, type EntryTable } from './changes';
 import type { Chart } from './directory';
 import type { Ledger } from './ledger';
 import { isLater, REPEATED } from './versions';
@@ -18,6 +18,8 @@ interface Version {
   digest: string;
   as_of: number | undefined;
   edited?: boolean;
+  /** The title, when it is an active allergy. */
+  allergy?: string | null;
 }
 
 const tableOf = ({ record }: Entry): EntryTable => (record.type === 'item' ? 'clinical_item' : 'appointment');
@@ -26,14 +28,28 @@ export const KEPT_EDIT = 'It was entered or changed here, so the source’s vers
 
 async function storedVersions(tx: Tx, table: EntryTable, ids: string[]): Promise<[string, Version][]> {
   if (ids.length === 0) return [];
-  const { rows } = await sql<{ id: string; source_digest: string; edited: boolean }>`
+  const allergy =
+    table === 'appointment'
+      ? sql`null`
+      : sql`case when kind = 'allergy' and active and asserts_none is null then title end`;
+  const { rows } = await sql<Pick<Version, 'edited' | 'allergy'> & { id: string; source_digest: string }>`
     select entry.* from unnest(${`{${ids.join()}}`}::text::uuid[]) wanted (id), lateral (
-      select id, source_digest, edited_at is not null as edited from ${sql.raw(table)} where id = wanted.id offset 0
+      select id, source_digest, edited_at is not null as edited, ${allergy} as allergy
+      from ${sql.raw(table)} where id = wanted.id offset 0
     ) entry`.execute(tx.db);
-  return rows.map(({ id, source_digest, edited }) => {
+  return rows.map(({ id, source_digest, ...marks }) => {
     const [digest = '', as_of] = source_digest.split(' ');
-    return [id, { digest, as_of: Number(as_of) || undefined, edited }];
+    return [id, { digest, as_of: Number(as_of) || undefined, ...marks }];
   });
+}
+
+function versionOf(entry: Entry): Version {
+  const { record } = entry;
+  const provider_id = record.type === 'appointment' ? record.provider_id : null;
+  const fields: Record<string, unknown> = { provider_id, ...record.fields };
+  // In the table's order, because a record that was held comes back with its fields in another.
+  const values = ENTRY_COLUMNS[tableOf(entry)].map((column) => fields[column]);
+  return { digest: digestOf(JSON.stringify(values)), as_of: record.as_of };
 }
 
 function rowOf({ record, chart }: Entry, id: string, { digest, as_of }: Version, now: string): object {
@@ -79,8 +95,8 @@ export class EntrySorter {
     for (const { entry, id } of identified) {
       const { record, chart } = entry;
       const [type, subject] = [recordTypeOf(record), subjectOf(record)];
-      const provider = record.type === 'appointment' ? record.provider_id : '';
-      const version = { digest: digestOf(JSON.stringify(record.fields) + provider), as_of: record.as_of };
+
+      const version = versionOf(entry);
       const repeated = this.met.get(id);
       const earlier = stored.get(id);
       const current = repeated ?? earlier;
@@ -100,6 +116,17 @@ export class EntrySorter {
         changes.touched.add(chart.current_id);
         this.met.set(id, version);
         this.ledger.enter(record, type, current ? 'changed' : 'new', subject, standingOf(entry));
+        if (
+          earlier?.allergy &&
+          record.type === 'item' &&
+          (subject !== earlier.allergy || !record.fields.active)
+        )
+          this.ledger.notice(
+            record,
+            type,
+            subject,
+            `The allergy “${earlier.allergy}” is no longer active on the chart`,
+          );
       }
     }
   }

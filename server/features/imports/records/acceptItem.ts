@@ -39,26 +39,40 @@ function clipped(text: string, max: number): string {
   return text.length > max ? `${tidyLines(text.slice(0, max - 1))}…` : text;
 }
 
+const NO_INFORMATION = 'It gives no information about allergies, which is not the same as none known';
+const STATEMENTS = { ...STATEMENT_TITLES, other: 'No known allergy of one kind' };
+
+/** Whether text could mean that there is no allergy. */
+export function deniesAnything(text: string): boolean {
+  return /\b(no|not|none|nil|n ?k ?[dmf]? ?a|denie[sd]|negative)\b/i.test(text.replaceAll('.', ' '));
+}
+
 /** An allergy is kept whenever the source says anything of it, since a gap in the list can do harm. */
 function settleAllergy(fields: ItemFields, notices: string[]): string | null {
-  const statement = fields.asserts_none ?? readAllergyStatement(fields.title, fields.code);
-  const nameless = !isName(fields.title) || statement === 'no-information' || isPlaceholder(fields.title);
-  if (statement && statement !== 'no-information') {
-    if (isPlaceholder(fields.title) && !fields.asserts_none) return NO_INFORMATION;
-    fields.asserts_none = statement;
-    if (statement !== 'other') fields.title = STATEMENT_TITLES[statement];
-    else if (!isName(fields.title)) fields.title = 'No known allergy of one kind';
-  } else if (nameless) {
-    if (/^no (\w+ )?(information|data)\b/i.test(fields.title)) return NO_INFORMATION;
-    const coded = fields.code ?? (/\d/.test(fields.title) ? fields.title : null);
-    if (!fields.detail && (!coded || isName(fields.title) || statement)) return NO_INFORMATION;
-    fields.title = coded ? `Unnamed substance (code ${coded})` : 'Unnamed substance';
+  const { title, code, detail } = fields;
+  const statement = fields.asserts_none ?? readAllergyStatement(title, code);
+  if (/^no (\w+ )?(information|data)\b/i.test(title)) return NO_INFORMATION;
+
+  if (statement === 'no-information' || isPlaceholder(title) || (!statement && !isName(title))) {
+    const coded = !statement && !isName(title) && (code ?? /\d+/.exec(title)?.[0]);
+    if (!detail && !coded) return NO_INFORMATION;
+    Object.assign(fields, {
+      title: `Unnamed substance${coded ? ` (code ${coded})` : ''}`,
+      asserts_none: null,
+    });
     notices.push('The source does not name the substance. Ask the patient, and correct the chart');
+  } else if (
+    statement &&
+    isName(title) &&
+    (!deniesAnything(title) || /\b(except|but|other than)\b/i.test(title))
+  ) {
+    Object.assign(fields, { code: null, asserts_none: null });
+    notices.push('It is coded as none known, but its text says otherwise, so it is kept as an allergy');
+  } else if (statement) {
+    Object.assign(fields, { title: isName(title) ? title : STATEMENTS[statement], asserts_none: statement });
   }
   return null;
 }
-
-const NO_INFORMATION = 'It gives no information about allergies, which is not the same as none known';
 
 function settleVital(fields: ItemFields, notices: string[]): string | null {
   if (fields.value === null) return fields.detail ? null : 'It has no reading';

@@ -63,18 +63,19 @@ class RowReader {
       const [patient, owner] = this.patientOf(row);
       if (kind === 'appointments') {
         const visit = visitIn(row);
-        const key = this.key(row, 'appointment', owner, visit.starts_at);
+        const id = row.identifier('record_id');
+        const key = id ? sourceKey('visit/', id) : this.keyOf(owner, 'visit', visit.starts_at);
         return acceptVisit({ ...visit, ...row.take(), key, patient }, row.layout.context);
       }
       const vitals = kind === 'vitals' ? vitalsIn(row) : [];
-      for (const vital of vitals) this.attempt(row, () => this.item(row, vital(), patient, owner, false));
+      for (const vital of vitals) this.attempt(row, () => this.item(row, vital(), patient, owner));
       if (vitals.length > 0) return undefined;
       const itemKind = itemKindOf(kind === 'items' ? row.text('kind') : RECORD_TYPE[kind]);
       if (!itemKind)
         throw new Unreadable(
           `The kind ${quoted(row.text('kind'))} is not problem, medication, allergy, vital or note`,
         );
-      return this.item(row, itemIn(row, itemKind), patient, owner, true);
+      return this.item(row, itemIn(row, itemKind), patient, owner);
     });
   }
 
@@ -82,7 +83,7 @@ class RowReader {
     const record = readPatientRow(row);
     this.records.push(record);
     for (const item of listedIn(row))
-      this.records.push(this.item(row, item, { record }, record.keys?.[0] ?? '', false));
+      this.records.push(this.item(row, item, { record }, record.keys?.[0] ?? ''));
   }
 
   /** A row that gives a name and a birth date is checked against the chart that its identifier leads to. */
@@ -102,18 +103,9 @@ class RowReader {
     return [patient, owner];
   }
 
-  private key(
-    row: Row | null,
-    kind: string,
-    owner: string,
-    ...content: (string | null | undefined)[]
-  ): string {
-    const id = row?.identifier('record_id');
-    return id ? sourceKey(`${kind}/`, id) : this.keyOf(owner, kind, ...content);
-  }
-
-  private item(row: Row, item: RowItem, patient: PatientRef, owner: string, ownsRow: boolean): SourceRecord {
-    const key = this.key(ownsRow ? row : null, item.kind, owner, item.title, item.recorded_at);
+  private item(row: Row, item: RowItem, patient: PatientRef, owner: string): SourceRecord {
+    // A row's ID is often just its number, so it never makes one drug or allergy replace another.
+    const key = this.keyOf(owner, item.kind, item.title, row.text('record_id') || item.recorded_at);
     return acceptItem({ ...item, ...row.take(), key, patient });
   }
 }

@@ -1,4 +1,4 @@
-import { countHeadings, matchColumns } from '../../../../src/models/imports/columnNames';
+import { clarifiedHeadings, countHeadings, matchColumns } from '../../../../src/models/imports/columnNames';
 import type { ImportChoices, TableReport } from '../../../../src/models/imports/importRun';
 import { IMPORT_LIMITS } from '../../../../src/models/imports/limits';
 import { JOINED_FIELDS, TABLE_KINDS, type Field } from '../../../../src/models/imports/tableKinds';
@@ -75,7 +75,16 @@ export async function inspectTable(grid: Grid, choices: ImportChoices): Promise<
     ({ name, columns }) => name === grid.name && columns.length === headings.length,
   );
   const sample = top.slice(index + 1).filter((row) => !isBlank(row));
-  const { kind, columns } = choice ?? matchTable(grid.name, headings, sample, choices);
+  const examples = headings.map((_, column) =>
+    tidy(
+      sample
+        .map((row) => tidy(row[column]))
+        .find(Boolean)
+        ?.slice(0, 60),
+    ),
+  );
+  const { kind, columns } =
+    choice ?? matchTable(grid.name, clarifiedHeadings(headings, examples), sample, choices);
 
   const dateColumns = [...columns.keys()].filter((column) => DATE_FIELDS.includes(columns[column] ?? null));
   const orders = new Set<DateOrder>();
@@ -98,14 +107,7 @@ export async function inspectTable(grid: Grid, choices: ImportChoices): Promise<
     kind,
     columns,
     headings,
-    examples: headings.map((_, column) =>
-      tidy(
-        sample
-          .map((row) => tidy(row[column]))
-          .find(Boolean)
-          ?.slice(0, 60),
-      ),
-    ),
+    examples,
     rows,
     header_row: index + 1,
     chosen: choice !== undefined,

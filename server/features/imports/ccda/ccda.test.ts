@@ -1,0 +1,158 @@
+import { expect, test } from 'vitest';
+import { readFiles } from '../../../testing/imports';
+
+function documentWith(code: string, narrative: string, entries: string, attributes = ''): string {
+  return `<?xml version="1.0"?>
+    <ClinicalDocument xmlns="urn:hl7-org:v3"><effectiveTime value="20200615"/>
+      <recordTarget><patientRole>
+        <id root="2.16.840.1.113883.4.1" extension="123-45-6789"/><id root="1.2.3" extension="0042"/>
+        <addr><state>Oregon</state><postalCode>02134</postalCode></addr>
+        <patient>
+          <name><given>Bea</given><family>Maiden</family></name>
+          <name use="L"><given>Ren&#233;e</given><given>M</given><family>O&apos;Hara</family></name>
+          <administrativeGenderCode code="F"/><birthTime value="19700501233000-0800"/>
+        </patient>
+      </patientRole></recordTarget>
+      <component><structuredBody><component>
+        <section ${attributes}><code code="${code}"/><text>${narrative}</text>${entries}</section>
+      </component></structuredBody></component>
+    </ClinicalDocument>`;
+}
+
+interface Allergy {
+  substance?: string;
+  status?: string;
+  negated?: boolean;
+  kind?: string;
+  more?: string;
+}
+
+const allergy = ({
+  substance = 'nullFlavor="NA"',
+  status = 'active',
+  negated = false,
+  kind = '419199007',
+  more = '',
+}: Allergy): string => `
+  <entry><act><statusCode code="${status}"/><entryRelationship typeCode="SUBJ">
+    <observation negationInd="${negated}"><value code="${kind}"/>${more}
+      <participant><participantRole><playingEntity><code ${substance}/></playingEntity></participantRole></participant>
+    </observation>
+  </entryRelationship></act></entry>`;
+
+const CODEINE = 'code="2670" displayName="Codeine"';
+const HIVES =
+  '<entryRelationship typeCode="MFST"><observation><value displayName="Hives"/></observation></entryRelationship>';
+const said = (code: string): string =>
+  `<entryRelationship typeCode="REFR"><observation><code code="33999-4"/><value code="${code}"/></observation></entryRelationship>`;
+const lasting = (low: string, high: string): string =>
+  `<effectiveTime><low value="${low}"/><high value="${high}"/></effectiveTime>`;
+
+test('the patient has the legal name, the written birth date, and no social security number', async () => {
+  const { patients } = await readFiles({ 'summary.txt': documentWith('0', '', '') });
+  expect(patients).toMatchObject([
+    {
+      first_name: 'Renée',
+      last_name: "O'Hara",
+      date_of_birth: '1970-05-01',
+      chart_number: '0042',
+      postal_code: '02134',
+    },
+  ]);
+});
+
+test.each<[string, string, Allergy, string[] | 'asserts-none' | 'not-recorded']>([
+  ['completed', 'Codeine', { substance: CODEINE, status: 'completed' }, ['Codeine']],
+  [
+    'ended on the day it began',
+    'Codeine',
+    { substance: CODEINE, more: lasting('20100101', '20100101') },
+    ['Codeine'],
+  ],
+  [
+    'ending after the document',
+    'Codeine',
+    { substance: CODEINE, more: lasting('20100101', '20210101') },
+    ['Codeine'],
+  ],
+  [
+    'ended, but stated active',
+    'Codeine',
+    { substance: CODEINE, more: lasting('2010', '2012') + said('55561003') },
+    ['Codeine'],
+  ],
+  [
+    'negated, with a reaction',
+    'Codeine; no others',
+    { substance: CODEINE, negated: true, more: HIVES },
+    ['Codeine'],
+  ],
+  ['negated, but listed in the text', 'Codeine', { substance: CODEINE, negated: true }, ['Codeine']],
+  [
+    'named only in the text',
+    '<content ID="a">codeine</content>',
+    { more: '<text><reference value="#a"/></text>' },
+    ['codeine'],
+  ],
+  ['only a code', '', { substance: 'code="2670"' }, ['Unnamed substance (code 2670)']],
+  ['only a reaction', '', { more: HIVES }, ['Unnamed substance']],
+  ['ended', 'Codeine', { substance: CODEINE, more: lasting('20100101', '20120101') }, 'not-recorded'],
+  ['stated resolved', 'Codeine', { substance: CODEINE, more: said('413322009') }, 'not-recorded'],
+  ['withdrawn', 'Codeine', { substance: CODEINE, status: 'nullified' }, 'not-recorded'],
+  [
+    'not allergic to one thing',
+    'Not allergic to codeine',
+    { substance: CODEINE, negated: true },
+    'not-recorded',
+  ],
+  ['no food allergy', 'None', { negated: true, kind: '414285001' }, 'not-recorded'],
+  ['negated, with no information', 'No information available', { negated: true }, 'not-recorded'],
+  ['negated, though the text lists one', 'Penicillin', { negated: true }, 'not-recorded'],
+  ['none known', 'No known allergies', { negated: true }, 'asserts-none'],
+  [
+    'none known, as a substance',
+    'NKDA',
+    { substance: 'displayName="No Known Drug Allergies"' },
+    'asserts-none',
+  ],
+])('an allergy entry that is %s', async (_, narrative, entry, expected) => {
+  const { patients } = await readFiles({ 'a.xml': documentWith('48765-2', narrative, allergy(entry)) });
+  expect(patients[0]).toMatchObject(
+    Array.isArray(expected)
+      ? { allergy_state: 'listed', allergies: expected }
+      : { allergy_state: expected, allergies: [] },
+  );
+});
+
+test('allergies that are only in the text are reported', async () => {
+  const { patients, skipped } = await readFiles({
+    'a.xml': documentWith('48765-2', 'Penicillin: hives', ''),
+  });
+  expect([patients[0]?.allergy_state, skipped[0]?.reason]).toEqual([
+    'not-recorded',
+    expect.stringContaining('Penicillin: hives'),
+  ]);
+});
+
+test('a section marked "no information" is not "none known", whatever its text', async () => {
+  const { patients } = await readFiles({
+    'a.xml': documentWith('48765-2', 'No known allergies', '', 'nullFlavor="NI"'),
+  });
+  expect(patients[0]?.allergy_state).toBe('not-recorded');
+});
+
+test('a medication is current unless it has ended or is held, and a later document wins in either order', async () => {
+  const drug = (name: string, status: string, more = ''): string => `
+    <entry><substanceAdministration><statusCode code="${status}"/>${more}<consumable><manufacturedProduct>
+      <manufacturedMaterial><code displayName="${name}"/></manufacturedMaterial>
+    </manufacturedProduct></consumable></substanceAdministration></entry>`;
+  const list =
+    drug('Aspirin', 'completed') +
+    drug('Ambien', 'active', lasting('2019', '20200614')) +
+    drug('Xanax', 'held');
+  const earlier = documentWith('10160-0', '', list + drug('Lipitor', 'active'));
+  const later = documentWith('10160-0', '', drug('Lipitor', 'aborted')).replace('20200615', '20210615');
+  expect((await readFiles({ a: earlier })).patients[0]?.medications).toEqual(['Aspirin', 'Lipitor']);
+  expect((await readFiles({ a: earlier, b: later })).patients[0]?.medications).toEqual(['Aspirin']);
+  expect((await readFiles({ a: later, b: earlier })).patients[0]?.medications).toEqual(['Aspirin']);
+});

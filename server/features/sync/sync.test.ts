@@ -1,0 +1,172 @@
+import { afterAll, afterEach, expect, test } from 'vitest';
+import { listAppointments } from '../../../src/interfaces/contract/schedule';
+import { getSync, getSyncKeys, saveSync, startSync, testSync } from '../../../src/interfaces/contract/sync';
+import type { SyncConnection } from '../../../src/models/imports/sync';
+import {
+  sourceAllergy,
+  sourceOrder,
+  sourcePatient,
+  sourcePractitioner,
+  sourceVisit,
+} from '../../demo/sourceRecords';
+import { startFhirSourceStandIn, type FhirSourceStandIn } from '../../demo/standIns/fhirSource';
+import { activeTitles, chartFor } from '../../testing/imports';
+import { startTestServer, type TestPractice } from '../../testing/server';
+import { queueDuePulls } from './feature';
+import { testConnection } from './pull';
+
+const server = await startTestServer();
+afterAll(server.close);
+const sources: FhirSourceStandIn[] = [];
+afterEach(() => Promise.all(sources.splice(0).map((source) => source.close())));
+
+const order = sourceOrder('m', '1', '', {
+  medicationCodeableConcept: undefined,
+  medicationReference: { reference: 'Medication/z' },
+});
+const visit = sourceVisit('v', '1', 'p', '2027-01-15T14:00:00Z');
+
+interface Connected extends TestPractice {
+  source: FhirSourceStandIn;
+  /** Does something that starts a pull, and waits for its end. */
+  sync(start?: () => Promise<unknown>): Promise<SyncConnection>;
+}
+
+async function connect({ register = true, every_hours = 0 as 0 | 1 } = {}): Promise<Connected> {
+  const practice = await server.newPractice();
+  const { admin, provider } = practice;
+  const source = await startFhirSourceStandIn();
+  sources.push(source);
+  await admin.call(saveSync, {
+    body: { source: 'Old EHR', base_url: source.url, client_id: 'us', every_hours },
+  });
+  if (register)
+    source.register('us', await server.anonymous.call(getSyncKeys, { params: { id: practice.practice.id } }));
+  source.put(
+    sourcePatient('1', 'Ana Rivera', '1961-03-04'),
+    sourceAllergy('a', '1', 'Codeine'),
+    sourcePractitioner('p', provider.user.full_name),
+  );
+  source.put({ resourceType: 'Medication', id: 'z', code: { text: 'Ambien' } }, order, visit);
+
+  const read = async (): Promise<SyncConnection> =>
+    (await admin.call(getSync, {})).connection as SyncConnection;
+  const ended = async (): Promise<string> => {
+    const { last_success_at, last_error_at } = await read();
+    return `${last_success_at} ${last_error_at}`;
+  };
+  async function sync(
+    start: () => Promise<unknown> = () => admin.call(startSync, { body: {} }),
+  ): Promise<SyncConnection> {
+    const before = await ended();
+    await start();
+    await expect.poll(ended).not.toBe(before);
+    return read();
+  }
+  return { ...practice, source, sync };
+}
+
+const kickOffs = ({ requests }: FhirSourceStandIn): boolean[] =>
+  requests.filter(({ path }) => path.includes('$export')).map(({ path }) => path.includes('_since'));
+
+test('a second sync asks only for changes, stops a medication and cancels a visit', async () => {
+  const { staff, source, sync } = await connect();
+  const statuses = async (): Promise<string[]> =>
+    (await staff.call(listAppointments, { query: { date: '2027-01-15' } })).items.map(({ status }) => status);
+  expect((await sync()).last_error).toBeNull();
+  expect([activeTitles(await chartFor(staff, 'rivera'), 'medication'), await statuses()]).toEqual([
+    ['Ambien'],
+    ['scheduled'],
+  ]);
+
+  source.put({ ...order, status: 'stopped' }, { ...visit, status: 'cancelled' });
+  expect((await sync()).last_run?.report?.counts).toMatchObject({
+    medication: { read: 1, changed: 1 },
+    appointment: { read: 1, changed: 1 },
+  });
+  expect([activeTitles(await chartFor(staff, 'rivera'), 'medication'), await statuses()]).toEqual([
+    [],
+    ['cancelled'],
+  ]);
+  expect(kickOffs(source)).toEqual([false, true]);
+});
+
+test('what the source deletes, or moves to another patient, is ended here', async () => {
+  const { staff, source, sync } = await connect();
+  await sync();
+  source.delete('MedicationRequest/m');
+  source.delete('Appointment/v');
+  source.put(sourcePatient('2', 'Luc Martin', '1980-11-25'), sourceAllergy('a', '2', 'Codeine'));
+  await sync();
+  const [ana, luc] = [await chartFor(staff, 'rivera'), await chartFor(staff, 'martin')];
+  expect([activeTitles(ana, 'medication'), ana.allergy_state, activeTitles(luc, 'allergy')]).toEqual([
+    [],
+    'not-recorded',
+    ['Codeine'],
+  ]);
+  expect((await staff.call(listAppointments, { query: { date: '2027-01-15' } })).items[0]?.status).toBe(
+    'cancelled',
+  );
+});
+
+test('delays, throttling, pages, an expired token and a broken download are all outlasted', async () => {
+  const { staff, source, sync, transact } = await connect();
+  Object.assign(source.troubles, { delays: 3, throttles: 2, expiredTokens: 1, brokenDownloads: 1 });
+  source.openFiles = true;
+  expect((await sync()).last_error).toBeNull();
+  expect(Object.values(source.troubles)).toEqual([0, 0, 0, 0, 0, 0]);
+  expect(activeTitles(await chartFor(staff, 'rivera'), 'allergy')).toEqual(['Codeine']);
+  expect(source.requests.filter(({ path, authorized }) => path.startsWith('/files') && authorized)).toEqual(
+    [],
+  );
+  expect(await transact(({ db }) => db.selectFrom('import_file').select('id').execute())).toEqual([]);
+});
+
+test('a failed or partial export shows its cause, and the next sync makes up for it', async () => {
+  const { staff, source, sync } = await connect();
+  source.troubles.failures = 1;
+  expect(await sync()).toMatchObject({
+    last_success_at: null,
+    last_error:
+      'The existing system answered 500 while waiting for the export: The export ran out of disk space',
+  });
+  source.troubles.partials = 1;
+  expect((await sync()).last_error).toMatch(/incomplete \(Allergies are unavailable\)/);
+  expect((await chartFor(staff, 'rivera')).allergy_state).toBe('not-recorded');
+
+  expect((await sync()).last_error).toBeNull();
+  expect((await chartFor(staff, 'rivera')).allergy_state).toBe('listed');
+  expect(kickOffs(source)).toEqual([false, false, false]);
+});
+
+test('Test connection fails until the key is registered, and the private key is stored encrypted', async () => {
+  const { admin, source, transact } = await connect({ register: false });
+  expect(await admin.call(testSync, {})).toEqual({
+    ok: false,
+    message: expect.stringMatching(/401 while signing in: The client or its key/) as string,
+  });
+  const { connection } = await admin.call(getSync, {});
+  source.register('us', connection?.key_set ?? { keys: [] });
+  expect((await admin.call(testSync, {})).ok).toBe(true);
+
+  const row = await transact(({ db }) =>
+    db.selectFrom('sync_connection').selectAll().executeTakeFirstOrThrow(),
+  );
+  expect(JSON.stringify([row, connection])).not.toMatch(/PRIVATE KEY|"d":/);
+
+  const asked = source.requests.length;
+  const strict = {
+    ...server.platform,
+    settings: { ...server.platform.settings, ALLOWED_PRIVATE_NETWORKS: [] },
+  };
+  expect((await testConnection(strict, row)).message).toMatch(/server's own network/);
+  expect(source.requests).toHaveLength(asked);
+});
+
+test('the timetable starts a pull when one is due, and not again within its interval', async () => {
+  const { source, sync, transact } = await connect({ every_hours: 1 });
+  expect((await sync(() => queueDuePulls(server.platform))).last_success_at).not.toBeNull();
+  await queueDuePulls(server.platform);
+  expect(await transact(({ db }) => db.selectFrom('import_run').select('id').execute())).toHaveLength(1);
+  expect(kickOffs(source)).toEqual([false]);
+});
