@@ -1,11 +1,30 @@
 import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
+import * as icons from 'ionicons/icons';
+import { defineConfig, type Plugin } from 'vite';
 import { compression } from 'vite-plugin-compression2';
 import { VitePWA } from 'vite-plugin-pwa';
 
 const builtInServer = process.env.VITE_SERVER_URL;
 if (builtInServer && !(builtInServer.startsWith('https://') && URL.canParse(builtInServer)))
   throw new Error('VITE_SERVER_URL must be an https:// address');
+
+/** Ionicons is one module, so every screen's icons would join the first load. This puts each where it is used. */
+const iconsWhereUsed: Plugin = {
+  name: 'icons-where-used',
+  apply: 'build',
+  transform: {
+    filter: { id: { include: /\.tsx?$/ }, code: 'ionicons/icons' },
+    handler: (code) =>
+      code.replace(/import {([^}]+)} from ["']ionicons\/icons["'];/, (_, names: string) =>
+        [...names.matchAll(/(\w+)(?: as (\w+))?/g)]
+          .map(
+            ([, name, alias = name]) =>
+              `const ${alias} = ${JSON.stringify(icons[name as keyof typeof icons])};`,
+          )
+          .join(''),
+      ),
+  },
+};
 
 const homeScreenApp = VitePWA({
   injectRegister: false,
@@ -31,7 +50,7 @@ const homeScreenApp = VitePWA({
 });
 
 export default defineConfig({
-  plugins: [react(), homeScreenApp, compression({ algorithms: ['gzip'] })],
+  plugins: [react(), iconsWhereUsed, homeScreenApp, compression({ algorithms: ['gzip'] })],
   build: {
     outDir: 'dist/app',
     chunkSizeWarningLimit: 800,

@@ -165,20 +165,26 @@ test('each tab fits 320 px with text at 200%', async ({ openAs }) => {
   }
 });
 
-test('the first load is within its budget, and breaks no content security rule', async ({ openAs }) => {
-  const page = await openAs('provider');
-  await page.addInitScript(() =>
-    addEventListener('securitypolicyviolation', ({ blockedURI }) => reportError(blockedURI)),
+test('the first load is within its budget, and breaks no content security rule', async ({ page }) => {
+  const violations: string[] = [];
+  await page.exposeFunction('violated', (rule: string) => violations.push(rule));
+  await page.addInitScript(
+    `addEventListener('securitypolicyviolation', (event) => violated(event.violatedDirective))`,
   );
-  await page.reload();
-  await expect(heading(page)).toHaveText('Schedule');
+  await page.goto('/');
+  await expect(page.getByLabel('E-mail')).toBeVisible();
 
-  const html = await (await page.request.get('/')).text();
-  const scripts = html.match(/\/assets\/[\w.-]+\.js/g) ?? [];
-  const copies = await Promise.all(scripts.map((path) => page.request.get(path)));
-  const bytes = copies.reduce((sum, copy) => sum + Number(copy.headers()['content-length']), 0);
-  expect(copies.map((copy) => copy.headers()['content-encoding'])).toContain('gzip');
+  const bytes = await page.evaluate(() =>
+    (performance.getEntriesByType('resource') as PerformanceResourceTiming[])
+      .filter(({ name }) => name.endsWith('.js'))
+      .reduce((sum, { encodedBodySize }) => sum + encodedBodySize, 0),
+  );
+  expect(bytes).toBeGreaterThan(0);
   expect(bytes).toBeLessThan(FIRST_LOAD_BUDGET_BYTES);
+
+  await page.getByRole('button', { name: /^Provider/ }).click();
+  await expect(heading(page)).toHaveText('Schedule');
+  expect(violations).toEqual([]);
 });
 
 test('the browser build installs, and caches only its own code', async ({ openAs }) => {

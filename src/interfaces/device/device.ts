@@ -1,4 +1,3 @@
-import { Capacitor } from '@capacitor/core';
 import type { Device } from './capabilities';
 import { webDevice } from './web/webDevice';
 
@@ -15,7 +14,8 @@ function keepCodeOffline(): void {
 
 /** Runs once, before anything renders. */
 export async function startDevice(): Promise<void> {
-  if (Capacitor.isNativePlatform()) device = await (await import('./native/nativeDevice')).openNativeDevice();
+  // A phone's bridge defines this before the app starts. A browser is spared Capacitor's code altogether.
+  if ('Capacitor' in window) device = await (await import('./native/nativeDevice')).openNativeDevice();
   else if (import.meta.env.PROD) setTimeout(keepCodeOffline, AFTER_FIRST_SCREEN_MS);
   await device.privacyScreen.enable();
 }

@@ -1,5 +1,5 @@
 import { IonRouterOutlet, IonTabBar, IonTabButton, IonTabs, isPlatform } from '@ionic/react';
-import { useMemo, type MouseEvent, type ReactNode } from 'react';
+import { Suspense, useMemo, type MouseEvent, type ReactNode } from 'react';
 import { matchPath, Navigate, Route, useLocation } from 'react-router-dom';
 import { classes } from '../../components/kit/classes';
 import { Icon } from '../../components/kit/Icon';
@@ -81,7 +81,7 @@ export function HomeTabs(): ReactNode {
               <span className="tab-label">{tab.label}</span>
               <span className="tab-mark">
                 <Icon icon={tab.root === root ? tab.activeIcon : tab.icon} />
-                {Badge && <Badge />}
+                <Suspense>{Badge && <Badge />}</Suspense>
               </span>
             </IonTabButton>
           ))}

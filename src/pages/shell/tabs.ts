@@ -10,10 +10,16 @@ import {
   shieldCheckmark,
   shieldCheckmarkOutline,
 } from 'ionicons/icons';
-import type { ComponentType } from 'react';
+import { lazy, type ComponentType } from 'react';
 import type { Access } from '../../models/accounts/access';
-import { MessagesBadge } from '../messages/MessagesBadge';
-import { ApprovalsBadge } from '../prescriptions/ApprovalsBadge';
+
+// Loaded after signing in, since each brings its feature's contract with it.
+const MessagesBadge = lazy(async () => ({
+  default: (await import('../messages/MessagesBadge')).MessagesBadge,
+}));
+const ApprovalsBadge = lazy(async () => ({
+  default: (await import('../prescriptions/ApprovalsBadge')).ApprovalsBadge,
+}));
 
 export interface Tab {
   root: string;
