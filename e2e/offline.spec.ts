@@ -144,11 +144,12 @@ test('case 26: after a dropped socket and an expired token, three messages appea
   await expect(bubbles(b)).toHaveText(['Before']);
 
   line.open = false;
-  await line.cut();
+  await Promise.all([b.waitForResponse(/auth\/refresh/), line.expire()]);
   for (const text of ['One', 'Two', 'Three']) await send(a, text);
   await expect(screen(a).getByRole('log')).not.toContainText('Sending');
   await expect(bubbles(b)).toHaveText(['Before']);
 
+  // The outage outlasts the new token too.
   const renewal = b.waitForResponse(/auth\/refresh/);
   Object.assign(line, { open: true, nextToken: 'no-longer-valid' });
   expect((await renewal).ok()).toBe(true);
@@ -184,6 +185,7 @@ test('case 28: a double tap and a lost acknowledgement each leave one message', 
   const line = await tapSocket(page);
   await composer(page).fill('Tapped twice');
   await sendButton(page).dblclick();
+  await expect(screen(page).getByRole('alert')).toHaveCount(0);
   await expect(screen(page).getByRole('log')).toContainText('Unread');
 
   line.passes = (_frame, direction) => direction === 'up';

@@ -46,6 +46,8 @@ export interface SocketLine {
   nextToken?: string;
   handshakes: number;
   cut: () => Promise<void>;
+  /** Ends the socket with the packet that the server sends when its token expires. */
+  expire: () => void;
 }
 
 /** Puts a faulty line between the page and the server's socket, and reloads so that the app uses it. */
@@ -55,6 +57,7 @@ export async function tapSocket(page: Page): Promise<SocketLine> {
     passes: () => true,
     open: true,
     handshakes: 0,
+    expire: () => ends[0]?.send('41'),
     cut: async () => void (await Promise.all(ends.map((end) => end.close()))),
   };
   await page.routeWebSocket(/socket\.io/, async (app) => {

@@ -14,6 +14,7 @@ import { drafts, outbox, typists } from './stores';
 import { applyMessage } from './threadCache';
 
 const SIGNAL_TYPING_EVERY_MS = 3_000;
+const DOUBLE_TAP_MS = 1_000;
 
 function setDraft(thread_id: string, draft: Draft): void {
   setEntry(drafts, thread_id, draft.body || draft.urgent ? draft : undefined);
@@ -50,6 +51,7 @@ export function useComposer(thread_id: string): ComposerState {
   const online = useOnline();
   const [refused, setRefused] = useState(false);
   const signalledAt = useRef(0);
+  const sentAt = useRef(0);
   const showProblem = refused || draft.body.length > MAX_MESSAGE_LENGTH;
 
   return {
@@ -65,6 +67,8 @@ export function useComposer(thread_id: string): ComposerState {
     send() {
       if (!online) return;
       const { body: typed, urgent } = drafts.get()[thread_id] ?? NO_DRAFT;
+      // The second of two quick taps finds the box empty, which is no mistake to point out.
+      if (!typed && Date.now() - sentAt.current < DOUBLE_TAP_MS) return;
       const { data: body } = messageBody.safeParse(typed);
       setRefused(body === undefined);
       haptic(body === undefined ? 'warning' : 'selection');
@@ -72,6 +76,7 @@ export function useComposer(thread_id: string): ComposerState {
       dispatchOutgoing({ id: crypto.randomUUID(), thread_id, body, urgent });
       setDraft(thread_id, NO_DRAFT);
       signalledAt.current = 0;
+      sentAt.current = Date.now();
     },
   };
 }
