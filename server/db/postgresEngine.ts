@@ -6,8 +6,8 @@ import { PARSERS } from './values';
 const MAX_PREPARED_STATEMENTS = 2000;
 const RELISTEN_DELAY_MS = 250;
 
-const types = new pg.TypeOverrides();
-for (const [type, parse] of Object.entries(PARSERS)) types.setTypeParser(Number(type), parse);
+export const TYPES = new pg.TypeOverrides();
+for (const [type, parse] of Object.entries(PARSERS)) TYPES.setTypeParser(Number(type), parse);
 
 const statementNames = new Map<string, string>();
 
@@ -38,7 +38,7 @@ export function openPostgres(url: string, poolSize = 10): Engine {
   };
   const pool = new pg.Pool({
     ...config,
-    types,
+    types: TYPES,
     max: poolSize,
     pipeline: true,
     statement_timeout: 60_000,

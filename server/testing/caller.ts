@@ -38,7 +38,7 @@ function undeclaredFields(sent: unknown, declared: unknown, path: string): strin
   );
 }
 
-function checkReply({ reply, path }: Endpoint, body: unknown): void {
+export function checkReply({ reply, path }: Endpoint, body: unknown): void {
   const parsed = reply?.safeParse(body);
   if (parsed?.error) throw new Error(`The reply of ${path} breaks the contract: ${parsed.error.message}`);
   const [extra] = undeclaredFields(body, parsed?.data, 'reply');

@@ -15,10 +15,17 @@ export interface RunningCommand {
 }
 
 /** Starts `practice-platform` with only the given settings, and no way to reach the real NPI registry. */
-export function startCommand(args: string[], settings: Environment): RunningCommand {
+export function startCommand(
+  args: string[],
+  settings: Environment,
+  nodeFlags: string[] = [],
+): RunningCommand {
   const { PATH, POSTGRES_BIN } = process.env;
   const env = { PATH, POSTGRES_BIN, PORT: '0', NPPES_URL: 'http://127.0.0.1:9', ...settings };
-  const child = spawn(process.execPath, [...COMMAND, ...args], { env, stdio: ['ignore', 'pipe', 'pipe'] });
+  const child = spawn(process.execPath, [...nodeFlags, ...COMMAND, ...args], {
+    env,
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
   let output = '';
   for (const stream of [child.stdout, child.stderr])
     stream.on('data', (chunk: Buffer) => (output += chunk.toString()));
