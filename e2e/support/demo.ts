@@ -3,14 +3,10 @@ import { once } from 'node:events';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { COMMAND } from '../../server/testing/command';
 
 export type AccountKey =
-  | 'admin'
-  | 'staff'
-  | 'provider'
-  | 'provider2'
-  | 'unverified_provider'
-  | 'other_practice_staff';
+  'admin' | 'staff' | 'provider' | 'provider2' | 'unverified_provider' | 'other_practice_staff';
 
 export interface Account {
   id: string;
@@ -31,8 +27,6 @@ export interface DemoOptions {
   env?: Record<string, string>;
 }
 
-// CI tests the built command. Elsewhere the server runs from source, so only the app needs building.
-const COMMAND = process.env.CI ? ['dist/cli.js'] : ['--import', 'tsx', 'server/cli/main.ts'];
 const DATABASE = process.env.E2E_DATABASE === 'pglite' ? [] : ['--postgres'];
 
 /** Runs the real `demo` command on a free port. */

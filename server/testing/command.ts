@@ -2,8 +2,9 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import type { Environment } from '../settings';
 
-// `npm test` builds first and sets CI. Otherwise the command runs from source.
-const COMMAND = process.env.CI ? ['dist/cli.js'] : ['--import', 'tsx', 'server/cli/main.ts'];
+// `npm test` builds first and sets CI; the package check names an installed copy. Otherwise it runs from source.
+const BUILT = process.env.INSTALLED_COMMAND ?? (process.env.CI && 'dist/cli.js');
+export const COMMAND = BUILT ? [BUILT] : ['--import', 'tsx', 'server/cli/main.ts'];
 
 export interface RunningCommand {
   child: ChildProcess;

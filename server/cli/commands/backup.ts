@@ -10,9 +10,11 @@ export const backupCommand = new Command('backup')
       import('../../backup/backup'),
       import('../../keys/openKeyring'),
     ]);
+    const { auditOperator } = await import('../auditOperator');
     await withPlatform(async (platform) => {
       const path = file ? resolve(file) : newBackupPath(platform.settings);
       await backUp(platform, path);
+      await auditOperator(platform, 'backup');
       platform.say(`Wrote ${path}`);
       platform.say(`It opens only with ${keyFileOf(platform.settings)}. Keep a copy of that file elsewhere.`);
     });

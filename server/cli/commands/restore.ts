@@ -9,6 +9,10 @@ export const restoreCommand = new Command('restore')
       import('../../backup/restore'),
     ]);
     const { events, signatures, faults } = await restore(readSettings(process.env), file);
+    const { withPlatform } = await import('../withPlatform');
+    const { auditOperator } = await import('../auditOperator');
+    await withPlatform((platform) => auditOperator(platform, 'restore'));
+
     const verdict = faults.length ? 'Restored, but it does NOT verify.' : 'Restored and verified.';
     process.stdout.write(
       [`${verdict} Sealed audit events: ${events}. Signatures: ${signatures}.`, ...faults, ''].join('\n'),

@@ -3,13 +3,15 @@ import { Command } from 'commander';
 export const rotateKeysCommand = new Command('rotate-keys')
   .description('add a new generation of keys; what the older ones wrote still opens and verifies')
   .action(async () => {
-    const [{ readSettings }, { addGeneration }, { keyFileOf }] = await Promise.all([
-      import('../../settings'),
-      import('../../keys/keyFile'),
-      import('../../keys/openKeyring'),
-    ]);
-    const path = keyFileOf(readSettings(process.env));
-    process.stdout.write(
-      `Key ${addGeneration(path)} is now in use. Replace every copy of ${path}: new backups need it.\n`,
-    );
+    const { withPlatform } = await import('../withPlatform');
+    const { auditOperator } = await import('../auditOperator');
+    const { addGeneration } = await import('../../keys/keyFile');
+    const { keyFileOf } = await import('../../keys/openKeyring');
+    await withPlatform(async (platform) => {
+      const path = keyFileOf(platform.settings);
+      platform.say(
+        `Key ${addGeneration(path)} is now in use. Replace every copy of ${path}: new backups need it.`,
+      );
+      await auditOperator(platform, 'rotate_keys');
+    });
   });

@@ -2,6 +2,7 @@ import type { Check, Finding, SystemStatus } from '../../../src/models/operation
 import { probeMail } from '../../gateways/mail/probe';
 import { probeNppes } from '../../gateways/nppes/probe';
 import { probePharmacy } from '../../gateways/pharmacy/probe';
+import { probePush } from '../../gateways/push/probe';
 import { stuckJobsOf } from '../../jobs/stuckJobs';
 import { OperatorError } from '../../operatorError';
 import { VERSION } from '../../packageFiles';
@@ -19,6 +20,7 @@ const PROBES: Record<string, Probe> = {
   Disk: checkDisk,
   Backups: checkBackups,
   Mail: probeMail,
+  Push: probePush,
   'NPI registry': probeNppes,
   Pharmacy: probePharmacy,
 };
