@@ -27,7 +27,7 @@ export interface ServerEvents {
 /** Why a connection or an event was refused: the status and body that the same call gets over HTTP. */
 export type Refusal = ErrorBody & { status: number };
 
-export type Acknowledgement<T> = ({ ok: true } & T) | { ok: false; error: Refusal };
+type Acknowledgement<T> = ({ ok: true } & T) | { ok: false; error: Refusal };
 
 export const sendEvent = messageInput.extend({ thread_id: id });
 export const typingEvent = z.object({ thread_id: id });

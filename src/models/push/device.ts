@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { id, instant } from '../common/fields';
 
-export const pushPlatform = z.enum(['android', 'ios']);
+const pushPlatform = z.enum(['android', 'ios']);
 export type PushPlatform = z.infer<typeof pushPlatform>;
 
 /** Which of Apple's two services issued an iOS token. Development builds get `sandbox` tokens. */

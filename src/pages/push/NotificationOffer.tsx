@@ -23,7 +23,7 @@ export function NotificationOffer(): ReactNode {
         </>
       }
     >
-      Notifications never show a name or any text.
+      Notifications never show a name or what was written.
     </Callout>
   );
 }
