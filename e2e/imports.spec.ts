@@ -95,7 +95,7 @@ test('an ambiguous date order is asked for, and a doubtful match is held until i
   await choose(page, { 'more.csv': 'MRN,Name,DOB,Allergies\nX9,"Youngquist, Max",9/6/2000,Latex' });
   await expect(screen(page).getByText('“9/6/2000” is ambiguous')).toBeVisible(SLOW);
   await button(page, 'Preview').click();
-  await page.getByRole('dialog').getByText('Day first').click();
+  await page.getByRole('dialog').getByRole('radio', { name: 'Day first' }).check();
   await page.getByRole('button', { name: 'Done' }).click();
   await preview(page);
   await run(page);

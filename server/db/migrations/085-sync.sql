@@ -5,7 +5,7 @@ create table sync_connection (
   settings jsonb not null,
   public_key jsonb not null,
   private_key_encrypted text not null,
-  -- The source's own clock at the last complete pull. Null makes the next pull a full one.
+  -- The source's own clock, from which the next pull asks for changes.
   since text,
   last_full_at timestamptz(3),
   last_started_at timestamptz(3),

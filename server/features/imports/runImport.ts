@@ -150,7 +150,8 @@ export async function runImport(
       progress: 1,
       report: report(),
     });
-    const detail = { origin: run.origin, source: choices.source, ...totalOf(ledger.counts) };
+    const via = run.origin === 'command' ? 'cli' : undefined;
+    const detail = { via, origin: run.origin, source: choices.source, ...totalOf(ledger.counts) };
     await audit(tx, {
       entity: 'import',
       entity_id: run_id,

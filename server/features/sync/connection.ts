@@ -16,7 +16,12 @@ import { audit } from '../audit/record';
 import { beginAttempt, createRun, readRun, type Ticket } from '../imports/runs';
 import type { ConnectionRow } from './tables';
 
-export const pullJob = defineJob<Ticket>('sync-pull', { retryLimit: 0, expireInSeconds: 20 * 3600 });
+export interface Pull extends Ticket {
+  /** Ask for everything, and not only for changes. */
+  full: boolean;
+}
+
+export const pullJob = defineJob<Pull>('sync-pull', { retryLimit: 0, expireInSeconds: 20 * 3600 });
 
 export function connectionRow(tx: Tx, lock = false): Promise<ConnectionRow | undefined> {
   return tx.db
@@ -75,12 +80,16 @@ export async function saveConnection(
     if (await isPulling(tx, row)) throw conflict('sync_busy', 'Wait for the sync that is running to finish');
     // Any change but the timetable may bring in records that earlier pulls passed over.
     const timed = { ...row.settings, every_hours: settings.every_hours };
-    const since = isDeepStrictEqual(timed, JSON.parse(JSON.stringify(settings))) ? row.since : null;
+    const last_full_at = isDeepStrictEqual(timed, JSON.parse(JSON.stringify(settings)))
+      ? row.last_full_at
+      : null;
+    const elsewhere = row.settings.base_url !== settings.base_url;
+    const since = elsewhere ? null : row.since;
     await tx.db
       .updateTable('sync_connection')
-      .set({ settings: json(settings), since })
+      .set({ settings: json(settings), since, last_full_at })
       .execute();
-    if (row.settings.base_url !== settings.base_url) await tx.db.deleteFrom('sync_medication').execute();
+    if (elsewhere) await tx.db.deleteFrom('sync_medication').execute();
     const { base_url, client_id, every_hours } = settings;
     await audit(tx, {
       entity: 'sync',
@@ -106,7 +115,7 @@ export async function removeConnection(tx: Tx): Promise<void> {
 }
 
 /** Queues a pull, unless one is under way. */
-export async function queuePull({ jobs }: Platform, tx: Tx, full: boolean): Promise<void> {
+export async function queuePull({ jobs }: Platform, tx: Tx, everything: boolean): Promise<void> {
   const row = found(await connectionRow(tx, true), 'Connection');
   if (await isPulling(tx, row)) return;
   const ticket = await beginAttempt(
@@ -114,12 +123,12 @@ export async function queuePull({ jobs }: Platform, tx: Tx, full: boolean): Prom
     await createRun(tx, 'sync', importChoices.parse(row.settings)),
     'running',
   );
-  const since = full || isFullPullDue(row.last_full_at, Date.now()) ? null : row.since;
+  const full = everything || !row.since || isFullPullDue(row.last_full_at, Date.now());
   await tx.db
     .updateTable('sync_connection')
-    .set({ since, last_started_at: NOW, last_run_id: ticket.run_id })
+    .set({ last_started_at: NOW, last_run_id: ticket.run_id })
     .execute();
-  await audit(tx, { entity: 'sync', entity_id: ticket.run_id, action: 'start', detail: { full: !since } });
-  await jobs.enqueue(tx, pullJob, ticket);
+  await audit(tx, { entity: 'sync', entity_id: ticket.run_id, action: 'start', detail: { full } });
+  await jobs.enqueue(tx, pullJob, { ...ticket, full });
   await announce(tx, 'imports');
 }

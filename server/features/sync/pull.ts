@@ -12,9 +12,9 @@ import { announce } from '../../realtime/announce';
 import { audit } from '../audit/record';
 import type { Concept } from '../imports/records/record';
 import { failAttempt, runImport } from '../imports/runImport';
-import { updateAttempt, type Ticket } from '../imports/runs';
+import { updateAttempt } from '../imports/runs';
 import { dropFiles, storedFiles, storeFile } from '../imports/storedFiles';
-import { connectionRow } from './connection';
+import { connectionRow, type Pull } from './connection';
 import type { ConnectionRow } from './tables';
 
 const TRIES = 6;
@@ -71,14 +71,14 @@ interface Fetched {
 /** Has the source make an export, and keeps its files with the run. */
 async function fetchExport(
   platform: Platform,
-  ticket: Ticket,
+  ticket: Pull,
   row: ConnectionRow,
   signal: AbortSignal,
 ): Promise<Fetched> {
   const client = clientFor(platform, row, signal, TRIES);
   const actor = platformActor(ticket.practice_id);
   const withheld = await client.signIn();
-  const statusUrl = await client.kickOff(row.since);
+  const statusUrl = await client.kickOff(ticket.full ? null : row.since);
   try {
     const { transactionTime, files } = await client.manifest(statusUrl);
     const faults = withheld.length > 0 ? [`no access to ${withheld.join(', ')}`] : [];
@@ -125,7 +125,7 @@ async function saveMedications(tx: Tx, medications: [string, Concept][]): Promis
 }
 
 /** One pull, from sign-in to charts. The next asks only for what changed since, if this one was complete. */
-export async function pull(platform: Platform, ticket: Ticket, shutdown: AbortSignal): Promise<void> {
+export async function pull(platform: Platform, ticket: Pull, shutdown: AbortSignal): Promise<void> {
   const { database, settings } = platform;
   const actor = platformActor(ticket.practice_id);
   const row = await database.withActor(actor, (tx) => connectionRow(tx));
@@ -170,10 +170,12 @@ export async function pull(platform: Platform, ticket: Ticket, shutdown: AbortSi
 
     if (report.refused_files > 0)
       faults.push(`${formatCount(report.refused_files, 'file')} could not be read`);
+    // A full export lists no deletions, so the next pull of changes still starts where the last one ended.
+    const since = (ticket.full && row.since) || transactionTime;
     outcome =
       faults.length > 0
         ? { error: `The export was incomplete (${faults[0]}). What arrived was imported` }
-        : { since: transactionTime };
+        : { since };
   } catch (error) {
     outcome = { error: await failAttempt(platform, ticket, error) };
   } finally {
@@ -183,7 +185,7 @@ export async function pull(platform: Platform, ticket: Ticket, shutdown: AbortSi
   const result =
     'error' in outcome
       ? { last_error: outcome.error, last_error_at: NOW }
-      : { ...outcome, last_success_at: NOW, last_full_at: row.since ? undefined : NOW, last_error: null };
+      : { ...outcome, last_success_at: NOW, last_full_at: ticket.full ? NOW : undefined, last_error: null };
   await database.withActor(actor, async (tx) => {
     await dropFiles(tx, ticket.run_id);
     await tx.db.updateTable('sync_connection').set(result).where('last_run_id', '=', ticket.run_id).execute();

@@ -109,6 +109,16 @@ test('what the source deletes, or moves to another patient, is ended here', asyn
   );
 });
 
+test('a deletion is not lost to a full pull', async () => {
+  const { admin, staff, source, sync } = await connect();
+  await sync();
+  source.delete('MedicationRequest/m');
+  await sync(() => admin.call(startSync, { body: { full: true } }));
+  await sync();
+  expect(activeTitles(await chartFor(staff, 'rivera'), 'medication')).toEqual([]);
+  expect(kickOffs(source)).toEqual([false, false, true]);
+});
+
 test('delays, throttling, pages, an expired token and a broken download are all outlasted', async () => {
   const { staff, source, sync, transact } = await connect();
   Object.assign(source.troubles, { delays: 3, throttles: 2, expiredTokens: 1, brokenDownloads: 1 });

@@ -39,7 +39,7 @@ function TableSummary({ table, onEdit }: { table: TableReport; onEdit: () => voi
           (field, index) =>
             field && (
               <Fact key={index} label={headings[index] || `Column ${index + 1}`}>
-                {FIELD_LABELS[field]}
+                → {FIELD_LABELS[field]}
               </Fact>
             ),
         )}
