@@ -106,6 +106,15 @@ create table one_time_token (
 create index on one_time_token (user_id);
 call protect_table('one_time_token', 'may_manage_sign_in(user_id)');
 
+-- A link that went to a mistyped or former address must stop working when the address is corrected.
+create function void_links() returns trigger language plpgsql as $$
+begin
+  delete from one_time_token where user_id = new.id;
+  return null;
+end $$;
+create trigger void_links after update of email on app_user
+  for each row when (old.email <> new.email) execute function void_links();
+
 -- The subject is a user's id or, so that it locks like any other, the hash of an unknown address.
 create table attempt_limit (
   subject text not null,

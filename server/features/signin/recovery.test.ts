@@ -2,7 +2,12 @@ import { afterAll, afterEach, describe, expect, test, vi } from 'vitest';
 import { inspectLink, redeemLink } from '../../../src/interfaces/contract/recovery';
 import * as api from '../../../src/interfaces/contract/security';
 import { getAccount, login, requestPasswordReset } from '../../../src/interfaces/contract/signin';
-import { inviteUser, resendInvitation, resetUserSecondFactor } from '../../../src/interfaces/contract/users';
+import {
+  changeUser,
+  inviteUser,
+  resendInvitation,
+  resetUserSecondFactor,
+} from '../../../src/interfaces/contract/users';
 import { startTestServer, type Person } from '../../testing/server';
 import { codeOf, wrongCodeFor } from '../../testing/codes';
 import { advanceClock, signInWith, tokenOf } from '../../testing/signin';
@@ -112,6 +117,13 @@ test('an invitation enrols an authenticator, works once, and is replaced by a ne
   await expect(signInWith(url, { email, password: NEW_PASSWORD, totp_secret }, { code })).rejects.toThrow(
     'wrong_code',
   );
+});
+
+test('correcting an address voids the link that went to the old one', async () => {
+  const { staff, admin } = await server.newPractice();
+  const token = await resetToken(staff);
+  await admin.call(changeUser, { params: { id: staff.id }, body: { email: `corrected.${staff.email}` } });
+  expect((await inspect(token)).status).toBe(410);
 });
 
 describe('a lost second factor', () => {

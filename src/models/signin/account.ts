@@ -20,12 +20,11 @@ export const account = z.object({
 });
 export type Account = z.infer<typeof account>;
 
-export const tokens = z.object({
+const tokens = z.object({
   access_token: z.string(),
   /** Left out for a browser, which gets an HttpOnly cookie instead. */
   refresh_token: z.string().optional(),
 });
-export type Tokens = z.infer<typeof tokens>;
 
 export const signedIn = tokens.extend({ account });
 export type SignedIn = z.infer<typeof signedIn>;

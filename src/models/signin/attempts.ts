@@ -5,7 +5,7 @@ import { AppError } from '../common/errors';
  * buy more guesses at the code, and a stranger at the sign-in screen must not stop a prescriber
  * who is already signed in.
  */
-export const ATTEMPTS_ALLOWED = {
+const ATTEMPTS_ALLOWED = {
   password: 5,
   code: 5,
   link: 5,

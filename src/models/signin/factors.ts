@@ -17,7 +17,6 @@ const encoded = (max: number): z.ZodString =>
     .regex(/^[\w-]+$/, 'Not base64url');
 
 export const biometricKind = z.enum(['webauthn', 'device_key']);
-export type BiometricKind = z.infer<typeof biometricKind>;
 
 /** A signature over the server's challenge, by a key that only a biometric check releases. */
 export const biometricAssertion = z.discriminatedUnion('kind', [
@@ -60,8 +59,7 @@ export const twoFactors = z.object({
 });
 export type TwoFactors = z.infer<typeof twoFactors>;
 
-export const factor = z.enum(['password', 'webauthn', 'device_key', 'totp']);
-export type Factor = z.infer<typeof factor>;
+export type Factor = 'password' | 'webauthn' | 'device_key' | 'totp';
 
 /** What the server itself verified. */
 export interface VerifiedFactors {

@@ -4,7 +4,7 @@ import { fullName } from '../accounts/userInput';
 import { role } from '../accounts/user';
 import { emailAddress, newPassword, oneTimeCode, signInCode, typedPassword } from './secrets';
 
-export const linkPurpose = z.enum(['setup', 'invitation', 'reset', 'second_factor']);
+const linkPurpose = z.enum(['setup', 'invitation', 'reset', 'second_factor']);
 export type LinkPurpose = z.infer<typeof linkPurpose>;
 
 /** What a link will ask of the person who opens it. */

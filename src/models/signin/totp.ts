@@ -1,5 +1,5 @@
 /** Codes are standard TOTP: SHA-1, six digits, thirty seconds. */
-export const STEP_SECONDS = 30;
+const STEP_SECONDS = 30;
 const ISSUER = 'Provider Practice';
 
 export function stepAt(now: number): number {
