@@ -63,7 +63,7 @@ async function changed(
     audit(tx, { entity: 'clinical_item', entity_id: id, patient_id, action, detail: { kind } }),
     // A signing screen shows allergies and medications, and its warnings depend on them.
     kind === 'allergy' || kind === 'medication'
-      ? announce(tx, 'patients', 'prescriptions')
+      ? announce(tx, 'patients', 'prescriptions', 'insights')
       : announce(tx, 'patients'),
   ]);
   return found(stored, 'Item');

@@ -7,6 +7,11 @@ import {
   previewVisitGaps,
   setGapDismissed,
 } from '../../../src/interfaces/contract/insights';
+import {
+  getChecklist,
+  getReadiness,
+  setChecklistDismissed,
+} from '../../../src/interfaces/contract/readiness';
 import { compareWithLast } from '../../../src/models/insights/comparison';
 import { timelineOf } from '../../../src/models/insights/timeline';
 import type { Comparison } from '../../../src/models/insights/views';
@@ -16,8 +21,10 @@ import type { Feature } from '../../http/feature';
 import { route } from '../../http/route';
 import { practiceClock } from '../drugs/history';
 import { auditView, requirePatient } from '../patients/service';
+import { dismissChecklist, readChecklist } from './checklist';
 import { bridgeGap, gapsIfChanged, setDismissed } from './gapActions';
 import { readGapPage } from './gapList';
+import { readReadiness } from './readiness';
 import { readSituation, readSituations } from './situations';
 
 async function queuedPatients(tx: UserTx): Promise<string[]> {
@@ -66,5 +73,8 @@ export const insightsFeature: Feature = {
     route(previewVisitGaps, async ({ tx, params, query }) => ({
       items: await gapsIfChanged(tx, params.id, query.starts_at),
     })),
+    route(getReadiness, ({ platform, tx }) => readReadiness(platform, tx)),
+    route(getChecklist, ({ platform, tx }) => readChecklist(platform, tx)),
+    route(setChecklistDismissed, ({ tx, body }) => dismissChecklist(tx, body.dismissed)),
   ],
 };

@@ -9,6 +9,10 @@ interface GapDismissalRow {
 
 declare module '../../db/tables' {
   interface Tables {
+    checklist_dismissal: Table<
+      { practice_id: string; user_id: string; dismissed_at: string },
+      'dismissed_at'
+    >;
     gap_dismissal: Table<GapDismissalRow, 'dismissed_at'>;
   }
 }

@@ -94,7 +94,7 @@ export async function changePatient(tx: Tx, id: string, change: PatientChange): 
   await Promise.all([
     indexPatients(tx, [patient]),
     audit(tx, { entity: 'patient', entity_id: id, patient_id: id, action: 'edit', detail: { changes } }),
-    announce(tx, 'patients', 'schedule', 'prescriptions', 'messages'),
+    announce(tx, 'patients', 'schedule', 'prescriptions', 'messages', 'insights'),
   ]);
   return patient;
 }

@@ -1,19 +1,21 @@
 import type { ReactNode } from 'react';
-import type { Control, FieldPath } from 'react-hook-form';
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { US_STATES } from '../../models/patients/usStates';
 import { FieldRow } from '../kit/Field';
 import { SelectField, TextField } from '../kit/FormFields';
 
 export const STATE_OPTIONS = Object.entries(US_STATES).map(([value, label]) => ({ value, label }));
 
-type Part = 'address_line' | 'city' | 'region' | 'postal_code' | 'phone';
+type Part = 'address_line' | 'city' | 'region' | 'postal_code';
 
-/** The address and phone of a practice or a pharmacy. */
-export function PremisesFields<Values extends Record<Part, string>, Parsed>({
-  form,
-}: {
+interface FieldsProps<Values extends FieldValues, Parsed> {
   form: { control: Control<Values, unknown, Parsed> };
-}): ReactNode {
+}
+
+/** A whole US address. */
+export function AddressFields<Values extends Record<Part, string>, Parsed>({
+  form,
+}: FieldsProps<Values, Parsed>): ReactNode {
   const bind = (name: Part) => ({ form, name: name as FieldPath<Values> });
   return (
     <>
@@ -23,7 +25,18 @@ export function PremisesFields<Values extends Record<Part, string>, Parsed>({
         <SelectField {...bind('region')} label="State" options={STATE_OPTIONS} />
         <TextField {...bind('postal_code')} label="ZIP code" inputMode="numeric" />
       </FieldRow>
-      <TextField {...bind('phone')} label="Phone" type="tel" />
+    </>
+  );
+}
+
+/** The address and phone of a practice or a pharmacy. */
+export function PremisesFields<Values extends Record<Part | 'phone', string>, Parsed>({
+  form,
+}: FieldsProps<Values, Parsed>): ReactNode {
+  return (
+    <>
+      <AddressFields form={form} />
+      <TextField form={form} name={'phone' as FieldPath<Values>} label="Phone" type="tel" />
     </>
   );
 }

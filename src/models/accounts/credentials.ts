@@ -5,8 +5,10 @@ import type { User } from './user';
 
 export const CREDENTIALS_INCOMPLETE = 'Prescribing credentials incomplete';
 export const MAX_REGISTRATIONS = 60;
+/** The DEA takes renewals from this many days ahead. */
+export const RENEWAL_DAYS = 60;
 
-const deaRegistration = z.object({
+export const deaRegistration = z.object({
   id,
   user_id: id,
   dea_number: z.string(),

@@ -13,7 +13,7 @@ export const MAX_QUEUE = 200;
 export const SIMILAR_DAYS = 30;
 
 /** A request with the names that a list shows beside it. */
-const listedPrescription = prescription.extend({
+export const listedPrescription = prescription.extend({
   patient: patientIdentity,
   provider_name: z.string(),
   requested_by_name: z.string(),

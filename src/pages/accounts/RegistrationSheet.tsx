@@ -20,7 +20,7 @@ import { deaLetterWarnings, deaNumber, formatDeaNumber } from '../../models/acco
 import { registrationInput } from '../../models/accounts/userInput';
 
 interface RegistrationSheetProps {
-  credentials: Credentials;
+  credentials: Pick<Credentials, 'user_id' | 'full_name' | 'grant_entered_at'>;
   /** Absent for a new one. */
   registration?: DeaRegistration;
   onClose: () => void;

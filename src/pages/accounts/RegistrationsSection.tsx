@@ -5,15 +5,17 @@ import { List, Row } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
 import { EmptyState } from '../../components/kit/States';
 import { useClock } from '../../hooks/core/useClock';
-import { isExpired, type Credentials, type DeaRegistration } from '../../models/accounts/credentials';
+import {
+  isExpired,
+  RENEWAL_DAYS,
+  type Credentials,
+  type DeaRegistration,
+} from '../../models/accounts/credentials';
 import { formatDeaNumber } from '../../models/accounts/identifiers';
 import { daysBetween } from '../../models/common/calendar';
 import { formatDate } from '../../models/common/formats';
 import { US_STATES } from '../../models/patients/usStates';
 import { RegistrationSheet } from './RegistrationSheet';
-
-// The DEA takes renewals from this many days ahead.
-const RENEWAL_DAYS = 60;
 
 function chipFor({ expires_on }: DeaRegistration, today: string): ReactNode {
   if (expires_on === null) return <Chip tone="caution">No expiry date</Chip>;

@@ -33,7 +33,7 @@ function entryOf({ patient, old, onClose }: EntryProps, saved: string) {
 }
 
 // The sheet may cover the banner, and nobody should chart without seeing whose chart it is.
-function Whose({ patient }: { patient: PatientIdentity }): ReactNode {
+export function Whose({ patient }: { patient: PatientIdentity }): ReactNode {
   return (
     <p className="entry-patient">
       <strong>{bannerName(patient)}</strong> · {formatDate(patient.date_of_birth)}

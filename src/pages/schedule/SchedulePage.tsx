@@ -16,6 +16,8 @@ import { useDay } from '../../hooks/schedule/useSchedule';
 import { addDays } from '../../models/common/calendar';
 import { formatDate } from '../../models/common/formats';
 import { summarizeDay, type ListedAppointment } from '../../models/schedule/appointment';
+import { ReadyLink } from '../insights/ReadyLink';
+import { SetUpChecklist } from '../insights/SetUpChecklist';
 import { DayList } from './DayList';
 import { VisitSheet } from './VisitSheet';
 
@@ -70,6 +72,7 @@ export function SchedulePage(): ReactNode {
       add={isStaff ? { label: 'New appointment', to: `book?date=${date}&provider=${providerId}` } : undefined}
       pinned={<WeekStrip date={date} today={today} onChange={setDate} />}
     >
+      <ReadyLink />
       {providers.length > 1 && (
         <div className="provider-filter">
           <Choices
@@ -109,6 +112,7 @@ export function SchedulePage(): ReactNode {
           )}
         </QueryView>
       </SwipeArea>
+      {me.is_admin && <SetUpChecklist />}
       {opened && <VisitSheet visit={opened} onClose={() => setOpened(undefined)} />}
     </Page>
   );
