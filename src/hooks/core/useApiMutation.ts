@@ -6,7 +6,7 @@ import type { AppError } from '../../models/common/errors';
 import { invalidate } from './queryClient';
 import { toastError } from './toast';
 
-export type MutationInput<E extends Endpoint> = InputOf<E> & Pick<CallOptions, 'file'>;
+type MutationInput<E extends Endpoint> = InputOf<E> & Pick<CallOptions, 'file'>;
 
 export type ApiMutation<E extends Endpoint> = UseMutationResult<ReplyOf<E>, AppError, MutationInput<E>>;
 

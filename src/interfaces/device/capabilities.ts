@@ -78,7 +78,7 @@ export interface CrashReports {
   record(error: unknown): void;
 }
 
-export interface PrivacyScreen {
+interface PrivacyScreen {
   /** Hides the app's content in the app switcher from now on. */
   enable(): Promise<void>;
 }
