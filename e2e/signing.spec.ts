@@ -8,26 +8,11 @@ import { CONFIRMATION, LEGAL_STATEMENT } from '../src/models/prescriptions/signe
 import { DESKTOP, expect, test } from './support/fixtures';
 import { addPatient, banner, field } from './support/patients';
 import { addRequest } from './support/requests';
-import { addBiometrics, capture, expectAccessible, openTab, screen } from './support/screens';
-import { action, confirmWithPassword, progress } from './support/signing';
+import { capture, expectAccessible, openTab, screen } from './support/screens';
+import { action, confirmWithPassword, progress, queueRow, turnOnBiometrics } from './support/signing';
 
 const reviewOf = ({ id }: { id: string }): string => `/approvals/request/${id}`;
-const queueRow = (page: Page, name: string): Locator =>
-  page.getByRole('list', { name: 'Waiting for your signature' }).getByRole('link', { name });
 const approvalsTab = (page: Page): Locator => page.getByRole('tab', { name: /^Approvals/ });
-
-async function turnOnBiometrics(
-  page: Page,
-  password: string,
-): Promise<(recognised: boolean) => Promise<void>> {
-  const recognise = await addBiometrics(page);
-  await page.goto('/settings/security');
-  await action(page, 'Turn on for this device').click();
-  await page.getByRole('dialog').getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('dialog').getByRole('button', { name: 'Turn on', exact: true }).click();
-  await expect(page.getByText(/^Turned on/)).toBeVisible();
-  return recognise;
-}
 
 test('acceptance check 5: the badge shows 1 and the detail lists the patient’s allergies', async ({
   openAs,

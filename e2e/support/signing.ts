@@ -1,11 +1,11 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { Behaviour } from '../../server/demo/pharmacy/behaviours';
 import { getPharmacyConnection } from '../../src/interfaces/contract/transmission';
 import { CONFIRMATION } from '../../src/models/prescriptions/signedContent';
 import type { Api } from './api';
 import type { Account } from './demo';
 import { field } from './patients';
-import { screen } from './screens';
+import { addBiometrics, screen } from './screens';
 
 export function action(page: Page, name: string | RegExp): Locator {
   return screen(page).getByRole('button', { name, exact: true });
@@ -13,6 +13,23 @@ export function action(page: Page, name: string | RegExp): Locator {
 
 export function progress(page: Page): Locator {
   return screen(page).getByRole('list', { name: 'Progress' });
+}
+
+export function queueRow(page: Page, name: string): Locator {
+  return page.getByRole('list', { name: 'Waiting for your signature' }).getByRole('link', { name });
+}
+
+export async function turnOnBiometrics(
+  page: Page,
+  password: string,
+): Promise<(recognised: boolean) => Promise<void>> {
+  const recognise = await addBiometrics(page);
+  await page.goto('/settings/security');
+  await action(page, 'Turn on for this device').click();
+  await page.getByRole('dialog').getByLabel('Password', { exact: true }).fill(password);
+  await page.getByRole('dialog').getByRole('button', { name: 'Turn on', exact: true }).click();
+  await expect(page.getByText(/^Turned on/)).toBeVisible();
+  return recognise;
 }
 
 /** Types both factors on the signing step, and confirms. */
