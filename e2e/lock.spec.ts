@@ -139,3 +139,14 @@ test('a PIN is changed in Settings, with the current one', async ({ openAs }) =>
   await pinField(page).fill('731905');
   await expect(tabs(page)).toBeVisible();
 });
+
+test('someone who keeps working has their token renewed before it expires', async ({ openAs }) => {
+  const page = await withClock(await openAs('staff', '/patients'));
+  await page.clock.fastForward('05:00');
+  await page.keyboard.press('Shift');
+  const renewal = page.waitForResponse('**/auth/refresh');
+  await page.clock.fastForward('04:30');
+  expect((await renewal).status()).toBe(200);
+  await page.reload();
+  await expect(tabs(page)).toBeVisible();
+});

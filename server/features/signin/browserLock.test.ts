@@ -47,6 +47,13 @@ test("a browser's refresh token is only in an HttpOnly cookie that ends with the
   expect(renewed.headers.get('set-cookie')).not.toContain(headers.cookie);
 });
 
+test('a page reloaded in the middle of a refresh is handed the cookie that it missed', async () => {
+  const { headers } = await browserWithPin();
+  const missed = (await anonymous.attempt(refresh, { headers })).headers.get('set-cookie');
+  expect(missed).not.toBeNull();
+  expect((await anonymous.attempt(resume, { headers })).headers.get('set-cookie')).toBe(missed);
+});
+
 test('while locked, neither the access token nor the cookie reaches anything, and the socket closes', async () => {
   const { browser, headers, status, tryUnlock } = await browserWithPin();
   const socket = await browser.connect();

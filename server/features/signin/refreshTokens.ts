@@ -16,6 +16,8 @@ const GRACE_MS = 30_000;
 
 export interface Presented {
   session: SessionRow;
+  /** Set when the token was spent a moment ago: its holder may have missed the reply. */
+  successor?: string;
   /** Spends the token and returns the next one. Within the grace period that is the same one again. */
   rotate(): Promise<string>;
 }
@@ -60,7 +62,7 @@ async function examine(tx: Tx, session_id: string, token: string): Promise<Prese
     await storeRefreshToken(tx, session, successor);
     return successor;
   }
-  return { session, rotate };
+  return { session, rotate, successor: row.used_at ? successor : undefined };
 }
 
 /**

@@ -66,8 +66,10 @@ export const sessionRoutes = [
 
   // The cookie is not rotated here: a page that is reloaded mid-call would never receive its successor.
   manualRoute(api.resume, async ({ platform, request, reply }) => {
-    const found = await withSignIn(platform, cookieToken(request), async (tx, { session }) =>
-      (await settleLock(tx, session)) ? lockedView(await readAccount(tx, session)) : renew(tx, session),
+    const found = await withSignIn(platform, cookieToken(request), async (tx, { session, successor }) =>
+      (await settleLock(tx, session))
+        ? lockedView(await readAccount(tx, session))
+        : renew(tx, session, successor),
     ).catch(unlessEnded);
     if (!found) return { status: 'signed_out' as const };
     if ('account' in found) return { status: 'open' as const, ...(await admit(platform, reply, found)) };

@@ -6,6 +6,7 @@ import { renewToken, setTokenSource } from '../api/tokenSource';
 import { logout, refresh, resume } from '../contract/signin';
 import { device } from '../device/device';
 import { cancelOrder, order, sendOrder } from './cookieOrders';
+import { renewAheadOfExpiry } from './renewAhead';
 import { clientKind, currentToken, dispatch, inBrowser, sessionState } from './state';
 import { onTabNews, tellOtherTabs } from './tabs';
 import { hasPin, keepSignIn, readSignIn } from './vault';
@@ -150,6 +151,7 @@ async function resumePhone(): Promise<void> {
 
 export function startSession(): Promise<void> {
   setTokenSource({ accessToken: currentToken.get, refresh: renew, refused });
+  renewAheadOfExpiry();
   if (!inBrowser()) return resumePhone();
   onTabNews((news) => {
     if (news.type === 'locked') lockHere();
