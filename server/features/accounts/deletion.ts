@@ -14,7 +14,8 @@ import type { Platform } from '../../platform';
 import { announce } from '../../realtime/announce';
 import { audit } from '../audit/record';
 import { eraseSignIn } from '../signin/service';
-import { lockUser, readPractice, readUsers } from './queries';
+import { lockUser } from './queries';
+import { readPractice, readUsers } from './service';
 import type { DeletionRow } from './tables';
 import { updateUser } from './users';
 

@@ -10,7 +10,7 @@ import { manualRoute, route } from '../../http/route';
 import { credentialRoutes } from './credentialRoutes';
 import { decideDeletion, openDeletionRequest, readDeletionRequests } from './deletion';
 import { updatePractice } from './practice';
-import { readPractice } from './queries';
+import { readPractice } from './service';
 import { userRoutes } from './userRoutes';
 
 export const accountsFeature: Feature = {

@@ -11,7 +11,8 @@ import type { Tx, UserTx } from '../../db/database';
 import { NOW } from '../../db/values';
 import type { Platform } from '../../platform';
 import { verifyTwoFactors } from '../signin/twoFactors';
-import { lockUser, readUser } from './queries';
+import { lockUser } from './queries';
+import { readUser } from './service';
 import { noteCredentialChange, readCredentials, requireFacts, saveCredential } from './standing';
 
 export async function enterSigningGrant(platform: Platform, tx: UserTx, user_id: string): Promise<void> {

@@ -8,7 +8,8 @@ import type { Platform } from '../../platform';
 import { announce } from '../../realtime/announce';
 import { audit } from '../audit/record';
 import { issueInvitation, issuePasswordReset, resetSecondFactor, type IssuedLink } from '../signin/service';
-import { lockUser, readPractice, readStatus, readUser } from './queries';
+import { lockUser, readStatus } from './queries';
+import { readPractice, readUser } from './service';
 import { suspendSigning } from './standing';
 
 /** A link that has been issued, and the e-mail that will carry it once the transaction commits. */

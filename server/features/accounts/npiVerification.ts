@@ -5,7 +5,8 @@ import type { Tx } from '../../db/database';
 import { lookUpProvider } from '../../gateways/nppes/registry';
 import type { Platform } from '../../platform';
 import { audit } from '../audit/record';
-import { lockUser, readUser } from './queries';
+import { lockUser } from './queries';
+import { readUser } from './service';
 import { NO_GRANT, noteCredentialChange, saveCredential } from './standing';
 
 const LOOKUP_LIFETIME_MS = 60 * 60_000;

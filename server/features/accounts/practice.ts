@@ -3,7 +3,7 @@ import type { PracticeChange } from '../../../src/models/accounts/practiceInput'
 import type { Tx } from '../../db/database';
 import { announce } from '../../realtime/announce';
 import { audit } from '../audit/record';
-import { readPractice } from './queries';
+import { readPractice } from './service';
 
 export async function updatePractice(tx: Tx, change: PracticeChange): Promise<Practice> {
   const before = await readPractice(tx);

@@ -1,45 +1,9 @@
 import { sql } from 'kysely';
 import type { AccountStatus } from '../../../src/models/accounts/account';
-import type { Practice } from '../../../src/models/accounts/practice';
 import type { User } from '../../../src/models/accounts/user';
-import { MAX_USERS } from '../../../src/models/accounts/userInput';
 import { found } from '../../../src/models/common/errors';
 import type { Tx } from '../../db/database';
-
-const PRACTICE_COLUMNS = [
-  'id',
-  'name',
-  'timezone',
-  'address_line',
-  'city',
-  'region',
-  'postal_code',
-  'phone',
-  'pdmp_url',
-  'pdmp_required',
-  'created_at',
-] as const;
-
-export function readPractice(tx: Tx): Promise<Practice> {
-  return tx.db.selectFrom('practice').select(PRACTICE_COLUMNS).executeTakeFirstOrThrow();
-}
-
-export function readUsers(tx: Tx): Promise<User[]> {
-  return tx.db
-    .selectFrom('app_user')
-    .selectAll()
-    .orderBy('full_name')
-    .orderBy('id')
-    .limit(MAX_USERS)
-    .execute();
-}
-
-export async function readUser(tx: Tx, id: string): Promise<User> {
-  return found(
-    await tx.db.selectFrom('app_user').selectAll().where('id', '=', id).executeTakeFirst(),
-    'User',
-  );
-}
+import { readUser } from './service';
 
 /** Reads a user once the practice's other administrative changes have committed, and holds off later ones. */
 export async function lockUser(tx: Tx, id: string): Promise<User> {

@@ -3,7 +3,8 @@ import { splitDeaNumber } from '../../../src/models/accounts/identifiers';
 import { AppError, conflict, found } from '../../../src/models/common/errors';
 import type { Tx } from '../../db/database';
 import { idInUse, replayOf } from '../../db/replay';
-import { lockUser, readPractice } from './queries';
+import { lockUser } from './queries';
+import { readPractice } from './service';
 import { NO_GRANT, noteCredentialChange, saveCredential } from './standing';
 
 interface Entry extends Pick<DeaRegistration, 'state' | 'expires_on'> {

@@ -1,7 +1,8 @@
 import * as api from '../../../src/interfaces/contract/users';
 import { manualRoute, route } from '../../http/route';
 import { deliver, invitationLetter, passwordLetter, renewInvitation, secondFactorLetter } from './links';
-import { readStatus, readUser, readUsers } from './queries';
+import { readStatus } from './queries';
+import { readUser, readUsers } from './service';
 import { createUser, readAccounts, updateUser } from './users';
 
 const LINK_ROUTES = [

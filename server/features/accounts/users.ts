@@ -13,7 +13,8 @@ import { audit } from '../audit/record';
 import { reassignPending } from '../prescriptions/queue';
 import { endUserSessions, issueInvitation } from '../signin/service';
 import { replaceNpi } from './npiVerification';
-import { lockUser, readAccountStates, readStatus, readUser, readUsers } from './queries';
+import { lockUser, readAccountStates, readStatus } from './queries';
+import { readUser, readUsers } from './service';
 import { setFirstNumber } from './registrations';
 import { NO_GRANT, readFacts, saveCredential } from './standing';
 

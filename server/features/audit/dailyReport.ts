@@ -14,7 +14,7 @@ import { json } from '../../db/values';
 import { sendMail } from '../../gateways/mail/sendMail';
 import type { Platform } from '../../platform';
 import { announce } from '../../realtime/announce';
-import { readPractice, readUsers } from '../accounts/queries';
+import { readPractice, readUsers } from '../accounts/service';
 import type { ChainHead } from './chain';
 import { formatHead, headsDirectory, readHeads } from './heads';
 import { countIncidents } from './incidents';

@@ -8,7 +8,7 @@ import type { Feature } from '../../http/feature';
 import { manualRoute, route } from '../../http/route';
 import { forEachPractice } from '../../jobs/eachPractice';
 import { scheduled } from '../../jobs/worker';
-import { readPractice } from '../accounts/queries';
+import { readPractice } from '../accounts/service';
 import { writeIncidentReports } from './dailyReport';
 import { auditCsv } from './exportCsv';
 import { openReport, readReports, reviewReport } from './incidents';

@@ -8,7 +8,7 @@ import {
 import { conflict, found } from '../../../src/models/common/errors';
 import type { Tx, UserTx } from '../../db/database';
 import { announce } from '../../realtime/announce';
-import { readPractice } from '../accounts/queries';
+import { readPractice } from '../accounts/service';
 import { audit } from './record';
 import { duringDays, readEntries } from './search';
 

@@ -9,7 +9,7 @@ import type { Prescription } from '../../../src/models/prescriptions/prescriptio
 import type { StockReport } from '../../../src/models/prescriptions/views';
 import type { Tx, UserTx } from '../../db/database';
 import type { Platform } from '../../platform';
-import { readPractice } from '../accounts/queries';
+import { readPractice } from '../accounts/service';
 import { requirePatient } from '../patients/service';
 import {
   alreadyHandled,

@@ -5,7 +5,7 @@ import type { PdmpCheck } from '../../../src/models/prescriptions/views';
 import type { Tx, UserTx } from '../../db/database';
 import { idInUse } from '../../db/replay';
 import { announce } from '../../realtime/announce';
-import { readPractice } from '../accounts/queries';
+import { readPractice } from '../accounts/service';
 import { audit } from '../audit/record';
 import { requirePatient } from '../patients/service';
 import { ofPatient } from './listing';

@@ -11,7 +11,7 @@ import type { PdmpCheck, Review } from '../../../src/models/prescriptions/views'
 import type { UserTx } from '../../db/database';
 import { pharmacyConnection } from '../../gateways/pharmacy/settings';
 import type { Platform } from '../../platform';
-import { readPractice } from '../accounts/queries';
+import { readPractice } from '../accounts/service';
 import { signingStanding } from '../accounts/standing';
 import { requirePatient } from '../patients/service';
 import { contentOf, destinationOf, digestOf, prescriberAt } from './content';

@@ -9,7 +9,7 @@ import type { Tx, UserTx } from '../../db/database';
 import { sendMail, type Mail } from '../../gateways/mail/sendMail';
 import type { Platform } from '../../platform';
 import { announce } from '../../realtime/announce';
-import { readPractice, readUser } from '../accounts/queries';
+import { readPractice, readUser } from '../accounts/service';
 import { audit } from '../audit/record';
 import { logCsv, permittedProvider, readLog } from './log';
 import type { MonthlyLogRow } from './tables';

@@ -10,7 +10,7 @@ import {
 } from '../../../src/models/records/prescriptionLog';
 import type { Tx, UserTx } from '../../db/database';
 import { csvHeader, toCsv, type Cell } from '../../files/csv';
-import { readPractice, readUser } from '../accounts/queries';
+import { readPractice, readUser } from '../accounts/service';
 
 const SORT_KEYS: Record<LogSort, string[]> = {
   date: [],

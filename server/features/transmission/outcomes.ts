@@ -8,8 +8,7 @@ import {
 import type { Prescription } from '../../../src/models/prescriptions/prescription';
 import type { Tx } from '../../db/database';
 import type { Platform } from '../../platform';
-import { recordProgress } from '../prescriptions/progress';
-import { lockRequest } from '../prescriptions/queries';
+import { lockForProgress, recordProgress } from '../prescriptions/progress';
 import { inMs } from './outbox';
 import type { Transmission } from './tables';
 
@@ -23,7 +22,7 @@ export async function lockMessage(
   tx: Tx,
   { id, prescription_id }: MessageKey,
 ): Promise<[Prescription, Transmission]> {
-  const request = await lockRequest(tx, prescription_id);
+  const request = await lockForProgress(tx, prescription_id);
   return [
     request,
     await tx.db.selectFrom('transmission').selectAll().where('id', '=', id).executeTakeFirstOrThrow(),
