@@ -19,6 +19,7 @@ const INPUTS = ['pointerdown', 'keydown', 'input', 'wheel'];
 export function watchForAbsence(): () => void {
   let presence = arrive(Date.now());
   let reportedAt = Date.now();
+  const listening = new AbortController();
 
   function report(now: number): void {
     reportedAt = now;
@@ -29,6 +30,8 @@ export function watchForAbsence(): () => void {
   }
 
   function notice(event: PresenceEvent): void {
+    // A watch that has ended is long overdue, so a stray tick from it would lock the app again.
+    if (listening.signal.aborted) return;
     const now = Date.now();
     const next = nextPresence(presence, event, now);
     if (next === 'lock') return lockApp({ away: presence.hidden_since !== null });
@@ -41,7 +44,6 @@ export function watchForAbsence(): () => void {
   if (document.hidden) presence = { ...presence, hidden_since: Date.now() };
   else if (inBrowser()) report(Date.now());
 
-  const listening = new AbortController();
   for (const name of INPUTS)
     addEventListener(name, () => notice({ type: 'input' }), {
       capture: true,
