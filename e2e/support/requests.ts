@@ -28,19 +28,24 @@ export async function addRequest(
   return staff(createRequest, { body: { ...ADDERALL, ...parties, ...destination, ...fields } });
 }
 
-/** Signs one patient's requests through the API, and returns them once the pharmacy has accepted each. */
-export async function signAndSend(
-  provider: Api,
-  demo: Demo,
-  code: string,
-  requests: Prescription[],
-): Promise<Prescription[]> {
+/** Signs one patient's requests through the API. */
+export async function sign(provider: Api, demo: Demo, code: string, requests: Prescription[]): Promise<void> {
   const prescriptions = requests.map(({ id, version }) => ({ id, version }));
   const { proof } = await provider(stepUp, {
     body: { code, password: demo.accounts.provider.password, prescriptions },
   });
   for (const { id, version } of requests)
     await provider(approvePrescription, { params: { id }, body: { proof, version } });
+}
+
+/** Signs them, and returns them once the pharmacy has accepted each. */
+export async function signAndSend(
+  provider: Api,
+  demo: Demo,
+  code: string,
+  requests: Prescription[],
+): Promise<Prescription[]> {
+  await sign(provider, demo, code, requests);
   const stored = (): Promise<Prescription[]> =>
     Promise.all(requests.map(({ id }) => provider(getPrescription, { params: { id } })));
   await expect

@@ -3,7 +3,6 @@ import { addDays, dateIn, instantAt } from '../../../src/models/common/calendar'
 import { isBusy } from '../../../src/models/imports/importRun';
 import { MAX_HOLDUPS, type Readiness } from '../../../src/models/insights/holdups';
 import { type ExpectedPatient, holdupsOf, type SyncState } from '../../../src/models/insights/readiness';
-import { MAX_QUEUE } from '../../../src/models/prescriptions/views';
 import type { UserTx } from '../../db/database';
 import type { Platform } from '../../platform';
 import { readFacts } from '../accounts/standing';
@@ -12,6 +11,13 @@ import { OLDEST_FIRST, selectListed } from '../prescriptions/listing';
 import { readConnection } from '../sync/connection';
 
 const MAX_VISITS = 5000;
+const MAX_WAITING = 1000;
+
+/** The allergy entries of patient `p`, with those of the charts that were merged into it. */
+const ALLERGIES = sql`(select p.id union all select id from patient where merged_into = p.id) chart, lateral (
+  select kind, active, asserts_none, recorded_at, ended_at, end_reason from clinical_item
+  where patient_id = chart.id and kind = 'allergy' offset 0
+) entry`;
 
 /** Confines visits and requests to a provider's own. Staff see the whole practice's. */
 function inViewersCare(tx: UserTx): RawBuilder<unknown> {
@@ -26,18 +32,15 @@ async function nextClinicDay(tx: UserTx, { today, timezone }: PracticeClock): Pr
   return rows[0] ? dateIn(rows[0].starts_at, timezone) : null;
 }
 
-/** Whoever has a visit on `day`, in order of arrival, and then whoever has a request waiting to be signed. */
+/**
+ * Whoever has a visit on `day`, in order of arrival, and then whoever has a request waiting to be signed.
+ * Charts that are plainly complete stay in the database; `holdupsOf` judges the rest.
+ */
 async function expectedPatients(tx: UserTx, day: string, timezone: string): Promise<ExpectedPatient[]> {
   const [opens, closes] = [day, addDays(day, 1)].map((date) => instantAt(date, '00:00', timezone));
   // `offset 0` keeps this to index probes for each patient, whatever the planner estimates.
   const { rows } = await sql<ExpectedPatient>`
-    select expected.starts_at, to_json(p) as patient, (
-        select coalesce(json_agg(entry), '[]')
-        from (select p.id union all select id from patient where merged_into = p.id) chart, lateral (
-          select kind, active, asserts_none, recorded_at, ended_at, end_reason from clinical_item
-          where patient_id = chart.id and kind = 'allergy' offset 0
-        ) entry
-      ) as allergies
+    select expected.starts_at, to_json(p) as patient, (select coalesce(json_agg(entry), '[]') from ${ALLERGIES}) as allergies
     from (
       select patient_id, min(starts_at) as starts_at from (
         (select patient_id, starts_at from appointment
@@ -45,13 +48,18 @@ async function expectedPatients(tx: UserTx, day: string, timezone: string): Prom
           order by starts_at limit ${sql.lit(MAX_VISITS)})
         union all
         (select patient_id, null from prescription_request where status = 'pending' ${inViewersCare(tx)}
-          order by provider_id, created_at limit ${sql.lit(MAX_QUEUE * 5)})
+          order by provider_id, created_at limit ${sql.lit(MAX_WAITING)})
       ) reasons group by patient_id
     ) expected, lateral (
       select id, chart_number, first_name, last_name, date_of_birth, sex, deceased,
         address_line, city, region, postal_code, version
       from patient where id = expected.patient_id and merged_into is null offset 0
     ) p
+    where (address_line <> '' and city <> '' and region <> '' and postal_code <> '') is not true or (
+      select bool_or(active and asserts_none is null)
+        or bool_and(active and coalesce(asserts_none, '') in ('all', 'drug'))
+      from ${ALLERGIES}
+    ) is not true
     order by expected.starts_at, p.last_name, p.first_name, p.id`.execute(tx.db);
   return rows;
 }

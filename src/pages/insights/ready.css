@@ -13,6 +13,10 @@
   text-decoration: none;
   outline-offset: -2px;
 }
+.ready-link > :first-child {
+  flex: none;
+  font-size: 20px;
+}
 .ready-link:active {
   background-image: linear-gradient(var(--pressed) 0 0);
 }
@@ -42,7 +46,7 @@
   min-height: 0;
 }
 .swipe-area:has(+ .set-up) .state {
-  padding-block: var(--space-4) 0;
+  padding-block: var(--space-4);
 }
 .swipe-area:has(+ .set-up) .state-icon {
   display: none;
