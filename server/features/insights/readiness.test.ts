@@ -1,4 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
+import { endClinicalItem } from '../../../src/interfaces/contract/chart';
 import { changeRegistration, getCredentials } from '../../../src/interfaces/contract/credentials';
 import { mergePatients, updatePatient } from '../../../src/interfaces/contract/patients';
 import { markHandled } from '../../../src/interfaces/contract/prescriptions';
@@ -126,6 +127,18 @@ test('allergies recorded on a merged chart count for the kept one', async () => 
   expect(await linesOf(it.staff)).toEqual(['allergies Rivera']);
   await it.admin.call(mergePatients, { params: { id: it.patient.id }, body: { duplicate_id: duplicate.id } });
   expect(await linesOf(it.staff)).toEqual([]);
+});
+
+test('an allergy that was stopped, or a statement about food alone, leaves allergies unrecorded', async () => {
+  const it = await startPrescribing(server);
+  await book(it, it.patient, 1);
+  await addTestItem(it.staff, it.patient, { kind: 'allergy', title: 'No known food allergies' });
+  expect(await linesOf(it.staff)).toEqual(['allergies Rivera']);
+  await addTestItem(it.staff, it.patient, NKDA);
+  const { id } = await addTestItem(it.staff, it.patient, { kind: 'allergy', title: 'Codeine' });
+  expect(await linesOf(it.staff)).toEqual([]);
+  await it.staff.call(endClinicalItem, { params: { id }, body: { reason: 'stopped' } });
+  expect(await linesOf(it.staff)).toEqual(['allergies Rivera']);
 });
 
 test('the registration of someone who has left holds nothing up', async () => {

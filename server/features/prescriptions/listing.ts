@@ -24,12 +24,13 @@ export async function selectListed(
   where: Condition,
   { order = NEWEST_FIRST, limit }: { order?: RawBuilder<unknown>; limit: number },
 ): Promise<ListedPrescription[]> {
+  // Row-level security keeps `coalesce` out of an index condition, so the chart's id is a subquery of its own.
   const { rows } = await sql<ListedPrescription>`
     select r.*,
       (select json_build_object('id', p.id, 'chart_number', p.chart_number, 'first_name', p.first_name,
           'last_name', p.last_name, 'date_of_birth', p.date_of_birth, 'sex', p.sex, 'deceased', p.deceased)
-        from patient filed join patient p on p.id = coalesce(filed.merged_into, filed.id)
-        where filed.id = r.patient_id) as patient,
+        from patient p
+        where p.id = (select coalesce(merged_into, id) from patient where id = r.patient_id)) as patient,
       (select full_name from app_user where id = r.provider_id) as provider_name,
       (select full_name from app_user where id = r.requested_by) as requested_by_name,
       case when r.status = 'pending' then (

@@ -81,7 +81,7 @@ function AuthenticatorRow({ onRemedy }: Pick<RowProps<never>, 'onRemedy'>): Reac
     <Row
       className="holdup"
       title="You have only one"
-      detail="If it is lost, you cannot sign."
+      detail="Losing it would interrupt your signing."
       action={
         <Button {...FIX} busy={offer.isPending} onClick={begin}>
           Add a backup
