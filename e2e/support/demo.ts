@@ -3,21 +3,16 @@ import { once } from 'node:events';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import type { Account, AccountKey } from '../../server/demo/seed/context';
 import { COMMAND } from '../../server/testing/command';
 
-export type AccountKey =
-  'admin' | 'staff' | 'provider' | 'provider2' | 'unverified_provider' | 'other_practice_staff';
-
-export interface Account {
-  id: string;
-  email: string;
-  password: string;
-  totp_secret: string;
-}
+export type { Account, AccountKey };
 
 export interface Demo {
   url: string;
   accounts: Record<AccountKey, Account>;
+  /** What the server has logged so far. */
+  log: () => string;
   stop: () => Promise<void>;
 }
 
@@ -38,16 +33,19 @@ export async function startDemo({ args = [], env }: DemoOptions): Promise<Demo> 
     [...COMMAND, 'demo', '--port', '0', '--accounts', accountsFile, ...DATABASE, ...args],
     { env: { ...process.env, ...env }, stdio: ['ignore', 'pipe', 'inherit'] },
   );
+  let log = '';
   const exited = once(server, 'exit');
   await new Promise<void>((resolve, reject) => {
     server.stdout.on('data', (chunk: Buffer) => {
-      if (chunk.includes('The demo is ready')) resolve();
+      log += chunk.toString();
+      if (log.includes('The demo is ready')) resolve();
       if (process.env.E2E_SERVER_LOG) process.stdout.write(chunk);
     });
     void exited.then(() => reject(new Error('The demo stopped before it was ready')));
   });
   return {
-    ...(JSON.parse(await readFile(accountsFile, 'utf8')) as Omit<Demo, 'stop'>),
+    ...(JSON.parse(await readFile(accountsFile, 'utf8')) as Omit<Demo, 'log' | 'stop'>),
+    log: () => log,
     async stop() {
       server.kill();
       await exited;
