@@ -69,8 +69,8 @@ test('acceptance check 1: a fresh install’s administrator sees no patients and
   await button(page, 'Dismiss').click();
   await expect(steps(page)).toBeHidden();
   await page.reload({ waitUntil: 'commit' });
-  const checked = await page.waitForResponse('**/api/setup-checklist');
-  expect(await checked.json()).toMatchObject({ dismissed: true });
+  const asked = await page.waitForRequest('**/api/setup-checklist');
+  expect(await (await page.request.fetch(asked)).json()).toMatchObject({ dismissed: true });
   await expect(page.getByText('No appointments this day.')).toBeVisible();
   await expect(steps(page)).toBeHidden();
 });
