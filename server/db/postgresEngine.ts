@@ -12,10 +12,9 @@ for (const [type, parse] of Object.entries(PARSERS)) TYPES.setTypeParser(Number(
 const statementNames = new Map<string, string>();
 
 function statementName(text: string): string | undefined {
-  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
-    statementNames.set(text, `s${statementNames.size}`);
-  }
-  return statementNames.get(text);
+  const known = statementNames.get(text);
+  if (known || statementNames.size >= MAX_PREPARED_STATEMENTS) return known;
+  return statementNames.set(text, `s${statementNames.size}`).get(text);
 }
 
 // A broken connection also fails its queries, which is where the fault is reported.
@@ -78,28 +77,28 @@ export function openPostgres(url: string, poolSize = 10): Engine {
 
     async transaction(work, { snapshot } = {}) {
       const client = await pool.connect();
-      const send = (query: pg.QueryConfig): Promise<pg.QueryResult> => {
+      const send = (query: string | pg.QueryConfig, values?: unknown[]): Promise<pg.QueryResult> => {
         batchWrites(client);
-        const reply = client.query(query);
+        const reply = client.query(query, values);
         reply.catch(ignore);
         return reply;
       };
       let commit: Promise<pg.QueryResult> | undefined;
       const connection: Connection = {
         async query(text, values = []) {
-          const { rows, rowCount } = await send({ text, values: [...values], name: statementName(text) });
+          const { rows, rowCount } = await send({ text, name: statementName(text) }, [...values]);
           return { rows, rowCount: rowCount ?? 0 };
         },
         async script(text) {
-          await send({ text });
+          await send(text);
         },
         commitEarly() {
-          commit ??= send({ text: 'commit' });
+          commit ??= send('commit');
         },
       };
 
       try {
-        void send({ text: snapshot ? 'begin isolation level repeatable read' : 'begin' });
+        void send(snapshot ? 'begin isolation level repeatable read' : 'begin');
         const result = await work(connection);
         connection.commitEarly();
         // COMMIT after a failed statement answers ROLLBACK rather than failing.
@@ -107,7 +106,7 @@ export function openPostgres(url: string, poolSize = 10): Engine {
         client.release();
         return result;
       } catch (error) {
-        await (commit ?? send({ text: 'rollback' })).then(
+        await (commit ?? send('rollback')).then(
           () => client.release(),
           () => client.release(true),
         );

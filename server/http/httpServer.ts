@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import type { Server } from 'node:https';
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import fastify, {
   LogController,
@@ -11,6 +10,7 @@ import fastify, {
   type FastifyReply,
   type FastifyRequest,
 } from 'fastify';
+import helmet from 'helmet';
 import { API_PREFIX } from '../../src/interfaces/contract/endpoint';
 import { AppError } from '../../src/models/common/errors';
 import { isAppTooOld, MAX_BODY_BYTES } from '../../src/models/common/limits';
@@ -91,7 +91,8 @@ export async function createHttpServer(
     );
     done();
   });
-  await server.register(helmet, {
+  // Built once. @fastify/helmet would work the headers out again for every request.
+  const protect = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -108,6 +109,7 @@ export async function createHttpServer(
       },
     },
   });
+  server.addHook('onRequest', (request, reply, done) => protect(request.raw, reply.raw, () => done()));
   await server.register(cors, {
     origin: NATIVE_ORIGINS,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

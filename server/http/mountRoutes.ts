@@ -4,6 +4,7 @@ import { hasAccess } from '../../src/models/accounts/access';
 import { forbidden, signInRequired, validated } from '../../src/models/common/errors';
 import { byId } from '../../src/models/common/fields';
 import type { UserActor } from '../db/actor';
+import { stringifyReply } from '../db/jsonRows';
 import { audit } from '../features/audit/record';
 import type { Platform } from '../platform';
 import { verifyAccessToken } from './accessTokens';
@@ -68,7 +69,10 @@ function mount(api: FastifyInstance, platform: Platform, route: Route): void {
         });
         if (endpoint.download) return reply.type(endpoint.download).send(answer);
         if (!endpoint.reply) return reply.code(204).send();
-        return reply.code(endpoint.status ?? reply.statusCode).send(answer);
+        return reply
+          .code(endpoint.status ?? reply.statusCode)
+          .type('application/json; charset=utf-8')
+          .send(Buffer.from(stringifyReply(answer as object)));
       } catch (error) {
         if (actor && toAppError(error).status === 403)
           await auditRefusal(platform, actor, endpoint, request.params);

@@ -2,6 +2,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Endpoint, ParsedInputOf, ReplyOf } from '../../src/interfaces/contract/endpoint';
 import type { UserActor } from '../db/actor';
 import type { UserTx } from '../db/database';
+import type { WithJsonLists } from '../db/jsonRows';
 import type { Platform } from '../platform';
 
 /** A request that has passed the endpoint's access rule and schemas. */
@@ -26,7 +27,7 @@ type Context<E extends Endpoint> = ParsedInputOf<E> &
 type Answer<E extends Endpoint> = E extends { download: string }
   ? string | Buffer | NodeJS.ReadableStream
   : E extends { reply: object }
-    ? ReplyOf<E>
+    ? ReplyOf<E> | WithJsonLists<ReplyOf<E>>
     : void;
 
 /** Handles a signed-in call in one transaction, as the caller. */
@@ -42,6 +43,14 @@ export function route<E extends Endpoint>(
         handler({ ...(call as unknown as Context<E>), tx }),
       ),
   };
+}
+
+/** For a handler whose first act is to open a transaction as the caller, which is what checks the account. */
+export function transactingRoute<E extends Endpoint>(
+  endpoint: E,
+  handler: (context: Context<E>) => Promise<Answer<E>>,
+): Route {
+  return { endpoint, handle: (call) => handler(call as unknown as Context<E>) };
 }
 
 /** For a handler that opens its own transactions: it is public, or it waits on a gateway, a hash or a file. */

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Logger } from 'pino';
 import type { Tx } from '../db/database';
 import type { Engine } from '../db/engine';
+import { texts } from '../db/values';
 
 const CHANNEL = 'practice_signal';
 
@@ -16,11 +17,10 @@ export function defineSignal<Ids>(name: string): Signal<Ids> {
   return { name };
 }
 
-/** Every process, this one included, hears the signal when the transaction commits. */
-export async function publish<Ids>(tx: Tx, signal: Signal<Ids>, ids: Ids): Promise<void> {
-  await sql`select pg_notify(${CHANNEL}, ${JSON.stringify([signal.name, tx.practice_id, ids])})`.execute(
-    tx.db,
-  );
+/** Every process, this one included, hears the signal when the transaction commits: once for each of `news`. */
+export async function publish<Ids>(tx: Tx, signal: Signal<Ids>, ...news: Ids[]): Promise<void> {
+  const payloads = news.map((ids) => JSON.stringify([signal.name, tx.practice_id, ids]));
+  await sql`select pg_notify(${CHANNEL}, payload) from unnest(${texts(payloads)}) payload`.execute(tx.db);
 }
 
 type Listener<Ids> = (ids: Ids, practice_id: string) => unknown;

@@ -45,7 +45,8 @@ create table patient (
   foreign key (practice_id, merged_into) references patient (practice_id, id),
   foreign key (practice_id, created_by) references app_user (practice_id, id)
 );
-create index on patient (practice_id, name_key, id);
+-- Partial, so that looking for a namesake reads only the index.
+create index on patient (practice_id, name_key, id) where merged_into is null;
 create index on patient (practice_id, chart_key);
 create index on patient (practice_id, date_of_birth);
 create index on patient (practice_id, phone) where phone is not null;

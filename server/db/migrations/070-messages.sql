@@ -166,3 +166,21 @@ begin
     values (taken.practice_id, sender, 'message', message_id, taken.patient_id, 'send');
   return sent;
 end $$;
+
+-- Several people's messages in one transaction. Each sender is checked, and acts, as in one of their own.
+create function send_messages(messages jsonb, patience_ms integer) returns setof message language plpgsql as $$
+declare
+  item jsonb;
+  sender jsonb;
+begin
+  if patience_ms > 0 then
+    perform set_config('lock_timeout', patience_ms::text, true);
+  end if;
+  for item in select jsonb_array_elements(messages) loop
+    sender := item -> 'sender';
+    perform begin_actor(current_practice_id(), (sender ->> 'user_id')::uuid, (sender ->> 'session_id')::uuid,
+      sender ->> 'role', (sender ->> 'is_admin')::boolean);
+    return next send_message((item ->> 'id')::uuid, (item ->> 'thread_id')::uuid, item ->> 'body', (item ->> 'urgent')::boolean);
+  end loop;
+  perform set_config('lock_timeout', '0', true);
+end $$;

@@ -11,7 +11,7 @@ import type { Feature } from '../../http/feature';
 import { route } from '../../http/route';
 import { auditView, readChartHolder } from '../patients/service';
 import { pageOfItems } from './queries';
-import { addClinicalItem, readChart, reviveClinicalItem, stopClinicalItem } from './service';
+import { addClinicalItem, readStoredChart, reviveClinicalItem, stopClinicalItem } from './service';
 
 /** The read, its audit event and the commit travel together. */
 async function viewed<T>(
@@ -26,7 +26,7 @@ async function viewed<T>(
 
 export const chartFeature: Feature = {
   routes: [
-    route(getChart, ({ tx, params: { id } }) => viewed(tx, id, readChart(tx, id))),
+    route(getChart, ({ tx, params: { id } }) => viewed(tx, id, readStoredChart(tx, id))),
 
     route(listClinicalItems, async ({ tx, query }) => {
       const reading = Promise.all([pageOfItems(tx, query), readChartHolder(tx, query.patient_id)]);

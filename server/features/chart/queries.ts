@@ -3,32 +3,42 @@ import { ITEM_PAGE, type ItemPage } from '../../../src/models/chart/chart';
 import { clinicalItem, type ClinicalItem, type ItemKind } from '../../../src/models/chart/clinicalItem';
 import { searchWords } from '../../../src/models/chart/itemText';
 import type { Tx } from '../../db/database';
+import { JsonList, jsonRow } from '../../db/jsonRows';
 
-const STORED = clinicalItem.omit({ recorded_by_name: true, ended_by_name: true }).keyof().options;
-
-// Most items are imported and most never end, so the look-ups are usually skipped.
-const nameOf = (column: string): string =>
-  `case when ${column} is not null then (select full_name from app_user where id = ${column}) end as ${column}_name`;
-
-const ITEM = sql.raw([...STORED, nameOf('recorded_by'), nameOf('ended_by')].join(', '));
+const ITEM = jsonRow(clinicalItem.keyof().options);
+const NAMES = sql.raw(`
+  left join (select id as author_id, full_name as recorded_by_name from app_user) author on author_id = recorded_by
+  left join (select id as ender_id, full_name as ended_by_name from app_user) ender on ender_id = ended_by`);
 const ORDER = sql.raw('active desc, undated, recorded_at desc, title, id');
 
 function inChart(patient_id: string): RawBuilder<boolean> {
   return sql`patient_id = any((select chart_ids(${patient_id}))::uuid[])`;
 }
 
+/** An item as JSON, for a JsonList. */
+export interface ItemRow {
+  kind: ItemKind;
+  json: string;
+}
+
+async function selectRows(tx: Tx, items: RawBuilder<unknown>, order = ORDER): Promise<ItemRow[]> {
+  const query = sql<ItemRow>`select kind, ${ITEM} as json from (${items}) item ${NAMES} order by ${order}`;
+  return (await query.execute(tx.db)).rows;
+}
+
 async function selectItems(tx: Tx, rest: RawBuilder<unknown>): Promise<ClinicalItem[]> {
-  return (await sql<ClinicalItem>`select ${ITEM} ${rest}`.execute(tx.db)).rows;
+  return new JsonList<ClinicalItem>(await selectRows(tx, sql`select * ${rest}`)).toJSON();
 }
 
 /** Every allergy, and one more than a page of each other kind, so that the caller can tell if there are more. */
-export function firstItems(tx: Tx, patient_id: string): Promise<ClinicalItem[]> {
-  return selectItems(
+export function firstItems(tx: Tx, patient_id: string): Promise<ItemRow[]> {
+  return selectRows(
     tx,
-    sql`from (
+    sql`select * from (
       select *, row_number() over (partition by kind order by ${ORDER}) as place
       from clinical_item where ${inChart(patient_id)}
-    ) item where place <= ${sql.lit(ITEM_PAGE + 1)} or kind = 'allergy' order by kind, place`,
+    ) item where place <= ${sql.lit(ITEM_PAGE + 1)} or kind = 'allergy'`,
+    sql`kind, place`,
   );
 }
 
@@ -36,7 +46,7 @@ export function allergiesAndMedications(tx: Tx, patient_id: string): Promise<Cli
   return selectItems(
     tx,
     sql`from clinical_item
-      where ${inChart(patient_id)} and (kind = 'allergy' or kind = 'medication' and active) order by ${ORDER}`,
+      where ${inChart(patient_id)} and (kind = 'allergy' or kind = 'medication' and active)`,
   );
 }
 

@@ -7,35 +7,47 @@ import {
   itemKind,
   type ClinicalItem,
   type EndReason,
+  type ItemKind,
   type NewClinicalItem,
 } from '../../../src/models/chart/clinicalItem';
 import { checkedContent, sameContent, type CheckedContent } from '../../../src/models/chart/itemEntry';
 import { conflict, found, invalid, type AppError } from '../../../src/models/common/errors';
 import type { Tx } from '../../db/database';
+import { JsonList } from '../../db/jsonRows';
 import { NOW } from '../../db/values';
 import { announce } from '../../realtime/announce';
 import { audit } from '../audit/record';
 import { readChartHolder, requirePatient } from '../patients/service';
-import { allergiesAndMedications, firstItems, lockItem, readItem } from './queries';
+import { allergiesAndMedications, firstItems, lockItem, readItem, type ItemRow } from './queries';
+
+type StoredChart = Omit<Chart, 'clinical_items'> & { clinical_items: JsonList<ClinicalItem> };
 
 /** A chart, in one round trip. It writes no audit event: that is the caller's duty. */
-export async function readChart(tx: Tx, patient_id: string): Promise<Chart> {
-  const [{ merged_chart_numbers, ...patient }, items] = await Promise.all([
+export async function readStoredChart(tx: Tx, patient_id: string): Promise<StoredChart> {
+  const [{ merged_chart_numbers, ...patient }, rows] = await Promise.all([
     readChartHolder(tx, patient_id),
     firstItems(tx, patient_id),
   ]);
-  const kinds = itemKind.options.map((kind) => ({
-    kind,
-    all: items.filter((item) => item.kind === kind && !item.asserts_none),
-    limit: kind === 'allergy' ? Infinity : ITEM_PAGE,
-  }));
+  const ofKind = (wanted: ItemKind): ItemRow[] => rows.filter(({ kind }) => kind === wanted);
+  const allergyRows = ofKind('allergy');
+  const entries = new JsonList<ClinicalItem>(allergyRows).toJSON();
+  const listed = itemKind.options.flatMap((kind) =>
+    kind === 'allergy'
+      ? allergyRows.filter((_, index) => !entries[index]?.asserts_none)
+      : ofKind(kind).slice(0, ITEM_PAGE),
+  );
   return {
     patient,
     merged_chart_numbers,
-    ...allergyStatusOf(items),
-    clinical_items: kinds.flatMap(({ all, limit }) => all.slice(0, limit)),
-    truncated: kinds.filter(({ all, limit }) => all.length > limit).map(({ kind }) => kind),
+    ...allergyStatusOf(entries),
+    clinical_items: new JsonList(listed),
+    truncated: itemKind.options.filter((kind) => kind !== 'allergy' && ofKind(kind).length > ITEM_PAGE),
   };
+}
+
+export async function readChart(tx: Tx, patient_id: string): Promise<Chart> {
+  const chart = await readStoredChart(tx, patient_id);
+  return { ...chart, clinical_items: chart.clinical_items.toJSON() };
 }
 
 /** The patient with their allergy state and active allergies and medications, across merged charts. Not audited. */

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Message } from '../../../src/models/messages/message';
 import type { ReadMarker, ThreadUnread } from '../../../src/models/messages/thread';
 import { SYSTEM } from '../../db/actor';
+import { texts } from '../../db/values';
 import type { Platform } from '../../platform';
 import { oneAtATime } from '../../realtime/oneAtATime';
 import { practiceRoom, userRoom } from '../../realtime/rooms';
@@ -27,13 +28,13 @@ async function load({ database }: Platform, batch: Heard[]): Promise<Rows> {
       Promise.all([
         sql<Member>`
           select thread_id, user_id, last_read_seq, last_read_at, unread_count, unread_urgent
-          from thread_member where thread_id = any(${batch.map(({ thread_id }) => thread_id)}::uuid[])`.execute(
+          from thread_member where thread_id = any(${texts(batch.map(({ thread_id }) => thread_id))}::uuid[])`.execute(
           tx.db,
         ),
         // The limit keeps this a look-up by key whatever the planner believes about the table.
         sql<Message>`
           select found.* from unnest(
-            ${named.map(({ practice_id }) => practice_id)}::uuid[], ${named.map(({ id }) => id)}::uuid[]
+            ${texts(named.map(({ practice_id }) => practice_id))}::uuid[], ${texts(named.map(({ id }) => id))}::uuid[]
           ) as wanted(practice_id, id), lateral (
             select * from message where practice_id = wanted.practice_id and id = wanted.id limit 1
           ) found`.execute(tx.db),

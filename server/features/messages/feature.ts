@@ -1,10 +1,8 @@
-import type { ParsedInputOf } from '../../../src/interfaces/contract/endpoint';
 import { sendEvent, typingEvent } from '../../../src/interfaces/contract/events';
 import * as api from '../../../src/interfaces/contract/messages';
 import { validated } from '../../../src/models/common/errors';
-import type { UserActor } from '../../db/actor';
 import type { Feature } from '../../http/feature';
-import { route, type Route } from '../../http/route';
+import { route, transactingRoute } from '../../http/route';
 import { scheduled } from '../../jobs/worker';
 import { publish } from '../../realtime/signals';
 import { dispatchAlerts } from './alerts';
@@ -15,15 +13,6 @@ import { threadNews } from './news';
 import { selectUnread } from './queries';
 import { matchThreads, pageOfThreads, readThread, readUpTo } from './threads';
 
-// Sending opens its own transaction before anything else, so it does without manualRoute's extra check.
-const sendRoute: Route = {
-  endpoint: api.sendMessage,
-  handle(call) {
-    const { params, body } = call as ParsedInputOf<typeof api.sendMessage>;
-    return send(call.platform, call.actor as UserActor, params.id, body);
-  },
-};
-
 export const messagesFeature: Feature = {
   routes: [
     route(api.listThreads, ({ tx, query }) => pageOfThreads(tx, query)),
@@ -32,7 +21,9 @@ export const messagesFeature: Feature = {
     route(api.createThread, ({ tx, body }) => startThread(tx, body)),
     route(api.getThread, ({ tx, params }) => readThread(tx, params.id)),
     route(api.listMessages, ({ tx, params, query }) => pageOfMessages(tx, params.id, query)),
-    sendRoute,
+    transactingRoute(api.sendMessage, ({ platform, actor, params, body }) =>
+      send(platform, actor, params.id, body),
+    ),
     route(api.deleteMessage, ({ tx, params }) => erase(tx, params.id)),
     route(api.markRead, ({ tx, params, body }) => readUpTo(tx, params.id, body.seq)),
     route(api.listMembers, async ({ tx, params }) => ({ items: (await readThread(tx, params.id)).members })),

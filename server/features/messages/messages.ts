@@ -18,24 +18,10 @@ import { audit } from '../audit/record';
 import { dispatchAlertsSoon } from './alerts';
 import { threadNews } from './news';
 import { AFTER_EVERY_SEQ, lockThread, recount } from './queries';
+import { store } from './sending';
 
 function findMessage(tx: UserTx, id: string): Promise<Message | undefined> {
   return tx.db.selectFrom('message').selectAll().where('id', '=', id).executeTakeFirst();
-}
-
-/** The whole transaction is one round trip. */
-async function store(
-  tx: UserTx,
-  thread_id: string,
-  { id, body, urgent }: Required<MessageInput>,
-): Promise<Message> {
-  const [{ rows }] = await tx.finish(
-    Promise.all([
-      sql<Message>`select * from send_message(${id}, ${thread_id}, ${body}, ${urgent})`.execute(tx.db),
-      publish(tx, threadNews, { kind: 'message', thread_id, id }),
-    ]),
-  );
-  return found(rows[0], 'Conversation');
 }
 
 /** Sends a message. A repeat, as after a lost reply, returns the first one and is not delivered again. */
@@ -47,7 +33,7 @@ export async function send(
 ): Promise<Message> {
   const { id = randomUUID(), body, urgent } = input;
   try {
-    const sent = await platform.database.withActor(actor, (tx) => store(tx, thread_id, { id, body, urgent }));
+    const sent = await store(platform.database, { id, body, urgent, thread_id, sender: actor });
     if (sent.urgent || sent.alerted_ids.length > 0) dispatchAlertsSoon(platform);
     return sent;
   } catch (error) {

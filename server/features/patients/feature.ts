@@ -6,11 +6,10 @@ import {
   mergePatients,
   updatePatient,
 } from '../../../src/interfaces/contract/patients';
-import { dateIn } from '../../../src/models/common/calendar';
 import { found } from '../../../src/models/common/errors';
 import { readSearch } from '../../../src/models/patients/searchQuery';
 import type { Feature } from '../../http/feature';
-import { route } from '../../http/route';
+import { route, transactingRoute } from '../../http/route';
 import { browsePatients, possibleDuplicates } from './directory';
 import { addPatient, changePatient } from './editing';
 import { mergeCharts } from './merge';
@@ -20,8 +19,10 @@ import { auditView, readPatient } from './service';
 export const patientsFeature: Feature = {
   routes: [
     // Search tries both centuries for a two-digit year, so it need not ask for the practice's time zone.
-    route(listPatients, ({ tx, query: { q, after } }) =>
-      tx.finish(q ? searchPatients(tx, readSearch(q, dateIn(Date.now(), 'UTC'))) : browsePatients(tx, after)),
+    transactingRoute(listPatients, ({ platform: { database }, actor, query: { q, after } }) =>
+      q
+        ? searchPatients(database, actor, readSearch(q, new Date().toISOString().slice(0, 10)))
+        : database.withActor(actor, (tx) => tx.finish(browsePatients(tx, after))),
     ),
 
     route(listDuplicates, async ({ tx, query: { except, ...person } }) => ({

@@ -1,8 +1,16 @@
 import { sql, type RawBuilder } from 'kysely';
 import { listName } from '../../../src/models/patients/names';
-import { SEARCH_LIMIT, type ListedPatient, type PatientList } from '../../../src/models/patients/patient';
+import {
+  listedPatient,
+  SEARCH_LIMIT,
+  type ListedPatient,
+  type PatientList,
+} from '../../../src/models/patients/patient';
 import type { SearchQuery } from '../../../src/models/patients/searchQuery';
-import type { Tx } from '../../db/database';
+import type { UserActor } from '../../db/actor';
+import type { Database, Tx } from '../../db/database';
+import { JsonList, jsonRow, type WithJsonLists } from '../../db/jsonRows';
+import { texts } from '../../db/values';
 import { LISTED_PATIENT } from './columns';
 import { misspellingProbes, probesFor, type Probe } from './terms';
 
@@ -18,11 +26,6 @@ const MAX_SPELLINGS = sql.lit(20);
 
 /** Sorts after every character, so that `word || END` bounds the words that start with `word`. */
 const END = sql.raw(`U&'\\+10FFFF'`);
-
-// Seeing an array's length, PostgreSQL would plan every search anew, which takes longer than running it.
-function texts(values: string[]): RawBuilder<unknown> {
-  return sql`(select ${values}::text[])`;
-}
 
 const typedWord = sql`starts_with(own.word, wanted)`;
 const similarWord = sql`(${typedWord} or spelling_variants(own.word) && spelling_variants(wanted))`;
@@ -101,35 +104,43 @@ function bySimilarName(words: string[]): Hits {
       lateral (${termsWhere(sql`term.word = spelling.word`)}) term`;
 }
 
-function waysToFind(query: SearchQuery): { exact: Hits[]; similar: Hits } {
+function waysAsTyped(query: SearchQuery): Hits[] {
   const { words, birth_dates, chart_numbers, phone } = query;
-  const dated = birth_dates.length > 0;
-  const exact = [byChartNumber(chart_numbers)];
-  if (dated) exact.push(byBirth(query, WAYS.birth));
-  else if (words.length > 0) exact.push(byName(words));
-  if (phone) exact.push(byPhone(phone));
-  return { exact, similar: dated ? byBirth(query, WAYS.similar, similarWord) : bySimilarName(words) };
+  const ways = [byChartNumber(chart_numbers)];
+  if (birth_dates.length > 0) ways.push(byBirth(query, WAYS.birth));
+  else if (words.length > 0) ways.push(byName(words));
+  if (phone) ways.push(byPhone(phone));
+  return ways;
 }
 
-/** One statement. Similar spellings are looked up only when nothing matches as typed. */
-export async function searchPatients(tx: Tx, query: SearchQuery): Promise<PatientList> {
-  const { exact, similar } = waysToFind(query);
-  const { rows } = await sql<ListedPatient & { approximate: boolean }>`
-    with exact (id, way, place) as materialized (${sql.join(
-      exact.map((hits) => sql`(${hits})`),
-      sql` union all `,
-    )}),
-    hit as (
-      select id, min(way * 1000000::bigint + place) as rank
-      from (table exact union all select * from (${similar}) spelt where not exists (table exact)) hit
-      group by id order by rank limit ${ENOUGH}
-    )
-    select listed.*, not exists (table exact) as approximate
-    from hit, lateral (select ${LISTED_PATIENT} from patient where id = hit.id and merged_into is null offset 0) listed
-    order by hit.rank`.execute(tx.db);
+const LISTED_JSON = jsonRow(listedPatient.keyof().options);
 
-  const approximate = rows[0]?.approximate ?? false;
-  const items = rows.slice(0, SEARCH_LIMIT).map(({ approximate: _, ...patient }) => patient);
-  if (approximate) items.sort((a, b) => listName(a).localeCompare(listName(b), 'en'));
-  return { items, more: rows.length > SEARCH_LIMIT, approximate, recent: 0 };
+async function best(tx: Tx, ways: Hits[]): Promise<{ items: JsonList<ListedPatient>; more: boolean }> {
+  const hits = sql.join(
+    ways.map((way) => sql`(${way})`),
+    sql` union all `,
+  );
+  const { rows } = await sql<{ json: string }>`
+    select ${LISTED_JSON} as json from (
+      select id as hit_id, min(way * 1000000::bigint + place) as rank from (${hits}) hit (id, way, place)
+      group by id order by rank limit ${ENOUGH}
+    ) hit, lateral (select ${LISTED_PATIENT} from patient where id = hit_id and merged_into is null offset 0) listed
+    order by hit.rank`.execute(tx.db);
+  return { items: new JsonList(rows.slice(0, SEARCH_LIMIT)), more: rows.length > SEARCH_LIMIT };
+}
+
+/** Similar spellings are looked up only when nothing matches as typed. */
+export async function searchPatients(
+  database: Database,
+  actor: UserActor,
+  query: SearchQuery,
+): Promise<WithJsonLists<PatientList>> {
+  const exact = await database.withActor(actor, (tx) => tx.finish(best(tx, waysAsTyped(query))));
+  if (exact.items.length > 0) return { ...exact, approximate: false, recent: 0 };
+
+  const way =
+    query.birth_dates.length > 0 ? byBirth(query, WAYS.similar, similarWord) : bySimilarName(query.words);
+  const similar = await database.withActor(actor, (tx) => tx.finish(best(tx, [way])));
+  const items = similar.items.toJSON().sort((a, b) => listName(a).localeCompare(listName(b), 'en'));
+  return { items, more: similar.more, approximate: items.length > 0, recent: 0 };
 }

@@ -8,18 +8,23 @@ import {
 import { MAX_WEEKS } from '../../../src/models/schedule/appointmentInput';
 import type { Booking } from '../../../src/models/schedule/timing';
 import type { Tx } from '../../db/database';
+import { JsonList, jsonRow } from '../../db/jsonRows';
 
 export const APPOINTMENT_COLUMNS = appointment.keyof().options;
 const MAX_VISITS_A_DAY = 5000;
 
-const LISTED = sql.raw(`
-  select ${APPOINTMENT_COLUMNS.map((column) => `a.${column}`).join(', ')},
-    (select row_to_json(p) from (select ${patientIdentity.keyof().options.join(', ')} from patient where id = a.patient_id) p) as patient,
-    (select full_name from app_user where id = a.provider_id) as provider_name
-  from appointment a`);
+const LISTED = sql`
+  select ${jsonRow([...APPOINTMENT_COLUMNS.map((column) => `a.${column}`), 'patient', 'provider_name'])} as json
+  from appointment a
+    join (select id, full_name as provider_name from app_user) provider on provider.id = a.provider_id,
+    lateral (select ${sql.raw(patientIdentity.keyof().options.join(', '))} from patient where id = a.patient_id offset 0) patient`;
+
+async function listedAsJson(tx: Tx, rest: RawBuilder<unknown>): Promise<JsonList<ListedAppointment>> {
+  return new JsonList((await sql<{ json: string }>`${LISTED} ${rest}`.execute(tx.db)).rows);
+}
 
 async function listed(tx: Tx, rest: RawBuilder<unknown>): Promise<ListedAppointment[]> {
-  return (await sql<ListedAppointment>`${LISTED} ${rest}`.execute(tx.db)).rows;
+  return (await listedAsJson(tx, rest)).toJSON();
 }
 
 /** The moment at which the practice's day begins, `days` after a date or after today. */
@@ -30,8 +35,8 @@ function dayStart(date: string | undefined, days: number): RawBuilder<string> {
     from practice)`;
 }
 
-export function visitsOn(tx: Tx, date?: string, provider_id?: string): Promise<ListedAppointment[]> {
-  return listed(
+export function visitsOn(tx: Tx, date?: string, provider_id?: string): Promise<JsonList<ListedAppointment>> {
+  return listedAsJson(
     tx,
     sql`where a.starts_at >= ${dayStart(date, 0)} and a.starts_at < ${dayStart(date, 1)}
       ${provider_id ? sql`and a.provider_id = ${provider_id}` : sql``}

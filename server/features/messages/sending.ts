@@ -1,0 +1,84 @@
+import { sql } from 'kysely';
+import { AppError } from '../../../src/models/common/errors';
+import type { Message, MessageInput } from '../../../src/models/messages/message';
+import { platformActor, type UserActor } from '../../db/actor';
+import type { Database } from '../../db/database';
+import { isDatabaseError } from '../../db/errors';
+import { json } from '../../db/values';
+import { publish } from '../../realtime/signals';
+import { threadNews } from './news';
+
+const MAX_GROUP = 32;
+const LANES = 2;
+/** Well under PostgreSQL's deadlock timeout, so that a group always gives way first. */
+const GROUP_PATIENCE_MS = 100;
+
+export type Outgoing = Required<MessageInput> & { thread_id: string; sender: UserActor };
+
+interface Waiting {
+  message: Outgoing;
+  resolve(sent: Message | Promise<Message>): void;
+  reject(error: unknown): void;
+}
+
+/** One round trip. Each message is checked and stored as its own sender. A `patience_ms` of 0 waits for any lock. */
+async function commit(
+  database: Database,
+  practice_id: string,
+  messages: Outgoing[],
+  patience_ms: number,
+): Promise<Message[]> {
+  const news = messages.map(({ thread_id, id }) => ({ kind: 'message' as const, thread_id, id }));
+  const [{ rows }] = await database.withActor(platformActor(practice_id), (tx) =>
+    tx.finish(
+      Promise.all([
+        sql<Message>`select * from send_messages(${json(messages)}, ${patience_ms})`.execute(tx.db),
+        publish(tx, threadNews, ...news),
+      ]),
+    ),
+  );
+  return rows;
+}
+
+async function commitGroup(database: Database, practice_id: string, group: Waiting[]): Promise<void> {
+  // Threads are locked in one order everywhere. The sort is stable, so each keeps its messages' order.
+  group.sort((a, b) => a.message.thread_id.localeCompare(b.message.thread_id));
+  try {
+    const messages = group.map(({ message }) => message);
+    const sent = await commit(database, practice_id, messages, GROUP_PATIENCE_MS);
+    for (const [index, { resolve }] of group.entries()) resolve(sent[index] as Message);
+  } catch (error) {
+    // One refusal or one locked thread must not fail or hold up the rest, so each tries again alone.
+    const wasRefused = error instanceof AppError || isDatabaseError(error);
+    for (const { message, resolve, reject } of group) {
+      if (wasRefused) resolve(commit(database, practice_id, [message], 0).then(([sent]) => sent as Message));
+      else reject(error);
+    }
+  }
+}
+
+const lanesOf = new WeakMap<Database, Map<string, Waiting[]>>();
+
+/**
+ * Stores a message durably. PostgreSQL commits transactions that NOTIFY strictly one after another,
+ * each with its own flush, so the messages that arrive during one commit share the next.
+ */
+export function store(database: Database, message: Outgoing): Promise<Message> {
+  const { practice_id } = message.sender;
+  const lanes = lanesOf.get(database) ?? new Map<string, Waiting[]>();
+  lanesOf.set(database, lanes);
+  const name = `${practice_id}/${parseInt(message.thread_id.slice(-1), 16) % LANES}`;
+
+  async function drain(lane: Waiting[]): Promise<void> {
+    lanes.set(name, lane);
+    while (lane.length > 0) await commitGroup(database, practice_id, lane.splice(0, MAX_GROUP));
+    lanes.delete(name);
+  }
+
+  return new Promise((resolve, reject) => {
+    const waiting = { message, resolve, reject };
+    const busy = lanes.get(name);
+    if (busy) busy.push(waiting);
+    else void drain([waiting]);
+  });
+}
