@@ -8,6 +8,7 @@ import type { Api } from './support/api';
 import { expect, test } from './support/fixtures';
 import { bubbles, composer, send, sendButton, startThread, tapSocket, threadRow } from './support/messages';
 import { capture, expectAccessible, openTab, screen } from './support/screens';
+import { button, enterPassword } from './support/signin';
 
 const ZONE = 'America/New_York';
 const BANNER = /Offline, showing data from \d\d:\d\d/;
@@ -124,6 +125,35 @@ test('a chart fetched ahead is no view, and reading it offline is audited on rec
   expect((await views()).filter(({ detail }) => detail.from_cache)).toHaveLength(1);
 });
 
+test('signing out before reconnecting does not keep an offline view off the record', async ({
+  openAs,
+  apiAs,
+  demo,
+  codeFor,
+}) => {
+  const admin = await apiAs('admin');
+  const viewer = demo.accounts.provider2;
+  const patient_id = await bookNewPatient(await apiAs('staff'), viewer.id, 'Unseen', 0);
+  const page = await openAs('provider2');
+  await readyForOffline(page, patient_id);
+  await page.context().setOffline(true);
+  await page.getByRole('link', { name: /Unseen/ }).click();
+  await expect(screen(page).getByRole('region', { name: 'Patient' })).toContainText('UNSEEN, Ines');
+  await screen(page).getByRole('button', { name: 'Back' }).click();
+  await button(screen(page), 'Settings').click();
+  await button(page, 'Sign out').click();
+  await expect(page.getByLabel('E-mail')).toBeVisible();
+
+  await page.context().setOffline(false);
+  await enterPassword(page, viewer);
+  await page.getByLabel('One-time code').fill(await codeFor('provider2'));
+  await button(page, 'Verify').click();
+  await button(page, 'Not now').click();
+  await expect
+    .poll(async () => (await admin(listAuditEvents, { query: { patient_id, actor_id: viewer.id } })).items)
+    .toMatchObject([{ action: 'view', detail: { from_cache: true } }]);
+});
+
 test("a colleague's booking appears without a refresh", async ({ openAs, apiAs, demo }) => {
   const api = await apiAs('staff');
   const page = await openAs('staff');
@@ -213,9 +243,10 @@ test('case 29: with Wi-Fi up and the server silent, a send times out, is kept, a
   const line = await tapSocket(page);
   await expect(screen(page)).toContainText('No messages yet.');
   line.passes = () => false;
+  await send(page, 'Into the void');
+  // Only now, or a fetch in the background could find the app offline before the message is sent.
   await page.route('**/api/**', (route) => route.abort());
 
-  await send(page, 'Into the void');
   await expect(screen(page)).toContainText('Not sent. Needs a connection', { timeout: 30_000 });
   await expect(screen(page)).toContainText(BANNER);
   await capture(page, 'messages-not-sent');

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { cachedViewsKey } from '../../interfaces/offline/cachedViewsKey';
 import { keepStored } from '../../interfaces/offline/keepStored';
 import { useClock } from '../core/useClock';
 import { useOnline } from '../core/useOnline';
@@ -18,7 +19,7 @@ export function useOfflineCopy(locked: boolean): void {
   const reportable = Object.keys(useStore(unreportedViews)).length > 0 && connected;
 
   useEffect(() => startStoredCache(id), [id]);
-  useEffect(() => keepStored(unreportedViews, `${id} views`), [id]);
+  useEffect(() => keepStored(unreportedViews, cachedViewsKey(id)), [id]);
   useEffect(watchCachedViews, []);
   useEffect(() => (reportable ? startReportingViews() : undefined), [reportable]);
   useEffect(

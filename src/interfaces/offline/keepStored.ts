@@ -15,11 +15,17 @@ export function keepStored<T>(
   let unsubscribe: Unsubscribe | undefined;
   const report = (error: unknown): void => device.crashReports.record(error);
 
+  function save(): void {
+    const isEmpty = Object.keys(record.get()).length === 0;
+    (isEmpty ? device.drafts.remove(key) : device.drafts.set(key, JSON.stringify(record.get()))).catch(
+      report,
+    );
+  }
+
   async function load(): Promise<void> {
     const stored = JSON.parse((await device.drafts.get(key)) ?? '{}') as Record<string, T>;
     if (stopped) return;
     const revived = Object.entries(stored).map(([name, value]) => [name, revive(value)] as const);
-    const save = (): void => void device.drafts.set(key, JSON.stringify(record.get())).catch(report);
     const changedMeanwhile = Object.keys(record.get()).length > 0;
     record.set({ ...Object.fromEntries(revived), ...record.get() });
     unsubscribe = record.subscribe(save);

@@ -5,6 +5,7 @@ import { call } from '../api/client';
 import { renewToken, setTokenSource } from '../api/tokenSource';
 import { logout, refresh, resume } from '../contract/signin';
 import { device } from '../device/device';
+import { holdsCachedViews } from '../offline/cachedViewsKey';
 import { cancelOrder, order, sendOrder } from './cookieOrders';
 import { renewAheadOfExpiry } from './renewAhead';
 import { clientKind, currentToken, dispatch, inBrowser, sessionState } from './state';
@@ -20,14 +21,20 @@ export async function forThisDevice(account: Account): Promise<Account> {
   return inBrowser() ? account : { ...account, has_pin: await hasPin() };
 }
 
-/** Removes everything that this device holds of a sign-in and of the practice. */
+/** Offline views stay until their viewer signs in here again, so signing out cannot keep them off the record. */
+async function clearDrafts(): Promise<void> {
+  const keys = await device.drafts.keys();
+  await Promise.all(keys.filter((key) => !holdsCachedViews(key)).map((key) => device.drafts.remove(key)));
+}
+
+/** Removes everything else that this device holds of a sign-in and of the practice. */
 async function wipe(): Promise<void> {
-  const { secureStorage, cache, drafts, push } = device;
+  const { secureStorage, cache, push } = device;
   // One store that fails must not spare the others.
   const results = await Promise.allSettled([
     secureStorage.clear(),
     cache.clear(),
-    drafts.clear(),
+    clearDrafts(),
     push.unregister(),
   ]);
   for (const result of results) if (result.status === 'rejected') device.crashReports.record(result.reason);
