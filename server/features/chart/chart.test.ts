@@ -20,6 +20,13 @@ const { staff, provider, other_practice_staff, transact } = await server.newPrac
 const weight = { kind: 'vital', title: 'Weight', value: 154, unit: 'lb' } as const;
 const pressure = { kind: 'vital', title: 'Blood pressure', value: 128, diastolic: 82, unit: 'mmHg' } as const;
 
+it('records an item sent as inactive as one that has ended', async () => {
+  const patient = await addTestPatient(staff);
+  const body = { patient_id: patient.id, kind: 'allergy', title: 'Codeine', active: false } as const;
+  expect(await staff.call(createClinicalItem, { body })).toMatchObject({ active: false });
+  expect((await openChart(staff, patient)).allergy_state).toBe('not-recorded');
+});
+
 it('audits each view, and none that was refused', async () => {
   const patient = await addTestPatient(staff);
   await openChart(provider, patient);

@@ -192,5 +192,6 @@ export async function addClinicalItem(
     .returning('id')
     .executeTakeFirst();
   if (!inserted) return found(await replayed(tx, id, patient_id, content), 'Item');
-  return changed(tx, { id, patient_id, kind: content.kind }, 'create');
+  const added = await changed(tx, { id, patient_id, kind: content.kind }, 'create');
+  return input.active === false ? stopClinicalItem(tx, id) : added;
 }

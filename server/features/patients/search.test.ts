@@ -56,6 +56,17 @@ describe('searching', async () => {
     },
   );
 
+  it.each(['smith 1985', 'Smith, Jo (3/7/1985)', 'smith DOB: 3/7/85', 'Ms. Jo Smith', 'jo smith 1985-0'])(
+    '"%s" finds the one patient',
+    async (q) => {
+      expect(await namesFor(q)).toEqual(['Jo Smith']);
+    },
+  );
+
+  it('finds nobody by the wrong birth year', async () => {
+    expect(await namesFor('jo smith 1986')).toEqual([]);
+  });
+
   it.each([
     ['garcia lopez', 'Maria Garcia-Lopez'],
     ['lopez', 'Maria Garcia-Lopez'],

@@ -46,6 +46,13 @@ async function conversation() {
   return { ...practice, params, say, members };
 }
 
+it('registers a token sent alone with the service that issues its form', async () => {
+  const { staff } = await server.newPractice();
+  const serviceOf = async (token: string) => (await staff.call(registerDevice, { body: { token } })).platform;
+  expect(await serviceOf(randomBytes(32).toString('hex'))).toBe('ios');
+  expect(await serviceOf(`dQw4:APA91b${randomBytes(60).toString('base64url')}`)).toBe('android');
+});
+
 describe('a message', () => {
   it("alerts each of the recipient's phones with fixed words, and not the sender's", async () => {
     const { staff, provider, params, say, members } = await conversation();

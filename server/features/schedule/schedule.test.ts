@@ -24,6 +24,11 @@ async function clinic() {
   };
 }
 
+test('a start may end at the minute', async () => {
+  const { book } = await clinic();
+  expect((await book('2027-02-01T09:00-05:00')).starts_at).toBe('2027-02-01T14:00:00.000Z');
+});
+
 test('a day is listed by time, with names, and can be narrowed to a provider', async () => {
   const { book, day, provider2, patient } = await clinic();
   const late = await book('2027-02-01T15:00:00-05:00');

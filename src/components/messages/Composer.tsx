@@ -2,7 +2,7 @@ import { alertCircle, alertCircleOutline, arrowUp } from 'ionicons/icons';
 import { useId, useLayoutEffect, useRef, type KeyboardEvent, type MouseEvent, type ReactNode } from 'react';
 import { formatNumber } from '../../models/common/formats';
 import type { Draft } from '../../models/messages/draft';
-import { MAX_MESSAGE_LENGTH, URGENT_REMINDER_MINUTES } from '../../models/messages/message';
+import { lengthOf, MAX_MESSAGE_LENGTH, URGENT_REMINDER_MINUTES } from '../../models/messages/message';
 import { IconButton } from '../kit/Button';
 import { classes } from '../kit/classes';
 import './chat.css';
@@ -61,9 +61,9 @@ export function Composer({
             Urgent: alerts every {URGENT_REMINDER_MINUTES} minutes until it is read.
           </p>
         )}
-        {body.length >= COUNT_FROM && (
+        {lengthOf(body) >= COUNT_FROM && (
           <p className="composer-count">
-            {formatNumber(body.length)} / {formatNumber(MAX_MESSAGE_LENGTH)}
+            {formatNumber(lengthOf(body))} / {formatNumber(MAX_MESSAGE_LENGTH)}
           </p>
         )}
       </div>

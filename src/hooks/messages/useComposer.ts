@@ -4,7 +4,7 @@ import { keepStored } from '../../interfaces/offline/keepStored';
 import { sendOverSocket, signalTyping } from '../../interfaces/realtime/socket';
 import { setEntry } from '../../models/common/records';
 import { NO_DRAFT, withRecalled, type Draft, type Outgoing } from '../../models/messages/draft';
-import { MAX_MESSAGE_LENGTH, messageBody } from '../../models/messages/message';
+import { lengthOf, MAX_MESSAGE_LENGTH, messageBody } from '../../models/messages/message';
 import { haptic } from '../core/deviceActions';
 import { explain } from '../core/toast';
 import { useOnline } from '../core/useOnline';
@@ -52,7 +52,7 @@ export function useComposer(thread_id: string): ComposerState {
   const [refused, setRefused] = useState(false);
   const signalledAt = useRef(0);
   const sentAt = useRef(0);
-  const showProblem = refused || draft.body.length > MAX_MESSAGE_LENGTH;
+  const showProblem = refused || lengthOf(draft.body) > MAX_MESSAGE_LENGTH;
 
   return {
     draft,

@@ -67,6 +67,8 @@ export const newClinicalItem = itemContent.extend({
   patient_id: id,
   /** An item that this one corrects. It is kept, marked as corrected. */
   replaces: id.optional(),
+  /** False records an item that has already ended. */
+  active: z.boolean().optional(),
   /** The person has confirmed an implausible vital sign. */
   confirmed: z.boolean().optional(),
 });

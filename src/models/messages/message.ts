@@ -28,6 +28,11 @@ export const message = z.object({
 });
 export type Message = z.infer<typeof message>;
 
+/** As the limit counts it: an emoji is one character. */
+export function lengthOf(body: string): number {
+  return [...body].length;
+}
+
 export const messageBody = text('A message', MAX_MESSAGE_LENGTH).min(1, 'Type a message first');
 
 export const messageInput = z.object({

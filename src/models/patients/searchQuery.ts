@@ -1,3 +1,4 @@
+import { addDays } from '../common/calendar';
 import { generatedChartNumber } from './chartNumber';
 import { foldName, foldWords } from './names';
 import type { Patient } from './patient';
@@ -7,7 +8,7 @@ import { parseTypedDate } from './typedDate';
 export interface SearchQuery {
   /** Folded name words, each a prefix. */
   words: string[];
-  /** A two-digit year gives both centuries. When there are any, `words` narrow them down. */
+  /** A two-digit year gives both centuries, and a year alone all its days. When there are any, `words` narrow them down. */
   birth_dates: string[];
   chart_numbers: string[];
   /** The start of a number in international form. */
@@ -16,12 +17,21 @@ export interface SearchQuery {
 
 const MAX_WORDS = 5;
 const LONGEST_DATE_TOKENS = 3;
-const UNFINISHED_DATE = /\s(\d{1,2}\/){1,2}\d{0,3}$/;
+const UNFINISHED_DATE = /\s((\d{1,2}[/.-]){1,2}\d{0,3}|\d{4}[/-][\d/-]{0,3})$/;
+const NAME_AND_YEAR = /^(?<name>\D*\p{L}\D*)[\s,](?<year>(?:19|20)\d\d)$/u;
+// What stands around a name and birth date that were copied from a letter or a label.
+const LABELS = /^(?:mrs?|ms|dr)\.?\s+(?=\p{L}{2})|\bd\.?o\.?b\b[.:\s]*(?=\d)|[()]/giu;
 
 function birthDatesIn(text: string, today: string): string[] {
   const centuryAgo = `${Number(today.slice(0, 4)) - 100}${today.slice(4)}`;
   const readings = [today, centuryAgo].flatMap((latest) => parseTypedDate(text, latest) ?? []);
   return [...new Set(readings)];
+}
+
+function daysOf(year: string): string[] {
+  return Array.from({ length: 366 }, (_, day) => addDays(`${year}-01-01`, day)).filter((date) =>
+    date.startsWith(year),
+  );
 }
 
 function splitDate(text: string, today: string): { birth_dates: string[]; rest: string } {
@@ -32,6 +42,8 @@ function splitDate(text: string, today: string): { birth_dates: string[]; rest: 
       if (birth_dates.length > 0) return { birth_dates, rest: tokens.toSpliced(start, length).join(' ') };
     }
   }
+  const { name, year } = NAME_AND_YEAR.exec(text)?.groups ?? {};
+  if (name && year) return { birth_dates: daysOf(year), rest: name };
   // The name keeps its results while the date after it is still being typed.
   return { birth_dates: [], rest: text.replace(UNFINISHED_DATE, '') };
 }
@@ -46,7 +58,7 @@ function phoneStart(text: string): string | null {
 
 export function readSearch(typed: string, today: string): SearchQuery {
   const text = typed.trim();
-  const { birth_dates, rest } = splitDate(text, today);
+  const { birth_dates, rest } = splitDate(text.replace(LABELS, ' ').trim(), today);
   return {
     words: foldWords(rest).slice(0, MAX_WORDS),
     birth_dates,

@@ -21,11 +21,17 @@ export const pushDevice = z.object({
 });
 export type PushDevice = z.infer<typeof pushDevice>;
 
-export const pushDeviceInput = z.object({
-  id: id.optional(),
-  // An APNs token becomes part of a path, so only the characters that either service issues are taken.
-  token: z.string().regex(/^[\w:-][\w:.-]{0,1023}$/, 'Not a device token'),
-  platform: pushPlatform,
-  environment: environment.default('production'),
-});
+export const pushDeviceInput = z
+  .object({
+    id: id.optional(),
+    // An APNs token becomes part of a path, so only the characters that either service issues are taken.
+    token: z.string().regex(/^[\w:-][\w:.-]{0,1023}$/, 'Not a device token'),
+    /** When it is left out, the token's form decides: only Apple's are all hexadecimal. */
+    platform: pushPlatform.optional(),
+    environment: environment.default('production'),
+  })
+  .transform(({ platform, ...device }) => ({
+    ...device,
+    platform: platform ?? (/^[\da-f]{64,}$/i.test(device.token) ? 'ios' : 'android'),
+  }));
 export type PushDeviceInput = z.output<typeof pushDeviceInput>;

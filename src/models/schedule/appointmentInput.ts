@@ -3,6 +3,7 @@ import { id, instant, optionalText, plainDate, requiredText } from '../common/fi
 import { appointmentStatus, type Appointment } from './appointment';
 
 export const MAX_WEEKS = 52;
+export const MAX_ROOM_LENGTH = 40;
 export const COMMON_TYPES = ['Follow-up', 'New patient', 'Medication check', 'Annual physical', 'Telehealth'];
 
 const DURATION_RULE = 'Duration must be 5 to 240 minutes';
@@ -14,15 +15,21 @@ export const weeks = z.int(WEEKS_RULE).min(1, WEEKS_RULE).max(MAX_WEEKS, WEEKS_R
 const chosen = (what: string): z.ZodType<string, string> =>
   z.string(`Choose a ${what}`).min(1, `Choose a ${what}`).pipe(id);
 
+// ISO 8601 lets a time end at the minute.
+const start = z
+  .string('Not a valid time')
+  .transform((text) => text.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00'))
+  .pipe(instant);
+
 /** The rules for a visit, whether it is typed or imported. */
 export const appointmentDetails = z.object({
   patient_id: chosen('patient'),
   provider_id: chosen('provider'),
-  starts_at: instant,
+  starts_at: start,
   duration_min: duration,
   type: requiredText('Type', 100),
   reason: optionalText('Reason', 500),
-  room: optionalText('Room', 40),
+  room: optionalText('Room', MAX_ROOM_LENGTH),
 });
 
 export const newAppointment = appointmentDetails.extend({
