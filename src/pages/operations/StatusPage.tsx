@@ -15,17 +15,18 @@ const urgency = ({ state }: Check): number => Object.keys(TONES).indexOf(state);
 export function StatusPage(): ReactNode {
   const query = useSystemStatus();
   const checkAgain = (
-    <Button needsConnection busy={query.isFetching} onClick={() => void query.refetch()}>
+    <Button kind="quiet" small needsConnection busy={query.isFetching} onClick={() => void query.refetch()}>
       Check again
     </Button>
   );
   return (
-    <Page title="System status" footer={checkAgain}>
+    <Page title="System status">
       <QueryView query={query} what="the status">
         {({ version, checks, stuck_jobs }) => (
           <>
             <Section
               title="Checks"
+              action={checkAgain}
               note={`Server version ${version}. Whoever runs the server makes these changes.`}
             >
               <List>
