@@ -134,7 +134,14 @@ test('cancelling the only visit warns, and keeping it changes nothing', async ({
     page.getByText(/Adderall 20 mg is prescribed until .*, and no other visit is booked/),
   ).toBeVisible();
   await page.getByRole('button', { name: 'Keep visit' }).click();
+  await page.getByRole('link', { name: 'Move or edit' }).click();
+  await page.getByLabel('Date', { exact: true }).fill('12/30/2099');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Choose another time' }).click();
+  await expect(page.getByLabel('Date', { exact: true })).toHaveValue('12/30/2099');
+  await expect(page.getByRole('alert').filter({ hasText: /./ })).toHaveCount(0);
   expect(await (await apiAs('staff'))(getAppointment, { params: { id: visit.id } })).toMatchObject({
     status: 'scheduled',
+    starts_at: visit.starts_at,
   });
 });

@@ -1,5 +1,6 @@
+import type { Route } from '@playwright/test';
 import { createPatient } from '../src/interfaces/contract/patients';
-import { createAppointment, listAppointments } from '../src/interfaces/contract/schedule';
+import { changeAppointment, createAppointment, listAppointments } from '../src/interfaces/contract/schedule';
 import { addDays, dateIn, instantAt } from '../src/models/common/calendar';
 import { DESKTOP, expect, test } from './support/fixtures';
 import { capture, expectAccessible, openTab, screen } from './support/screens';
@@ -62,7 +63,7 @@ test("acceptance check 3: a visit booked for today appears in the provider's sch
     /5:15 AM.*Middleton/,
     /6:00 AM.*Latecomer/,
   ]);
-  await expect(doctor.getByRole('radio', { name: 'Hannah Lee' })).toBeChecked();
+  await expect(doctor.getByLabel('Whose visits')).toHaveValue(demo.accounts.provider.id);
   await expect(doctor.getByRole('link', { name: 'New appointment' })).toHaveCount(0);
 });
 
@@ -84,12 +85,85 @@ test("one tap checks a patient in on the provider's screen too, and Undo takes i
   await expect(rowOf(doctor, 'Arriving')).toContainText('Scheduled');
 
   await desk.getByRole('button', { name: 'More for Noor Arriving' }).click();
-  await desk.getByLabel('Room').fill('4');
+  await desk.getByLabel('Room', { exact: true }).fill('4');
   await capture(desk, 'visit-actions');
   await expectAccessible(desk);
   await desk.getByRole('button', { name: 'Set room' }).click();
   await expect(rowOf(doctor, 'Arriving')).toContainText('Room 4');
   await capture(doctor, 'schedule-dark');
+});
+
+test('a check-in shows before the server answers, and is taken back if the server refuses', async ({
+  openAs,
+  apiAs,
+  demo,
+}) => {
+  const visit = await addVisit(await apiAs('staff'), demo.accounts.provider, 'Hopeful', today(), '07:10');
+  const desk = await openAs('staff');
+  const held = new Promise<Route>((hold) => void desk.route(`**/api/appointments/${visit.id}`, hold));
+  await desk.getByRole('button', { name: 'Check in Noor Hopeful' }).click();
+  await expect(rowOf(desk, 'Hopeful')).toContainText('Checked in');
+
+  await (await held).fulfill({ status: 500, json: { code: 'internal', message: 'Something went wrong' } });
+  await expect(desk.getByText(/Noor Hopeful: the change was not confirmed/)).toBeVisible();
+  await expect(rowOf(desk, 'Hopeful')).toContainText('Scheduled');
+});
+
+test('today opens at the current visit, and another day at its start', async ({ openAs, apiAs, demo }) => {
+  const api = await apiAs('staff');
+  const date = addDays(today(), 40);
+  for (const hour of [10, 11, 12, 13, 14, 15, 16, 17, 18]) {
+    await addVisit(api, demo.accounts.provider, `Hour${hour}`, date, `${hour}:00`);
+  }
+  await addVisit(api, demo.accounts.provider, 'Dawn', addDays(date, 1), '06:00');
+  // The clock is set before the app loads, which would take a jump for an absence and lock.
+  const page = await openAs('staff', '/api/health');
+  await page.clock.setFixedTime(instantAt(date, '17:50', ZONE));
+  await page.goto('/schedule');
+  await expect(rowOf(page, 'Hour17')).toBeInViewport({ ratio: 1 });
+  await expect(rowOf(page, 'Hour10')).not.toBeInViewport();
+
+  await page.getByLabel('Go to date').fill(addDays(date, 1));
+  await expect(rowOf(page, 'Dawn')).toBeInViewport();
+});
+
+test('patients with similar names show their birth dates, and a room in use takes one tap', async ({
+  openAs,
+  apiAs,
+  demo,
+}) => {
+  const api = await apiAs('staff');
+  const first = await addVisit(api, demo.accounts.provider, 'Twinning', today(), '04:00');
+  await addVisit(api, demo.accounts.provider2, 'Twinning', today(), '04:30');
+  await api(changeAppointment, { params: first, body: { room: 'Annex' } });
+  const page = await openAs('provider2');
+  await expect(rowOf(page, 'Twinning')).toContainText('Similar name. Born May 2, 1980');
+  await page.getByRole('button', { name: 'More for Noor Twinning' }).click();
+  await page.getByRole('button', { name: 'Put in Annex' }).click();
+  await expect(page.getByText('Noor Twinning: in Annex')).toBeVisible();
+  await expect(rowOf(page, 'Twinning')).toContainText('Annex');
+});
+
+test('any booked visit is cancelled from the chart, and none is checked in ahead of its day', async ({
+  openAs,
+  apiAs,
+  demo,
+}) => {
+  const api = await apiAs('staff');
+  const { id: patient_id } = await addPatient(api, 'Calling');
+  const date = addDays(today(), 90);
+  const visit = { patient_id, provider_id: demo.accounts.provider.id, duration_min: 30, type: 'Follow-up' };
+  await api(createAppointment, { body: { ...visit, starts_at: instantAt(date, '09:00', ZONE), weeks: 4 } });
+
+  const page = await openAs('staff', `/patients/patient/${patient_id}`);
+  await page.getByRole('button', { name: 'Show 2 more booked' }).click();
+  await page.getByRole('button', { name: /^Then/ }).last().click();
+  await expect(page.getByRole('dialog').getByRole('listitem')).toHaveText(['Cancel visit', 'Move or edit']);
+  await page.getByRole('button', { name: 'Cancel visit' }).click();
+  await expect(page.getByRole('button', { name: /^Then/ })).toHaveCount(2);
+  expect((await api(listAppointments, { query: { date: addDays(date, 21) } })).items).toMatchObject([
+    { patient_id, status: 'cancelled' },
+  ]);
 });
 
 test('a free time is booked weekly in one go', async ({ openAs, apiAs, demo }) => {

@@ -10,15 +10,17 @@ interface WeekStripProps {
   date: string;
   today: string;
   onChange: (date: string) => void;
+  /** A filter, beside the month. */
+  children?: ReactNode;
 }
 
-export function WeekStrip({ date, today, onChange }: WeekStripProps): ReactNode {
+export function WeekStrip({ date, today, onChange, children }: WeekStripProps): ReactNode {
   return (
     <div className="week-strip">
       <div className="week-month">
         <IconButton icon={chevronBack} label="Previous week" onClick={() => onChange(addDays(date, -7))} />
         <label className="week-picker">
-          <span aria-hidden="true">{formatDate(date, 'MMMM YYYY')}</span>
+          <span aria-hidden="true">{formatDate(date, 'MMM YYYY')}</span>
           <input
             type="date"
             aria-label="Go to date"
@@ -29,6 +31,7 @@ export function WeekStrip({ date, today, onChange }: WeekStripProps): ReactNode 
         </label>
         <IconButton icon={chevronForward} label="Next week" onClick={() => onChange(addDays(date, 7))} />
       </div>
+      {children}
       <div className="week-days" role="group" aria-label="Day">
         {weekOf(date).map((day) => (
           <button

@@ -7,16 +7,32 @@
 }
 .week-month {
   display: flex;
-  flex: 1 1 14rem;
+  flex: none;
   align-items: center;
-  justify-content: space-between;
+}
+select.input.provider-filter {
+  flex: 1 1 7rem;
+  width: 0;
+  max-width: 12rem;
+  min-height: var(--target);
+  padding-block: 0;
+  border-color: transparent;
+  color: var(--accent);
+  font-weight: 600;
+  text-align: end;
+  text-overflow: ellipsis;
+}
+@container page (min-width: 44rem) {
+  .provider-filter {
+    order: 1;
+  }
 }
 .week-picker {
   position: relative;
   display: grid;
   place-items: center;
   min-height: var(--target);
-  padding: 0 var(--space-3);
+  padding: 0 2px;
   border-radius: var(--radius-control);
   color: var(--accent);
   font-weight: 600;
@@ -33,7 +49,7 @@
 }
 .week-days {
   display: flex;
-  flex: 3 1 20rem;
+  flex: 3 1 22rem;
   min-width: 0;
 }
 .week-days button {
@@ -94,8 +110,25 @@
 .visit-chips {
   display: flex;
   flex-wrap: wrap;
-  gap: 4px;
+  align-items: baseline;
+  gap: 2px 6px;
   margin-top: 4px;
+}
+.visit-chips .row-detail {
+  font-size: var(--text-caption);
+}
+.visit-alike {
+  margin-top: 2px;
+  color: var(--caution);
+  font-size: var(--text-caption);
+  font-weight: 600;
+}
+.visit-change {
+  color: var(--accent);
+  font-weight: 600;
+}
+.visit-summary .chip {
+  margin-top: 6px;
 }
 .visit-actions {
   display: flex;
@@ -105,6 +138,35 @@
 }
 .visit-actions .button {
   padding-inline: 10px;
+}
+/* With large text, the time, the name and the buttons each get the row's whole width. */
+@container page (max-width: 16rem) {
+  .visit,
+  .visit .row-body {
+    flex-direction: column;
+    align-items: stretch;
+    gap: 0;
+  }
+  .visit-time {
+    width: auto;
+  }
+  .visit-time small {
+    display: inline;
+  }
+  .visit .row-action {
+    max-width: none;
+    padding: 0 6px var(--space-2) var(--gutter);
+  }
+  .visit-actions {
+    flex: 1;
+  }
+  .week-month {
+    flex: 1 1 100%;
+    justify-content: space-between;
+  }
+  select.input.provider-filter {
+    text-align: center;
+  }
 }
 
 .now-marker {
@@ -130,9 +192,6 @@
 .day-summary + .section {
   margin-top: var(--space-2);
 }
-.provider-filter {
-  padding-top: var(--space-2);
-}
 .free-times {
   margin-inline: calc(-1 * var(--gutter));
 }
@@ -151,10 +210,22 @@
   gap: 0 var(--space-4);
 }
 
-.room-entry {
+.room-entry,
+.room-typed {
   display: flex;
+  flex-wrap: wrap;
   gap: var(--space-2);
 }
-.room-entry .button {
+.room-entry > .button {
+  min-width: var(--target);
+}
+.room-typed {
+  flex: 1 1 100%;
+}
+.room-typed input {
+  flex: 1 1 5rem;
+  width: 0;
+}
+.room-typed .button {
   flex: none;
 }

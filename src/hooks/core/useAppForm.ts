@@ -16,6 +16,8 @@ import { confirmDiscard, useUnsavedChanges } from './useUnsavedChanges';
 interface AppFormOptions<Values extends FieldValues, Parsed, Saved> {
   schema: z.ZodType<Parsed, Values>;
   defaultValues: DefaultValues<NoInfer<Values>>;
+  /** Asks a question before saving. A no leaves the form as it is. */
+  maySave?: (values: Parsed) => Promise<boolean>;
   /** `id` is for the record being created. It is the same on a retry, so a lost reply makes one record. */
   save: (values: Parsed, id: string) => Promise<Saved>;
   /** Runs once the form no longer guards against leaving. Navigate here. */
@@ -36,6 +38,7 @@ export type AppForm<Values extends FieldValues, Parsed = Values> = UseFormReturn
 export function useAppForm<Values extends FieldValues, Parsed, Saved>({
   schema,
   defaultValues,
+  maySave,
   save,
   onSaved,
   guard = true,
@@ -62,6 +65,7 @@ export function useAppForm<Values extends FieldValues, Parsed, Saved>({
   async function send(values: Parsed): Promise<void> {
     let saved: Saved;
     try {
+      if (maySave && !(await maySave(values))) return;
       saved = await save(values, recordId);
     } catch (error) {
       return showRefusal(error);

@@ -23,7 +23,7 @@ export function refetch(filters: QueryFilters): void {
 }
 
 /** Changes cached replies in place. A reply that is on its way would undo that, so it is fetched again. */
-export function patch<Data>(filters: QueryFilters, change: (data: Data) => Data): void {
+export function patch<Data>(filters: QueryFilters, change: (data: Data) => Data | undefined): void {
   queryClient.setQueriesData<Data>(filters, (data) => data && change(data));
   refetch({ ...filters, fetchStatus: 'fetching' });
 }

@@ -6,17 +6,26 @@ import { addDays } from '../../models/common/calendar';
 import type { ListedAppointment, PatientVisits } from '../../models/schedule/appointment';
 import { queryClient } from '../core/queryClient';
 import { apiQuery, useApiQuery } from '../core/useApiQuery';
+import { useStore } from '../core/useStore';
+import { unconfirmed } from './unconfirmed';
 
 type Visits = UseQueryResult<{ items: ListedAppointment[] }>;
 
 /** The whole practice's day. The provider filter is applied on screen, so it is instant and works offline. */
 export function useDay(date: string): Visits {
+  const day = useApiQuery(api.listAppointments, { query: { date } });
+  const changes = useStore(unconfirmed);
+  if (!day.data || Object.keys(changes).length === 0) return day;
+  return { ...day, data: { items: day.data.items.map((visit) => ({ ...visit, ...changes[visit.id] })) } };
+}
+
+/** Loads the days on either side, so that a swipe shows them at once. */
+export function useNeighbouringDays(date: string): void {
   useEffect(() => {
     for (const neighbour of [addDays(date, 1), addDays(date, -1)]) {
       void queryClient.prefetchQuery(apiQuery(api.listAppointments, { query: { date: neighbour } }));
     }
   }, [date]);
-  return useApiQuery(api.listAppointments, { query: { date } });
 }
 
 /** Never from the cache, since a form starts from it. */

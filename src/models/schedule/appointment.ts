@@ -50,10 +50,13 @@ export function isOpen({ status }: Pick<Appointment, 'status'>): boolean {
   return status === 'scheduled' || status === 'checked_in';
 }
 
-/** Whole minutes since the patient arrived, while they are checked in. */
+const LONGEST_WAIT_MINUTES = 12 * 60;
+
+/** Whole minutes since the patient arrived, while they are checked in. A visit left open overnight has none. */
 export function minutesWaited({ status, checked_in_at }: Appointment, now: number): number | null {
   if (status !== 'checked_in' || !checked_in_at) return null;
-  return Math.max(0, Math.floor((now - Date.parse(checked_in_at)) / 60_000));
+  const minutes = Math.max(0, Math.floor((now - Date.parse(checked_in_at)) / 60_000));
+  return minutes < LONGEST_WAIT_MINUTES ? minutes : null;
 }
 
 /** `25 min`, `1 h`, `1 h 30 min`. */

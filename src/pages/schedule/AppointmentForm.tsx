@@ -6,12 +6,14 @@ import { Form, SubmitButton } from '../../components/kit/Form';
 import { DateField, NumberField, SelectField, TextField } from '../../components/kit/FormFields';
 import { Page } from '../../components/kit/Page';
 import { Section } from '../../components/kit/Section';
+import { PatientBanner } from '../../components/patients/PatientBanner';
 import { useAppForm } from '../../hooks/core/useAppForm';
 import { useClock } from '../../hooks/core/useClock';
 import { useNavigation } from '../../hooks/core/useNavigation';
+import { confirmSupplyGaps } from '../../hooks/insights/confirmSupplyGaps';
+import { useChart } from '../../hooks/patients/useChart';
 import { useProviders } from '../../hooks/schedule/useProviders';
 import { clockIn, dateIn, instantAt } from '../../models/common/calendar';
-import { fullName } from '../../models/patients/names';
 import type { PatientIdentity } from '../../models/patients/patient';
 import type { ListedAppointment } from '../../models/schedule/appointment';
 import {
@@ -42,6 +44,8 @@ export function AppointmentForm({ visit, given, save, ...props }: AppointmentFor
   const { today, timeZone, deviceZone } = useClock();
   const navigation = useNavigation();
   const providers = useProviders();
+  const chart = useChart(visit?.patient_id);
+  const allergies = chart.data ?? (chart.fetchStatus === 'fetching' ? undefined : null);
   const typesId = useId();
   const [patient, setPatient] = useState(props.patient ?? null);
   const form = useAppForm({
@@ -53,6 +57,10 @@ export function AppointmentForm({ visit, given, save, ...props }: AppointmentFor
       type: 'Follow-up',
       weeks: 1,
       ...given,
+    },
+    async maySave({ date, time }) {
+      const moved = visit && (date !== given.date || time !== given.time);
+      return !moved || confirmSupplyGaps(visit.id, instantAt(date, time, timeZone));
     },
     save: ({ date, time, ...details }, id) =>
       save({ ...details, id, starts_at: instantAt(date, time, timeZone) }),
@@ -71,7 +79,7 @@ export function AppointmentForm({ visit, given, save, ...props }: AppointmentFor
   return (
     <Page
       title={visit ? 'Move or edit' : 'New appointment'}
-      subtitle={visit && fullName(visit.patient)}
+      pinned={visit && <PatientBanner patient={visit.patient} allergies={allergies} today={today} />}
       refreshable={false}
       footer={<SubmitButton form={form}>Save</SubmitButton>}
     >

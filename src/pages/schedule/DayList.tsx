@@ -2,37 +2,49 @@ import { ellipsisVertical } from 'ionicons/icons';
 import { Fragment, type ReactNode } from 'react';
 import { Button, IconButton } from '../../components/kit/Button';
 import { Chip } from '../../components/kit/Chip';
+import { classes } from '../../components/kit/classes';
 import { List, Row } from '../../components/kit/Row';
 import { VisitStatus } from '../../components/schedule/VisitStatus';
-import { toastError } from '../../hooks/core/toast';
 import { useClock } from '../../hooks/core/useClock';
 import { useNow } from '../../hooks/core/useNow';
 import { useOnline } from '../../hooks/core/useOnline';
 import { useVisitActions } from '../../hooks/schedule/useVisitActions';
+import { formatDate } from '../../models/common/formats';
 import { fullName, listName } from '../../models/patients/names';
 import { formatMinutes, formatRoom, isOpen, type ListedAppointment } from '../../models/schedule/appointment';
 
 interface DayListProps {
   visits: ListedAppointment[];
   isToday: boolean;
+  /** The visit that the day has come to. */
+  currentId?: string;
+  /** Patients who could be taken for one another. */
+  lookAlikes: Set<string>;
   namesProvider: boolean;
   onMore: (visit: ListedAppointment) => void;
 }
 
-export function DayList({ visits, isToday, namesProvider, onMore }: DayListProps): ReactNode {
+export function DayList({
+  visits,
+  isToday,
+  currentId,
+  lookAlikes,
+  namesProvider,
+  onMore,
+}: DayListProps): ReactNode {
   const clock = useClock();
   const now = useNow();
   const online = useOnline();
-  const { change } = useVisitActions();
+  const { changeAtOnce } = useVisitActions();
   const next = visits.find(({ starts_at }) => Date.parse(starts_at) > now);
   const marker = isToday && <li className="now-marker">Now {clock.time(now)}</li>;
 
   function row(visit: ListedAppointment): ReactNode {
     const name = fullName(visit.patient);
-    const checkIn = (): void => void change(visit, { status: 'checked_in' }, 'checked in').catch(toastError);
+    const checkIn = (): void => changeAtOnce(visit, { status: 'checked_in' }, 'checked in');
     return (
       <Row
-        className="visit"
+        className={classes('visit', visit.id === currentId && 'visit-current')}
         to={`patient/${visit.patient_id}`}
         muted={!isOpen(visit)}
         lead={
@@ -41,7 +53,7 @@ export function DayList({ visits, isToday, namesProvider, onMore }: DayListProps
           </div>
         }
         title={listName(visit.patient)}
-        detail={[visit.type, visit.room && formatRoom(visit.room), namesProvider && visit.provider_name]
+        detail={[visit.type, visit.room && formatRoom(visit.room), !namesProvider && visit.reason]
           .filter(Boolean)
           .join(' · ')}
         action={
@@ -58,7 +70,11 @@ export function DayList({ visits, isToday, namesProvider, onMore }: DayListProps
         <div className="visit-chips">
           <VisitStatus visit={visit} now={now} />
           {visit.patient.deceased && <Chip tone="caution">Deceased</Chip>}
+          {namesProvider && <span className="row-detail">{visit.provider_name}</span>}
         </div>
+        {lookAlikes.has(visit.patient_id) && (
+          <p className="visit-alike">Similar name. Born {formatDate(visit.patient.date_of_birth)}</p>
+        )}
       </Row>
     );
   }

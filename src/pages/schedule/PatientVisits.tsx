@@ -1,13 +1,15 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/kit/Button';
 import { QueryView } from '../../components/kit/QueryView';
 import { List, Row } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
 import { useClock } from '../../hooks/core/useClock';
 import { useViewer } from '../../hooks/core/useViewer';
+import { useProviders } from '../../hooks/schedule/useProviders';
 import { usePatientVisits } from '../../hooks/schedule/useSchedule';
 import { NOT_RECORDED } from '../../models/common/formats';
-import type { ListedAppointment } from '../../models/schedule/appointment';
+import { formatRoom, STATUS_LABELS, type ListedAppointment } from '../../models/schedule/appointment';
+import { VisitSheet } from './VisitSheet';
 
 const describe = ({ type, provider_name, reason }: ListedAppointment): string =>
   [type, provider_name, reason].filter(Boolean).join(' · ');
@@ -15,22 +17,44 @@ const describe = ({ type, provider_name, reason }: ListedAppointment): string =>
 export function PatientVisits({ patientId }: { patientId: string }): ReactNode {
   const { me } = useViewer();
   const { date, dateTime } = useClock();
+  const visits = usePatientVisits(patientId);
+  const [opened, setOpened] = useState<ListedAppointment>();
+  const [showsAll, setShowsAll] = useState(false);
+  const seenBy = (visits.data?.last ?? visits.data?.items[0])?.provider_id;
+  const usual = useProviders().find(({ id }) => id === seenBy);
+
   const book = me.role === 'staff' && (
-    <Button kind="quiet" small to={`book?patient=${patientId}`}>
+    <Button kind="quiet" small to={`book?patient=${patientId}${usual ? `&provider=${usual.id}` : ''}`}>
       Book visit
     </Button>
   );
+  const booked = (visit: ListedAppointment, index: number): ReactNode => {
+    const isHere = visit.status === 'checked_in';
+    const label = isHere ? STATUS_LABELS.checked_in : index === 0 ? 'Next' : 'Then';
+    return (
+      <Row
+        key={visit.id}
+        title={`${label}: ${dateTime(visit.starts_at)}`}
+        detail={describe(visit) + (isHere && visit.room ? ` · ${formatRoom(visit.room)}` : '')}
+        end={<span className="visit-change">Change</span>}
+        onClick={() => setOpened(visit)}
+      />
+    );
+  };
+
   return (
     <Section title="Visits" action={book}>
-      <QueryView compact query={usePatientVisits(patientId)} what="visits">
-        {({ last, items: [next, ...later] }) => (
+      <QueryView compact query={visits} what="visits">
+        {({ last, items }) => (
           <List>
-            <Row
-              muted={!next}
-              title={`Next: ${next ? dateTime(next.starts_at) : 'None booked'}`}
-              detail={next && describe(next) + (later.length ? ` · ${later.length} more booked` : '')}
-              to={next && `appointment/${next.id}`}
-            />
+            {items.length === 0 && <Row muted title="Next: None booked" />}
+            {(showsAll ? items : items.slice(0, 2)).map(booked)}
+            {!showsAll && items.length > 2 && (
+              <Row
+                title={<span className="visit-change">Show {items.length - 2} more booked</span>}
+                onClick={() => setShowsAll(true)}
+              />
+            )}
             <Row
               muted={!last}
               title={`Last: ${last ? date(last.starts_at) : NOT_RECORDED}`}
@@ -39,6 +63,7 @@ export function PatientVisits({ patientId }: { patientId: string }): ReactNode {
           </List>
         )}
       </QueryView>
+      {opened && <VisitSheet visit={opened} onClose={() => setOpened(undefined)} />}
     </Section>
   );
 }

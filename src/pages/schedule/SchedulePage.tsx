@@ -5,20 +5,22 @@ import { FrameContext } from '../../components/kit/frame';
 import { Page } from '../../components/kit/Page';
 import { QueryView } from '../../components/kit/QueryView';
 import { Section } from '../../components/kit/Section';
-import { Choices } from '../../components/kit/Segments';
 import { EmptyState } from '../../components/kit/States';
 import { SwipeArea } from '../../components/schedule/SwipeArea';
 import { WeekStrip } from '../../components/schedule/WeekStrip';
 import { useClock } from '../../hooks/core/useClock';
+import { useNow } from '../../hooks/core/useNow';
 import { useViewer } from '../../hooks/core/useViewer';
 import { useProviders } from '../../hooks/schedule/useProviders';
-import { useDay } from '../../hooks/schedule/useSchedule';
+import { useDay, useNeighbouringDays } from '../../hooks/schedule/useSchedule';
 import { addDays } from '../../models/common/calendar';
 import { formatDate } from '../../models/common/formats';
 import { summarizeDay, type ListedAppointment } from '../../models/schedule/appointment';
+import { currentVisit, lookAlikes } from '../../models/schedule/day';
 import { ReadyLink } from '../insights/ReadyLink';
 import { SetUpChecklist } from '../insights/SetUpChecklist';
 import { DayList } from './DayList';
+import { useScrollToWork } from './useScrollToWork';
 import { VisitSheet } from './VisitSheet';
 
 const EVERYONE = '';
@@ -35,12 +37,26 @@ export function SchedulePage(): ReactNode {
   const day = useDay(date);
   const isBoard = use(FrameContext).beside === '/schedule';
   const isStaff = me.role === 'staff';
+  const now = useNow();
+  const content = useScrollToWork(day.data ? [date, providerId, isBoard].join() : null);
+  useNeighbouringDays(date);
 
   const shown = (visits: ListedAppointment[]): ListedAppointment[] =>
     visits.filter(({ provider_id }) => providerId === EVERYONE || provider_id === providerId);
 
+  const everyVisit = day.data?.items ?? [];
+  const current = date === today ? currentVisit(shown(everyVisit), now) : undefined;
+  const alike = lookAlikes(everyVisit);
+
   const list = (visits: ListedAppointment[], namesProvider: boolean): ReactNode => (
-    <DayList visits={visits} isToday={date === today} namesProvider={namesProvider} onMore={setOpened} />
+    <DayList
+      visits={visits}
+      isToday={date === today}
+      currentId={current?.id}
+      lookAlikes={alike}
+      namesProvider={namesProvider}
+      onMore={setOpened}
+    />
   );
 
   function columns(visits: ListedAppointment[]): ReactNode {
@@ -70,23 +86,28 @@ export function SchedulePage(): ReactNode {
         )
       }
       add={isStaff ? { label: 'New appointment', to: `book?date=${date}&provider=${providerId}` } : undefined}
-      pinned={<WeekStrip date={date} today={today} onChange={setDate} />}
+      contentRef={content}
+      pinned={
+        <WeekStrip date={date} today={today} onChange={setDate}>
+          {providers.length > 1 && (
+            <select
+              className="input provider-filter"
+              aria-label="Whose visits"
+              value={providerId}
+              onChange={({ target }) => setProviderId(target.value)}
+            >
+              <option value={EVERYONE}>All providers</option>
+              {providers.map(({ id, full_name }) => (
+                <option key={id} value={id}>
+                  {full_name}
+                </option>
+              ))}
+            </select>
+          )}
+        </WeekStrip>
+      }
     >
       <ReadyLink />
-      {providers.length > 1 && (
-        <div className="provider-filter">
-          <Choices
-            label="Provider"
-            layout="scroll"
-            value={providerId}
-            onChange={setProviderId}
-            options={[
-              { value: EVERYONE, label: 'All providers' },
-              ...providers.map(({ id, full_name }) => ({ value: id, label: full_name })),
-            ]}
-          />
-        </div>
-      )}
       <SwipeArea onSwipe={(by) => setDate(addDays(date, by))}>
         <QueryView
           query={day}

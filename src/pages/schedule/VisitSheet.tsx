@@ -1,4 +1,5 @@
 import {
+  addCircleOutline,
   arrowUndoOutline,
   calendarOutline,
   checkmarkDoneOutline,
@@ -6,23 +7,31 @@ import {
   enterOutline,
   personRemoveOutline,
 } from 'ionicons/icons';
-import { useState, type ReactNode } from 'react';
-import { Button } from '../../components/kit/Button';
+import type { ReactNode } from 'react';
 import { Callout } from '../../components/kit/Callout';
-import { Field } from '../../components/kit/Field';
 import { List, Row } from '../../components/kit/Row';
 import { Sheet } from '../../components/kit/Sheet';
+import { RoomEntry } from '../../components/schedule/RoomEntry';
+import { VisitStatus } from '../../components/schedule/VisitStatus';
 import { toastError } from '../../hooks/core/toast';
 import { useClock } from '../../hooks/core/useClock';
+import { useNow } from '../../hooks/core/useNow';
 import { useOnline } from '../../hooks/core/useOnline';
+import { useViewer } from '../../hooks/core/useViewer';
+import { confirmSupplyGaps } from '../../hooks/insights/confirmSupplyGaps';
+import { useDay } from '../../hooks/schedule/useSchedule';
 import { useVisitActions } from '../../hooks/schedule/useVisitActions';
+import { dateIn } from '../../models/common/calendar';
+import { formatDate } from '../../models/common/formats';
 import { fullName } from '../../models/patients/names';
 import {
   formatRoom,
+  isOpen,
   type AppointmentStatus,
   type ListedAppointment,
 } from '../../models/schedule/appointment';
 import type { AppointmentChange } from '../../models/schedule/appointmentInput';
+import { nextStatuses, roomsOf } from '../../models/schedule/day';
 
 const MOVES: Record<AppointmentStatus, { label: string; done: string; icon: string }> = {
   checked_in: { label: 'Check in', done: 'checked in', icon: enterOutline },
@@ -32,63 +41,72 @@ const MOVES: Record<AppointmentStatus, { label: string; done: string; icon: stri
   scheduled: { label: 'Back to scheduled', done: 'back to scheduled', icon: arrowUndoOutline },
 };
 
-const OFFERED: Record<AppointmentStatus, AppointmentStatus[]> = {
-  scheduled: ['checked_in', 'completed', 'no_show', 'cancelled'],
-  checked_in: ['completed', 'scheduled', 'cancelled'],
-  completed: ['scheduled'],
-  cancelled: ['scheduled'],
-  no_show: ['checked_in', 'scheduled'],
-};
+interface VisitSheetProps {
+  visit: ListedAppointment;
+  onClose: () => void;
+}
 
-export function VisitSheet({ visit, onClose }: { visit: ListedAppointment; onClose: () => void }): ReactNode {
+export function VisitSheet({ visit: opened, onClose }: VisitSheetProps): ReactNode {
   const clock = useClock();
+  const now = useNow();
   const online = useOnline();
-  const { change } = useVisitActions();
-  const [room, setRoom] = useState(visit.room ?? '');
+  const { me } = useViewer();
+  const { changeAtOnce } = useVisitActions();
+  const date = dateIn(opened.starts_at, clock.timeZone);
+  const day = useDay(date).data?.items ?? [];
+  // A colleague may change the visit while this is open.
+  const visit = day.find(({ id }) => id === opened.id) ?? opened;
+  const { patient } = visit;
+  const isAhead = date > clock.today;
 
   function apply(body: AppointmentChange, done: string): void {
-    change(visit, body, done).then(onClose, toastError);
+    changeAtOnce(visit, body, done);
+    onClose();
+  }
+
+  async function moveTo(status: AppointmentStatus): Promise<void> {
+    if (status !== 'cancelled' || (await confirmSupplyGaps(visit.id))) apply({ status }, MOVES[status].done);
   }
 
   return (
-    <Sheet title={fullName(visit.patient)} onClose={onClose}>
-      <div className="padded stack">
-        <p className="quiet">
-          {[clock.dateTime(visit.starts_at), visit.type, visit.provider_name, visit.reason]
-            .filter(Boolean)
-            .join(' · ')}
-        </p>
+    <Sheet title={fullName(patient)} onClose={onClose}>
+      <div className="padded stack visit-summary">
+        <div>
+          <p>
+            Born {formatDate(patient.date_of_birth)} · <span className="nowrap">{patient.chart_number}</span>
+          </p>
+          <p className="quiet">{[clock.dateTime(visit.starts_at), visit.provider_name].join(' · ')}</p>
+          <p className="quiet">{[visit.type, visit.reason].filter(Boolean).join(' · ')}</p>
+          <VisitStatus visit={visit} now={now} />
+        </div>
         {!online && <Callout tone="caution" title="Needs a connection" />}
-        <form
-          onSubmit={(event) => {
-            event.preventDefault();
-            apply({ room }, room.trim() ? `in ${formatRoom(room.trim())}` : 'room cleared');
-          }}
-        >
-          <Field label="Room">
-            {(control) => (
-              <div className="room-entry">
-                <input
-                  {...control}
-                  maxLength={40}
-                  value={room}
-                  onChange={({ target }) => setRoom(target.value)}
-                />
-                <Button type="submit" disabled={!online}>
-                  Set room
-                </Button>
-              </div>
-            )}
-          </Field>
-        </form>
+        {online && isOpen(visit) && !isAhead && (
+          <RoomEntry
+            room={visit.room}
+            rooms={roomsOf(day)}
+            onSet={(room) => apply({ room }, room ? `in ${formatRoom(room)}` : 'room cleared')}
+          />
+        )}
       </div>
       {online && (
         <List>
-          {OFFERED[visit.status].map((status) => {
-            const { label, done, icon } = MOVES[status];
-            return <Row key={status} icon={icon} title={label} onClick={() => apply({ status }, done)} />;
-          })}
+          {nextStatuses(visit.status, isAhead).map((status) => (
+            <Row
+              key={status}
+              icon={MOVES[status].icon}
+              title={MOVES[status].label}
+              onClick={() => void moveTo(status).catch(toastError)}
+            />
+          ))}
           <Row icon={calendarOutline} title="Move or edit" to={`appointment/${visit.id}`} onClick={onClose} />
+          {me.role === 'staff' && visit.status !== 'scheduled' && !patient.deceased && (
+            <Row
+              icon={addCircleOutline}
+              title="Book next visit"
+              to={`book?patient=${patient.id}&provider=${visit.provider_id}`}
+              onClick={onClose}
+            />
+          )}
         </List>
       )}
     </Sheet>

@@ -1,0 +1,53 @@
+import { useState, type ReactNode } from 'react';
+import { formatRoom } from '../../models/schedule/appointment';
+import { MAX_ROOM_LENGTH } from '../../models/schedule/appointmentInput';
+import { Button } from '../kit/Button';
+import { Field } from '../kit/Field';
+import './schedule.css';
+
+interface RoomEntryProps {
+  room: string | null;
+  /** Each is set with one tap. */
+  rooms: string[];
+  onSet: (room: string | null) => void;
+}
+
+export function RoomEntry({ room, rooms, onSet }: RoomEntryProps): ReactNode {
+  const [typed, setTyped] = useState<string>();
+  const value = typed ?? room ?? '';
+  return (
+    <form
+      onSubmit={(event) => {
+        event.preventDefault();
+        onSet(value.trim() || null);
+      }}
+    >
+      <Field label="Room">
+        {(control) => (
+          <div className="room-entry">
+            {rooms.map((each) => (
+              <Button
+                key={each}
+                small
+                kind={each === room ? 'primary' : 'secondary'}
+                aria-label={`Put in ${formatRoom(each)}`}
+                onClick={() => onSet(each)}
+              >
+                {each}
+              </Button>
+            ))}
+            <div className="room-typed">
+              <input
+                {...control}
+                maxLength={MAX_ROOM_LENGTH}
+                value={value}
+                onChange={({ target }) => setTyped(target.value)}
+              />
+              <Button type="submit">Set room</Button>
+            </div>
+          </div>
+        )}
+      </Field>
+    </form>
+  );
+}

@@ -1,0 +1,46 @@
+import { foldName } from '../patients/names';
+import { isOpen, type Appointment, type AppointmentStatus, type ListedAppointment } from './appointment';
+import { endOf, type Booking } from './timing';
+
+const RUNNING_LATE_MS = 60 * 60_000;
+const MAX_ROOMS_OFFERED = 12;
+
+const NEXT_STATUSES: Record<AppointmentStatus, AppointmentStatus[]> = {
+  scheduled: ['checked_in', 'completed', 'no_show', 'cancelled'],
+  checked_in: ['completed', 'scheduled', 'cancelled'],
+  completed: ['scheduled'],
+  cancelled: ['scheduled'],
+  no_show: ['checked_in', 'scheduled'],
+};
+
+/** What a person may be offered. Nobody arrives for, finishes or misses a visit on a later day. */
+export function nextStatuses(status: AppointmentStatus, isOnLaterDay: boolean): AppointmentStatus[] {
+  return NEXT_STATUSES[status].filter(
+    (next) => !isOnLaterDay || next === 'cancelled' || next === 'scheduled',
+  );
+}
+
+/** Where the day's work has come to: the first visit still to be seen, unless it was left open long ago. */
+export function currentVisit<Visit extends Booking>(
+  visits: readonly Visit[],
+  now: number,
+): Visit | undefined {
+  return visits.find((visit) => isOpen(visit) && endOf(visit) + RUNNING_LATE_MS > now);
+}
+
+/** The rooms in use on a day, `2` before `10`. */
+export function roomsOf(visits: readonly Pick<Appointment, 'room'>[]): string[] {
+  return [...new Set(visits.flatMap(({ room }) => room ?? []))]
+    .sort((a, b) => a.localeCompare(b, 'en', { numeric: true }))
+    .slice(0, MAX_ROOMS_OFFERED);
+}
+
+/** The ids of the day's patients who share a family name and first initial with another of them. */
+export function lookAlikes(visits: readonly Pick<ListedAppointment, 'patient'>[]): Set<string> {
+  const idsByName = new Map<string, Set<string>>();
+  for (const { patient } of visits) {
+    const name = `${foldName(patient.last_name)} ${foldName(patient.first_name).charAt(0)}`;
+    idsByName.set(name, (idsByName.get(name) ?? new Set<string>()).add(patient.id));
+  }
+  return new Set([...idsByName.values()].flatMap((ids) => (ids.size > 1 ? [...ids] : [])));
+}
