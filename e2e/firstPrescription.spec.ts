@@ -180,6 +180,57 @@ test('from an empty database to a newly invited provider signing a prescription'
   expect(code).toBe(0);
 });
 
+test('a lost phone, a forgotten password and a hardware token are handled without the server', async ({
+  page,
+  colleague,
+  installation: { setUpLink, nppes, mail },
+}) => {
+  await setUpPractice(page, setUpLink);
+  await inviteProvider(page, nppes);
+  await acceptInvitation(colleague, mail);
+
+  await page.getByRole('button', { name: /^Reset second factor/ }).click();
+  await button(page, 'Reset').click();
+  await expect(page.getByText(`Link sent to ${JANE.email}`)).toBeVisible();
+  await expect(screen(page)).toContainText('Prescribing credentials incomplete');
+  await expect(colleague.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+  await colleague.goto(mail.linkFor(JANE.email));
+  await fill(colleague, { Password: JANE.password });
+  await capture(colleague, 'lost-second-factor');
+  const { secret } = await enrolAuthenticator(colleague, 'Save authenticator');
+  await button(page, 'Confirm credentials').click();
+  await button(page, 'Confirm').click();
+  await expect(screen(page)).toContainText('Can sign controlled-substance prescriptions');
+
+  const TOKEN = 'JBSWY3DPEHPK3PXPJBSWY3DPEHPK3PXP';
+  await visit(colleague, '/settings/security');
+  await button(colleague, 'Add a backup').click();
+  await colleague.getByRole('radio', { name: 'Hardware token' }).check();
+  await fill(colleague, {
+    'Token’s key': TOKEN,
+    'Code from the new one': codeOf(TOKEN),
+    Name: 'Key ring',
+    Password: JANE.password,
+    'Code from your present one': codeOf(secret, 1),
+  });
+  await capture(colleague, 'hardware-token');
+  await button(colleague, 'Add authenticator').click();
+  await expect(screen(colleague)).toContainText('Key ring');
+
+  await visit(colleague, '/settings');
+  await button(colleague, 'Sign out').click();
+  await button(colleague, 'Forgot password?').click();
+  await fill(colleague, { 'E-mail': JANE.email });
+  const earlier = mail.inbox.length;
+  await button(colleague, 'Send reset link').click();
+  await expect.poll(() => mail.inbox.length).toBeGreaterThan(earlier);
+  await colleague.goto(mail.linkFor(JANE.email));
+  await fill(colleague, { 'New password': 'harbor pencil thunder', 'One-time code': codeOf(TOKEN, 1) });
+  await capture(colleague, 'password-reset');
+  await button(colleague, 'Save password').click();
+  await expect(colleague.getByText('Your password is changed')).toBeVisible();
+});
+
 test.describe('with a live pharmacy connection', () => {
   test.use({ live: true });
 

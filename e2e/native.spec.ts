@@ -332,3 +332,22 @@ test.describe('with Firebase', () => {
     ).not.toContain('Rivera');
   });
 });
+
+test('five wrong PINs, with a restart among them, wipe the phone and ask for sign-in', async ({ phone }) => {
+  const { page, hardware } = phone;
+  await signInAsProvider(phone);
+  await button(phone, 'Settings').click();
+  await setPin(phone);
+  await expect.poll(() => hardware.sqlite.valuesIn('cache')).not.toEqual([]);
+
+  hardware.finger = 'biometryNotEnrolled';
+  await phone.launch();
+  for (const left of ['4 tries', '3 tries', '2 tries', '1 try']) {
+    await page.getByLabel('Enter your PIN').fill('900001');
+    await expect(page.getByRole('alert')).toContainText(`Wrong PIN. ${left} left`);
+    if (left === '3 tries') await phone.launch();
+  }
+  await page.getByLabel('Enter your PIN').fill('900001');
+  await expect(title(phone)).toHaveText('Sign in');
+  await expect.poll(() => [...hardware.keychain, ...hardware.sqlite.valuesIn('cache')]).toEqual([]);
+});

@@ -75,6 +75,27 @@ test('every way out of a form asks before typing is lost, and the next visit sta
   await expect(page.getByLabel('First name')).toHaveValue('');
 });
 
+test('a form that another screen or tab covers is not lost without a question', async ({ openAs }) => {
+  const page = await openAs('admin', '/settings/practice');
+  await page.getByLabel('Practice name').fill('Elm Street Clinic');
+  await openTab(page, 'Patients');
+  await page.getByRole('link', { name: 'Add patient' }).click();
+  await page.getByLabel('First name').fill('Ana');
+  await openTab(page, 'Schedule');
+
+  await button(page, 'Settings').click();
+  await expect(page.getByRole('alertdialog')).toContainText('left open on another screen');
+  await button(page, 'Discard').click();
+  await button(page, 'Sign out').click();
+  await button(page, 'Cancel').click();
+
+  const asked = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  await (await asked).dismiss();
+  await openTab(page, 'Patients');
+  await expect(page.getByLabel('First name')).toHaveValue('Ana');
+});
+
 test('a failed save focuses a summary that leads to each field', async ({ openAs }) => {
   const page = await openAs('staff', '/patients/new-patient');
   await page.getByRole('button', { name: /^Save/ }).click();

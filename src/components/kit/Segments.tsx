@@ -1,4 +1,5 @@
 import { useId, type KeyboardEvent, type ReactNode } from 'react';
+import { formatNumber } from '../../models/common/formats';
 import { classes } from './classes';
 import './controls.css';
 
@@ -49,7 +50,7 @@ export function Segments<Value extends string>({
           }}
         >
           {option.label}
-          {option.count !== undefined && <span className="segment-count"> {option.count}</span>}
+          {option.count !== undefined && <span className="segment-count"> {formatNumber(option.count)}</span>}
         </button>
       ))}
     </div>
@@ -86,7 +87,9 @@ export function Choices<Value extends string | number | boolean>({
           />
           <span>
             {option.label}
-            {option.count !== undefined && <span className="segment-count"> {option.count}</span>}
+            {option.count !== undefined && (
+              <span className="segment-count"> {formatNumber(option.count)}</span>
+            )}
             {option.hint && <small>{option.hint}</small>}
           </span>
         </label>

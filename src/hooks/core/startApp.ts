@@ -4,7 +4,7 @@ import { device, startDevice } from '../../interfaces/device/device';
 import { reportCrash } from './deviceActions';
 import { applyAppearance } from './useAppearance';
 import { inForeground } from './usePageVisible';
-import { unsavedForms, whenFreeToLeave } from './useUnsavedChanges';
+import { everyScreen, losesTyping, whenFreeToLeave } from './useUnsavedChanges';
 
 /** Wires the device and the browser to the app's stores. Runs once, before the router starts listening. */
 export async function startApp(): Promise<void> {
@@ -24,12 +24,12 @@ export async function startApp(): Promise<void> {
 // React Router can block navigation only in its data routers, which Ionic does not use.
 function guardBrowserNavigation(): void {
   addEventListener('beforeunload', (event) => {
-    if (unsavedForms.get().length > 0) event.preventDefault();
+    if (losesTyping(everyScreen)) event.preventDefault();
   });
 
   let returning = false;
   addEventListener('popstate', (event) => {
-    if (!returning && unsavedForms.get().length === 0) return;
+    if (!returning && !losesTyping()) return;
     event.stopImmediatePropagation();
     returning = !returning;
     if (returning) history.forward();

@@ -1,40 +1,66 @@
 import { useCallback, useEffect, useId } from 'react';
 import { createStore } from '../../models/common/store';
 import { confirm } from './confirm';
-import { usePageVisible } from './usePageVisible';
 
-/** The visible forms that hold typing which has not been saved. */
-export const unsavedForms = createStore<readonly string[]>([]);
+interface UnsavedForm {
+  id: string;
+  /** The address of its screen, which another screen or tab may be covering. */
+  path: string;
+}
 
-export function confirmDiscard(): Promise<boolean> {
+/** Says of a screen's address whether a move closes that screen. */
+type Closes = (path: string) => boolean;
+
+export const unsavedForms = createStore<readonly UnsavedForm[]>([]);
+
+/** The address of the screen on top. When the browser goes back, `location` has changed before anything can ask. */
+export const shownPath = createStore('');
+
+const topScreen: Closes = (path) => path === shownPath.get();
+export const everyScreen: Closes = () => true;
+
+export function losesTyping(closes: Closes = topScreen): boolean {
+  return unsavedForms.get().some(({ path }) => closes(path));
+}
+
+/** Ionic keeps a closed screen mounted, so its form has to be struck off. */
+export function forgetForms(closes: Closes = topScreen): void {
+  unsavedForms.set(unsavedForms.get().filter(({ path }) => !closes(path)));
+}
+
+export function confirmDiscard(covered = false): Promise<boolean> {
   return confirm({
     title: 'Discard your changes?',
-    message: 'What you entered here has not been saved.',
+    message: covered
+      ? 'A form that you left open on another screen has not been saved.'
+      : 'What you entered here has not been saved.',
     action: 'Discard',
-    cancel: 'Keep editing',
+    cancel: covered ? 'Cancel' : 'Keep editing',
     danger: true,
   });
 }
 
-/** Runs a move that closes the screen, asking first if that would lose typing. */
-export function whenFreeToLeave(leave: () => void): void {
-  if (unsavedForms.get().length === 0) return leave();
-  void confirmDiscard().then((discard) => {
+/** Runs a move that closes screens, asking first if that would lose typing. */
+export function whenFreeToLeave(leave: () => void, closes: Closes = topScreen): void {
+  if (!losesTyping(closes)) return leave();
+  void confirmDiscard(!losesTyping()).then((discard) => {
     if (!discard) return;
-    unsavedForms.set([]);
+    forgetForms(closes);
     leave();
   });
 }
 
-/** Makes leaving the screen ask first while `dirty`. The returned function lifts that at once. */
+/** Makes closing the screen ask first while `dirty`. The returned function lifts that at once. */
 export function useUnsavedChanges(dirty: boolean): () => void {
   const id = useId();
-  const guarded = usePageVisible() && dirty;
-  const release = useCallback(() => unsavedForms.set(unsavedForms.get().filter((form) => form !== id)), [id]);
+  const release = useCallback(
+    () => unsavedForms.set(unsavedForms.get().filter((form) => form.id !== id)),
+    [id],
+  );
   useEffect(() => {
-    if (!guarded) return;
-    unsavedForms.set([...unsavedForms.get(), id]);
+    if (!dirty) return;
+    unsavedForms.set([...unsavedForms.get(), { id, path: shownPath.get() }]);
     return release;
-  }, [guarded, id, release]);
+  }, [dirty, id, release]);
   return release;
 }

@@ -1,14 +1,13 @@
 import * as z from 'zod';
 import { id, plainDate, requiredText } from '../common/fields';
 import { stateCode } from '../patients/usStates';
+import { emailAddress } from '../signin/secrets';
 import { deaNumber, npi } from './identifiers';
 import { role } from './user';
 
 export const MAX_USERS = 5000;
 
 export const fullName = requiredText('Name', 100);
-
-export const email = requiredText('E-mail', 254).toLowerCase().pipe(z.email('Enter an e-mail address'));
 
 export const usState = requiredText('State', 50)
   .transform((typed) => stateCode(typed) ?? '')
@@ -23,7 +22,7 @@ const clearableNpi = z
 /** An NPI field that may be left blank. */
 export const optionalNpi = clearableNpi.nullish();
 
-export const profile = z.object({ full_name: fullName, email, role, is_admin: z.boolean() });
+export const profile = z.object({ full_name: fullName, email: emailAddress, role, is_admin: z.boolean() });
 
 export const newUser = profile.extend({
   id: id.optional(),

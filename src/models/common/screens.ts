@@ -1,7 +1,8 @@
 import type { ComponentType } from 'react';
 import type { Access } from '../accounts/access';
 
-export const SETTINGS_GROUPS = ['Account', 'Prescribing', 'Practice', 'Data'] as const;
+/** An administrator's work comes first. Everyone else has only the last two. */
+export const SETTINGS_GROUPS = ['Practice', 'Oversight', 'Patient data', 'Prescribing', 'Account'] as const;
 
 /** A screen's row in Settings. */
 export interface SettingsEntry {

@@ -4,10 +4,10 @@ export const PASSWORD_MIN_LENGTH = 12;
 export const PIN_LENGTH = 6;
 
 export const emailAddress = z
-  .string('Enter your e-mail address')
+  .string('Enter an e-mail address')
   .trim()
   .toLowerCase()
-  .min(1, 'Enter your e-mail address')
+  .min(1, 'Enter an e-mail address')
   .max(254, 'That address is too long')
   .pipe(z.email('Enter an address like name@example.com'));
 

@@ -34,7 +34,7 @@ export function SignInHelp({
     const signing = role === 'provider' ? ' They cannot sign until you confirm their credentials again.' : '';
     const agreed = await confirm({
       title: `Reset the second factor of ${full_name}?`,
-      message: `Make sure that it is really they who asked. Their authenticators stop working and every device is signed out.${signing}`,
+      message: `First check, in person or by phone, that the request is theirs. Their authenticators stop working and every device is signed out.${signing}`,
       action: 'Reset',
       danger: true,
     });

@@ -30,6 +30,6 @@ export const accountsRoutes: ScreenRoute[] = [
     path: '/settings/deletions',
     access: 'admin',
     load: async () => (await import('./DeletionsPage')).DeletionsPage,
-    settings: { group: 'Data', label: 'Deletion requests', icon: trashOutline },
+    settings: { group: 'Oversight', label: 'Deletion requests', icon: trashOutline },
   },
 ];

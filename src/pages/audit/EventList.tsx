@@ -5,7 +5,8 @@ import { Fact, Facts } from '../../components/kit/Facts';
 import { List, Row } from '../../components/kit/Row';
 import { Sheet } from '../../components/kit/Sheet';
 import { useClock } from '../../hooks/core/useClock';
-import { actorOf, describeEvent, detailLines, type AuditEntry } from '../../models/audit/auditEvent';
+import { actorOf, type AuditEntry } from '../../models/audit/auditEvent';
+import { describeEvent, detailLines } from '../../models/audit/eventWords';
 
 function summaryOf(event: AuditEntry): string {
   const subject = event.entity_id === event.actor_id ? null : event.subject_name;

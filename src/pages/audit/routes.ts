@@ -26,7 +26,7 @@ export const auditRoutes: ScreenRoute[] = [
     access: 'admin',
     load: async () => (await import('./AuditPage')).AuditPage,
     settings: {
-      group: 'Data',
+      group: 'Oversight',
       label: 'Audit trail',
       detail: 'Who viewed or changed what',
       icon: listOutline,
@@ -36,7 +36,12 @@ export const auditRoutes: ScreenRoute[] = [
     path: '/settings/incidents',
     access: 'admin',
     load: async () => (await import('./IncidentsPage')).IncidentsPage,
-    settings: { group: 'Data', label: 'Incident reports', icon: shieldCheckmarkOutline },
+    settings: {
+      group: 'Oversight',
+      label: 'Incident reports',
+      detail: 'Each day’s security events',
+      icon: shieldCheckmarkOutline,
+    },
   },
   {
     path: '/settings/incidents/:id',

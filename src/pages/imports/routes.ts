@@ -7,7 +7,7 @@ export const importsRoutes: ScreenRoute[] = [
     access: 'admin',
     load: async () => (await import('./ImportPage')).ImportPage,
     settings: {
-      group: 'Data',
+      group: 'Patient data',
       label: 'Import',
       detail: 'Charts and visits from files',
       icon: cloudUploadOutline,
@@ -24,7 +24,7 @@ export const importsRoutes: ScreenRoute[] = [
     access: 'admin',
     load: async () => (await import('./SyncPage')).SyncPage,
     settings: {
-      group: 'Data',
+      group: 'Patient data',
       label: 'Sync',
       detail: 'Keep up with your existing system',
       icon: syncOutline,
@@ -40,7 +40,7 @@ export const importsRoutes: ScreenRoute[] = [
     access: 'admin',
     load: async () => (await import('./ExportPage')).ExportPage,
     settings: {
-      group: 'Data',
+      group: 'Patient data',
       label: 'Export',
       detail: 'One chart, or the whole practice',
       icon: cloudDownloadOutline,

@@ -1,12 +1,15 @@
 import { keypadOutline, lockClosedOutline, logOutOutline } from 'ionicons/icons';
 import { useState, type ReactNode } from 'react';
 import { Actions, Button } from '../../components/kit/Button';
+import { Chip } from '../../components/kit/Chip';
 import { Page } from '../../components/kit/Page';
 import { List, Row } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
 import { Choices } from '../../components/kit/Segments';
+import { useWaitingWork } from '../../hooks/accounts/useWaitingWork';
 import { useAppearance, type Appearance } from '../../hooks/core/useAppearance';
 import { useScreens } from '../../hooks/core/useScreens';
+import { everyScreen, whenFreeToLeave } from '../../hooks/core/useUnsavedChanges';
 import { useSession } from '../../hooks/signin/useSession';
 import { SETTINGS_GROUPS } from '../../models/common/screens';
 import { DeletionRequestSection } from '../accounts/DeletionRequestSection';
@@ -23,6 +26,7 @@ const APPEARANCES: { value: Appearance; label: string }[] = [
 export function SettingsPage(): ReactNode {
   const { has_pin, lock, signOut } = useSession();
   const screens = useScreens();
+  const waiting = useWaitingWork();
   const [appearance, setAppearance] = useAppearance();
   const [changingPin, setChangingPin] = useState(false);
 
@@ -33,7 +37,7 @@ export function SettingsPage(): ReactNode {
           <Button small icon={lockClosedOutline} onClick={lock}>
             Lock now
           </Button>
-          <Button small icon={logOutOutline} onClick={signOut}>
+          <Button small icon={logOutOutline} onClick={() => whenFreeToLeave(signOut, everyScreen)}>
             Sign out
           </Button>
         </Actions>
@@ -41,7 +45,14 @@ export function SettingsPage(): ReactNode {
       {SETTINGS_GROUPS.map((group) => {
         const rows = screens.flatMap(({ path, settings }) =>
           settings?.group === group ? (
-            <Row key={path} to={path} icon={settings.icon} title={settings.label} detail={settings.detail} />
+            <Row
+              key={path}
+              to={path}
+              icon={settings.icon}
+              title={settings.label}
+              detail={settings.detail}
+              end={waiting[path] && <Chip tone="caution">{waiting[path]}</Chip>}
+            />
           ) : (
             []
           ),

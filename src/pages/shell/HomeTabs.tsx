@@ -1,12 +1,12 @@
 import { IonRouterOutlet, IonTabBar, IonTabButton, IonTabs, isPlatform } from '@ionic/react';
-import { Suspense, useMemo, type MouseEvent, type ReactNode } from 'react';
+import { Suspense, useLayoutEffect, useMemo, type MouseEvent, type ReactNode } from 'react';
 import { matchPath, Navigate, Route, useLocation } from 'react-router-dom';
 import { classes } from '../../components/kit/classes';
 import { Icon } from '../../components/kit/Icon';
 import { haptic } from '../../hooks/core/deviceActions';
 import { useScreens } from '../../hooks/core/useScreens';
 import { useStore } from '../../hooks/core/useStore';
-import { unsavedForms, whenFreeToLeave } from '../../hooks/core/useUnsavedChanges';
+import { losesTyping, shownPath, unsavedForms, whenFreeToLeave } from '../../hooks/core/useUnsavedChanges';
 import { useViewer } from '../../hooks/core/useViewer';
 import { useWide } from '../../hooks/core/useWide';
 import { hasAccess } from '../../models/accounts/access';
@@ -20,10 +20,11 @@ const calm = matchMedia('(prefers-reduced-motion: reduce)');
 function guardTabReset(event: MouseEvent): void {
   const button = (event.target as Element).closest('ion-tab-button');
   if (!button) return;
-  if (!button.selected || unsavedForms.get().length === 0) return haptic('selection');
+  const inThisTab = (path: string): boolean => tabRootOf(path) === button.tab;
+  if (!button.selected || !losesTyping(inThisTab)) return haptic('selection');
   event.preventDefault();
   event.stopPropagation();
-  whenFreeToLeave(() => button.click());
+  whenFreeToLeave(() => button.click(), inThisTab);
 }
 
 export function HomeTabs(): ReactNode {
@@ -31,8 +32,9 @@ export function HomeTabs(): ReactNode {
   const screens = useScreens();
   const wide = useWide();
   const { pathname } = useLocation();
-  const unsaved = useStore(unsavedForms).length > 0;
+  const unsaved = useStore(unsavedForms).some(({ path }) => path === pathname);
   const root = tabRootOf(pathname);
+  useLayoutEffect(() => shownPath.set(pathname), [pathname]);
 
   const tabs = useMemo(
     () => TABS.filter(({ access }) => hasAccess({ role, is_admin }, access)),

@@ -8,7 +8,7 @@ import { useOfflineSince } from '../../hooks/core/useOfflineSince';
 import { useOnline } from '../../hooks/core/useOnline';
 import { inForeground, PageVisibleContext, usePageVisible } from '../../hooks/core/usePageVisible';
 import { useStore } from '../../hooks/core/useStore';
-import { whenFreeToLeave } from '../../hooks/core/useUnsavedChanges';
+import { forgetForms, whenFreeToLeave } from '../../hooks/core/useUnsavedChanges';
 import { useViewer } from '../../hooks/core/useViewer';
 import { clockIn } from '../../models/common/calendar';
 import { BACK_PRIORITY } from './backPriority';
@@ -36,12 +36,20 @@ function useScreenNavigation(pathname: string, isList: boolean) {
     const root = tabRootOf(pathname);
     const hrefOf = (to: string): string => (to.startsWith('/') ? to : `${root}/${to}`);
     const here = (): string => location.pathname + location.search;
-    const replace = (to: string): void => ionic.current.navigate(hrefOf(to), 'none', 'replace');
+    const pathOf = (to: string): string => new URL(hrefOf(to), location.href).pathname;
 
+    function replace(to: string): void {
+      if (pathOf(to) !== location.pathname) forgetForms();
+      ionic.current.navigate(hrefOf(to), 'none', 'replace');
+    }
     function open(to: string): void {
       if (hrefOf(to) === here()) return;
-      if (isList && location.pathname !== root) whenFreeToLeave(() => replace(to));
-      else ionic.current.navigate(hrefOf(to), 'forward', 'push');
+      // An address has one screen, so opening it again starts a covered form afresh.
+      const replacing = isList && location.pathname !== root;
+      whenFreeToLeave(
+        () => (replacing ? replace(to) : ionic.current.navigate(hrefOf(to), 'forward', 'push')),
+        (path) => path === pathOf(to) || (replacing && path === location.pathname),
+      );
     }
     function back(): void {
       const to = beforeSettings.get();
@@ -50,7 +58,10 @@ function useScreenNavigation(pathname: string, isList: boolean) {
     }
     function openSettings(): void {
       beforeSettings.set(here());
-      ionic.current.changeTab(SETTINGS, SETTINGS);
+      whenFreeToLeave(
+        () => ionic.current.changeTab(SETTINGS, SETTINGS),
+        (path) => tabRootOf(path) === SETTINGS,
+      );
     }
     const navigation: Navigation = { hrefOf, open, replace, back };
     return { navigation, openSettings, goHome: () => ionic.current.changeTab(HOME, HOME) };

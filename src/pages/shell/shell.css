@@ -154,6 +154,10 @@ ion-tab-button:active .tab-mark {
   justify-content: center;
   pointer-events: none;
 }
+/* Above a sheet, where it covers none of its fields. */
+.sheet .toasts {
+  inset-block: calc(8px + var(--safe-top)) auto;
+}
 .toast {
   --accent: var(--accent-soft);
   --focus: var(--surface);

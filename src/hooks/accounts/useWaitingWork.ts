@@ -1,0 +1,18 @@
+import { listIncidentReports } from '../../interfaces/contract/audit';
+import { findingsIn } from '../../models/audit/incidentReport';
+import { useApiQuery } from '../core/useApiQuery';
+import { useViewer } from '../core/useViewer';
+import { useDeletionRequests } from './useDeletionRequests';
+
+/** What waits for an administrator, in words, by the address of the screen that settles it. */
+export function useWaitingWork(): Record<string, string | false | undefined> {
+  const { is_admin } = useViewer().me;
+  const deletions = useDeletionRequests().data?.items ?? [];
+  const reports = useApiQuery(listIncidentReports, is_admin ? { query: {} } : null).data?.items ?? [];
+  const open = deletions.filter(({ status }) => status === 'open').length;
+  const unread = reports.filter((report) => !report.reviewed_at && findingsIn(report) > 0).length;
+  return {
+    '/settings/deletions': open > 0 && `${open} open`,
+    '/settings/incidents': unread > 0 && `${unread} to review`,
+  };
+}

@@ -1,0 +1,79 @@
+import type { AuditEvent } from './auditEvent';
+
+// Events whose names are no verb and object, or that read better another way. Each fits both outcomes.
+const PHRASES: Record<string, string | undefined> = {
+  sign_in: 'Sign-in',
+  sign_out: 'Sign-out',
+  unlock: 'Unlock',
+  step_up: 'Two-factor check',
+  invite: 'Invitation',
+  grant_admin: 'Made an administrator',
+  revoke_admin: 'No longer an administrator',
+  fetch_ahead: 'Copy kept for offline use',
+  look_up: 'NPI look-up',
+  set_up_practice: 'Practice set-up',
+  ready: 'Marked ready to sign',
+  refused: 'Access refused',
+};
+
+const PAST: Record<string, string | undefined> = {
+  create: 'added',
+  cancel: 'cancelled',
+  reset: 'reset',
+  resend: 'sent again',
+  resubmit: 'resubmitted',
+  run: 'run',
+  set: 'set',
+  stop: 'stopped',
+  transmit: 'transmitted',
+  verify: 'verified',
+  withdraw: 'withdrawn',
+};
+const REGULAR =
+  'accept add approve archive change complete configure confirm deactivate decide delete discard dismiss download ' +
+  'edit end enter erase export import issue merge move preview pull reactivate reassign refuse register reject ' +
+  'remove request restore review revoke rotate start suspend view';
+
+function pastOf(verb: string): string | undefined {
+  return REGULAR.split(' ').includes(verb) ? verb.replace(/e?$/, 'ed') : PAST[verb];
+}
+
+function wordsOf(name: string): string {
+  return name.replace(/[_.]/g, ' ').replace(/\b(npi|dea|pin|pdmp)\b/g, (word) => word.toUpperCase());
+}
+
+function spelledOut(name: string): string {
+  const words = wordsOf(name);
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}
+
+type Named = Pick<AuditEvent, 'entity' | 'action' | 'outcome' | 'detail'>;
+
+function thingOf({ entity, action, detail }: Named): string {
+  if (entity === 'clinical_item' && typeof detail.kind === 'string') return detail.kind;
+  return entity === 'patient' && (action === 'view' || action === 'export') ? 'chart' : entity;
+}
+
+/** Words for any event, whichever feature wrote it: `Chart viewed`, `DEA registration added`. */
+export function describeEvent(event: Named): string {
+  const phrase = PHRASES[event.action];
+  if (phrase) return phrase;
+  const [verb = '', ...object] = event.action.split('_');
+  const past = pastOf(verb);
+  if (!past || event.action === 'cancel_denied') return spelledOut(`${event.entity}: ${event.action}`);
+  const thing = object.join(' ') || thingOf(event);
+  return spelledOut(event.outcome === 'success' ? `${thing} ${past}` : `${thing} not ${past}`);
+}
+
+function valueOf(value: unknown): string {
+  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  if (Array.isArray(value)) return value.map(valueOf).join(', ');
+  return typeof value === 'string' ? value : JSON.stringify(value);
+}
+
+/** An event's detail as labelled lines. */
+export function detailLines({ detail }: Pick<AuditEvent, 'detail'>): { label: string; value: string }[] {
+  return Object.entries(detail)
+    .filter(([, value]) => value !== null)
+    .map(([key, value]) => ({ label: spelledOut(key), value: valueOf(value) }));
+}
