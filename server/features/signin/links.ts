@@ -2,6 +2,7 @@ import { accountDisabled, validated, type AppError } from '../../../src/models/c
 import { linkAnswer, type LinkDetails, type LinkPurpose } from '../../../src/models/signin/links';
 import type { Tx } from '../../db/database';
 import type { Platform } from '../../platform';
+import { announce } from '../../realtime/announce';
 import type { Admission } from './account';
 import { clearLockOuts, limited } from './attempts';
 import {
@@ -112,6 +113,7 @@ export async function redeem(
       await clearLockOuts(tx, person.id);
       const admission = await openSession(tx, person, client);
       await auditOwn(tx, person.id, action, { session_id: admission.account.session_id });
+      await announce(tx, 'accounts');
       return { ...admission, recovery_codes };
     },
   );

@@ -22,6 +22,7 @@
   --on-accent: var(--chrome);
   min-height: var(--target);
   padding-inline: 10px;
+  font-size: min(var(--text-body), 20px);
 }
 .page-titles {
   flex: 1;
