@@ -37,15 +37,27 @@ export function itemFrom(
   reading: Reading,
   facts: Facts,
 ): SourceRecord {
+  const { where, notices, as_of } = reading.at;
+  const written = ownExtension(resource, 'end-reason')?.valueCode;
+  // Field by field, because spreading costs more here than parsing the resource did.
   return acceptItem({
-    ...reading.at,
-    ...facts,
+    where,
+    notices,
+    as_of,
     key: reading.key,
     patient: reading.patientOf(subject),
+    kind: facts.kind,
+    title: facts.title,
+    detail: facts.detail,
+    code: facts.code,
+    value: facts.value,
+    diastolic: facts.diastolic,
+    unit: facts.unit,
+    asserts_none: facts.asserts_none,
+    recorded_at: facts.recorded_at,
     active: facts.active && !facts.untrue,
     end_reason:
-      endReason.safeParse(ownExtension(resource, 'end-reason')?.valueCode).data ??
-      (facts.untrue ? 'entered_in_error' : null),
+      endReason.options.find((reason) => reason === written) ?? (facts.untrue ? 'entered_in_error' : null),
     ended_at: momentIn(reading, ownExtension(resource, 'ended-at')?.valueInstant) ?? facts.ended_at,
   });
 }
@@ -64,13 +76,12 @@ export function readAllergy(allergy: AllergyIntolerance, reading: Reading): Sour
     return signs && severity ? `${signs} (${tidy(severity)})` : signs;
   });
   const statements = allergy.code?.coding?.map((coding) => readAllergyStatement('', tidy(coding.code)));
+  const stated = ownExtension(allergy, 'asserts-none')?.valueCode ?? statements?.find(Boolean);
   return itemFrom(allergy, allergy.patient, reading, {
     kind: 'allergy',
     title,
     code: statements?.includes('no-information') ? null : code,
-    asserts_none: allergyScope.safeParse(
-      ownExtension(allergy, 'asserts-none')?.valueCode ?? statements?.find(Boolean),
-    ).data,
+    asserts_none: allergyScope.options.find((scope) => scope === stated),
     detail: joined([
       ...reactions,
       allergy.criticality === 'high' ? 'High risk' : null,
@@ -88,10 +99,12 @@ export function readCondition(condition: Condition, reading: Reading): SourceRec
   const known = hasCode(clinicalStatus, [...CURRENT, ...ENDED]);
   const [status] = codesOf(clinicalStatus);
   if (status && !known) reading.at.notices.push(`The status ${quoted(status)} was not understood`);
+  const { title, code } = conceptOf(condition.code);
   const listed = category.some((entry) => hasCode(entry, ['problem-list-item']));
   return itemFrom(condition, condition.subject, reading, {
     kind: 'problem',
-    ...conceptOf(condition.code),
+    title,
+    code,
     detail: joined(notesOf(condition.note)),
     recorded_at: momentIn(
       reading,

@@ -45,30 +45,25 @@ async function storedVersions(tx: Tx, table: EntryTable, ids: string[]): Promise
 
 function versionOf(entry: Entry): Version {
   const { record } = entry;
-  const provider_id = record.type === 'appointment' ? record.provider_id : null;
-  const fields: Record<string, unknown> = { provider_id, ...record.fields };
+  const fields: Partial<Record<string, unknown>> =
+    record.type === 'item' ? record.fields : { ...record.fields, provider_id: record.provider_id };
   // In the table's order, because a record that was held comes back with its fields in another.
   const values = ENTRY_COLUMNS[tableOf(entry)].map((column) => fields[column]);
-  return { digest: digestOf(JSON.stringify(values)), as_of: record.as_of };
+  return { digest: digestOf(values.join('\0')), as_of: record.as_of };
 }
 
 function rowOf({ record, chart }: Entry, id: string, { digest, as_of }: Version, now: string): object {
-  const source_digest = `${digest} ${as_of ?? ''}`;
-  if (record.type === 'appointment') {
-    // Two systems may give one key to different visits, and the key is unique in the practice.
-    const source_key = `${record.key}@${chart.id}`;
-    return {
-      id,
-      patient_id: chart.current_id,
-      provider_id: record.provider_id,
-      ...record.fields,
-      source_key,
-      source_digest,
-    };
+  const row = { id, patient_id: chart.id, source_key: record.key, source_digest: `${digest} ${as_of ?? ''}` };
+  if (record.type === 'item') {
+    const { recorded_at } = record.fields;
+    return Object.assign(row, record.fields, { recorded_at: recorded_at ?? now, undated: !recorded_at });
   }
-  const { recorded_at } = record.fields;
-  const dated = { recorded_at: recorded_at ?? now, undated: !recorded_at };
-  return { id, patient_id: chart.id, ...record.fields, ...dated, source_key: record.key, source_digest };
+  return Object.assign(row, record.fields, {
+    patient_id: chart.current_id,
+    provider_id: record.provider_id,
+    // Two systems may give one key to different visits, and the key is unique in the practice.
+    source_key: `${record.key}@${chart.id}`,
+  });
 }
 
 /** Sorts items and visits into new, changed and unchanged. An entry's id follows from its chart and its key. */

@@ -61,6 +61,8 @@ export class Loader {
   private readonly taken = new LRUCache<string, { as_of: number | undefined }>({ max: 50_000 });
   private readonly audited = new LRUCache<string, true>({ max: 50_000 });
 
+  private refreshedAt = 0;
+
   constructor(private readonly options: LoadOptions) {
     this.directory = new Directory(options.practice_id);
     this.entries = new EntrySorter(this.ledger, options.startedAt);
@@ -68,7 +70,7 @@ export class Loader {
 
   async load(tx: Tx, records: SourceRecord[]): Promise<void> {
     const { source, preview = false, incremental, providers, startedAt } = this.options;
-    if (!preview) this.directory.forget();
+    if (!preview) this.refresh(records);
     await Promise.all([
       preview || lockImports(tx),
       // A plan made while the tables were empty would be kept as they grow.
@@ -95,6 +97,16 @@ export class Loader {
     const arrivals = incremental ? entries.filter(({ record }) => record.key.includes('/')) : [];
     await retire(tx, removals, arrivals, { source, preview, ledger: this.ledger, changes });
     if (!preview) await this.audit(tx, changes.touched);
+  }
+
+  /** Items and visits need only their chart's id, which may be a few seconds old. Anything else is read afresh. */
+  private refresh(records: SourceRecord[]): void {
+    const { charts, holds } = this.directory;
+    const needsDetails = records.some(({ type }) => type === 'patient' || type === 'insurance');
+    if (!needsDetails && holds.size === 0 && charts.size < 20_000 && Date.now() - this.refreshedAt < 10_000)
+      return;
+    this.directory.forget();
+    this.refreshedAt = Date.now();
   }
 
   private placementOf(record: PatientRecord): Placement {

@@ -1,12 +1,15 @@
 import { sql } from 'kysely';
-import type { PatientDetails } from '../../../../src/models/patients/patientEntry';
 import type { Tx } from '../../../db/database';
 import { chartNumberIn } from '../records/keys';
 import type { SourceRecord } from '../records/record';
 import { settledKey, type Chart, type Directory } from './directory';
 import { DETAIL_COLUMNS } from './versions';
 
-type ChartRow = PatientDetails & Omit<Chart, 'details' | 'as_of'> & { key: string; as_of: string | null };
+const DETAILS = sql.raw(
+  `json_build_object(${DETAIL_COLUMNS.map((column) => `'${column}', ${column}`).join(', ')})`,
+);
+
+type ChartRow = Omit<Chart, 'as_of'> & { key: string; as_of: string | null };
 
 function keysOf(record: SourceRecord): string[] {
   if (record.type === 'patient') return [...record.keys, settledKey(record)];
@@ -28,7 +31,7 @@ export async function lookUp(
   if (keys.length === 0) return;
   const people = records.flatMap((record) => (record.type === 'patient' ? [record.details] : []));
   const chart = sql`
-    select id, coalesce(merged_into, id) as current_id, ${sql.raw(DETAIL_COLUMNS.join(', '))},
+    select id, coalesce(merged_into, id) as current_id, ${DETAILS} as details,
       source is null or edited_at is not null or merged_into is not null as locked, source_digest as as_of,
       case when created_at >= ${startedAt} then source_key end as opened_as
     from patient`;
@@ -56,17 +59,16 @@ export async function lookUp(
     }>`select key, hold_id from held_link where key = any(${keys}::text[])`.execute(tx.db),
   ]);
 
-  function known({ id, current_id, locked, opened_as, as_of, ...rest }: ChartRow): Chart {
-    let found = directory.charts.get(id);
-    if (!found) {
-      const details = Object.fromEntries(
-        DETAIL_COLUMNS.map((column) => [column, rest[column]]),
-      ) as PatientDetails;
-      directory.charts.set(
-        id,
-        (found = { id, current_id, locked, opened_as, as_of: Number(as_of) || undefined, details }),
-      );
-    }
+  function known({ id, current_id, locked, opened_as, as_of, details }: ChartRow): Chart {
+    const found = directory.charts.get(id) ?? {
+      id,
+      current_id,
+      locked,
+      opened_as,
+      details,
+      as_of: Number(as_of) || undefined,
+    };
+    directory.charts.set(id, found);
     return found;
   }
   for (const row of linked.rows) directory.link(row.key, known(row));

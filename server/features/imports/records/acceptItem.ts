@@ -108,6 +108,9 @@ const SETTLE = {
   note: settleEntry,
 };
 
+// Dates were checked as they were read.
+const contentRules = itemContent.omit({ recorded_at: true });
+
 /** Applies the chart's rules to a problem, medication, allergy, vital or note. */
 export function acceptItem(draft: ItemDraft): ItemRecord | SkippedRecord {
   const { where, cells, as_of, key, patient, kind, active, notices = [] } = draft;
@@ -128,9 +131,7 @@ export function acceptItem(draft: ItemDraft): ItemRecord | SkippedRecord {
     end_reason: active ? null : (draft.end_reason ?? null),
     ended_at: active ? null : (draft.ended_at ?? null),
   };
-  const problem =
-    SETTLE[kind](fields, notices) ??
-    itemContent.safeParse({ ...fields, recorded_at: undefined }).error?.issues[0]?.message;
+  const problem = SETTLE[kind](fields, notices) ?? contentRules.safeParse(fields).error?.issues[0]?.message;
   if (problem) return skipped(draft, kind, fields.title, problem);
   return { type: 'item', where, cells, as_of, notices, key, patient, fields };
 }

@@ -49,7 +49,7 @@ interface Dependent extends Located {
   patient: PatientRef;
 }
 
-export interface ItemFields {
+export type ItemFields = {
   kind: ItemKind;
   title: string;
   detail: string | null;
@@ -62,7 +62,7 @@ export interface ItemFields {
   active: boolean;
   end_reason: EndReason | null;
   ended_at: string | null;
-}
+};
 
 export interface ItemRecord extends Dependent {
   type: 'item';

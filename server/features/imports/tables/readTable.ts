@@ -135,6 +135,9 @@ export async function* readTable(
     return yield [{ ...whole, count: Math.max(rows, 1), refused_file: kind !== 'none' || !table.chosen }];
   }
 
+  if (rows === 0)
+    return yield [skipped({ where: name }, 'other', 'Whole table', 'It has a header but no rows')];
+
   const layout = layoutOf(table, context);
   const reader = new RowReader(table);
   let number = 0;

@@ -7,6 +7,7 @@ import type { Table } from './table';
 
 // What databases and spreadsheets write for nothing. In lower case, "Null" is left alone: it is a family name.
 const NOTHING = /^(NULL|null|\\N|NaN|#(N\/A|VALUE!|REF!|NAME\?|DIV\/0!|NUM!)|-+|0000-00-00.*)$/;
+const NO_IDENTIFIER = /^(n\/?a|none|unk(nown)?|tbd|pending|\?+)$/i;
 const NO_DATE = /^(n\/?a|none|unknown|present|current|ongoing)$/i;
 
 export interface Layout {
@@ -65,7 +66,9 @@ export class Row {
       throw new Unreadable(
         `${FIELD_LABELS[field]} ${quoted(text)} was rounded by a spreadsheet. Export the column as text`,
       );
-    return text.replace(/^(\d+)\.0$/, '$1');
+    // Or everyone marked "N/A" would share a chart number.
+    if (NO_IDENTIFIER.test(text)) return '';
+    return /^(\d+|\d{1,3}(,\d{3})+)(\.0)?$/.test(text) ? text.replace(/,|\.0$/g, '') : text;
   }
 
   /** A date that lies in the past, unless `ahead`. */

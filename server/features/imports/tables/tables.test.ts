@@ -167,6 +167,15 @@ describe('allergies in a spreadsheet', () => {
   });
 });
 
+test('"N/A" is nobody’s chart number, and a table without rows is reported', async () => {
+  const { patients, skipped } = await readFiles({
+    'list.csv': CLEAN.replace(/00012\d/g, 'N/A'),
+    'allergies.csv': 'MRN,Allergen',
+  });
+  expect(patients.map(({ chart_number }) => chart_number)).toEqual([null, null]);
+  expect(skipped).toEqual([{ where: 'allergies.csv', reason: 'Whole table: It has a header but no rows' }]);
+});
+
 test('one table can hold every kind of item', async () => {
   const rows = [
     'Allergy,Codeine,active',
