@@ -170,6 +170,8 @@ test('from an empty database to a newly invited provider signing a prescription'
   await requestPrescription(page);
   await sign(colleague, secret);
   await expect(colleague.getByText('Approved, not sent').first()).toBeVisible();
+  await expect(button(colleague, 'Print')).toBeInViewport();
+  await capture(colleague, 'approved-not-sent');
 
   await visit(colleague, '/settings/prescription-log');
   await colleague.getByRole('button', { name: /Zolpidem.*Rivera, Ana/i }).click();

@@ -72,6 +72,23 @@ test('a cancellation reaches the pharmacy, whose page shows both messages', asyn
   await capture(page, 'simulator');
 });
 
+test('withdrawing the first month of a series takes the later ones with it', async ({
+  openAs,
+  apiAs,
+  demo,
+}) => {
+  const staff = await apiAs('staff');
+  const patient = await addPatient(staff, { last_name: 'Stopped' });
+  const page = await openAs('staff', trackerOf(await addRequest(staff, demo, patient, { series_count: 3 })));
+  await action(page, 'Withdraw').click();
+  await expect(page.getByLabel('Also end the 2 later prescriptions in this series')).toBeChecked();
+  await inSheet(page, 'No longer needed').click();
+  await inSheet(page, 'Withdraw').click();
+  await expect(progress(page)).toContainText('Withdrawn');
+  const { items } = await staff(contract.listPrescriptions, { query: { patient_id: patient.id } });
+  expect(items.map(({ status }) => status)).toEqual(Array(3).fill('withdrawn'));
+});
+
 test('case 22: a late Error is seen by signer and requester until it is resubmitted', async ({
   openAs,
   apiAs,

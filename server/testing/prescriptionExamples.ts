@@ -100,5 +100,6 @@ export const WAITING: ListedPrescription = {
   requested_by_name: 'Marcus Bell',
   provider_busy_until: null,
   two_copies: false,
+  later_months: 0,
   replaced_by_id: null,
 };

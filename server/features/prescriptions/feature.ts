@@ -5,16 +5,17 @@ import { audit } from '../audit/record';
 import { requirePatient } from '../patients/service';
 import { approveRequest } from './approve';
 import { checkSignatures } from './archive';
+import { endRequest } from './ending';
 import { countNeedingAttention, pageOfRequests } from './listing';
 import { moveToPharmacy, recentStockReports } from './outOfStock';
 import { addPdmpCheck } from './pdmp';
 import { auditRequest, readRequest } from './queries';
 import { countPending, relayQueueCounts } from './queue';
 import { readQueue, readReview } from './review';
-import { cancelRequest, confirmCancelled, markRequestHandled, printRequest, resendRequest } from './signed';
+import { confirmCancelled, markRequestHandled, printRequest, resendRequest } from './signed';
 import { issueProof } from './stepUp';
 import { readTracking } from './tracking';
-import { reassignRequest, rejectRequest, resubmitRequest, withdrawRequest } from './unsigned';
+import { reassignRequest, resubmitRequest } from './unsigned';
 
 const reading = [
   route(contract.listPrescriptions, async ({ tx, query }) => {
@@ -51,10 +52,10 @@ const signing = [
     approveRequest(platform, tx, params.id, body),
   ),
   route(contract.rejectPrescription, ({ platform, tx, params, body }) =>
-    rejectRequest(platform, tx, params.id, body.reason),
+    endRequest(platform, tx, params.id, { ...body, action: 'reject' }),
   ),
   route(contract.withdrawPrescription, ({ platform, tx, params, body }) =>
-    withdrawRequest(platform, tx, params.id, body.reason),
+    endRequest(platform, tx, params.id, { ...body, action: 'withdraw' }),
   ),
   route(contract.reassignPrescription, ({ platform, tx, params, body }) =>
     reassignRequest(platform, tx, params.id, body.provider_id),
@@ -67,7 +68,7 @@ const followingUp = [
   ),
   route(contract.resendPrescription, ({ platform, tx, params }) => resendRequest(platform, tx, params.id)),
   route(contract.cancelPrescription, ({ platform, tx, params, body }) =>
-    cancelRequest(platform, tx, params.id, body.reason),
+    endRequest(platform, tx, params.id, { ...body, action: 'cancel' }),
   ),
   route(contract.confirmCancellation, ({ tx, params, body }) => confirmCancelled(tx, params.id, body.reason)),
   route(contract.markHandled, ({ tx, params }) => markRequestHandled(tx, params.id)),

@@ -39,6 +39,11 @@ export async function selectListed(
           and a.starts_at between (select now() - interval '4 hours') and now() and e.ends_at > now()
       ) end as provider_busy_until,
       successor.replaced_by_id,
+      case when r.series_id is null then 0 else (
+        select count(*)::int from prescription_request later
+        where later.series_id = r.series_id and later.series_index > r.series_index
+          and later.status in ('pending', 'approved', 'transmitted', 'failed')
+      ) end as later_months,
       (r.status in ('approved', 'transmitted', 'cancel_requested') and successor.replaced_by_id is not null)
         or (r.replaces_id is not null and r.status in ('pending', 'approved', 'transmitted', 'failed') and exists (
           select from prescription_request first where first.id = r.replaces_id

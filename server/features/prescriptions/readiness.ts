@@ -1,6 +1,7 @@
 import { formatDeaNumber } from '../../../src/models/accounts/identifiers';
 import type { Practice } from '../../../src/models/accounts/practice';
 import { AppError, conflict } from '../../../src/models/common/errors';
+import { identify, type PracticeList } from '../../../src/models/drugs/identify';
 import type { Patient } from '../../../src/models/patients/patient';
 import { type Blocker, signingBlockers } from '../../../src/models/prescriptions/blockers';
 import type { PharmacyConnection } from '../../../src/models/prescriptions/connection';
@@ -9,10 +10,12 @@ import type { Prescriber, PrescriptionContent } from '../../../src/models/prescr
 import { CHANGED_IN_REVIEW } from '../../../src/models/prescriptions/status';
 import type { PdmpCheck, Review } from '../../../src/models/prescriptions/views';
 import type { UserTx } from '../../db/database';
+import { clockDrift } from '../../db/practiceClock';
 import { pharmacyConnection } from '../../gateways/pharmacy/settings';
 import type { Platform } from '../../platform';
 import { readPractice } from '../accounts/service';
 import { signingStanding } from '../accounts/standing';
+import { readPracticeDrugs } from '../drugs/practiceDrugs';
 import { requirePatient } from '../patients/service';
 import { contentOf, destinationOf, digestOf, prescriberAt } from './content';
 import { currentPdmpCheck } from './pdmp';
@@ -27,6 +30,8 @@ export interface SigningContext {
   dea_numbers: Review['dea_numbers'];
   missingCredentials: string[];
   pdmpCheck: PdmpCheck | null;
+  practiceDrugs: PracticeList;
+  clockDrift: number;
   connection: PharmacyConnection;
 }
 
@@ -35,11 +40,13 @@ export async function signingContext(
   tx: UserTx,
   patient_id: string,
 ): Promise<SigningContext> {
-  const [practice, patient, standing, pdmpCheck] = await Promise.all([
+  const [practice, patient, standing, pdmpCheck, practiceDrugs, drift] = await Promise.all([
     readPractice(tx),
     requirePatient(tx, patient_id),
     signingStanding(platform, tx, tx.user_id),
     currentPdmpCheck(tx, patient_id),
+    readPracticeDrugs(tx),
+    clockDrift(tx),
   ]);
   return {
     practice,
@@ -51,6 +58,8 @@ export async function signingContext(
     })),
     missingCredentials: standing.missing,
     pdmpCheck,
+    practiceDrugs,
+    clockDrift: drift,
     connection: pharmacyConnection(platform.settings),
   };
 }
@@ -73,6 +82,7 @@ export async function readinessOf(
     content,
     deceased: patient.deceased,
     ingredient: request.ingredient,
+    listedSchedule: identify(request, context.practiceDrugs).schedule,
     pdmpOutstanding: practice.pdmp_required && !pdmpCheck,
   });
   return { content, digest: digestOf(content), blockers };

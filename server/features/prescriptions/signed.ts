@@ -31,15 +31,6 @@ export async function cancelLocked(
   return cancelled;
 }
 
-export async function cancelRequest(
-  platform: Platform,
-  tx: UserTx,
-  id: string,
-  reason: string,
-): Promise<Prescription> {
-  return cancelLocked(platform, tx, await lockFor(tx, id, 'cancel'), reason);
-}
-
 /** `confirmation` says who at the pharmacy confirmed it. */
 export async function confirmCancelled(tx: UserTx, id: string, confirmation: string): Promise<Prescription> {
   const request = await lockFor(tx, id, 'confirm_cancelled');

@@ -1,5 +1,6 @@
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { addRegistration } from '../../../src/interfaces/contract/credentials';
+import { addPracticeDrug } from '../../../src/interfaces/contract/drugs';
 import { updatePatient } from '../../../src/interfaces/contract/patients';
 import { changePractice } from '../../../src/interfaces/contract/practice';
 import * as contract from '../../../src/interfaces/contract/prescriptions';
@@ -52,6 +53,22 @@ describe('signing', () => {
       factors: ['password', 'totp'],
       prescriber: { dea_number: own.provider.user.dea_number },
     });
+  });
+
+  it('applies a schedule made stricter after the request, even once the factors have passed', async () => {
+    const own = await server.newPractice();
+    const request = await addTestRequest(own, { ...ZOLPIDEM, refills: 2 });
+    const proof = await proofFor(own.provider, request);
+    await own.admin.call(addPracticeDrug, { body: { name: 'Zolpidem', schedule: 'II' } });
+    for (const refusal of [
+      await own.provider.attempt(approve, approvalOf(request, proof)),
+      await tryStepUp(request, own.provider),
+    ])
+      expect(refusal).toMatchObject({ status: 409, body: { code: 'schedule_stricter' } });
+
+    const body = { version: 1, schedule: 'II', refills: 0 } as const;
+    const changed = await own.provider.call(editRequest, { params: request, body });
+    expect(await signTestRequest(own.provider, changed)).toMatchObject({ schedule: 'II', refills: 0 });
   });
 
   it('checks the caller, then status and version, then the proof', async () => {

@@ -1,36 +1,9 @@
 import type { Prescription } from '../../../src/models/prescriptions/prescription';
 import type { UserTx } from '../../db/database';
-import { NOW } from '../../db/values';
 import type { Platform } from '../../platform';
 import { requirePatient } from '../patients/service';
 import { changeRequest, lockFor, lockLaterMonths } from './queries';
 import { notifyQueueChanged, requireProvider } from './queue';
-
-export async function rejectRequest(
-  platform: Platform,
-  tx: UserTx,
-  id: string,
-  reason: string,
-): Promise<Prescription> {
-  const request = await lockFor(tx, id, 'reject');
-  await notifyQueueChanged(platform, tx, request.provider_id);
-  // Whoever asked for it has a patient waiting, and must hear.
-  const needs_attention = request.needs_attention || request.requested_by !== tx.user_id;
-  const change = { status: 'rejected', reject_reason: reason, closed_at: NOW, needs_attention } as const;
-  return changeRequest(tx, request, change, { action: 'reject', detail: { reason } });
-}
-
-export async function withdrawRequest(
-  platform: Platform,
-  tx: UserTx,
-  id: string,
-  reason?: string,
-): Promise<Prescription> {
-  const request = await lockFor(tx, id, 'withdraw');
-  await notifyQueueChanged(platform, tx, request.provider_id);
-  const change = { status: 'withdrawn', cancel_reason: reason ?? null, closed_at: NOW } as const;
-  return changeRequest(tx, request, change, { action: 'withdraw', detail: { reason } });
-}
 
 export async function reassignRequest(
   platform: Platform,

@@ -45,8 +45,15 @@ async function settled(tx: UserTx, before: Prescription, changes: Changes): Prom
   const ownSchedule = touches('drug_name', 'dosage_form')
     ? identify(after, context.practice_drugs).schedule
     : null;
-  // The 90-day cap was met when the request was written, and is looked at again only if its days move.
-  const history = touches('drug_name', 'strength', 'dosage_form', 'days_supply', 'earliest_fill_date')
+  // The 90-day cap was met when the request was written, and is looked at again only if its drug or days change.
+  const history = touches(
+    'drug_name',
+    'strength',
+    'dosage_form',
+    'schedule',
+    'days_supply',
+    'earliest_fill_date',
+  )
     ? context.history
     : [];
   const drug = checkedDrug(

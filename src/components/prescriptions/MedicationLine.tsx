@@ -31,14 +31,21 @@ function Attribute({ label, children }: { label: string; children: ReactNode }):
   );
 }
 
+interface MedicationLineProps {
+  prescription: Medication;
+  /** The earliest fill dates of further prescriptions that are otherwise the same. */
+  laterFills?: string[];
+}
+
 /** A prescription in full. It wraps between attributes, and nothing is clipped or abbreviated. */
-export function MedicationLine({ prescription }: { prescription: Medication }): ReactNode {
+export function MedicationLine({ prescription, laterFills = [] }: MedicationLineProps): ReactNode {
   const { quantity, quantity_unit, earliest_fill_date } = prescription;
   return (
     <div className="medication">
       <div className="medication-heading">
         <DrugName drug={prescription} />
         <Chip>Schedule {prescription.schedule}</Chip>
+        {laterFills.length > 0 && <Chip tone="accent">{laterFills.length + 1} prescriptions, each:</Chip>}
         {prescription.unverified && <Chip tone="caution">Unverified drug</Chip>}
       </div>
       <dl>
@@ -48,7 +55,11 @@ export function MedicationLine({ prescription }: { prescription: Medication }): 
         </Attribute>
         <Attribute label="Days’ supply">{formatCount(prescription.days_supply, 'day')}</Attribute>
         <Attribute label="Refills">{prescription.refills}</Attribute>
-        {earliest_fill_date && <Attribute label="Earliest fill">{formatDate(earliest_fill_date)}</Attribute>}
+        {earliest_fill_date && (
+          <Attribute label={laterFills.length > 0 ? 'Earliest fills' : 'Earliest fill'}>
+            {[earliest_fill_date, ...laterFills].map((date) => formatDate(date)).join(' · ')}
+          </Attribute>
+        )}
         {prescription.substitution_allowed === false && (
           <Attribute label="Substitution">Dispense as written</Attribute>
         )}

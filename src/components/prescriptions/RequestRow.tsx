@@ -13,7 +13,7 @@ import './tracking.css';
 interface RequestRowProps {
   prescription: ListedPrescription;
   clock: TrackerClock;
-  /** For a list of several patients. */
+  /** For a list of several patients, where the name is what someone on the phone looks for. */
   withPatient?: boolean;
   action?: ReactNode;
 }
@@ -27,15 +27,19 @@ export function RequestRow({ prescription, clock, withPatient, action }: Request
     <Row
       to={`request/${id}`}
       muted={closed && !needs_attention}
-      title={drugDescription(prescription)}
-      detail={[
-        withPatient && `${listName(patient)} · Born ${formatDate(patient.date_of_birth)}`,
-        earliest_fill_date && `Fill from ${formatDate(earliest_fill_date)}`,
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+      title={
+        withPatient ? (
+          <>
+            {listName(patient)} <span className="request-born">Born {formatDate(patient.date_of_birth)}</span>
+          </>
+        ) : (
+          drugDescription(prescription)
+        )
+      }
       action={action}
     >
+      {withPatient && <p>{drugDescription(prescription)}</p>}
+      {earliest_fill_date && <p className="request-where">Fill from {formatDate(earliest_fill_date)}</p>}
       <p
         className={classes(
           'request-where',

@@ -25,7 +25,10 @@ export function SafetyWarnings({ warnings }: { warnings: readonly Warning[] }): 
                 icon={LOOKS[severity].icon}
                 title={
                   <>
-                    <span>{title}</span> <span className="safety-level">{LOOKS[severity].word}</span>
+                    <span>{title}</span>{' '}
+                    {!title.includes(LOOKS[severity].word.toLowerCase()) && (
+                      <span className="safety-level">{LOOKS[severity].word}</span>
+                    )}
                   </>
                 }
               >

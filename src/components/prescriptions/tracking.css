@@ -34,6 +34,7 @@
   color: var(--ink-soft);
 }
 .tracker-detail,
+.request-born,
 .request-where,
 .fact-aside {
   color: var(--ink-soft);
@@ -42,6 +43,10 @@
 }
 .tracker-problem .tracker-detail {
   color: var(--ink);
+}
+.request-born {
+  display: inline-block;
+  margin-inline-start: var(--space-1);
 }
 .fact-aside {
   display: block;

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { byId, id, instant, listOf } from '../../models/common/fields';
 import {
   approval,
+  endingInput,
   outOfStockInput,
   reasonInput,
   stepUpInput,
@@ -119,14 +120,14 @@ export const rejectPrescription = endpoint({
   path: '/prescriptions/:id/reject',
   summary: 'Reject a request, with a reason',
   access: 'provider',
-  body: reasonInput,
+  body: endingInput,
 });
 
 export const withdrawPrescription = endpoint({
   ...act,
   path: '/prescriptions/:id/withdraw',
   summary: 'Take back a pending request',
-  body: reasonInput.partial(),
+  body: endingInput.partial(),
 });
 
 export const reassignPrescription = endpoint({
@@ -153,7 +154,7 @@ export const cancelPrescription = endpoint({
   ...act,
   path: '/prescriptions/:id/cancel',
   summary: 'Cancel a signed prescription, at the pharmacy if it may be there',
-  body: reasonInput,
+  body: endingInput,
 });
 
 export const confirmCancellation = endpoint({

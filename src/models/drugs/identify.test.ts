@@ -50,6 +50,19 @@ describe('the drug sets the schedule', () => {
   });
 
   test.each([
+    ['oxycodoneHCl', ['oxycodone']],
+    ['methylphenidateER', ['methylphenidate']],
+    ['hydrocodoneAPAP', ['hydrocodone', 'acetaminophen']],
+    ['methylphen ER', ['methylphenidate']],
+    ['hydromorph', ['hydromorphone']],
+    ['oxyco\u200bdone', ['oxycodone']],
+  ])('%s, run together or cut short, is still schedule II', (drug_name, ingredients) => {
+    expect(identify({ drug_name })).toMatchObject({ schedule: 'II', ingredients });
+  });
+
+  test.each([
+    'methylprednisolone',
+    'hydrocortisone',
     'apomorphine',
     'clonidine',
     'oxybutynin',

@@ -7,7 +7,7 @@ export function wordsOf(text: string): string[] {
   return (
     text
       .normalize('NFKD')
-      .replace(/\p{M}/gu, '')
+      .replace(/[\p{M}\p{Cf}]/gu, '')
       .toLowerCase()
       .match(/[a-z]+|\d+(?:\.\d+)?/g) ?? []
   );
@@ -63,6 +63,22 @@ function isOneSlipFrom(a: string, b: string): boolean {
   return swapped || x.slice(1) === y.slice(1) || x.slice(1) === y || x === y.slice(1);
 }
 
+const SHORTEST_START = 8;
+const RUN_ON = new Set([...SUFFIXES, 'ir', 'hcl', 'hbr', 'sulfate', 'tab', 'tabs', 'cap', 'caps']);
+
+/** The names meant by a word that is misspelt, run into the next (`oxycodoneAPAP`) or cut short (`hydromorph`). */
+function guessNames(word: string): string[] {
+  const misspelt = guessable.find((known) => isOneSlipFrom(word, known));
+  if (misspelt) return [misspelt];
+  for (const known of guessable.filter((name) => word.startsWith(name))) {
+    const rest = word.slice(known.length);
+    if (RUN_ON.has(rest) || meanings.has(rest)) return [known, rest];
+  }
+  if (word.length < SHORTEST_START) return [];
+  const completed = [...INGREDIENTS.keys()].filter((name) => name.startsWith(word));
+  return completed.length === 1 ? completed : [];
+}
+
 export interface Named {
   ingredients: string[];
   /** The classes of those ingredients, and any class named outright. */
@@ -82,12 +98,9 @@ export function namedIn(text: string): Named {
     const phrase = (): string => words.slice(at, at + length).join(' ');
     while (length > 1 && !meanings.has(phrase())) length -= 1;
     const typed = phrase();
-    const name = meanings.has(typed) ? typed : guessable.find((known) => isOneSlipFrom(typed, known));
-    const meaning = meanings.get(name ?? '');
-    if (meaning) {
-      found.push(meaning);
-      guessed ||= name !== typed;
-    }
+    const guesses = meanings.has(typed) ? [] : guessNames(typed);
+    found.push(...[typed, ...guesses].flatMap((name) => meanings.get(name) ?? []));
+    guessed ||= guesses.length > 0;
     at += length;
   }
   const ingredients = [...new Set(found.flatMap((meaning) => meaning.ingredients))];

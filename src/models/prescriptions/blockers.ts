@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { CREDENTIALS_INCOMPLETE } from '../accounts/credentials';
+import { type DrugSchedule, drugSchedule, isStricter } from '../drugs/schedule';
 import type { PharmacyConnection } from './connection';
 import { messageProblems } from './limits';
 import type { Contact, PrescriptionContent } from './signedContent';
@@ -8,12 +9,16 @@ export const PROOF_MINUTES = 5;
 /** How long a look at the state monitoring database counts for. */
 export const PDMP_HOURS = 24;
 export const MAX_SIGNED_TOGETHER = 20;
+/** 21 CFR 1311.120(b)(8). */
+const MAX_DRIFT_SECONDS = 300;
 
 /** Something that stops signing outright, unlike a warning, which a reason can override. */
 export const blocker = z.object({
   code: z.enum([
     'credentials_incomplete',
+    'clock_wrong',
     'patient_deceased',
+    'schedule_stricter',
     'address_missing',
     'medical_need_missing',
     'pdmp_unchecked',
@@ -22,6 +27,8 @@ export const blocker = z.object({
   ]),
   title: z.string(),
   details: z.array(z.string()),
+  /** With `schedule_stricter`, the schedule that the request must be changed to. */
+  schedule: drugSchedule.optional(),
 });
 export type Blocker = z.infer<typeof blocker>;
 
@@ -43,12 +50,17 @@ export interface SigningFacts {
   missingCredentials: string[];
   deceased: boolean;
   ingredient: string | null;
+  /** What the drug table and the practice's list say now, which may have changed since the request was written. */
+  listedSchedule: DrugSchedule | null;
+  /** Seconds between the server's clock and the database's. */
+  clockDrift: number;
   pdmpOutstanding: boolean;
   connection: PharmacyConnection;
 }
 
 export function signingBlockers(facts: SigningFacts): Blocker[] {
-  const { content, connection } = facts;
+  const { content, connection, listedSchedule } = facts;
+  const { drug_name, schedule } = content.medication;
   const gaps = addressGaps(content.patient);
   const tooLong = connection === 'none' ? [] : messageProblems(content);
   const blockers: Blocker[] = [];
@@ -59,7 +71,22 @@ export function signingBlockers(facts: SigningFacts): Blocker[] {
   if (facts.missingCredentials.length > 0) {
     block('credentials_incomplete', CREDENTIALS_INCOMPLETE, ...facts.missingCredentials);
   }
+  if (facts.clockDrift > MAX_DRIFT_SECONDS) {
+    block(
+      'clock_wrong',
+      'Signing is paused: a server clock is wrong',
+      'The server and its database differ by more than five minutes. Tell whoever runs the server.',
+    );
+  }
   if (facts.deceased) block('patient_deceased', 'This patient is recorded as deceased');
+  if (listedSchedule && isStricter(listedSchedule, schedule)) {
+    blockers.push({
+      code: 'schedule_stricter',
+      title: `${drug_name} is now schedule ${listedSchedule}`,
+      details: [`It was requested as schedule ${schedule}, and must be changed before it is signed.`],
+      schedule: listedSchedule,
+    });
+  }
   if (gaps.length > 0) {
     block('address_missing', 'The patient’s address is needed to sign', `Missing: ${gaps.join(', ')}`);
   }

@@ -9,6 +9,10 @@ const version = z.int('The version is required').min(1).max(1_000_000);
 const reason = requiredText('Reason', 500);
 export const reasonInput = z.object({ reason });
 
+/** Rejecting, withdrawing or cancelling. `later_months` also ends the rest of the request's series. */
+export const endingInput = reasonInput.extend({ later_months: z.boolean().optional() });
+export type EndingInput = z.output<typeof endingInput>;
+
 export const approval = z.object({
   // Checked last, so that a missing proof hides neither a 403 nor a 409.
   proof: z.string().max(200).default(''),

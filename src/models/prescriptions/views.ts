@@ -22,6 +22,8 @@ export const listedPrescription = prescription.extend({
   /** It replaces a prescription, or has been replaced, and the first is not yet cancelled. */
   two_copies: z.boolean(),
   replaced_by_id: id.nullable(),
+  /** How many later months of its series are still waiting, or signed and not cancelled. */
+  later_months: z.int(),
 });
 export type ListedPrescription = z.infer<typeof listedPrescription>;
 

@@ -13,8 +13,9 @@ import { formatCount, formatDate } from '../../models/common/formats';
 import { listName } from '../../models/patients/names';
 import { drugDescription } from '../../models/prescriptions/prescription';
 import { groupByPatient } from '../../models/prescriptions/queue';
+import { groupMonths } from '../../models/prescriptions/series';
 import type { QueuedPrescription } from '../../models/prescriptions/views';
-import { RunningOutLink } from '../insights/RunningOutLink';
+import { RunningOutRow } from '../insights/RunningOutRow';
 import { WhatChanged } from '../insights/WhatChanged';
 import { RequestsLink } from './RequestsLink';
 import '../../components/prescriptions/tracking.css';
@@ -33,20 +34,28 @@ function PatientRequests({
   return (
     <Row
       to={`request/${id}`}
-      title={
-        <span className="queue-heading">
-          {listName(patient)}
-          <time dateTime={created_at}>{day === today ? time(created_at) : formatDate(day, 'MMM D')}</time>
+      title={listName(patient)}
+      detail={
+        <span className="queue-facts">
+          <span>Born {formatDate(patient.date_of_birth)}</span>{' '}
+          <time dateTime={created_at}>
+            Since {day === today ? time(created_at) : formatDate(day, 'MMM D')}
+          </time>
         </span>
       }
-      detail={`Born ${formatDate(patient.date_of_birth)}`}
     >
-      {requests.map((request) => (
+      {groupMonths(requests, (request) => request).map(([request, ...later]) => (
         <div key={request.id} className="queue-drug">
           <p>
             {drugDescription(request)}
             {request.earliest_fill_date && (
-              <span className="quiet nowrap"> from {formatDate(request.earliest_fill_date, 'MMM D')}</span>
+              <>
+                {' '}
+                <span className="quiet nowrap">
+                  {later.length > 0 && `${later.length + 1} × ${formatCount(request.days_supply, 'day')} `}
+                  from {formatDate(request.earliest_fill_date, 'MMM D')}
+                </span>
+              </>
             )}
           </p>
           {(request.series_index ?? 1) === 1 && <WhatChanged prescription={request} />}
@@ -70,8 +79,9 @@ export function ApprovalsPage(): ReactNode {
   const queue = useApprovalQueue();
   return (
     <Page title="Approvals">
-      <RequestsLink />
-      <RunningOutLink />
+      <RequestsLink>
+        <RunningOutRow />
+      </RequestsLink>
       <QueryView
         query={queue}
         what="your approvals"

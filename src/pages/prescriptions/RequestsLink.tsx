@@ -6,8 +6,8 @@ import { Section } from '../../components/kit/Section';
 import { useProblemCount } from '../../hooks/prescriptions/usePrescriptions';
 import { formatCount } from '../../models/common/formats';
 
-/** The way to the Requests list, which says when something on it has gone wrong. */
-export function RequestsLink(): ReactNode {
+/** The way to the Requests list, which says when something on it has gone wrong. `children` are further rows. */
+export function RequestsLink({ children }: { children?: ReactNode }): ReactNode {
   const count = useProblemCount();
   return (
     <Section>
@@ -16,13 +16,14 @@ export function RequestsLink(): ReactNode {
           to="requests"
           icon={receiptOutline}
           title="Requests"
-          detail="Where each prescription is"
+          detail={!children && 'Where each prescription is'}
           end={
             count ? (
               <Chip tone="danger">{formatCount(count, 'needs attention', 'need attention')}</Chip>
             ) : undefined
           }
         />
+        {children}
       </List>
     </Section>
   );

@@ -13,8 +13,9 @@ import { useViewer } from '../../hooks/core/useViewer';
 import { useRequests, useSimulatorUrl, useTrackerClock } from '../../hooks/prescriptions/usePrescriptions';
 import { actionsFor } from '../../models/prescriptions/actions';
 import type { ListedPrescription, RequestFilter } from '../../models/prescriptions/views';
-import { RunningOutLink } from '../insights/RunningOutLink';
+import { RunningOutRow } from '../insights/RunningOutRow';
 import { ResubmitButton } from './ResubmitButton';
+import './signing.css';
 
 const FILTERS: Option<RequestFilter>[] = [
   { value: 'all', label: 'All' },
@@ -66,7 +67,11 @@ export function RequestsPage(): ReactNode {
       }
       pinned={<Segments label="Status" options={FILTERS} value={show} onChange={setShow} />}
     >
-      <RunningOutLink />
+      <Section className="optional-links">
+        <List>
+          <RunningOutRow />
+        </List>
+      </Section>
       {simulator && (
         <Callout>
           Prescriptions go to a simulator, not to real pharmacies.{' '}

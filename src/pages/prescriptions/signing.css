@@ -1,18 +1,17 @@
-.queue-heading {
+.queue-facts {
   display: flex;
+  flex-wrap: wrap;
   align-items: baseline;
   justify-content: space-between;
-  gap: var(--space-2);
-}
-.queue-heading time {
-  flex: none;
-  color: var(--ink-soft);
-  font-size: var(--text-caption);
-  font-weight: 400;
+  gap: 0 var(--space-2);
 }
 .queue-drug {
   margin-top: 6px;
   font-weight: 500;
+}
+
+.optional-links:not(:has(li)) {
+  display: none;
 }
 
 .request-actions {
@@ -68,8 +67,14 @@
   border-radius: var(--sheet-radius);
   background: var(--surface);
 }
+.page.sign-step {
+  container-type: size;
+}
 .sign-step ion-content {
   --background: var(--surface);
+}
+.sign-sheet .input {
+  scroll-margin-block: 0;
 }
 .sign-step .callout {
   margin: 0;
@@ -83,6 +88,9 @@
   gap: 2px;
   padding-bottom: var(--space-2);
   border-bottom: 1px solid var(--line);
+}
+.sign-item > .quiet {
+  font-size: var(--text-small);
 }
 .sign-item .medication {
   gap: 2px;
@@ -115,5 +123,69 @@
   }
   .sign-step .page-footer > .button {
     padding-inline: var(--space-5);
+  }
+}
+
+/* Above an open keyboard, and on small phones, the frame gives way so that what is signed stays in sight. */
+@container page (max-height: 40rem) {
+  .sign-step .page-header {
+    min-height: calc(var(--target) + var(--safe-top));
+  }
+  .sign-step .page-titles {
+    padding-block: 0;
+  }
+  .sign-step .page-titles h1 {
+    font-size: min(var(--text-body), 22px);
+  }
+  .sign-step .patient-banner {
+    --text-small: min(0.75rem, 4.6vw);
+    display: flex;
+    flex-wrap: wrap;
+    align-items: baseline;
+    gap: 0 var(--space-2);
+    padding-block: var(--space-1);
+  }
+  .sign-step .banner-name h2 {
+    font-size: min(1rem, 6.4vw);
+  }
+  .sign-step .banner-allergies {
+    margin: 0;
+    padding-block: 1px;
+  }
+  .sign-step .banner-facts {
+    order: 1;
+  }
+  .sign-sheet {
+    --text-body: 0.9375rem;
+    --text-small: 0.8125rem;
+    --text-caption: 0.75rem;
+    gap: var(--space-1);
+    padding-block: var(--space-1);
+    line-height: 1.25;
+  }
+  .sign-item {
+    padding-bottom: var(--space-1);
+  }
+  .sign-sheet .medication-heading .chip {
+    padding-block: 0;
+  }
+  .sign-sheet .legal-statement {
+    padding-inline-start: var(--space-2);
+    line-height: 1.2;
+  }
+  .sign-sheet .field {
+    gap: 0;
+  }
+  .sign-sheet .input,
+  .sign-step .page-footer > .button {
+    min-height: var(--target);
+    padding-block: 0;
+  }
+  .sign-sheet .second-factor-part > :is(.button, .callout):first-child {
+    min-height: 60px;
+    padding-block: var(--space-1);
+  }
+  .sign-step .page-footer {
+    padding-block: var(--space-1) calc(var(--space-1) + var(--page-safe-bottom));
   }
 }

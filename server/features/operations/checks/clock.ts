@@ -1,8 +1,8 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
-import { sql } from 'kysely';
 import type { Finding } from '../../../../src/models/operations/check';
 import { SYSTEM } from '../../../db/actor';
+import { clockDrift } from '../../../db/practiceClock';
 import type { Platform } from '../../../platform';
 
 // One-time codes last 30 seconds, so they fail long before the DEA's five minutes are reached.
@@ -10,10 +10,7 @@ const MAX_DRIFT_SECONDS = 15;
 const remedy = 'Turn on time synchronisation on the server and the database host: timedatectl set-ntp true';
 
 export async function checkClock({ database }: Platform): Promise<Finding> {
-  const drift = await database.withActor(SYSTEM, async (tx) => {
-    const { rows } = await sql<{ at: string }>`select clock_timestamp() as at`.execute(tx.db);
-    return Math.round(Math.abs(Date.parse(rows[0]?.at ?? '') - Date.now()) / 1000);
-  });
+  const drift = await database.withActor(SYSTEM, clockDrift);
   if (drift > MAX_DRIFT_SECONDS) {
     return { state: 'failed', detail: `The server and the database differ by ${drift} seconds`, remedy };
   }

@@ -9,7 +9,7 @@ const MAX_DETAIL = 500;
 
 // Common allergens with no relative in the drug table. Any other unknown name is reported as unchecked.
 const UNRELATED =
-  /\b(\w*cillins?|pcn|augmentin|ce(f|ph)\w+|keflex|\w+mycin|\w+floxacin|cipro|\w+cycline|\w+pril|\w+statin|metformin|iodine|contrast|latex|adhesive|tape|nickel|pollen|dander|mou?ld|dust|mites?|ragweed|grass|bees?|wasps?|venom|cats?|dogs?|seasonal|shellfish|shrimp|fish|eggs?|wheat|strawberr(y|ies)|nuts?)\b/;
+  /\b(\w*cillins?|pcn|augmentin|ce(f|ph)\w+|keflex|\w+mycin|\w+floxacin|cipro|\w+cycline|\w+pril|\w*statins?|trimethoprim|tmp|metformin|lamotrigine|lithium|sertraline|\w+oxetine|\w*citalopram|iodine|contrast|latex|adhesive|tape|nickel|pollen|dander|mou?ld|dust|mites?|ragweed|grass|bees?|wasps?|venom|cats?|dogs?|seasonal|shellfish|shrimp|fish|eggs?|wheat|strawberr(y|ies)|nuts?)\b/;
 
 function namesDrug(text: string): boolean {
   const { ingredients, classes } = namedIn(text);

@@ -2,7 +2,6 @@ import { addMonths } from '../../common/calendar';
 import { formatCount, formatDate, formatNumber } from '../../common/formats';
 import { daysSupplyOf, unitsPerDay } from '../dosing';
 import { unitOfForm, unitWord } from '../forms';
-import { isStricter } from '../schedule';
 import { strengthKey } from '../strength';
 import { usableRefills } from '../supply';
 import { MAY_BE_EXEMPT } from '../table/products';
@@ -110,10 +109,6 @@ export function drugWarnings({ draft, drug }: Subject): Warning[] {
       'Unverified drug',
       `${draft.drug_name} is not in the drug list. ${checked}`,
     );
-  }
-  if (drug.schedule && isStricter(drug.schedule, draft.schedule)) {
-    const detail = `It was requested as schedule ${draft.schedule}, before the practice’s list changed. Edit the request to apply the new schedule.`;
-    return about('schedule', 'caution', `${draft.drug_name} is now schedule ${drug.schedule}`, detail);
   }
   if (drug.ingredients.length + drug.classes.length === 0) {
     return about(

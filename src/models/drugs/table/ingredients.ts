@@ -123,7 +123,7 @@ const UNCONTROLLED = [
     'indomethacin',
   ),
   group(['NSAID', 'sulfonamide'], null, 'celecoxib: celebrex'),
-  group(['sulfonamide'], null, 'sulfamethoxazole: bactrim, septra'),
+  group(['sulfonamide'], null, 'sulfamethoxazole: bactrim, septra, smx'),
   group(
     ['antihistamine'],
     null,

@@ -4,10 +4,11 @@ import { Callout } from '../../../components/kit/Callout';
 import { Checkbox, Field } from '../../../components/kit/Field';
 import { Facts } from '../../../components/kit/Facts';
 import { Section } from '../../../components/kit/Section';
-import { MedicationLine } from '../../../components/prescriptions/MedicationLine';
+import { DrugName, MedicationLine } from '../../../components/prescriptions/MedicationLine';
 import { SafetyWarnings } from '../../../components/prescriptions/SafetyWarnings';
 import { TwoCopiesWarning } from '../../../components/prescriptions/TwoCopiesWarning';
 import type { ReadyMarks } from '../../../hooks/prescriptions/useReadyMarks';
+import { formatDate } from '../../../models/common/formats';
 import { seriousAmong } from '../../../models/drugs/warning';
 import type { ReviewItem } from '../../../models/prescriptions/views';
 import { WhatChanged } from '../../insights/WhatChanged';
@@ -19,15 +20,24 @@ interface ItemSectionProps {
   item: ReviewItem;
   /** `2 of 3`, when the patient has several waiting. */
   place?: string;
+  /** An earlier month on the same screen, which this one repeats in everything but its fill date. */
+  sameAs?: ReviewItem;
   marks: ReadyMarks;
   onAction: (action: SheetAction) => void;
 }
 
 /** One request in a review: what it says, what is unusual about it, and what its signer must add. */
-export function ItemSection({ item, place, marks, onAction }: ItemSectionProps): ReactNode {
+export function ItemSection({ item, place, sameAs, marks, onAction }: ItemSectionProps): ReactNode {
   const { prescription, pharmacy, warnings, blockers } = item;
+  const unsaid = warnings.filter(
+    ({ key, severity, title, detail }) =>
+      severity === 'serious' ||
+      !sameAs?.warnings.some((said) => said.key === key && said.title === title && said.detail === detail),
+  );
   const holder = useRef<HTMLDivElement>(null);
   const stopped = marks.stoppedAt?.id === prescription.id ? marks.stoppedAt : null;
+  // A colleague's request is rejected, which tells them. One's own is only taken back.
+  const own = prescription.requested_by === prescription.provider_id;
   const ready = marks.isReady(item);
 
   useEffect(() => {
@@ -49,9 +59,16 @@ export function ItemSection({ item, place, marks, onAction }: ItemSectionProps):
             {prescription.failure_reason}
           </Callout>
         )}
-        <MedicationLine prescription={prescription} />
+        {sameAs && prescription.earliest_fill_date ? (
+          <p>
+            <DrugName drug={prescription} />, as above. Earliest fill{' '}
+            <strong className="nowrap">{formatDate(prescription.earliest_fill_date)}</strong>
+          </p>
+        ) : (
+          <MedicationLine prescription={prescription} />
+        )}
         <WhatChanged alone prescription={prescription} />
-        <SafetyWarnings warnings={warnings} />
+        {(!sameAs || unsaid.length > 0) && <SafetyWarnings warnings={unsaid} />}
         {seriousAmong(warnings).map(({ key, title }) => (
           <Field
             key={key}
@@ -73,9 +90,11 @@ export function ItemSection({ item, place, marks, onAction }: ItemSectionProps):
             )}
           </Field>
         ))}
-        <Facts>
-          <RequestFacts prescription={prescription} pharmacy={pharmacy} />
-        </Facts>
+        {!sameAs && (
+          <Facts>
+            <RequestFacts prescription={prescription} pharmacy={pharmacy} />
+          </Facts>
+        )}
         <div className="actions">
           <Button small onClick={() => onAction('edit')}>
             Edit
@@ -83,19 +102,21 @@ export function ItemSection({ item, place, marks, onAction }: ItemSectionProps):
           <Button small onClick={() => onAction('reassign')}>
             Reassign
           </Button>
-          {place && (
+          {place && !own && (
             <Button small onClick={() => onAction('reject')}>
               Reject
             </Button>
           )}
-          <Button small onClick={() => onAction('withdraw')}>
-            Withdraw
-          </Button>
+          {own && (
+            <Button small onClick={() => onAction('withdraw')}>
+              Withdraw
+            </Button>
+          )}
         </div>
         {place && (
           <div className="ready-mark">
             <Checkbox
-              label="Ready to sign"
+              label={blockers[0] ? `Not ready: ${blockers[0].title}` : 'Ready to sign'}
               checked={ready}
               disabled={blockers.length > 0}
               error={stopped && marks.count === 0 ? 'Mark each request that you want to sign' : undefined}

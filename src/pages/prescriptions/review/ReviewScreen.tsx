@@ -11,6 +11,7 @@ import { useReadyMarks } from '../../../hooks/prescriptions/useReadyMarks';
 import { useSecondFactor } from '../../../hooks/signin/useSecondFactor';
 import { ALLERGIES_UNAVAILABLE } from '../../../models/chart/allergies';
 import { marksHold, type ReadyItem } from '../../../models/prescriptions/readyMark';
+import { groupMonths } from '../../../models/prescriptions/series';
 import { CHANGED_IN_REVIEW } from '../../../models/prescriptions/status';
 import type { ListedPrescription, Review } from '../../../models/prescriptions/views';
 import { SupplyTimeline } from '../../insights/SupplyTimeline';
@@ -93,7 +94,7 @@ export function ReviewScreen({ request, act }: ReviewScreenProps): ReactNode {
       pinned={banner}
       footer={
         <>
-          {items.length === 1 && (
+          {items.length === 1 && request.requested_by !== request.provider_id && (
             <Button onClick={() => setSheet({ action: 'reject', id: request.id })}>Reject</Button>
           )}
           <Button kind="primary" needsConnection disabled={blocked} onClick={beginSigning}>
@@ -116,14 +117,17 @@ export function ReviewScreen({ request, act }: ReviewScreenProps): ReactNode {
               </Callout>
             )}
             <Blockers review={loaded} />
-            {loaded.items.map((item, index) => (
-              <ItemSection
-                key={item.prescription.id}
-                place={several ? `${index + 1} of ${items.length}` : undefined}
-                onAction={(action) => setSheet({ action, id: item.prescription.id })}
-                {...{ item, marks }}
-              />
-            ))}
+            {groupMonths(loaded.items, ({ prescription }) => prescription).flatMap((months) =>
+              months.map((item) => (
+                <ItemSection
+                  key={item.prescription.id}
+                  place={several ? `${items.indexOf(item) + 1} of ${items.length}` : undefined}
+                  sameAs={item === months[0] ? undefined : months[0]}
+                  onAction={(action) => setSheet({ action, id: item.prescription.id })}
+                  {...{ item, marks }}
+                />
+              )),
+            )}
             <ChartFacts review={loaded} />
             <SupplyTimeline patientId={loaded.summary.patient.id} />
             <PdmpSection review={loaded} />

@@ -12,6 +12,7 @@ import { AppError } from '../../../models/common/errors';
 import { formatCount } from '../../../models/common/formats';
 import type { PharmacyConnection } from '../../../models/prescriptions/connection';
 import type { ReadyItem } from '../../../models/prescriptions/readyMark';
+import { groupMonths } from '../../../models/prescriptions/series';
 import { CONFIRMATION } from '../../../models/prescriptions/signedContent';
 import type { Review } from '../../../models/prescriptions/views';
 import { SecondFactorFields } from '../../signin/SecondFactorFields';
@@ -24,6 +25,29 @@ const CONNECTION_NOTES: Record<PharmacyConnection, string | undefined> = {
   simulated: 'Simulated: not valid for dispensing',
   live: undefined,
 };
+
+/** One prescription, or the identical months of a series said once, so that all of it fits beside the prompt. */
+function SignedItem({ months }: { months: [ReadyItem, ...ReadyItem[]] }): ReactNode {
+  const [{ prescription, pharmacy }, ...later] = months;
+  const edited = months
+    .map((month) => month.prescription)
+    .filter(({ last_change, provider_id }) => last_change?.by !== provider_id);
+  return (
+    <div className="sign-item">
+      {edited.map((month) => (
+        <LastEdit key={month.id} prescription={month} />
+      ))}
+      <MedicationLine
+        prescription={prescription}
+        laterFills={later.flatMap((month) => month.prescription.earliest_fill_date ?? [])}
+      />
+      <p className="quiet">
+        To {pharmacy.name}
+        {prescription.pharmacy_note && `, with the note: ${prescription.pharmacy_note}`}
+      </p>
+    </div>
+  );
+}
 
 interface SignStepProps {
   ready: ReadyItem[];
@@ -108,17 +132,8 @@ export function SignStep({
       }
     >
       <form id={formId} ref={form} className="sign-sheet" noValidate onSubmit={(event) => void submit(event)}>
-        {ready.map(({ prescription, pharmacy }) => (
-          <div key={prescription.id} className="sign-item">
-            {prescription.last_change?.by !== prescription.provider_id && (
-              <LastEdit prescription={prescription} />
-            )}
-            <MedicationLine prescription={prescription} />
-            <p className="quiet">
-              To {pharmacy.name}
-              {prescription.pharmacy_note && `, with the note: ${prescription.pharmacy_note}`}
-            </p>
-          </div>
+        {groupMonths(ready, ({ prescription }) => prescription).map((months) => (
+          <SignedItem key={months[0].prescription.id} months={months} />
         ))}
         {dea_numbers.length > 1 && (
           <Field label="Sign under" error={refusal?.field && !deaNumber ? refusal.message : undefined}>

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { Actions, Button } from '../../../components/kit/Button';
-import { TextAreaField } from '../../../components/kit/FormFields';
+import { CheckboxField, TextAreaField } from '../../../components/kit/FormFields';
 import { useAppForm } from '../../../hooks/core/useAppForm';
-import { reasonInput } from '../../../models/prescriptions/inputs';
+import { formatCount } from '../../../models/common/formats';
+import { type EndingInput, endingInput } from '../../../models/prescriptions/inputs';
 import { RequestFormSheet, type SheetProps } from './RequestFormSheet';
 
 export interface ReasonWording {
@@ -13,21 +14,25 @@ export interface ReasonWording {
   /** Common reasons, each one tap. */
   suggestions?: string[];
   danger?: boolean;
+  /** Offers to end the later months of a series too. */
+  endsSeries?: boolean;
 }
 
-type ReasonSheetProps = SheetProps & ReasonWording & { save: (reason: string) => Promise<unknown> };
+type ReasonSheetProps = SheetProps & ReasonWording & { save: (input: EndingInput) => Promise<unknown> };
 
 export function ReasonSheet({
   label = 'Reason',
   hint,
   suggestions,
+  endsSeries,
   save,
   ...sheet
 }: ReasonSheetProps): ReactNode {
+  const later = endsSeries ? sheet.prescription.later_months : 0;
   const form = useAppForm({
-    schema: reasonInput,
-    defaultValues: { reason: '' },
-    save: ({ reason }) => save(reason),
+    schema: endingInput,
+    defaultValues: { reason: '', later_months: later > 0 },
+    save: (input) => save(input),
     onSaved: sheet.onClose,
   });
   return (
@@ -45,6 +50,13 @@ export function ReasonSheet({
             </Button>
           ))}
         </Actions>
+      )}
+      {later > 0 && (
+        <CheckboxField
+          form={form}
+          name="later_months"
+          label={`Also end the ${formatCount(later, 'later prescription')} in this series`}
+        />
       )}
     </RequestFormSheet>
   );

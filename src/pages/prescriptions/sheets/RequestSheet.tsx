@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { toast } from '../../../hooks/core/toast';
 import { useRequestActions } from '../../../hooks/prescriptions/useRequestActions';
 import { type Action, mayBeAtPharmacy } from '../../../models/prescriptions/actions';
+import type { EndingInput } from '../../../models/prescriptions/inputs';
 import type { Prescription } from '../../../models/prescriptions/prescription';
 import type { Act } from '../visit';
 import { EditSheet } from './EditSheet';
@@ -27,6 +28,7 @@ const wordingFor = (request: Prescription): Record<Reasoned, ReasonWording> => (
     hint: 'Whoever requested it will see this.',
     suggestions: ['Needs a visit first', 'Too early', 'Wrong drug or dose'],
     danger: true,
+    endsSeries: true,
   },
   withdraw: {
     title: 'Withdraw request',
@@ -34,6 +36,7 @@ const wordingFor = (request: Prescription): Record<Reasoned, ReasonWording> => (
     hint: 'It leaves the prescriber’s queue unsigned.',
     suggestions: ['Entered in error', 'No longer needed'],
     danger: true,
+    endsSeries: true,
   },
   cancel: {
     title: 'Cancel prescription',
@@ -41,6 +44,7 @@ const wordingFor = (request: Prescription): Record<Reasoned, ReasonWording> => (
     hint: cancelHint(request),
     suggestions: ['Therapy changed', 'Entered in error', 'Patient’s request'],
     danger: true,
+    endsSeries: true,
   },
   confirm_cancelled: {
     title: 'Pharmacy confirmed by phone',
@@ -68,6 +72,6 @@ export function RequestSheet({ action, act = (call) => call(), ...sheet }: Reque
     return <PrescriberSheet {...sheet} action="Reassign" save={save} />;
   }
   const { mutateAsync } = { reject, withdraw, cancel, confirm_cancelled: confirmCancelled }[action];
-  const save = (reason: string): Promise<unknown> => act(() => mutateAsync({ params, body: { reason } }));
+  const save = (body: EndingInput): Promise<unknown> => act(() => mutateAsync({ params, body }));
   return <ReasonSheet {...sheet} {...wordingFor(sheet.prescription)[action]} save={save} />;
 }

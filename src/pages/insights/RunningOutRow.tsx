@@ -1,25 +1,20 @@
 import { hourglassOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { Chip } from '../../components/kit/Chip';
-import { List, Row } from '../../components/kit/Row';
-import { Section } from '../../components/kit/Section';
+import { Row } from '../../components/kit/Row';
 import { useSupplyGaps } from '../../hooks/insights/useInsights';
 
 /** The way to the list of supplies that end before the next visit. It is absent while that list is empty. */
-export function RunningOutLink(): ReactNode {
+export function RunningOutRow(): ReactNode {
   const { data, hasNextPage, isError } = useSupplyGaps();
   const count = data?.items.length ?? 0;
   if (count === 0 && !hasNextPage && !isError) return null;
   return (
-    <Section>
-      <List>
-        <Row
-          to="running-out"
-          icon={hourglassOutline}
-          title="Runs out before the next visit"
-          end={count > 0 && <Chip tone="caution">{hasNextPage ? `${count}+` : count}</Chip>}
-        />
-      </List>
-    </Section>
+    <Row
+      to="running-out"
+      icon={hourglassOutline}
+      title="Runs out before the next visit"
+      end={count > 0 && <Chip tone="caution">{hasNextPage ? `${count}+` : count}</Chip>}
+    />
   );
 }
