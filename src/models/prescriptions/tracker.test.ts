@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { formatTime, formatDate } from '../common/formats';
 import { describeEdit } from './edits';
 import { SIGNED, WAITING } from '../../../server/testing/prescriptionExamples';
-import { groupByPatient } from './queue';
+import { groupByPatient, nextInQueue } from './queue';
 import { latestStep, statusLabel, type TrackerClock, trackerSteps } from './tracker';
 
 const timeZone = 'America/New_York';
@@ -48,6 +48,17 @@ it('never reads as sent without a connection', () => {
 it('ends on a denied cancellation, although the prescription is transmitted', () => {
   const denied = { ...transmitted, failure_reason: 'The pharmacy did not cancel it.' };
   expect(latestStep(denied, clock)).toEqual({ text: denied.failure_reason, state: 'problem' });
+});
+
+it('goes on down the queue, and returns to a patient who was passed over last', () => {
+  const at = (patient_id: string, minute: number) => ({
+    patient_id,
+    created_at: `2027-01-05T14:0${minute}:00Z`,
+  });
+  const queue = [at('skipped', 1), at('skipped', 3), at('next', 4)];
+  expect(nextInQueue(queue, at('signed', 2))).toBe(queue[2]);
+  expect(nextInQueue(queue, at('signed', 5))).toBe(queue[0]);
+  expect(nextInQueue([], at('signed', 5))).toBeUndefined();
 });
 
 it('groups a patient’s requests at the place of their oldest', () => {

@@ -102,7 +102,11 @@ export function trackerSteps(
     const visit = busy ? `, who is in a visit until ${time(provider_busy_until)}` : '';
     return [
       ...steps,
-      { text: `Waiting for ${provider_name}${visit}`, state: 'current', detail: failure_reason },
+      {
+        text: `Waiting for ${provider_name}${visit}`,
+        state: 'current',
+        detail: failure_reason && `Resubmitted after a failure: ${failure_reason}`,
+      },
       { text: `Then to ${request.pharmacy_name}`, state: 'ahead' },
     ];
   }

@@ -17,19 +17,20 @@ import { useNavigation } from '../../hooks/core/useNavigation';
 import { useChart } from '../../hooks/patients/useChart';
 import { useApprovalQueue, useTrackerClock } from '../../hooks/prescriptions/usePrescriptions';
 import { formatDate } from '../../models/common/formats';
+import { nextInQueue } from '../../models/prescriptions/queue';
 import { ALREADY_HANDLED } from '../../models/prescriptions/status';
-import type { Tracking } from '../../models/prescriptions/views';
+import type { ListedPrescription, Tracking } from '../../models/prescriptions/views';
 import { RequestActions } from './RequestActions';
 import { RequestFacts } from './RequestFacts';
 import { SignatureSection } from './SignatureSection';
 import type { Visit } from './visit';
 
 /** After one request, straight on to the next. */
-function NextRequest({ after }: { after: string }): ReactNode {
+function NextRequest({ after }: { after: ListedPrescription }): ReactNode {
   const { replace, back } = useNavigation();
   const queue = useApprovalQueue();
-  const waiting = queue.data?.items.filter(({ id }) => id !== after) ?? [];
-  const [next] = waiting;
+  const waiting = queue.data?.items.filter(({ id }) => id !== after.id) ?? [];
+  const next = nextInQueue(waiting, after);
   return (
     <Button
       kind="primary"
@@ -68,7 +69,7 @@ export function TrackerScreen({ query, tracking, visit }: TrackerScreenProps): R
           today={today}
         />
       }
-      footer={visit !== 'opened' && <NextRequest after={prescription.id} />}
+      footer={visit !== 'opened' && <NextRequest after={prescription} />}
     >
       <QueryView query={query} what="the prescription">
         {() => (

@@ -43,3 +43,10 @@
   flex: none;
   font-size: 20px;
 }
+
+/* "extended-release capsule" must be readable whole. */
+@container page (min-width: 20rem) {
+  .field-row:has([name='dosage_form']):has([name='strength']) {
+    grid-template-columns: minmax(0, 3fr) minmax(0, 5fr);
+  }
+}
