@@ -151,7 +151,7 @@ test('case 16: Xanax for a patient allergic to alprazolam warns staff, then the 
   const [request] = await storedFor(staff, patient);
   const signer = await openAs('provider', `/approvals/request/${request?.id}`);
   await expect(checks(signer)).toContainText('Allergy: alprazolam');
-  await expect(field(signer, 'Reason to sign despite: Allergy: alprazolam')).toBeVisible();
+  await expect(field(signer, 'Reason to sign despite “Allergy: alprazolam”')).toBeVisible();
 });
 
 test('case 20: a provider writes Concerta 54 mg as 3 × 30 days and goes straight to signing', async ({

@@ -243,7 +243,7 @@ test('the signer edits, gives a reason for a serious warning, and signs despite 
   await expect(page.getByText('Quantity: 10 → 4')).toBeVisible();
 
   await action(page, 'Approve').click();
-  await expect(field(page, 'Reason to sign despite: Allergy: Alprazolam')).toBeFocused();
+  await expect(field(page, 'Reason to sign despite “Allergy: Alprazolam”')).toBeFocused();
   await expectAccessible(page);
   await capture(page, 'review-allergy-dark');
   await page.keyboard.type('Rechallenged in clinic without reaction');

@@ -10,9 +10,15 @@ import { capture, expectAccessible, screen } from './support/screens';
 import { action, confirmWithPassword, progress } from './support/signing';
 
 /** Chromium shows no keyboard, so this leaves the page the room that a phone's would. */
-async function openKeyboard(page: Page): Promise<void> {
+async function approveAllAndOpenKeyboard(page: Page, count: number): Promise<void> {
+  const marks = page.getByRole('checkbox', { name: 'Ready to sign' });
+  await expect(marks).toHaveCount(count);
+  for (const mark of await marks.all()) await mark.check();
+  await action(page, `Approve ${count} of ${count}`).click();
   await page.evaluate(() => document.documentElement.classList.add('keyboard-open'));
   await page.setViewportSize({ width: 390, height: 490 });
+  await field(page, 'One-time code').evaluate((input) => input.scrollIntoView({ block: 'nearest' }));
+  await field(page, 'One-time code').focus();
 }
 
 test('a whole series and the legal statement stay in sight above the keyboard', async ({
@@ -24,18 +30,24 @@ test('a whole series and the legal statement stay in sight above the keyboard', 
   const patient = await addPatient(staff, { last_name: 'Sight' });
   const first = await addRequest(staff, demo, patient, { series_count: 3 });
   const page = await openAs('provider', `/approvals/request/${first.id}`);
-  const marks = page.getByRole('checkbox', { name: 'Ready to sign' });
-  await expect(marks).toHaveCount(3);
-  for (const mark of await marks.all()) await mark.check();
-  await action(page, 'Approve 3 of 3').click();
-  await openKeyboard(page);
-  await field(page, 'One-time code').click();
+  await approveAllAndOpenKeyboard(page, 3);
 
   await capture(page, 'sign-keyboard');
   for (const text of ['Adderall', '3 prescriptions, each', /^Take 1/, / · .* · /, /DEA F/, LEGAL_STATEMENT])
     await expect(screen(page).getByText(text)).toBeInViewport({ ratio: 1 });
   await expect(field(page, 'One-time code')).toBeInViewport({ ratio: 1 });
   await expectAccessible(page);
+});
+
+test('several drugs stay named while the code is typed', async ({ openAs, apiAs, demo }) => {
+  const staff = await apiAs('staff');
+  const patient = await addPatient(staff, { last_name: 'Several' });
+  const first = await addRequest(staff, demo, patient);
+  await addRequest(staff, demo, patient, { drug_name: 'Lorazepam', strength: '1 mg' });
+  const page = await openAs('provider', `/approvals/request/${first.id}`);
+  await approveAllAndOpenKeyboard(page, 2);
+  for (const text of ['Signing Adderall 20 mg; Lorazepam 1 mg', LEGAL_STATEMENT])
+    await expect(screen(page).getByText(text)).toBeInViewport({ ratio: 1 });
 });
 
 test('a drug made stricter is changed in one tap, and signed under the chosen DEA number', async ({

@@ -82,6 +82,12 @@
 .sign-step .page-footer > .callout {
   flex-basis: 100%;
 }
+/* Several drugs can outgrow a phone, so their names stay pinned. */
+.sign-names {
+  padding: 0 var(--gutter) var(--space-1);
+  font-size: min(var(--text-caption), 5vw);
+  font-weight: 650;
+}
 .sign-item {
   display: grid;
   grid-template-columns: minmax(0, 1fr);

@@ -72,7 +72,7 @@ export function ItemSection({ item, place, sameAs, marks, onAction }: ItemSectio
         {seriousAmong(warnings).map(({ key, title }) => (
           <Field
             key={key}
-            label={`Reason to sign despite: ${title}`}
+            label={`Reason to sign despite “${title}”`}
             error={
               stopped && ready && !marks.reasons[key]?.trim()
                 ? 'Give a reason, or reject the request'

@@ -79,6 +79,7 @@ export function SignStep({
   );
   const [refusal, setRefusal] = useState<{ message: string; field?: boolean }>();
   const { sign, holdsProof } = useSigning(ready, factor, deaNumber);
+  const drugs = groupMonths(ready, ({ prescription }) => prescription);
   const formId = useId();
   const form = useRef<HTMLFormElement>(null);
 
@@ -90,7 +91,10 @@ export function SignStep({
   async function submit(event: FormEvent): Promise<void> {
     event.preventDefault();
     if (sending) return;
-    if (!deaNumber) return setRefusal({ message: 'Choose the registration to sign under', field: true });
+    if (!deaNumber) {
+      form.current?.querySelector<HTMLElement>('[type="radio"]')?.focus();
+      return setRefusal({ message: 'Choose the registration to sign under', field: true });
+    }
     setRefusal(undefined);
     onSending(true);
     try {
@@ -114,7 +118,19 @@ export function SignStep({
       className="sign-step"
       refreshable={false}
       onBack={onBack}
-      pinned={banner}
+      pinned={
+        <>
+          {banner}
+          {drugs.length > 1 && (
+            <p className="sign-names">
+              Signing{' '}
+              {drugs
+                .map(([{ prescription }]) => `${prescription.drug_name} ${prescription.strength}`)
+                .join('; ')}
+            </p>
+          )}
+        </>
+      }
       footer={
         <>
           {refusal && !refusal.field && <Callout alert tone="danger" title={refusal.message} />}
@@ -132,7 +148,7 @@ export function SignStep({
       }
     >
       <form id={formId} ref={form} className="sign-sheet" noValidate onSubmit={(event) => void submit(event)}>
-        {groupMonths(ready, ({ prescription }) => prescription).map((months) => (
+        {drugs.map((months) => (
           <SignedItem key={months[0].prescription.id} months={months} />
         ))}
         {dea_numbers.length > 1 && (
