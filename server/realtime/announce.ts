@@ -1,10 +1,19 @@
+import { sql } from 'kysely';
 import type { Topic } from '../../src/interfaces/contract/endpoint';
+import type { Change } from '../../src/interfaces/contract/events';
 import type { Tx } from '../db/database';
-import { defineSignal, publish } from './signals';
+import { texts } from '../db/values';
+import { defineSignal, publish, publishFrom } from './signals';
 
-export const topicsChanged = defineSignal<Topic[]>('changed');
+export const topicsChanged = defineSignal<Change>('changed');
 
 /** Makes every screen in the practice fetch these topics again, once the transaction commits. */
 export function announce(tx: Tx, ...topics: Topic[]): Promise<void> {
-  return publish(tx, topicsChanged, topics);
+  return publish(tx, topicsChanged, { topics });
+}
+
+/** For a change to one patient's record. A screen about another is spared a fetch, and its audited view. */
+export function announceAbout(tx: Tx, patient_id: string, ...topics: Topic[]): Promise<void> {
+  const change = sql<Change>`json_build_object('topics', ${texts(topics)}, 'chart_ids', chart_ids(${patient_id}))`;
+  return publishFrom(tx, topicsChanged, change);
 }

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Logger } from 'pino';
 import type { Tx } from '../db/database';
 import type { Engine } from '../db/engine';
@@ -21,6 +21,12 @@ export function defineSignal<Ids>(name: string): Signal<Ids> {
 export async function publish<Ids>(tx: Tx, signal: Signal<Ids>, ...news: Ids[]): Promise<void> {
   const payloads = news.map((ids) => JSON.stringify([signal.name, tx.practice_id, ids]));
   await sql`select pg_notify(${CHANNEL}, payload) from unnest(${texts(payloads)}) payload`.execute(tx.db);
+}
+
+/** The same, for ids that the database works out as JSON, which spares a round trip to read them. */
+export async function publishFrom<Ids>(tx: Tx, signal: Signal<Ids>, ids: Expression<Ids>): Promise<void> {
+  const payload = sql`json_build_array(${signal.name}::text, ${tx.practice_id}::text, ${ids})::text`;
+  await sql`select pg_notify(${CHANNEL}, ${payload})`.execute(tx.db);
 }
 
 type Listener<Ids> = (ids: Ids, practice_id: string) => unknown;

@@ -117,8 +117,8 @@ export function createSockets({ settings, database, keys, signals, log }: Needs)
     });
   });
 
-  signals.on(topicsChanged, (topics, practice_id) =>
-    io.to(practiceRoom(practice_id)).emit('changed', { topics }),
+  signals.on(topicsChanged, (change, practice_id) =>
+    io.to(practiceRoom(practice_id)).emit('changed', change),
   );
   signals.on(accessEnded, (target) => {
     revocations += 1;

@@ -15,7 +15,7 @@ import { conflict, found, invalid, type AppError } from '../../../src/models/com
 import type { Tx } from '../../db/database';
 import { JsonList } from '../../db/jsonRows';
 import { NOW } from '../../db/values';
-import { announce } from '../../realtime/announce';
+import { announceAbout } from '../../realtime/announce';
 import { audit } from '../audit/record';
 import { readChartHolder, requirePatient } from '../patients/service';
 import { allergiesAndMedications, firstItems, lockItem, readItem, type ItemRow } from './queries';
@@ -75,8 +75,8 @@ async function changed(
     audit(tx, { entity: 'clinical_item', entity_id: id, patient_id, action, detail: { kind } }),
     // A signing screen shows allergies and medications, and its warnings depend on them.
     kind === 'allergy' || kind === 'medication'
-      ? announce(tx, 'patients', 'prescriptions', 'insights')
-      : announce(tx, 'patients'),
+      ? announceAbout(tx, patient_id, 'patients', 'prescriptions', 'insights')
+      : announceAbout(tx, patient_id, 'patients'),
   ]);
   return found(stored, 'Item');
 }

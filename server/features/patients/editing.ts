@@ -7,7 +7,7 @@ import { patientEntry, type PatientDetails } from '../../../src/models/patients/
 import type { NewPatient, PatientChange } from '../../../src/models/patients/patientInput';
 import type { Tx } from '../../db/database';
 import { practiceTimeZone } from '../../db/practiceClock';
-import { announce } from '../../realtime/announce';
+import { announceAbout } from '../../realtime/announce';
 import { audit } from '../audit/record';
 import { PATIENT_COLUMNS } from './columns';
 import { indexPatients } from './indexing';
@@ -34,7 +34,7 @@ export async function addPatient(tx: Tx, input: NewPatient): Promise<Patient> {
   if (patient) {
     await Promise.all([
       audit(tx, { entity: 'patient', entity_id: id, patient_id: id, action: 'create' }),
-      announce(tx, 'patients'),
+      announceAbout(tx, id, 'patients'),
     ]);
     return patient;
   }
@@ -94,7 +94,7 @@ export async function changePatient(tx: Tx, id: string, change: PatientChange): 
   await Promise.all([
     indexPatients(tx, [patient]),
     audit(tx, { entity: 'patient', entity_id: id, patient_id: id, action: 'edit', detail: { changes } }),
-    announce(tx, 'patients', 'schedule', 'prescriptions', 'messages', 'insights'),
+    announceAbout(tx, id, 'patients', 'schedule', 'prescriptions', 'messages', 'insights'),
   ]);
   return patient;
 }

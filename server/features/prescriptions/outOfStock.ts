@@ -9,6 +9,7 @@ import type { Prescription } from '../../../src/models/prescriptions/prescriptio
 import type { StockReport } from '../../../src/models/prescriptions/views';
 import type { Tx, UserTx } from '../../db/database';
 import type { Platform } from '../../platform';
+import { announceAbout } from '../../realtime/announce';
 import { readPractice } from '../accounts/service';
 import { requirePatient } from '../patients/service';
 import {
@@ -109,6 +110,7 @@ export async function moveToPharmacy(
       auditRequest(tx, draft, { action: 'create', detail: { replaces_id: draft.replaces_id } }),
     ),
     ...redirect.map((month) => changeRequest(tx, month, pharmacy, { action: 'edit', detail: pharmacy })),
+    announceAbout(tx, patient.id, 'prescriptions', 'insights'),
   ]);
   await notifyQueueChanged(platform, tx, provider_id, { alert: drafts[0]?.id });
   return drafts;

@@ -4,7 +4,7 @@ import { PDMP_HOURS } from '../../../src/models/prescriptions/blockers';
 import type { PdmpCheck } from '../../../src/models/prescriptions/views';
 import type { Tx, UserTx } from '../../db/database';
 import { idInUse } from '../../db/replay';
-import { announce } from '../../realtime/announce';
+import { announceAbout } from '../../realtime/announce';
 import { readPractice } from '../accounts/service';
 import { audit } from '../audit/record';
 import { requirePatient } from '../patients/service';
@@ -47,7 +47,7 @@ export async function addPdmpCheck(
   if (inserted) {
     await Promise.all([
       audit(tx, { entity: 'pdmp_check', entity_id: id, patient_id, action: 'create' }),
-      announce(tx, 'prescriptions'),
+      announceAbout(tx, patient_id, 'prescriptions'),
     ]);
   }
   return check;

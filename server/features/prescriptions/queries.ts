@@ -5,7 +5,7 @@ import type { Prescription } from '../../../src/models/prescriptions/prescriptio
 import { ALREADY_HANDLED } from '../../../src/models/prescriptions/status';
 import type { Tx, UserTx } from '../../db/database';
 import type { Tables } from '../../db/tables';
-import { announce } from '../../realtime/announce';
+import { announceAbout } from '../../realtime/announce';
 import { audit, type AuditEntry } from '../audit/record';
 
 export function alreadyHandled(): AppError {
@@ -85,7 +85,7 @@ export async function changeRequest(
   const [changed] = await Promise.all([
     updateRequest(tx, request.id, change),
     auditRequest(tx, request, event),
-    announce(tx, 'prescriptions', 'insights'),
+    announceAbout(tx, request.patient_id, 'prescriptions', 'insights'),
   ]);
   return changed;
 }

@@ -31,10 +31,6 @@ export function relayQueueCounts({ signals, sockets, database }: Platform): void
   });
 }
 
-async function refreshQueue(tx: Tx, provider_id: string): Promise<void> {
-  await Promise.all([publish(tx, queueChanged, { provider_id }), announce(tx, 'prescriptions', 'insights')]);
-}
-
 /**
  * Updates a provider's badge and queue. `alert` also sends a notification, unless the provider made
  * the change: give a request's id, or true, for what tapping it opens.
@@ -45,7 +41,7 @@ export async function notifyQueueChanged(
   provider_id: string,
   { alert = false }: { alert?: string | boolean } = {},
 ): Promise<void> {
-  await refreshQueue(tx, provider_id);
+  await publish(tx, queueChanged, { provider_id });
   if (!alert || provider_id === tx.user_id) return;
   await alertUser(
     platform,
@@ -90,8 +86,8 @@ export async function reassignPending(tx: Tx, from: string, to: string): Promise
     .execute();
   await Promise.all([
     ...moved.map((request) => auditRequest(tx, request, { action: 'reassign', detail: { from, to } })),
-    refreshQueue(tx, from),
-    refreshQueue(tx, to),
+    ...[from, to].map((provider_id) => publish(tx, queueChanged, { provider_id })),
+    announce(tx, 'prescriptions', 'insights'),
   ]);
   return moved.length;
 }

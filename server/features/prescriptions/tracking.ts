@@ -3,6 +3,7 @@ import { found } from '../../../src/models/common/errors';
 import { MAX_SIGNED_TOGETHER } from '../../../src/models/prescriptions/blockers';
 import type { Tracking } from '../../../src/models/prescriptions/views';
 import type { Tx } from '../../db/database';
+import { clinicalSummary } from '../chart/service';
 import { readSigned } from './archive';
 import { destinationOf } from './content';
 import { ofPatient, OLDEST_FIRST, selectListed } from './listing';
@@ -11,7 +12,8 @@ import { auditRequest } from './queries';
 export async function readTracking(tx: Tx, id: string): Promise<Tracking> {
   const prescription = found((await selectListed(tx, sql`id = ${id}`, { limit: 1 }))[0], 'Prescription');
   const { patient_id, series_id, second_factor_at } = prescription;
-  const [signed, listed, related] = await Promise.all([
+  const [summary, signed, listed, related] = await Promise.all([
+    clinicalSummary(tx, patient_id),
     readSigned(tx, prescription),
     destinationOf(tx, prescription),
     selectListed(
@@ -21,5 +23,5 @@ export async function readTracking(tx: Tx, id: string): Promise<Tracking> {
     ),
     auditRequest(tx, prescription, { action: 'view' }),
   ]);
-  return { prescription, signed, pharmacy: signed?.pharmacy ?? listed, related };
+  return { prescription, summary, signed, pharmacy: signed?.pharmacy ?? listed, related };
 }

@@ -7,7 +7,7 @@ import { ALREADY_HANDLED } from '../../../src/models/prescriptions/status';
 import type { RequestEdit } from '../../../src/models/requests/requestInput';
 import type { UserTx } from '../../db/database';
 import type { Platform } from '../../platform';
-import { announce } from '../../realtime/announce';
+import { announceAbout } from '../../realtime/announce';
 import { audit } from '../audit/record';
 import { notifyQueueChanged, requireProvider } from '../prescriptions/queue';
 import { checkedDrug, checkedPharmacy, lockedRuleContext } from './checked';
@@ -101,7 +101,7 @@ export async function editPending(
     }),
     reassigned && notifyQueueChanged(platform, tx, before.provider_id, { alert: false }),
     reassigned && notifyQueueChanged(platform, tx, after.provider_id, { alert: id }),
-    announce(tx, 'prescriptions', 'insights'),
+    announceAbout(tx, after.patient_id, 'prescriptions', 'insights'),
   ]);
   return after;
 }

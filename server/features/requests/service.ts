@@ -8,6 +8,7 @@ import type { RequestInput } from '../../../src/models/requests/requestInput';
 import type { Tx, UserTx } from '../../db/database';
 import { idInUse, replayOf } from '../../db/replay';
 import type { Platform } from '../../platform';
+import { announceAbout } from '../../realtime/announce';
 import { audit } from '../audit/record';
 import { requirePatient } from '../patients/service';
 import { notifyQueueChanged, requireProvider } from '../prescriptions/queue';
@@ -102,6 +103,7 @@ export async function createRequests(
       audit(tx, { entity: 'prescription', entity_id, patient_id, action: 'create' }),
     ),
     notifyQueueChanged(platform, tx, input.provider_id, { alert: id }),
+    announceAbout(tx, patient_id, 'prescriptions', 'insights'),
   ]);
   return [first, ...later];
 }

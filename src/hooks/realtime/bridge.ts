@@ -12,6 +12,7 @@ import {
   applyUnread,
   forgetThread,
 } from '../messages/threadCache';
+import { applyChange } from './changes';
 import { patch, refetch } from './refetch';
 
 const TYPING_SHOWN_MS = 5_000;
@@ -22,7 +23,7 @@ function refetchEverything(): void {
 }
 
 const listeners: ServerEvents = {
-  changed: ({ topics }) => topics.forEach((topic) => refetch({ queryKey: [topic] })),
+  changed: applyChange,
   resync: refetchEverything,
   'approvals:count'(count) {
     patch({ queryKey: queryKeyOf(countApprovals) }, () => ({ count }));

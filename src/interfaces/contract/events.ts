@@ -6,9 +6,15 @@ import type { ReadMarker, ThreadUnread } from '../../models/messages/thread';
 import type { Deletion } from '../../models/messages/timeline';
 import type { Topic } from './endpoint';
 
+export interface Change {
+  topics: Topic[];
+  /** Given when only one patient's record changed: their chart, and those merged into it. */
+  chart_ids?: string[];
+}
+
 export interface ServerEvents {
   /** Someone changed these topics; fetch them again. */
-  changed: (change: { topics: Topic[] }) => void;
+  changed: (change: Change) => void;
   /** Events were lost; fetch everything again. */
   resync: () => void;
   'approvals:count': (count: number) => void;

@@ -81,6 +81,7 @@ export type Review = z.infer<typeof review>;
 
 export const tracking = z.object({
   prescription: listedPrescription,
+  summary: clinicalSummarySchema,
   pharmacy: destination,
   /** What was signed, for the current version. */
   signed: signedContent.nullable(),

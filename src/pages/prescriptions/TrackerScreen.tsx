@@ -14,7 +14,6 @@ import { Tracker } from '../../components/prescriptions/Tracker';
 import { TwoCopiesWarning } from '../../components/prescriptions/TwoCopiesWarning';
 import { useClock } from '../../hooks/core/useClock';
 import { useNavigation } from '../../hooks/core/useNavigation';
-import { useChart } from '../../hooks/patients/useChart';
 import { useApprovalQueue, useTrackerClock } from '../../hooks/prescriptions/usePrescriptions';
 import { formatDate } from '../../models/common/formats';
 import { nextInQueue } from '../../models/prescriptions/queue';
@@ -49,10 +48,9 @@ interface TrackerScreenProps {
 }
 
 export function TrackerScreen({ query, tracking, visit }: TrackerScreenProps): ReactNode {
-  const { prescription, pharmacy, signed, related } = tracking;
+  const { prescription, summary, pharmacy, signed, related } = tracking;
   const { today } = useClock();
   const clock = useTrackerClock();
-  const chart = useChart(prescription.patient.id);
 
   return (
     <Page
@@ -62,13 +60,7 @@ export function TrackerScreen({ query, tracking, visit }: TrackerScreenProps): R
           Chart
         </Button>
       }
-      pinned={
-        <PatientBanner
-          patient={chart.data?.patient ?? prescription.patient}
-          allergies={chart.data ?? (chart.isFetching ? undefined : null)}
-          today={today}
-        />
-      }
+      pinned={<PatientBanner patient={summary.patient} allergies={summary} today={today} />}
       footer={visit !== 'opened' && <NextRequest after={prescription} />}
     >
       <QueryView query={query} what="the prescription">
