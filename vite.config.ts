@@ -26,6 +26,27 @@ const iconsWhereUsed: Plugin = {
   },
 };
 
+/** Only a phone loads these, and from its own storage. */
+const PHONE_ONLY = 'assets/{nativeDevice,pdf,html2canvas,purify,index.es}*';
+
+/**
+ * Each file also takes what its screens import, unless an earlier one has it. Left to itself the bundler
+ * makes some 170 files, and fetching them ahead holds every connection for seconds.
+ */
+const FILES = [
+  { name: 'start', tags: ['$initial' as const] },
+  {
+    name: 'tabs',
+    test: /pages.(shell.Workspace|\w+.(Schedule|Patients|Messages|Approvals)Page|messages.LiveServices)\.tsx|@simplewebauthn/,
+  },
+  { name: 'reading', test: /pages.\w+.(Patient|Thread)Page\.tsx/ },
+  {
+    name: 'clinical',
+    test: /pages.(schedule|patients|chart|messages|prescriptions|requests|insights|ready)\W/,
+  },
+  { name: 'settings', test: /src.pages\W/ },
+];
+
 const homeScreenApp = VitePWA({
   injectRegister: false,
   manifest: {
@@ -42,7 +63,7 @@ const homeScreenApp = VitePWA({
   // There is no runtime caching: the worker holds the files built here, and never a reply from the API.
   workbox: {
     globPatterns: ['**/*.{js,css,html,svg}'],
-    globIgnores: ['assets/{nativeDevice,pdf,html2canvas,purify,index.es}*'],
+    globIgnores: [PHONE_ONLY],
     navigateFallbackDenylist: [/^\/(api|socket\.io|metrics)\b/],
     skipWaiting: true,
     clientsClaim: true,
@@ -50,11 +71,17 @@ const homeScreenApp = VitePWA({
 });
 
 export default defineConfig({
-  plugins: [react(), iconsWhereUsed, homeScreenApp, compression({ algorithms: ['gzip'] })],
+  plugins: [
+    react(),
+    iconsWhereUsed,
+    homeScreenApp,
+    compression({ algorithms: ['gzip', 'brotli'], exclude: PHONE_ONLY }),
+  ],
   build: {
     outDir: 'dist/app',
     chunkSizeWarningLimit: 800,
     rolldownOptions: {
+      output: { codeSplitting: { groups: FILES } },
       // Ionic has no per-component imports for React; this drops the components that nothing uses.
       treeshake: {
         manualPureFunctions: ['createReactComponent', 'createForwardRef'],

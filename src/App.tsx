@@ -4,16 +4,17 @@ import type { ReactNode } from 'react';
 import { queryClient } from './hooks/core/queryClient';
 import { AppFrame } from './pages/shell/AppFrame';
 import { ServerGate } from './pages/shell/ServerGate';
-import { Workspace } from './pages/shell/Workspace';
+import { SignedInApp, usePreloadedWorkspace } from './pages/shell/SignedInApp';
 import { SessionGate } from './pages/signin/SessionGate';
 
 export function App(): ReactNode {
+  usePreloadedWorkspace();
   return (
     <QueryClientProvider client={queryClient}>
       <IonApp>
         <AppFrame>
           <ServerGate>
-            <SessionGate>{(session) => <Workspace {...session} />}</SessionGate>
+            <SessionGate>{(session) => <SignedInApp {...session} />}</SessionGate>
           </ServerGate>
         </AppFrame>
       </IonApp>

@@ -146,6 +146,25 @@ body {
 .nowrap {
   white-space: nowrap;
 }
+:where(.icon) {
+  display: inline-block;
+  box-sizing: content-box;
+  width: 1em;
+  height: 1em;
+  fill: currentColor;
+}
+.ionicon {
+  display: block;
+  width: 100%;
+  height: 100%;
+  stroke: currentColor;
+}
+.ionicon-fill-none {
+  fill: none;
+}
+.ionicon-stroke-width {
+  stroke-width: 32px;
+}
 .print-frame {
   position: fixed;
   width: 720px;

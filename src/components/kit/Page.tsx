@@ -3,7 +3,7 @@ import { add, arrowBack, chevronBack, cloudOfflineOutline, settingsOutline } fro
 import { use, useEffect, useRef, type ReactNode, type Ref } from 'react';
 import { IconButton } from './Button';
 import { classes } from './classes';
-import { FrameContext } from './frame';
+import { FrameContext, OnTopContext } from './frame';
 import { Icon } from './Icon';
 import './page.css';
 
@@ -38,6 +38,7 @@ export function Page({
   ...page
 }: PageProps): ReactNode {
   const frame = use(FrameContext);
+  const onTop = use(OnTopContext);
   const back = page.onBack ?? frame.back;
   const isList = frame.beside !== undefined;
   const heading = useRef<HTMLHeadingElement>(null);
@@ -45,9 +46,9 @@ export function Page({
   useEffect(() => {
     // Tells a screen reader that the screen changed, unless a field on it has taken the focus.
     const holder = heading.current?.closest('.page');
-    if (frame.visible && !isList && !holder?.contains(document.activeElement))
+    if (onTop && !isList && !holder?.contains(document.activeElement))
       heading.current?.focus({ preventScroll: true });
-  }, [frame.visible, isList]);
+  }, [onTop, isList]);
 
   return (
     <div className={classes('ion-page page', page.className)}>

@@ -3,7 +3,7 @@ import { use, useId, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 import { IconButton } from './Button';
 import { classes } from './classes';
-import { FrameContext } from './frame';
+import { OnTopContext } from './frame';
 import './sheet.css';
 
 interface SheetProps {
@@ -29,7 +29,7 @@ export function Sheet({ open = true, ...sheet }: SheetProps): ReactNode {
 }
 
 function OpenSheet({ title, onClose, form, pinned, footer, tall, alert, children }: SheetProps): ReactNode {
-  const { visible } = use(FrameContext);
+  const visible = use(OnTopContext);
   const dialog = useRef<HTMLDialogElement>(null);
   const titleId = useId();
 

@@ -19,7 +19,7 @@
   cursor: pointer;
   user-select: none;
 }
-.button ion-icon {
+.button .icon {
   flex: none;
   font-size: 1.2em;
 }

@@ -244,7 +244,7 @@ select.input {
   margin: 10px var(--gutter);
   color: var(--ink-soft);
 }
-.search-box > ion-icon {
+.search-box > .icon {
   position: absolute;
   left: 12px;
   font-size: 20px;

@@ -11,7 +11,6 @@ export interface Frame {
   refresh: () => Promise<unknown>;
   /** In the list pane of a wide window, the address that is open beside it. */
   beside?: string;
-  visible: boolean;
   online: boolean;
   /** The offline banner's text, while offline. */
   offlineNotice?: string;
@@ -21,6 +20,8 @@ export const FrameContext = createContext<Frame>({
   hrefOf: (to) => to,
   open: (to) => location.assign(to),
   refresh: () => Promise.resolve(),
-  visible: true,
   online: true,
 });
+
+/** Whether the screen is on top and unlocked. In the frame, it would render every row again on each move. */
+export const OnTopContext = createContext(true);

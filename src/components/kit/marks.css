@@ -28,7 +28,7 @@
   font-weight: 600;
   line-height: 1.35;
 }
-.chip ion-icon {
+.chip .icon {
   flex: none;
 }
 
@@ -60,7 +60,7 @@
 .section-body:not(.section-padded) > .callout {
   margin-inline: var(--gutter);
 }
-.callout > ion-icon {
+.callout > .icon {
   flex: none;
   color: var(--tone);
   font-size: 20px;

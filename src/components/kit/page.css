@@ -60,7 +60,7 @@
   font-size: var(--text-small);
   font-weight: 600;
 }
-.offline-banner ion-icon {
+.offline-banner .icon {
   flex: none;
 }
 

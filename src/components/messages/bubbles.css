@@ -143,7 +143,7 @@
   justify-content: flex-end;
   text-align: end;
 }
-.message-notes ion-icon {
+.message-notes .icon {
   margin-inline-end: 3px;
   font-size: 1.15em;
   vertical-align: -0.2em;

@@ -42,7 +42,7 @@
   font-size: var(--text-small);
   font-weight: 650;
 }
-.banner-allergies ion-icon {
+.banner-allergies .icon {
   flex: none;
   width: 1.25em;
   height: 1.4em;

@@ -19,7 +19,7 @@
   font-size: var(--text-small);
 }
 
-.pharmacy-choice ion-icon {
+.pharmacy-choice .icon {
   flex: none;
   color: var(--ink-soft);
 }

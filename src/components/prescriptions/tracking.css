@@ -15,7 +15,7 @@
   inset: 25px auto 3px 10px;
   border-inline-start: 2px solid var(--line);
 }
-.tracker ion-icon {
+.tracker .icon {
   flex: none;
   color: var(--accent);
   font-size: 22px;
@@ -26,11 +26,11 @@
   font-weight: 650;
 }
 .tracker .tracker-problem,
-.tracker .tracker-problem ion-icon {
+.tracker .tracker-problem .icon {
   color: var(--danger);
 }
 .tracker .tracker-ahead,
-.tracker .tracker-ahead ion-icon {
+.tracker .tracker-ahead .icon {
   color: var(--ink-soft);
 }
 .tracker-detail,

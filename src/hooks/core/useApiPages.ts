@@ -17,7 +17,7 @@ export function useApiPages<E extends Endpoint>(
   endpoint: E,
   input: InputOf<E>,
   next: (reply: ReplyOf<E>) => object | null | undefined,
-  { enabled = true }: { enabled?: boolean } = {},
+  { enabled = true, staleTime }: { enabled?: boolean; staleTime?: number } = {},
 ): Pages<Listing<E>> {
   const visible = usePageVisible();
   return useInfiniteQuery({
@@ -29,6 +29,7 @@ export function useApiPages<E extends Endpoint>(
     initialPageParam: {},
     getNextPageParam: next,
     select: joinPages<Listing<E>>,
+    staleTime,
     enabled: enabled && visible,
   });
 }

@@ -20,6 +20,12 @@ export interface ApiQueryOptions<Reply> extends Pick<
   keepPrevious?: boolean;
 }
 
+/**
+ * For a section that shows only once its screen has loaded. The screen calls the section's hook as it opens,
+ * so that both share a round trip, and this keeps the section from asking again.
+ */
+export const ALONGSIDE = { staleTime: 3_000 };
+
 /** The key and fetcher of a call, for fetching ahead. */
 export function apiQuery<E extends Endpoint>(
   endpoint: E,

@@ -10,7 +10,7 @@ import {
 import type { Favourite } from '../../models/drugs/favourite';
 import type { PracticeDrug } from '../../models/drugs/practiceDrug';
 import { type ApiMutation, useApiMutation } from '../core/useApiMutation';
-import { useApiQuery } from '../core/useApiQuery';
+import { ALONGSIDE, useApiQuery } from '../core/useApiQuery';
 
 export function usePracticeDrugs(): UseQueryResult<{ items: PracticeDrug[] }> {
   return useApiQuery(listPracticeDrugs, {});
@@ -25,7 +25,7 @@ export function useRemovePracticeDrug(): ApiMutation<typeof removePracticeDrug> 
 }
 
 export function useFavourites(): UseQueryResult<{ items: Favourite[] }> {
-  return useApiQuery(listFavourites, {});
+  return useApiQuery(listFavourites, {}, ALONGSIDE);
 }
 
 export function useAddFavourite(): ApiMutation<typeof addFavourite> {

@@ -9,15 +9,15 @@ import {
 import type { Comparison, ListedGap, Timeline } from '../../models/insights/views';
 import { type ApiMutation, useApiMutation } from '../core/useApiMutation';
 import { type Pages, useApiPages } from '../core/useApiPages';
-import { useApiQuery } from '../core/useApiQuery';
+import { ALONGSIDE, useApiQuery } from '../core/useApiQuery';
 
 /** The viewer's whole queue in one call, which every row shares; or one patient's part of it. */
 export function useComparisons(patient_id?: string): UseQueryResult<{ items: Comparison[] }> {
-  return useApiQuery(listComparisons, { query: { patient_id } });
+  return useApiQuery(listComparisons, { query: { patient_id } }, ALONGSIDE);
 }
 
 export function useTimeline(patientId: string): UseQueryResult<Timeline> {
-  return useApiQuery(getTimeline, { params: { id: patientId } });
+  return useApiQuery(getTimeline, { params: { id: patientId } }, ALONGSIDE);
 }
 
 export function useSupplyGaps(): Pages<ListedGap> {

@@ -6,7 +6,7 @@ import type { Thread, ThreadMatch } from '../../models/messages/thread';
 import type { Reader } from '../../models/messages/wording';
 import { useColleagues } from '../accounts/useColleagues';
 import { useApiPages, type Pages } from '../core/useApiPages';
-import { apiQuery, useApiQuery } from '../core/useApiQuery';
+import { ALONGSIDE, apiQuery, useApiQuery } from '../core/useApiQuery';
 import { useClock } from '../core/useClock';
 import { useDebounced } from '../core/useDebounced';
 import { queryClient, queryKeyOf } from '../core/queryClient';
@@ -16,8 +16,12 @@ import { dropErasedCopies, listedThreads } from './threadCache';
 
 /** The viewer's threads, or those about one patient. Sort them with `byActivity`: messages change them in place. */
 export function useThreads(patient_id?: string): Pages<Thread> {
-  return useApiPages(api.listThreads, { query: { patient_id } }, ({ items, has_more }) =>
-    has_more ? { before: items.at(-1)?.active_at, before_id: items.at(-1)?.id } : null,
+  return useApiPages(
+    api.listThreads,
+    { query: { patient_id } },
+    ({ items, has_more }) =>
+      has_more ? { before: items.at(-1)?.active_at, before_id: items.at(-1)?.id } : null,
+    ALONGSIDE,
   );
 }
 

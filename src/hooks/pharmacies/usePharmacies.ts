@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import * as api from '../../interfaces/contract/pharmacies';
 import type { Pharmacy, PharmacyListing } from '../../models/pharmacies/pharmacy';
 import { useApiMutation, type ApiMutation } from '../core/useApiMutation';
-import { useApiQuery } from '../core/useApiQuery';
+import { ALONGSIDE, useApiQuery } from '../core/useApiQuery';
 
 /** The practice's pharmacies by name, retired ones included. */
 export function usePharmacies(): UseQueryResult<{ items: Pharmacy[] }> {
@@ -12,7 +12,7 @@ export function usePharmacies(): UseQueryResult<{ items: Pharmacy[] }> {
 export function usePatientPharmacy(
   id: string | null | undefined,
 ): UseQueryResult<{ pharmacy: Pharmacy | null }> {
-  return useApiQuery(api.getPatientPharmacy, id ? { params: { id } } : null);
+  return useApiQuery(api.getPatientPharmacy, id ? { params: { id } } : null, ALONGSIDE);
 }
 
 export function useRegistryPharmacies(near: string | null): UseQueryResult<{ items: PharmacyListing[] }> {

@@ -12,7 +12,7 @@ import { getPharmacyConnection } from '../../interfaces/contract/transmission';
 import type { TrackerClock } from '../../models/prescriptions/tracker';
 import type { ApprovalQueue, ListedPrescription, Review, Tracking } from '../../models/prescriptions/views';
 import { type Pages, useApiPages } from '../core/useApiPages';
-import { useApiQuery } from '../core/useApiQuery';
+import { ALONGSIDE, useApiQuery } from '../core/useApiQuery';
 import { useClock } from '../core/useClock';
 import { useNow } from '../core/useNow';
 
@@ -25,7 +25,7 @@ export function useProblemCount(): number | undefined {
 }
 
 export function useRequests(query: InputOf<typeof listPrescriptions>['query']): Pages<ListedPrescription> {
-  return useApiPages(listPrescriptions, { query }, ({ next }) => (next ? { after: next } : null));
+  return useApiPages(listPrescriptions, { query }, ({ next }) => (next ? { after: next } : null), ALONGSIDE);
 }
 
 export function useTracking(id: string): UseQueryResult<Tracking> {

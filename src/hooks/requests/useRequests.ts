@@ -7,7 +7,7 @@ import {
 } from '../../interfaces/contract/requests';
 import type { PrescribingContext, Renewal } from '../../models/requests/views';
 import { type ApiMutation, useApiMutation } from '../core/useApiMutation';
-import { useApiQuery } from '../core/useApiQuery';
+import { ALONGSIDE, useApiQuery } from '../core/useApiQuery';
 
 /** It is not kept once the form closes: a renewal must never start from a dose that was current earlier. */
 export function usePrescribingContext(patientId: string | null): UseQueryResult<PrescribingContext> {
@@ -18,7 +18,7 @@ export function usePrescribingContext(patientId: string | null): UseQueryResult<
 }
 
 export function useRenewals(patientId: string): UseQueryResult<{ items: Renewal[] }> {
-  return useApiQuery(listRenewals, { params: { id: patientId } });
+  return useApiQuery(listRenewals, { params: { id: patientId } }, ALONGSIDE);
 }
 
 export function useCreateRequest(): ApiMutation<typeof createRequest> {

@@ -5,7 +5,7 @@ import * as api from '../../interfaces/contract/schedule';
 import { addDays } from '../../models/common/calendar';
 import type { ListedAppointment, PatientVisits } from '../../models/schedule/appointment';
 import { queryClient } from '../core/queryClient';
-import { apiQuery, useApiQuery } from '../core/useApiQuery';
+import { ALONGSIDE, apiQuery, useApiQuery } from '../core/useApiQuery';
 import { useStore } from '../core/useStore';
 import { unconfirmed } from './unconfirmed';
 
@@ -34,7 +34,7 @@ export function useAppointment(id: string): UseQueryResult<ListedAppointment> {
 }
 
 export function usePatientVisits(id: string): UseQueryResult<PatientVisits> {
-  return useApiQuery(api.getPatientVisits, { params: { id } });
+  return useApiQuery(api.getPatientVisits, { params: { id } }, ALONGSIDE);
 }
 
 /** Both of these wait until the form holds enough to ask. */

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { online } from '../../interfaces/api/connection';
 import { getAccount } from '../../interfaces/contract/signin';
 import { device } from '../../interfaces/device/device';
@@ -27,6 +27,11 @@ function forgetOnChange(): () => void {
     holder = account?.session_id;
     device.crashReports.setUser(account?.me.id ?? null);
   });
+}
+
+/** False until the app knows whether anyone is signed in. */
+export function useSessionKnown(): boolean {
+  return useSyncExternalStore(sessionState.subscribe, () => sessionState.get().status !== 'starting');
 }
 
 /** Starts the session and keeps it current. Only the gate calls this. */

@@ -14,7 +14,7 @@
   box-shadow: var(--shadow);
   color: var(--caution);
 }
-.urgent-reminder > ion-icon {
+.urgent-reminder > .icon {
   flex: none;
   font-size: 22px;
 }

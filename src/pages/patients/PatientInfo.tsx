@@ -6,6 +6,11 @@ import { List, Row } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
 import { useClock } from '../../hooks/core/useClock';
 import { useViewer } from '../../hooks/core/useViewer';
+import { useThreads } from '../../hooks/messages/useThreads';
+import { usePatientPharmacy } from '../../hooks/pharmacies/usePharmacies';
+import { useRequests } from '../../hooks/prescriptions/usePrescriptions';
+import { useRenewals } from '../../hooks/requests/useRequests';
+import { usePatientVisits } from '../../hooks/schedule/useSchedule';
 import type { Chart } from '../../models/chart/chart';
 import type { ItemKind } from '../../models/chart/clinicalItem';
 import { formatDate } from '../../models/common/formats';
@@ -41,6 +46,16 @@ function Demographics({ patient }: { patient: Patient }): ReactNode {
       </Facts>
     </Section>
   );
+}
+
+/** Asks for the first tab's sections in the same round trip as the chart. */
+export function FetchSections({ id }: { id: string }): null {
+  useRenewals(id);
+  usePatientVisits(id);
+  useRequests({ patient_id: id });
+  useThreads(id);
+  usePatientPharmacy(id);
+  return null;
 }
 
 /** The chart's first tab: who the patient is, and what is going on with them. */

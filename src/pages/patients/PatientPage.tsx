@@ -1,5 +1,6 @@
 import { createOutline } from 'ionicons/icons';
 import { useRef, useState, type ReactNode } from 'react';
+import { useParams } from 'react-router-dom';
 import { Button, IconButton } from '../../components/kit/Button';
 import { Segments } from '../../components/kit/Segments';
 import { useViewer } from '../../hooks/core/useViewer';
@@ -7,7 +8,7 @@ import type { ItemKind } from '../../models/chart/clinicalItem';
 import { ClinicalTab } from '../chart/ClinicalTab';
 import { KINDS } from '../chart/kinds';
 import { ChartPage, type ChartViewProps } from './ChartPage';
-import { PatientInfo } from './PatientInfo';
+import { FetchSections, PatientInfo } from './PatientInfo';
 import './patientPages.css';
 
 type Tab = 'info' | ItemKind;
@@ -62,5 +63,11 @@ function PatientDetail({ chart, frame }: ChartViewProps): ReactNode {
 }
 
 export function PatientPage(): ReactNode {
-  return <ChartPage title="Chart" View={PatientDetail} />;
+  const { id = '' } = useParams();
+  return (
+    <>
+      <ChartPage title="Chart" View={PatientDetail} />
+      <FetchSections id={id} />
+    </>
+  );
 }

@@ -43,7 +43,7 @@
 .patient-picker small {
   display: block;
 }
-.patient-picker > ion-icon {
+.patient-picker > .icon {
   flex: none;
   color: var(--accent);
   font-size: 20px;

@@ -7,6 +7,7 @@ import { List, Row } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
 import { EmptyState } from '../../components/kit/States';
 import { useClock } from '../../hooks/core/useClock';
+import { useComparisons } from '../../hooks/insights/useInsights';
 import { useApprovalQueue } from '../../hooks/prescriptions/usePrescriptions';
 import { dateIn } from '../../models/common/calendar';
 import { formatCount, formatDate } from '../../models/common/formats';
@@ -76,6 +77,8 @@ function PatientRequests({
 }
 
 export function ApprovalsPage(): ReactNode {
+  // The rows' comparisons share the queue's round trip.
+  useComparisons();
   const queue = useApprovalQueue();
   return (
     <Page title="Approvals">

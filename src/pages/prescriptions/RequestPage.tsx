@@ -3,7 +3,7 @@ import { useParams } from 'react-router-dom';
 import { Page } from '../../components/kit/Page';
 import { QueryView } from '../../components/kit/QueryView';
 import { useViewer } from '../../hooks/core/useViewer';
-import { useTracking } from '../../hooks/prescriptions/usePrescriptions';
+import { useApprovalQueue, useTracking } from '../../hooks/prescriptions/usePrescriptions';
 import { AppError } from '../../models/common/errors';
 import { ReviewScreen } from './review/ReviewScreen';
 import { TrackerScreen } from './TrackerScreen';
@@ -15,7 +15,9 @@ export function RequestPage(): ReactNode {
   const { me } = useViewer();
   const tracking = useTracking(id);
   const [visit, setVisit] = useState<Visit>('opened');
-  const request = tracking.data?.prescription;
+  // A request in the viewer's queue starts its review without waiting to hear where it stands.
+  const queued = useApprovalQueue(false).data?.items.find((waiting) => waiting.id === id);
+  const request = tracking.isLoading ? queued : tracking.data?.prescription;
   const toSign = request?.status === 'pending' && request.provider_id === me.id;
   if (toSign && (visit === 'opened' || visit === 'done') && !tracking.isFetching) setVisit('reviewing');
 

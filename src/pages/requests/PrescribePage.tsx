@@ -6,6 +6,9 @@ import { Section } from '../../components/kit/Section';
 import { EmptyState } from '../../components/kit/States';
 import { useColleagues } from '../../hooks/accounts/useColleagues';
 import { useViewer } from '../../hooks/core/useViewer';
+import { useFavourites } from '../../hooks/drugs/useDrugLists';
+import { usePatientPharmacy, usePharmacies } from '../../hooks/pharmacies/usePharmacies';
+import { useStockReports } from '../../hooks/prescriptions/useOutOfStockNotes';
 import { usePrescribingContext } from '../../hooks/requests/useRequests';
 import { ALREADY_HANDLED } from '../../models/prescriptions/status';
 import { PatientPicker } from '../patients/PatientPicker';
@@ -19,6 +22,11 @@ export function PrescribePage(): ReactNode {
   const { role } = useViewer().me;
   const context = usePrescribingContext(patientId);
   const colleagues = useColleagues();
+  // The form's lists share the context's round trip.
+  useFavourites();
+  usePharmacies();
+  usePatientPharmacy(patientId);
+  useStockReports();
   const [attempt, setAttempt] = useState(0);
 
   const title = editId ? 'Edit request' : role === 'provider' ? 'Write prescription' : 'Request prescription';

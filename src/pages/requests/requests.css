@@ -39,7 +39,7 @@
 .request-alert:active {
   background-image: linear-gradient(var(--pressed) 0 0);
 }
-.request-alert ion-icon {
+.request-alert .icon {
   flex: none;
   font-size: 20px;
 }

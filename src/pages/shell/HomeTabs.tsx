@@ -1,5 +1,5 @@
 import { IonRouterOutlet, IonTabBar, IonTabButton, IonTabs, isPlatform } from '@ionic/react';
-import { Suspense, useLayoutEffect, useMemo, type MouseEvent, type ReactNode } from 'react';
+import { useLayoutEffect, useMemo, type MouseEvent, type ReactNode } from 'react';
 import { matchPath, Navigate, Route, useLocation } from 'react-router-dom';
 import { classes } from '../../components/kit/classes';
 import { Icon } from '../../components/kit/Icon';
@@ -83,7 +83,7 @@ export function HomeTabs(): ReactNode {
               <span className="tab-label">{tab.label}</span>
               <span className="tab-mark">
                 <Icon icon={tab.root === root ? tab.activeIcon : tab.icon} />
-                <Suspense>{Badge && <Badge />}</Suspense>
+                {Badge && <Badge />}
               </span>
             </IonTabButton>
           ))}

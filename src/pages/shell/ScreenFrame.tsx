@@ -1,6 +1,6 @@
 import { NavContext } from '@ionic/react';
 import { Suspense, use, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
-import { FrameContext, type Frame } from '../../components/kit/frame';
+import { FrameContext, OnTopContext, type Frame } from '../../components/kit/frame';
 import { refreshVisible } from '../../hooks/core/refresh';
 import { useBackButton, leaveApp } from '../../hooks/core/useBackButton';
 import { NavigationContext, type Navigation } from '../../hooks/core/useNavigation';
@@ -84,27 +84,30 @@ export function ScreenFrame({ pathname, active, beside, children }: ScreenFrameP
     else goHome();
   });
 
-  const frame = useMemo<Frame>(() => {
-    const notice = since ? `Offline, showing data from ${clockIn(since, timezone)}` : 'Offline';
-    return {
+  const notice = since ? `Offline, showing data from ${clockIn(since, timezone)}` : 'Offline';
+  const offlineNotice = online || !shown ? undefined : notice;
+  const frame = useMemo<Frame>(
+    () => ({
       hrefOf: navigation.hrefOf,
       open: navigation.open,
       ...(isTabHome ? { openSettings } : { back: navigation.back }),
       refresh: refreshVisible,
       beside,
-      visible: shown,
       online,
-      offlineNotice: online || !shown ? undefined : notice,
-    };
-  }, [navigation, openSettings, isTabHome, beside, shown, online, since, timezone]);
+      offlineNotice,
+    }),
+    [navigation, openSettings, isTabHome, beside, online, offlineNotice],
+  );
 
   return (
     <NavigationContext value={navigation}>
       <PageVisibleContext value={shown && foreground}>
         <FrameContext value={frame}>
-          <CrashBoundary>
-            <Suspense fallback={<LoadingPage />}>{children}</Suspense>
-          </CrashBoundary>
+          <OnTopContext value={shown}>
+            <CrashBoundary>
+              <Suspense fallback={<LoadingPage />}>{children}</Suspense>
+            </CrashBoundary>
+          </OnTopContext>
         </FrameContext>
       </PageVisibleContext>
     </NavigationContext>

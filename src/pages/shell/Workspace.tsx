@@ -1,7 +1,7 @@
 import { NavContext } from '@ionic/react';
 import { IonReactRouter } from '@ionic/react-router';
 import { use, useEffect, useMemo, type ReactNode } from 'react';
-import { FrameContext } from '../../components/kit/frame';
+import { OnTopContext } from '../../components/kit/frame';
 import { leaveApp, useBackButton } from '../../hooks/core/useBackButton';
 import { NavigationContext, type Navigation } from '../../hooks/core/useNavigation';
 import { PageVisibleContext } from '../../hooks/core/usePageVisible';
@@ -13,10 +13,10 @@ import { BACK_PRIORITY } from './backPriority';
 import { HomeTabs } from './HomeTabs';
 import { clearNotices } from './Notices';
 import { ROUTES } from './routes';
-import { preloadScreen } from './screenCode';
+import { preloadInTurn } from './screenCode';
 import { tabRootOf } from './tabs';
 
-const PRELOAD_AFTER_MS = 1_500;
+const PRELOAD_AFTER_MS = 500;
 
 /** Navigation for what belongs to no screen, such as a tapped notification. */
 function AppNavigation({ children }: { children: ReactNode }): ReactNode {
@@ -40,8 +40,6 @@ function AppNavigation({ children }: { children: ReactNode }): ReactNode {
 /** The signed-in app. Under the lock it stays mounted, so nothing typed is lost, but shows and fetches nothing. */
 export function Workspace({ me, practice, locked }: Viewer & { locked: boolean }): ReactNode {
   const { role, is_admin } = me;
-  const outerFrame = use(FrameContext);
-  const frame = useMemo(() => ({ ...outerFrame, visible: !locked }), [outerFrame, locked]);
   const viewer = useMemo(() => ({ me, practice }), [me, practice]);
   const screens = useMemo(
     () => ROUTES.filter(({ access = 'member' }) => hasAccess({ role, is_admin }, access)),
@@ -54,7 +52,7 @@ export function Workspace({ me, practice, locked }: Viewer & { locked: boolean }
   useEffect(() => (locked ? undefined : clearNotices), [locked]);
 
   useEffect(() => {
-    const timer = setTimeout(() => void Promise.allSettled(screens.map(preloadScreen)), PRELOAD_AFTER_MS);
+    const timer = setTimeout(() => void preloadInTurn(screens), PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, [screens]);
 
@@ -62,7 +60,7 @@ export function Workspace({ me, practice, locked }: Viewer & { locked: boolean }
     <ViewerContext value={viewer}>
       <ScreensContext value={screens}>
         <PageVisibleContext value={!locked}>
-          <FrameContext value={frame}>
+          <OnTopContext value={!locked}>
             <main className="workspace" hidden={locked}>
               {/* Another account or role has other tabs, and must not inherit this one's screens. */}
               <IonReactRouter key={`${me.id} ${role} ${is_admin}`}>
@@ -72,7 +70,7 @@ export function Workspace({ me, practice, locked }: Viewer & { locked: boolean }
                 </AppNavigation>
               </IonReactRouter>
             </main>
-          </FrameContext>
+          </OnTopContext>
         </PageVisibleContext>
       </ScreensContext>
     </ViewerContext>

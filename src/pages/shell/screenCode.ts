@@ -1,16 +1,31 @@
 import { createElement, lazy, type ComponentType, type ReactNode } from 'react';
-import type { ScreenRoute } from '../../models/common/screens';
 
-const screens = new Map<ScreenRoute, ComponentType>();
-
-/** Fetches a screen's code ahead of its first use, so that it opens at once, and opens offline. */
-export async function preloadScreen(route: ScreenRoute): Promise<void> {
-  const screen = await route.load();
-  if (!screens.has(route)) screens.set(route, screen);
+/** A view whose code arrives apart from the first load: a route, or the signed-in app. */
+interface Deferred<Props> {
+  load: () => Promise<ComponentType<Props>>;
 }
 
-export function renderScreen(route: ScreenRoute): ReactNode {
-  const screen = screens.get(route) ?? lazy(async () => ({ default: await route.load() }));
-  screens.set(route, screen);
-  return createElement(screen);
+const views = new Map<object, unknown>();
+
+/**
+ * Fetches a view's code ahead of its first use, so that it opens at once, and opens offline. It then never
+ * suspends, after which React would hold it back for 300 ms. A failure is left for that first use to meet.
+ */
+export async function preloadScreen<Props>(deferred: Deferred<Props>): Promise<void> {
+  const view = await deferred.load().catch(() => undefined);
+  if (view && !views.has(deferred)) views.set(deferred, view);
+}
+
+/** One file at a time, which leaves the connection free for what is on screen. */
+export async function preloadInTurn(screens: Deferred<object>[]): Promise<void> {
+  for (const screen of screens) await preloadScreen(screen);
+}
+
+export function renderScreen<Props extends object>(deferred: Deferred<Props>, props?: Props): ReactNode {
+  if (!views.has(deferred))
+    views.set(
+      deferred,
+      lazy(async () => ({ default: await deferred.load() })),
+    );
+  return createElement(views.get(deferred) as ComponentType<Props>, props);
 }

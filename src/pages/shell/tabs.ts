@@ -10,16 +10,10 @@ import {
   shieldCheckmark,
   shieldCheckmarkOutline,
 } from 'ionicons/icons';
-import { lazy, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import type { Access } from '../../models/accounts/access';
-
-// Loaded after signing in, since each brings its feature's contract with it.
-const MessagesBadge = lazy(async () => ({
-  default: (await import('../messages/MessagesBadge')).MessagesBadge,
-}));
-const ApprovalsBadge = lazy(async () => ({
-  default: (await import('../prescriptions/ApprovalsBadge')).ApprovalsBadge,
-}));
+import { MessagesBadge } from '../messages/MessagesBadge';
+import { ApprovalsBadge } from '../prescriptions/ApprovalsBadge';
 
 export interface Tab {
   root: string;

@@ -1,4 +1,4 @@
-import { lazy, Suspense, useEffect, type ReactNode } from 'react';
+import { lazy, Suspense, type ReactNode } from 'react';
 import { Failure } from '../../components/kit/States';
 import { Door } from '../../components/signin/Door';
 import type { Viewer } from '../../hooks/core/useViewer';
@@ -7,13 +7,10 @@ import { AccountContext } from '../../hooks/signin/useSession';
 import { retryStart, useSessionState } from '../../hooks/signin/useSessionState';
 import { accountOf } from '../../models/signin/session';
 import { LockScreen } from './LockScreen';
+import { SignInPage } from './SignInPage';
 import { Welcome } from './Welcome';
 
-const loadSignIn = () => import('./SignInPage');
-const SignInPage = lazy(async () => ({ default: (await loadSignIn()).SignInPage }));
 const LinkPage = lazy(async () => ({ default: (await import('./LinkPage')).LinkPage }));
-
-const PRELOAD_AFTER_MS = 2_000;
 
 interface SessionGateProps {
   children: (session: Viewer & { locked: boolean }) => ReactNode;
@@ -24,12 +21,6 @@ export function SessionGate({ children }: SessionGateProps): ReactNode {
   const state = useSessionState();
   const { link, closeLink, ready } = useGateAddress(state.status);
   const account = accountOf(state);
-
-  // Signing out must work after the connection has gone.
-  useEffect(() => {
-    const timer = setTimeout(() => void Promise.allSettled([loadSignIn()]), PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   if (state.status === 'starting') return null;
   if (state.status === 'unreachable')
@@ -44,12 +35,7 @@ export function SessionGate({ children }: SessionGateProps): ReactNode {
         <LinkPage key={link} token={link} onClose={closeLink} />
       </Suspense>
     );
-  if (state.status === 'signed_out')
-    return (
-      <Suspense>
-        <SignInPage notice={state.notice} />
-      </Suspense>
-    );
+  if (state.status === 'signed_out') return <SignInPage notice={state.notice} />;
 
   const locked = state.status === 'locked';
   return (
