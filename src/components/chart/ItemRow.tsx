@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { isRetracted, type ClinicalItem } from '../../models/chart/clinicalItem';
 import { describeEnd, describeOrigin, endLabel, type DateWriter } from '../../models/chart/itemText';
 import { formatReading } from '../../models/chart/vitals';
@@ -17,7 +17,7 @@ interface ItemRowProps {
 const PREVIEW_LENGTH = 400;
 
 /** A clinical item with its date and source. */
-export function ItemRow({ item, dates, onOpen }: ItemRowProps): ReactNode {
+export const ItemRow = memo(function ItemRow({ item, dates, onOpen }: ItemRowProps): ReactNode {
   const isNote = item.kind === 'note';
   // Some sources mark every note but the latest as superseded, yet a note does not stop being true.
   const over = isNote ? isRetracted(item) : !item.active;
@@ -42,4 +42,4 @@ export function ItemRow({ item, dates, onOpen }: ItemRowProps): ReactNode {
       {ended && <div className="item-origin">{ended}</div>}
     </Row>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { alertCircle, people, person } from 'ionicons/icons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { Message } from '../../models/messages/message';
 import type { Thread } from '../../models/messages/thread';
 import {
@@ -50,7 +50,7 @@ function LastLine({ thread, reader, unsent, found }: ThreadRowProps): ReactNode 
   );
 }
 
-export function ThreadRow(props: ThreadRowProps): ReactNode {
+export const ThreadRow = memo(function ThreadRow(props: ThreadRowProps): ReactNode {
   const { thread, reader, now, found, untagged } = props;
   const { id, subject, unread_count, unread_urgent } = thread;
   const patient = untagged ? null : thread.patient;
@@ -96,4 +96,4 @@ export function ThreadRow(props: ThreadRowProps): ReactNode {
       )}
     </Row>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { formatDate } from '../../models/common/formats';
 import { formatAge, SEX_LABELS } from '../../models/patients/demographics';
 import { listName } from '../../models/patients/names';
@@ -14,7 +14,7 @@ interface PatientRowProps<P> {
   onPick?: (patient: P) => void;
 }
 
-export function PatientRow<P extends PatientIdentity & Flags>({
+function PlainPatientRow<P extends PatientIdentity & Flags>({
   patient,
   today,
   onPick,
@@ -33,3 +33,6 @@ export function PatientRow<P extends PatientIdentity & Flags>({
     />
   );
 }
+
+/** `memo` would lose the type parameter. */
+export const PatientRow = memo(PlainPatientRow) as typeof PlainPatientRow;

@@ -1,9 +1,12 @@
 import { call } from '../../interfaces/api/client';
 import { getChart } from '../../interfaces/contract/chart';
 import { fetchChartsAhead } from '../../interfaces/contract/offline';
+import { listPatients } from '../../interfaces/contract/patients';
+import { listApprovals } from '../../interfaces/contract/prescriptions';
 import { listAppointments } from '../../interfaces/contract/schedule';
 import { listUsers } from '../../interfaces/contract/users';
 import type { Unsubscribe } from '../../interfaces/device/capabilities';
+import type { User } from '../../models/accounts/user';
 import { addDays } from '../../models/common/calendar';
 import { CHARTS_PER_FETCH, patientsAhead } from '../../models/offline/fetchAhead';
 import { queryClient, queryKeyOf } from '../core/queryClient';
@@ -15,6 +18,8 @@ const RENEW_AFTER_MS = 30 * MINUTE_MS;
 // Any change to any chart marks them all stale, so that alone does not renew them at once.
 const RENEW_STALE_AFTER_MS = 10 * MINUTE_MS;
 
+type Person = Pick<User, 'id' | 'role'>;
+
 const chartKey = (id: string): readonly unknown[] => queryKeyOf(getChart, { params: { id } });
 
 function needsChart(id: string): boolean {
@@ -25,7 +30,7 @@ function needsChart(id: string): boolean {
   );
 }
 
-async function fetchAhead(user_id: string, today: string, signal: AbortSignal): Promise<void> {
+async function fetchAhead({ id: user_id, role }: Person, today: string, signal: AbortSignal): Promise<void> {
   const lasting = { staleTime: RENEW_AFTER_MS };
   const days = await Promise.all(
     [today, addDays(today, 1)].map((date) =>
@@ -34,6 +39,9 @@ async function fetchAhead(user_id: string, today: string, signal: AbortSignal): 
   );
   signal.throwIfAborted();
   void queryClient.prefetchQuery({ ...apiQuery(listUsers, {}), ...lasting });
+  // The other tabs then have something to show at their first tap.
+  void queryClient.prefetchQuery({ ...apiQuery(listPatients, { query: {} }), ...lasting });
+  if (role === 'provider') void queryClient.prefetchQuery({ ...apiQuery(listApprovals, {}), ...lasting });
 
   const wanted = patientsAhead(
     days.flatMap(({ items }) => items),
@@ -57,12 +65,12 @@ async function fetchAhead(user_id: string, today: string, signal: AbortSignal): 
 }
 
 /** Keeps today's and tomorrow's schedule and those patients' charts on the device. */
-export function startFetchingAhead(user_id: string, today: string): Unsubscribe {
+export function startFetchingAhead(person: Person, today: string): Unsubscribe {
   const stopping = new AbortController();
   let timer = setTimeout(run, FIRST_RUN_MS);
 
   function run(): void {
-    void fetchAhead(user_id, today, stopping.signal)
+    void fetchAhead(person, today, stopping.signal)
       // Nobody is waiting for this, and the next run asks for whatever is still missing.
       .catch(() => undefined)
       .then(() => stopping.signal.aborted || (timer = setTimeout(run, MINUTE_MS)));

@@ -12,7 +12,7 @@ import { startStoredCache } from './storedCache';
 
 /** Keeps on this device what its user would need with no connection, and accounts for its use. */
 export function useOfflineCopy(locked: boolean): void {
-  const { id } = useViewer().me;
+  const { id, role } = useViewer().me;
   const { today } = useClock();
   const foreground = useStore(inForeground);
   const connected = useOnline() && !locked;
@@ -23,7 +23,7 @@ export function useOfflineCopy(locked: boolean): void {
   useEffect(watchCachedViews, []);
   useEffect(() => (reportable ? startReportingViews() : undefined), [reportable]);
   useEffect(
-    () => (connected && foreground ? startFetchingAhead(id, today) : undefined),
-    [connected, foreground, id, today],
+    () => (connected && foreground ? startFetchingAhead({ id, role }, today) : undefined),
+    [connected, foreground, id, role, today],
   );
 }

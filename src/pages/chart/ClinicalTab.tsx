@@ -35,7 +35,7 @@ export function ClinicalTab({ chart, kind }: { chart: Chart; kind: ItemKind }): 
     </List>
   );
   const current = kind === 'note' || kind === 'vital' ? items : items.filter(({ active }) => active);
-  const past = items.filter((item) => !current.includes(item));
+  const past = current === items ? [] : items.filter(({ active }) => !active);
 
   function currentItems(): ReactNode {
     if (current.length > 0)

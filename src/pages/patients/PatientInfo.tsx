@@ -1,5 +1,5 @@
 import { callOutline, eyeOutline, gitMergeOutline } from 'ionicons/icons';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { Fact, Facts } from '../../components/kit/Facts';
 import { Icon } from '../../components/kit/Icon';
 import { List, Row } from '../../components/kit/Row';
@@ -69,6 +69,9 @@ export function PatientInfo({
   const { patient, merged_chart_numbers } = chart;
   const clock = useClock();
   const { me } = useViewer();
+  // The top of the chart answers the tap, and the rest follows as the screen slides in.
+  const whole = useDeferredValue(true, false);
+  if (!whole) return <Demographics patient={patient} />;
   return (
     <>
       <Demographics patient={patient} />

@@ -1,5 +1,5 @@
 import { ellipsisVertical } from 'ionicons/icons';
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, memo, type ReactNode } from 'react';
 import { Button, IconButton } from '../../components/kit/Button';
 import { Chip } from '../../components/kit/Chip';
 import { classes } from '../../components/kit/classes';
@@ -24,7 +24,7 @@ interface DayListProps {
   onMore: (visit: ListedAppointment) => void;
 }
 
-export function DayList({
+function Visits({
   visits,
   isToday,
   currentId,
@@ -91,3 +91,14 @@ export function DayList({
     </List>
   );
 }
+
+function showSame({ visits, ...props }: DayListProps, next: DayListProps): boolean {
+  const sameVisits =
+    visits.length === next.visits.length && visits.every((each, at) => each === next.visits[at]);
+  return (
+    sameVisits && Object.entries(props).every(([name, value]) => value === next[name as keyof typeof props])
+  );
+}
+
+/** A refetch keeps the visits that did not change, so another provider's check-in renders nothing here. */
+export const DayList = memo(Visits, showSame);

@@ -22,6 +22,15 @@ body::after {
   --list-width: clamp(20rem, 33vw, 26rem);
 }
 
+/* Ionic's `display: none` discards a covered screen's layout, which is most of the cost of going back to it. */
+@supports (content-visibility: hidden) {
+  .home ion-router-outlet > .ion-page-hidden {
+    display: flex !important;
+    content-visibility: hidden;
+    pointer-events: none;
+  }
+}
+
 .home ion-tab-bar {
   --background: var(--surface);
   --border: 1px solid var(--line);
