@@ -1,15 +1,26 @@
 import { chevronForward } from 'ionicons/icons';
-import { use, type ReactNode } from 'react';
+import { startTransition, use, useEffect, useState, type ReactNode } from 'react';
 import { classes } from './classes';
 import { FrameContext } from './frame';
 import { Icon } from './Icon';
 import { Link } from './Link';
 import './lists.css';
 
+const SCREENFUL = 14;
+const REST_AFTER_MS = 200;
+
+/** A long list first draws only the rows that fit on a phone, so that its screen opens as fast as any. */
 export function List({ label, children }: { label?: string; children: ReactNode }): ReactNode {
+  const rows = Array.isArray(children) ? (children as ReactNode[]) : [];
+  const [partial, setPartial] = useState(rows.length > SCREENFUL);
+  useEffect(() => {
+    if (!partial) return;
+    const timer = setTimeout(() => startTransition(() => setPartial(false)), REST_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [partial]);
   return (
     <ul className="list" aria-label={label}>
-      {children}
+      {partial && rows.length > SCREENFUL ? rows.slice(0, SCREENFUL) : children}
     </ul>
   );
 }

@@ -26,8 +26,8 @@ body::after {
 @supports (content-visibility: hidden) {
   .home ion-router-outlet > .ion-page-hidden {
     display: flex !important;
+    z-index: -1 !important;
     content-visibility: hidden;
-    pointer-events: none;
   }
 }
 
