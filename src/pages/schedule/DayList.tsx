@@ -24,14 +24,7 @@ interface DayListProps {
   onMore: (visit: ListedAppointment) => void;
 }
 
-function Visits({
-  visits,
-  isToday,
-  currentId,
-  lookAlikes,
-  namesProvider,
-  onMore,
-}: DayListProps): ReactNode {
+function Visits({ visits, isToday, currentId, lookAlikes, namesProvider, onMore }: DayListProps): ReactNode {
   const clock = useClock();
   const now = useNow();
   const online = useOnline();
