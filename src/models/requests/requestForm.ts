@@ -67,9 +67,12 @@ export function seriesDates(draft: FormDraft, today: string): string[] {
 }
 
 /** What the signer will be warned of, for every month of a series. */
-export function formWarnings(draft: FormDraft, context: PrescribingContext): Warning[] {
+export function formWarnings(
+  draft: FormDraft,
+  context: PrescribingContext,
+  check = safetyChecker(context),
+): Warning[] {
   if (!draft.drug_name) return [];
-  const check = safetyChecker(context);
   const all = seriesDates(draft, context.today).flatMap((earliest_fill_date) =>
     check({ ...draft, earliest_fill_date }),
   );

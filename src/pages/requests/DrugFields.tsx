@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { Field, FieldRow } from '../../components/kit/Field';
 import { ChoiceField, TextField } from '../../components/kit/FormFields';
 import { List, Row } from '../../components/kit/Row';
@@ -57,9 +57,10 @@ export function DrugFields({ state }: { state: RequestFormState }): ReactNode {
   const { form, values, draft, context, fill } = state;
   const [searching, setSearching] = useState(false);
   const drug = identify(draft, context.practice_drugs);
-  const suggestions = searching
-    ? searchDrugs(draft.drug_name, context.practice_drugs).slice(0, MAX_SUGGESTIONS)
-    : [];
+  const suggestions = useMemo(
+    () => (searching ? searchDrugs(draft.drug_name, context.practice_drugs).slice(0, MAX_SUGGESTIONS) : []),
+    [searching, draft.drug_name, context.practice_drugs],
+  );
   const strengths = strengthsFor(draft, context.practice_drugs);
 
   /** A change of name or form may change the schedule, the unit, and whether this still renews anything. */

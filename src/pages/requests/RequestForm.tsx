@@ -1,5 +1,5 @@
 import { alertCircle, warning } from 'ionicons/icons';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { Button } from '../../components/kit/Button';
 import { Callout } from '../../components/kit/Callout';
 import { Form, SubmitButton } from '../../components/kit/Form';
@@ -9,6 +9,7 @@ import { Section } from '../../components/kit/Section';
 import { PatientBanner } from '../../components/patients/PatientBanner';
 import { SafetyWarnings } from '../../components/prescriptions/SafetyWarnings';
 import { useViewer } from '../../hooks/core/useViewer';
+import { safetyChecker } from '../../models/drugs/safety/checks';
 import { seriousAmong } from '../../models/drugs/warning';
 import { hasFullAddress } from '../../models/patients/demographics';
 import { findRenewal, formWarnings } from '../../models/requests/requestForm';
@@ -41,7 +42,8 @@ export function RequestForm({ title, renewId, onStartOver, ...options }: Request
   if (brief && Object.keys(form.formState.errors).some((name) => name !== 'root')) setBrief(false);
 
   const checks = useRef<HTMLDivElement>(null);
-  const warnings = formWarnings(draft, context);
+  const check = useMemo(() => safetyChecker(context), [context]);
+  const warnings = formWarnings(draft, context, check);
   const [worst, ...more] = warnings.filter(
     ({ severity }) => severity === 'serious' || severity === 'caution',
   );

@@ -85,12 +85,15 @@ function Visits({ visits, isToday, currentId, lookAlikes, namesProvider, onMore 
   );
 }
 
-function showSame({ visits, ...props }: DayListProps, next: DayListProps): boolean {
-  const sameVisits =
-    visits.length === next.visits.length && visits.every((each, at) => each === next.visits[at]);
-  return (
-    sameVisits && Object.entries(props).every(([name, value]) => value === next[name as keyof typeof props])
-  );
+/** The list and the set are made afresh for each render, so it is their members that are compared. */
+function showSame(before: DayListProps, after: DayListProps): boolean {
+  const parts = ({ visits, lookAlikes, ...rest }: DayListProps): unknown[] => [
+    ...visits,
+    ...lookAlikes,
+    ...Object.values(rest),
+  ];
+  const [old, next] = [parts(before), parts(after)];
+  return old.length === next.length && old.every((part, at) => part === next[at]);
 }
 
 /** A refetch keeps the visits that did not change, so another provider's check-in renders nothing here. */
