@@ -55,7 +55,7 @@ test('yesterday’s incident report lists its findings, and is marked as reviewe
   const page = await openAs('admin', '/settings/incidents', { colorScheme: 'dark' });
   await capture(page, 'incidents-dark');
   await page.getByRole('link', { name: /2 findings.*To review/ }).click();
-  await expect(screen(page)).toContainText('The audit trail verified');
+  await expect(screen(page)).toContainText('The audit trail is intact');
   await expect(screen(page).getByRole('listitem')).toHaveText([
     /Marcus Bell.*Failed/,
     /Priya Raman.*Sofia Novak/,

@@ -51,6 +51,22 @@ test('case 15: NKDA is imported, and codeine added later stands alone', async ()
   });
 });
 
+test('of two phone columns the first real number is kept, and “unknown” allergies are no entry', async () => {
+  const { admin, staff } = await server.newPractice();
+  const run = await importFiles(admin, {
+    'list.csv':
+      'MRN,Name,DOB,Home Ph,Cell #,Allergies\n1,Ana Rivera,1961-03-04,555-0123,212 555 0123,unknown',
+  });
+  expect(run.total).toMatchObject({ read: 1, new: 1 });
+  expect(await reasonsOf(admin, run, 'notice')).toEqual([
+    expect.stringContaining('“555-0123” is not a real number'),
+  ]);
+  expect(await chartFor(staff, 'rivera')).toMatchObject({
+    patient: { phone: '+12125550123' },
+    allergy_state: 'not-recorded',
+  });
+});
+
 test('case 30: the century is shown, the impossible date flagged, zeros kept, and a second run adds nothing', async () => {
   const { admin, staff } = await server.newPractice();
   const files = {

@@ -26,23 +26,28 @@ const SNOMED_STATEMENTS = new Map<string, AllergyStatement>([
 ]);
 
 const DENIAL = '(?:(?:patient|pt) )?(?:(?:has )?no|denies(?: any)?)(?: known)?(?: active| history of)?';
-const ALLERGY = 'allerg(?:y|ies)(?: known| reported)?(?: situation| finding)?(?: nkd?a)?';
+const ALLERGY =
+  'allerg(?:y|ies)(?: (?:or|and) (?:intolerances|adverse reactions|drug allergies))?(?: known| reported)?(?: situation| finding)?(?: nkd?a)?';
+const ON_FILE = '(?:recorded|documented|entered|listed|on (?:file|record))';
 const DRUG = '(?:drug|medication|medicine|med)';
 
 // Each matches the whole text, so "NKDA except penicillin" stays an allergy for a person to read.
 const WORDINGS = (
   [
-    ['all', `nka|n k a|none|none known|nil known|${DENIAL} ${ALLERGY}`],
+    ['all', `nka|n k a|none|none known|nil|nil known|denie[sd]|(?:nka )?${DENIAL} ${ALLERGY}`],
     ['drug', `nk[dm]a|n k d a|(?:nkda )?${DENIAL} ${DRUG} ${ALLERGY}|${DENIAL} allergies to ${DRUG}s?`],
     ['other', `nkfa|${DENIAL} (?:food|environmental|latex|seasonal) ${ALLERGY}`],
     [
       'no-information',
-      'unknown|unk|n a|na|not (?:asked|recorded|assessed|documented|on file)|unable to (?:assess|obtain)|' +
-        'no (?:allergy )?(?:information|data)(?: available| about allergies)?|none (?:recorded|on file)|' +
-        'no allergies (?:recorded|documented|entered|on file)|allergies (?:unknown|not recorded|not on file)',
+      `unknown|unk|n a|na|tbd|not (?:asked|assessed|reviewed|known|${ON_FILE})|unable to (?:assess|obtain|verify)|` +
+        `no (?:allergy )?(?:information|data)(?: available| about allergies| ${ON_FILE})?|` +
+        `none (?:noted|reported|${ON_FILE})|no (?:active )?allergies ${ON_FILE}|allergies (?:unknown|not ${ON_FILE})`,
     ],
   ] as const
-).map(([statement, wording]) => ({ statement, pattern: new RegExp(`^(?:${wording})$`) }));
+).map(([statement, wording]) => ({
+  statement,
+  pattern: new RegExp(`^(?:${wording})(?: per (?:patient|pt))?$`),
+}));
 
 /** Recognises `NKDA`, "No known allergies" and their like, by text or SNOMED code. Null for a real allergy. */
 export function readAllergyStatement(text: string, code?: string | null): AllergyStatement | null {

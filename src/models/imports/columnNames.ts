@@ -1,4 +1,4 @@
-import { foldName } from '../patients/names';
+import { foldName, foldWords } from '../patients/names';
 import { JOINED_FIELDS, TABLE_KINDS, type Columns, type Field, type TableKind } from './tableKinds';
 
 type Names = Partial<Record<Field, string>>;
@@ -13,19 +13,19 @@ const USUAL: Names = {
   last_name: 'lastname last familyname family surname lname legallastname namelast',
   full_name: 'fullname patientname name lastfirst lastnamefirstname namelastfirst legalname clientname',
   date_of_birth: 'dateofbirth dob birthdate birthday born birthdt datebirth bdate',
-  sex: 'sex gender legalsex administrativesex administrativegender birthsex sexatbirth',
+  sex: 'sex gender legalsex administrativesex administrativegender birthsex sexatbirth mf sexmf gendermf',
   phone:
     'phone phonenumber primaryphone preferredphone mobilephone cellphone mobile cell homephone ' +
-    'telephone telephonenumber tel phoneno phone1 contactnumber',
-  address_line: 'address addressline streetaddress street addr homeaddress apt',
+    'telephone telephonenumber tel phoneno contactnumber mobilenumber cellnumber homenumber mainphone dayphone',
+  address_line: 'address addressline streetaddress street addr homeaddress mailingaddress apt',
   city: 'city town',
   region: 'state region st province stateprovince statecode',
-  postal_code: 'zip zipcode postalcode postcode zippostalcode postal',
+  postal_code: 'zip zipcode postalcode postcode zippostalcode postal zip4 zip5 zipcode4',
   insurance_payer:
     'insurancepayer insurance primaryinsurance payer payor insurer insurancename insurancecompany ' +
-    'insurancecarrier insuranceprovider carrier',
+    'insurancecarrier insuranceprovider carrier insuranceplan primarypayer primaryinsurancename',
   insurance_member_id:
-    'insurancememberid memberid insuranceid subscriberid policynumber policyno membernumber',
+    'insurancememberid memberid insuranceid subscriberid policynumber policyno membernumber policyid subscribernumber primaryinsuranceid',
   deceased: 'deceased died dead isdeceased status',
   deceased_on: 'deceasedon dateofdeath deathdate deceaseddate dod',
   allergies:
@@ -105,6 +105,32 @@ export function plainHeading(heading: string): string {
   return foldName(heading.replace(/[([（].*$/s, '')) || foldName(heading);
 }
 
+const ABBREVIATIONS = new Map(
+  Object.entries({
+    no: 'number',
+    num: 'number',
+    nbr: 'number',
+    ph: 'phone',
+    ins: 'insurance',
+    pri: 'primary',
+    prim: 'primary',
+    dt: 'date',
+    cd: 'code',
+    nm: 'name',
+  }),
+);
+
+/** "Allergies/Reactions" and "Alerts & allergies" list allergies. "Has allergies" and "Allergies reviewed" do not. */
+const ALLERGY_LIST =
+  /^(?!has|any|no|num|count)\w*allerg(ies|ens)(and)?(reactions?|adversereactions?|adrs?|intolerances?|sensitivities|alerts?|list)?$/;
+
+/** The names that a heading may stand for: "Pt. Home Ph #" is also `homephonenumber` and `homephone`. */
+function readingsOf(heading: string): string[] {
+  const words = foldWords(heading.replace(/[([（].*$/s, '').replaceAll('#', ' number'));
+  const whole = words.map((word) => ABBREVIATIONS.get(word) ?? word).join('');
+  return [plainHeading(heading), whole, whole.replace(/(?<=phone)number$/, '')];
+}
+
 const KNOWN = new Set(
   [USUAL, ...Object.values(PARTICULAR)].flatMap((names) => Object.values(names).join(' ').split(' ')),
 );
@@ -127,7 +153,7 @@ export function clarifiedHeadings(headings: readonly string[], examples: readonl
 
 /** Matches headings to the fields of a kind of table by their usual names. */
 export function matchColumns(kind: TableKind, headings: readonly string[]): Columns {
-  const plain = headings.map(plainHeading);
+  const readings = headings.map(readingsOf);
   const columns: Columns = headings.map(() => null);
   const fields: readonly Field[] = TABLE_KINDS[kind].fields;
   const namesOf = (name: Field): string[] =>
@@ -137,9 +163,10 @@ export function matchColumns(kind: TableKind, headings: readonly string[]): Colu
   const single = fields.filter((name) => !JOINED_FIELDS.includes(name));
   for (const name of single.toSorted((a, b) => Number(b === 'title') - Number(a === 'title'))) {
     for (const usual of namesOf(name)) {
-      const index = plain.findIndex(
-        (heading, at) =>
-          !columns[at] && (heading === usual || (name !== 'title' && unprefixed(heading) === usual)),
+      const index = readings.findIndex(
+        (all, at) =>
+          !columns[at] &&
+          all.some((heading) => heading === usual || (name !== 'title' && unprefixed(heading) === usual)),
       );
       if (index < 0) continue;
       columns[index] = name;
@@ -148,8 +175,10 @@ export function matchColumns(kind: TableKind, headings: readonly string[]): Colu
   }
   for (const name of fields.filter((candidate) => JOINED_FIELDS.includes(candidate))) {
     const names = namesOf(name);
-    for (const [index, heading] of plain.entries())
-      if (names.includes(unprefixed(heading).replace(/\d+$/, ''))) columns[index] ??= name;
+    const fits = (heading: string): boolean =>
+      names.includes(unprefixed(heading).replace(/\d+$/, '')) ||
+      (name === 'allergies' && ALLERGY_LIST.test(heading));
+    for (const [index, all] of readings.entries()) if (all.some(fits)) columns[index] ??= name;
   }
   return columns;
 }

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { id, instant, requiredText } from '../common/fields';
 import { patientIdentity } from '../patients/patient';
 import { IMPORT_LIMITS } from './limits';
-import { columnProblem, field, tableKind } from './tableKinds';
+import { columnProblem, FIELD_LABELS, field, tableKind } from './tableKinds';
 
 export const DEFAULT_SOURCE = 'Previous system';
 export const sourceName = requiredText('Source name', 60);
@@ -110,6 +110,19 @@ export function tableProblem({ kind, columns, date_order, ambiguous_date }: Tabl
     columnProblem(kind, columns) ??
     (unordered ? `Choose the date order: “${ambiguous_date}” is ambiguous` : null)
   );
+}
+
+const WANTED = ['sex', 'address_line', 'postal_code'] as const;
+
+/** What a list of patients would arrive without, though it can be imported as it is. */
+export function tableAdvice({ kind, columns, headings }: TableReport): string[] {
+  if (kind !== 'patients') return [];
+  const allergies = headings.filter((heading, column) => !columns[column] && /allerg/i.test(heading));
+  const missing = WANTED.filter((name) => !columns.includes(name)).map((name) => FIELD_LABELS[name]);
+  return [
+    ...allergies.map((heading) => `“${heading}” is not imported. If it lists allergies, match it`),
+    ...(missing.length > 0 ? [`These charts will have no ${missing.join(', ')}`] : []),
+  ];
 }
 
 const practitionerMatch = z.object({

@@ -56,7 +56,14 @@ export const field = z.enum(Object.keys(FIELD_LABELS) as [Field, ...Field[]]);
 export type Columns = (Field | null)[];
 
 /** Fields that several columns may fill together, such as "Address 1" and "Address 2". */
-export const JOINED_FIELDS: readonly Field[] = ['address_line', 'allergies', 'problems', 'medications', 'detail'];
+export const JOINED_FIELDS: readonly Field[] = [
+  'phone',
+  'address_line',
+  'allergies',
+  'problems',
+  'medications',
+  'detail',
+];
 
 const NAME: Field[] = ['first_name', 'last_name', 'full_name'];
 const WHO: Field[] = ['patient_id', 'chart_number', ...NAME, 'date_of_birth', 'sex', 'phone'];

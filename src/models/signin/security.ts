@@ -9,7 +9,7 @@ export const MAX_BIOMETRIC_KEYS = 10;
 export const MAX_DEVICES_LISTED = 100;
 
 /** What a prescriber attests of an authenticator (21 CFR 1311.115(b)). */
-export const SEPARATE_DEVICE = 'I attest that it is separate from the device I sign on';
+export const SEPARATE_DEVICE = 'I attest that it is separate from the device on which I sign prescriptions';
 
 export const signedInDevice = z.object({
   id,

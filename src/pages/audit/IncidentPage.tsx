@@ -29,7 +29,7 @@ const DUTY =
 function TrailState({ chain_faults, event_count }: IncidentReport): ReactNode {
   if (chain_faults.length === 0) {
     return (
-      <Callout tone="accent" title="The audit trail verified">
+      <Callout tone="accent" title="The audit trail is intact">
         {formatCount(event_count, 'event')} on this day.
       </Callout>
     );

@@ -5,7 +5,7 @@ import { Fact, Facts } from '../../components/kit/Facts';
 import { Page } from '../../components/kit/Page';
 import { Section } from '../../components/kit/Section';
 import { formatCount } from '../../models/common/formats';
-import { tableProblem, type TableReport } from '../../models/imports/importRun';
+import { tableAdvice, tableProblem, type TableReport } from '../../models/imports/importRun';
 import { FIELD_LABELS, TABLE_KINDS } from '../../models/imports/tableKinds';
 import { ColumnsSheet } from './ColumnsSheet';
 
@@ -31,6 +31,7 @@ function TableSummary({ table, onEdit }: { table: TableReport; onEdit: () => voi
       note={kind !== 'none' && unused.length > 0 && `Not imported: ${unused.join(', ')}`}
     >
       {problem && <Callout tone="caution" title={problem} />}
+      {!problem && tableAdvice(table).map((advice) => <Callout key={advice} tone="caution" title={advice} />)}
       <Facts>
         <Fact wide label="File">
           {name}

@@ -66,7 +66,11 @@ export function FileChooser({
       )}
       <div className="section-padded">
         <Actions>
-          <Button icon={documentAttachOutline} onClick={() => picker.current?.click()}>
+          <Button
+            kind={files.length > 0 ? 'secondary' : 'primary'}
+            icon={documentAttachOutline}
+            onClick={() => picker.current?.click()}
+          >
             {files.length > 0 ? 'Add files' : 'Choose files'}
           </Button>
           {wide && (

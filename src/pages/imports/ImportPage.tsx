@@ -51,15 +51,15 @@ export function ImportPage(): ReactNode {
     <Button
       kind="primary"
       needsConnection
-      disabled={files.length === 0 || Boolean(problem ?? sourceError)}
+      disabled={Boolean(problem ?? sourceError)}
       onClick={() => void proceed()}
     >
-      {files.length > 0 ? `Read ${formatCount(files.length, 'file')}` : 'Read files'}
+      Read {formatCount(files.length, 'file')}
     </Button>
   );
 
   return (
-    <Page title="Import" footer={footer}>
+    <Page title="Import" footer={files.length > 0 && footer}>
       <HeldCallout />
       {problem && <Callout alert tone="danger" title={problem} />}
       <FileChooser files={files} onChange={setFiles} />

@@ -115,7 +115,7 @@ function Run({ run }: { run: ImportRun }): ReactNode {
       title="Import"
       subtitle={`${choices.source} · ${clock.dateTime(run.created_at)}`}
       actions={status !== 'done' && actions}
-      footer={again}
+      footer={status === 'done' ? <Button to="/patients">Open Patients</Button> : again}
     >
       {run.error && (
         <Callout alert tone="danger" title="The import stopped">

@@ -18,7 +18,9 @@ export function Profile({ children }: { children: ReactNode }): ReactNode {
       </List>
       <Facts>
         <Fact label="Role">{describeRole(me)}</Fact>
-        <Fact label="Practice">{practice.name}</Fact>
+        <Fact label="Practice" wide={practice.name.length > 24}>
+          {practice.name}
+        </Fact>
         {me.role === 'provider' && (
           <Fact label="NPI" wide>
             {me.npi && (

@@ -1,7 +1,7 @@
 import { readAllergyStatement } from '../../../../src/models/chart/allergies';
 import type { AllergyScope } from '../../../../src/models/chart/clinicalItem';
 import { all, attribute, first, textOf, type Element } from '../files/xml';
-import { deniesAnything, isName, isPlaceholder } from '../records/acceptItem';
+import { deniesAnything, isName, isPlaceholder, NOT_ALLERGIC } from '../records/acceptItem';
 import { skipped, type SourceRecord } from '../records/record';
 import { joined, quoted } from '../records/text';
 import { codeOf, isNegated, namesOf, related, standingOf, statusCodeOf, wordsOf, type Entry } from './entry';
@@ -15,9 +15,9 @@ const ANY_SUBSTANCE = ['105590001', '410942007', '373873005', '255620007'];
 const A_KIND =
   /^(propensity to )?((drug|food|medication|environmental|substance) )?(adverse reactions?|allerg(y|ies)|intolerance|substance|drug or medica\w+)( to (drug|food|substance)s?)?( \(\w+\))?$/i;
 
-const NO_INFORMATION =
-  /no (\w+ )?(information|data)\b|not (available|recorded|asked|assessed|on file)|unable to/i;
-const NONE_KNOWN = /no known|\bnk[dm]?a\b/i;
+export const NO_INFORMATION =
+  /no (\w+ ){0,2}(information|data)\b|\b(not|none|no (\w+ )?allerg\w+)( \w+){0,2}? (available|recorded|documented|entered|asked|assessed|on file)|unable to/i;
+export const NONE_KNOWN = /no known|\bnk[dm]?a\b/i;
 
 const isInformative = (text: string): boolean =>
   isName(text) && !isPlaceholder(text) && !/^none\b/i.test(text);
@@ -70,10 +70,13 @@ function scopeOf(observation: Element): AllergyScope {
 /** A negated entry without a substance says "none known", unless the text for people says otherwise. */
 function readDenial(concern: Element, observation: Element, entry: Entry): SourceRecord {
   const { narrative } = entry;
-  const doubtful =
-    !NONE_KNOWN.test(narrative) &&
-    (NO_INFORMATION.test(narrative) || (isName(narrative) && !deniesAnything(narrative)));
-  if (doubtful)
+  const noneKnown = NONE_KNOWN.test(narrative);
+  if (
+    !noneKnown &&
+    (entry.unanswered || /^(NI|UNK|ASKU|NASK|NAV)$/.test(attribute(observation, '', 'nullFlavor')))
+  )
+    return skipped(entry.at, 'allergy', 'Allergies', 'Coded both as none known and as no information');
+  if (!noneKnown && (NO_INFORMATION.test(narrative) || (isName(narrative) && !deniesAnything(narrative))))
     return skipped(
       entry.at,
       'allergy',
@@ -104,7 +107,7 @@ export function readAllergy(concern: Element, observation: Element, entry: Entry
     if (!named && (!code || readAllergyStatement('', code))) return readDenial(concern, observation, entry);
     // Some systems set the negation on real allergies. A reaction, or a text that denies nothing, gives them away.
     if (reactions.length === 0 && (deniesAnything(entry.narrative) || !isName(entry.narrative)))
-      return skipped(entry.at, 'allergy', title, 'The source says that the patient is not allergic to this');
+      return skipped(entry.at, 'allergy', title, NOT_ALLERGIC);
     notices.push(
       'The source marks it as negated but also lists it, so it is kept. Confirm it with the patient',
     );
@@ -123,34 +126,4 @@ export function readAllergy(concern: Element, observation: Element, entry: Entry
     notices,
     ...standing,
   });
-}
-
-/** An allergy section with text but no entries. Only a plain "none known" can be read from text. */
-export function readAllergyNarrative(section: Element, entry: Entry): SourceRecord[] {
-  const { narrative, at } = entry;
-  const statement = readAllergyStatement(narrative);
-  if (!isName(narrative)) return [];
-  if (
-    statement &&
-    statement !== 'no-information' &&
-    !attribute(section, '', 'nullFlavor') &&
-    NONE_KNOWN.test(narrative)
-  )
-    return [entry.item({ kind: 'allergy', title: narrative, active: true })];
-  const report = skipped(
-    at,
-    'allergy',
-    'Allergies',
-    `The section has no coded entries. Its text says ${quoted(narrative)}`,
-  );
-  if (statement || NO_INFORMATION.test(narrative)) return [report];
-  return [
-    report,
-    entry.item({
-      kind: 'note',
-      title: 'Allergies, as the source wrote them',
-      detail: narrative,
-      active: true,
-    }),
-  ];
 }

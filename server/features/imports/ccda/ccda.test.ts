@@ -48,6 +48,15 @@ const said = (code: string): string =>
 const lasting = (low: string, high: string): string =>
   `<effectiveTime><low value="${low}"/><high value="${high}"/></effectiveTime>`;
 
+async function expectAllergies(document: string, expected: string[] | string): Promise<void> {
+  const { patients } = await readFiles({ 'a.xml': document });
+  expect(patients[0]).toMatchObject(
+    Array.isArray(expected)
+      ? { allergy_state: 'listed', allergies: expected }
+      : { allergy_state: expected, allergies: [] },
+  );
+}
+
 test('the patient has the legal name, the written birth date, and no social security number', async () => {
   const { patients } = await readFiles({ 'summary.txt': documentWith('0', '', '') });
   expect(patients).toMatchObject([
@@ -107,7 +116,7 @@ test.each<[string, string, Allergy, string[] | 'asserts-none' | 'not-recorded']>
   ],
   ['no food allergy', 'None', { negated: true, kind: '414285001' }, 'not-recorded'],
   ['negated, with no information', 'No information available', { negated: true }, 'not-recorded'],
-  ['negated, though the text lists one', 'Penicillin', { negated: true }, 'not-recorded'],
+  ['negated, though the text lists one', 'Penicillin', { negated: true }, ['Penicillin']],
   ['none known', 'No known allergies', { negated: true }, 'asserts-none'],
   [
     'none known, as a substance',
@@ -116,22 +125,72 @@ test.each<[string, string, Allergy, string[] | 'asserts-none' | 'not-recorded']>
     'asserts-none',
   ],
 ])('an allergy entry that is %s', async (_, narrative, entry, expected) => {
-  const { patients } = await readFiles({ 'a.xml': documentWith('48765-2', narrative, allergy(entry)) });
-  expect(patients[0]).toMatchObject(
-    Array.isArray(expected)
-      ? { allergy_state: 'listed', allergies: expected }
-      : { allergy_state: expected, allergies: [] },
+  await expectAllergies(documentWith('48765-2', narrative, allergy(entry)), expected);
+});
+
+const table = (...rows: string[]): string =>
+  '<table><thead><tr><th>Date</th><th>Allergen</th><th>Reaction</th><th>Status</th></tr></thead><tbody>' +
+  rows.map((row) => `<tr><td>2015</td><td>${row.replaceAll('|', '</td><td>')}</td></tr>`).join('') +
+  '</tbody></table>';
+
+test.each<[string, string, string, string[] | 'asserts-none' | 'not-recorded']>([
+  ['a table', table('Sulfa|Rash|Active', 'Latex|Rash|Resolved'), '', ['Sulfa']],
+  ['a list', '<list><item>Sulfa</item><item>Latex</item></list>', '', ['Sulfa', 'Latex']],
+  ['a line', 'Penicillin: hives', '', ['Penicillin: hives']],
+  [
+    'a row that has no entry',
+    table('codeine sulfate||', 'Sulfa||'),
+    allergy({ substance: CODEINE }),
+    ['Codeine', 'Sulfa'],
+  ],
+  ['another name for its entry', table('Tylenol #3||'), allergy({ substance: CODEINE }), ['Codeine']],
+  ['the name that its entry lacks', table('Sulfa|Rash|Active'), allergy({}), ['Sulfa']],
+  ['an allergy beside none known', table('NKDA||', 'Latex||'), allergy({ negated: true }), ['Latex']],
+  ['none known under headings', table('No Known Allergies||'), '', 'asserts-none'],
+  ['only headings, beside none known', table(), allergy({ negated: true }), 'asserts-none'],
+  ['headings in plain cells', table('Sulfa||').replaceAll('th>', 'td>'), '', ['Sulfa']],
+  [
+    'lines about none known',
+    'No Known Allergies<br/>Status: Active',
+    allergy({ negated: true }),
+    'asserts-none',
+  ],
+  ['only headings', table(), '', 'not-recorded'],
+  ['a placeholder', table('No allergy data is applicable||active'), allergy({}), 'not-recorded'],
+  ['a remark', 'Allergies reviewed', '', 'not-recorded'],
+  ['"None recorded"', 'None recorded.', allergy({ negated: true }), 'not-recorded'],
+  [
+    '"No allergies documented"',
+    'No allergies have been documented',
+    allergy({ negated: true }),
+    'not-recorded',
+  ],
+])('a section whose text has %s', async (_, narrative, entries, expected) => {
+  await expectAllergies(documentWith('48765-2', narrative, entries), expected);
+});
+
+test('a negated entry in a section marked "no information" is not "none known"', async () => {
+  await expectAllergies(
+    documentWith('48765-2', '', allergy({ negated: true }), 'nullFlavor="NI"'),
+    'not-recorded',
   );
 });
 
-test('allergies that are only in the text are reported', async () => {
-  const { patients, skipped } = await readFiles({
-    'a.xml': documentWith('48765-2', 'Penicillin: hives', ''),
-  });
-  expect([patients[0]?.allergy_state, skipped[0]?.reason]).toEqual([
-    'not-recorded',
-    expect.stringContaining('Penicillin: hives'),
-  ]);
+test('a problem coded only as "Problem" takes the name of its translation', async () => {
+  const entry = `<entry><act><entryRelationship typeCode="SUBJ"><observation>
+    <value code="55607006" displayName="Problem"><translation code="346.10" displayName="Migraine"/></value>
+  </observation></entryRelationship></act></entry>`;
+  const { patients } = await readFiles({ a: documentWith('11450-4', '', entry) });
+  expect(patients[0]?.problems).toEqual(['Migraine']);
+});
+
+test.each([
+  ['windows-1252', 'latin1', ''],
+  ['ISO-8859-1', 'utf8', ''],
+  ['UTF-16', 'utf16le', '\ufeff'],
+] as const)('a document declared %s and written as %s keeps its accents', async (declared, written, mark) => {
+  const text = documentWith('0', '', '').replace('&#233;', 'é').replace('?>', ` encoding="${declared}"?>`);
+  expect((await readFiles({ a: Buffer.from(mark + text, written) })).patients[0]?.first_name).toBe('Renée');
 });
 
 test('a section marked "no information" is not "none known", whatever its text', async () => {

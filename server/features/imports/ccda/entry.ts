@@ -13,6 +13,8 @@ export interface Entry {
   writtenOn: string;
   /** The section's text for people. */
   narrative: string;
+  /** The section is marked as having no information. */
+  unanswered: boolean;
   narrativeById: Map<string, Element>;
   item(facts: Facts): SourceRecord;
 }

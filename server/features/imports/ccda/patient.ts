@@ -46,7 +46,7 @@ export function readPatientRole(role: Element, at: Located, today: string): Pati
   const phones = all(role, 'telecom')
     .map((telecom) => attribute(telecom, '', 'value'))
     .filter((value) => /\d/.test(value) && !/^(mailto|fax|http)|@/i.test(value))
-    .map((value) => value.replace(/^tel:\s*/i, ''));
+    .map((value) => value.replace(/^(tel:\s*)+/i, ''));
   const born = isoDate(attribute(person, 'birthTime', 'value'));
   const died = isoDate(attribute(person, 'deceasedTime', 'value'));
   const deceased = attribute(person, 'deceasedInd', 'value');

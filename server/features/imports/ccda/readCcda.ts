@@ -5,10 +5,12 @@ import { all, attribute, descendants, first, linesOf, parseXml, textOf, type Ele
 import { acceptItem, isName, isPlaceholder } from '../records/acceptItem';
 import { contentKeys } from '../records/keys';
 import { skipped, Unreadable, type PatientRef, type ReadContext, type SourceRecord } from '../records/record';
-import { readAllergy, readAllergyNarrative } from './allergies';
+import { readAllergy } from './allergies';
 import { hl7Moment, observationsOf, type Entry } from './entry';
+import { narrativeOf } from './narrative';
 import { readPatientRole } from './patient';
 import { readMedication, readNoteActivity, readProblem, readVitals } from './sections';
+import { withUncodedAllergies } from './uncodedAllergies';
 
 interface SectionReader {
   name: string;
@@ -63,8 +65,10 @@ function readSection(
   const acts = actsOf(section);
   const title = reader?.name ?? (textOf(first(section, 'title')).slice(0, 100) || 'Note');
   const place = (index: number): Entry => entryAt(`${title}, entry ${index + 1}`);
-  if (reader?.name === 'Allergies' && acts.length === 0) return readAllergyNarrative(section, entryAt(title));
-  if (reader) return acts.flatMap((act, index) => reader.read(act, place(index)));
+  if (reader) {
+    const coded = acts.flatMap((act, index) => reader.read(act, place(index)));
+    return reader.name === 'Allergies' ? withUncodedAllergies(section, coded, entryAt(title)) : coded;
+  }
 
   const notes = acts.flatMap((act, index) =>
     attribute(act, 'code', 'code') === NOTE_ACTIVITY ? [readNoteActivity(act, place(index))] : [],
@@ -103,7 +107,8 @@ export async function readCcda(file: SourceFile, { timeZone, today }: ReadContex
         at,
         timeZone,
         writtenOn: written ? time.slice(0, 8) : today.replaceAll('-', ''),
-        narrative: (narrative ??= textOf(first(section, 'text'))),
+        narrative: (narrative ??= narrativeOf(first(section, 'text'))),
+        unanswered: Boolean(attribute(section, '', 'nullFlavor')),
         narrativeById,
         item: (facts) => {
           const key = keyOf('', facts.kind, facts.code ?? facts.title, facts.asserts_none, facts.recorded_at);

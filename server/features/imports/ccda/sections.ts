@@ -19,8 +19,13 @@ import {
   type Entry,
 } from './entry';
 
+/** What some systems code in place of the thing itself, which they name in a translation or the text. */
+const A_KIND =
+  /^(problem|diagnosis|condition|complaint|symptom|(clinical )?finding|disease|drug or medica\w+)( \(\w+\))?$/i;
+
 function bestName(names: string[]): string {
-  return names.find((name) => isName(name) && !isPlaceholder(name)) ?? names.find(isName) ?? '';
+  const telling = names.find((name) => isName(name) && !isPlaceholder(name) && !A_KIND.test(name));
+  return telling ?? names.find(isPlaceholder) ?? names.find(isName) ?? '';
 }
 
 export function readProblem(concern: Element, observation: Element, entry: Entry): SourceRecord {
@@ -31,7 +36,7 @@ export function readProblem(concern: Element, observation: Element, entry: Entry
   return entry.item({
     kind: 'problem',
     title,
-    code: codeOf(value),
+    code: codeOf(A_KIND.test(attribute(value, '', 'displayName')) ? first(value, 'translation') : value),
     ...standingOf(concern, observation, entry),
   });
 }

@@ -12,7 +12,7 @@ import type {
 } from 'fhir/r4';
 import { readAllergyStatement } from '../../../../src/models/chart/allergies';
 import { allergyScope, endReason } from '../../../../src/models/chart/clinicalItem';
-import { acceptItem, type ItemDraft } from '../records/acceptItem';
+import { acceptItem, NOT_ALLERGIC, type ItemDraft } from '../records/acceptItem';
 import { skipped, type Concept, type SourceRecord } from '../records/record';
 import { joined, quoted, tidy, tidyLines } from '../records/text';
 import { codesOf, conceptOf, momentIn, ownExtension, titleOf, typeAndId, type Reading } from './elements';
@@ -64,7 +64,16 @@ export function itemFrom(
 
 export function readAllergy(allergy: AllergyIntolerance, reading: Reading): SourceRecord {
   const { clinicalStatus, verificationStatus, reaction = [] } = allergy;
-  const named = [allergy.code, ...reaction.map(({ substance }) => substance)].map(conceptOf);
+  // In place of a code, this extension names a substance and says whether it is a risk.
+  const exposure = allergy.extension?.find(({ url }) =>
+    url.endsWith('/allergyintolerance-substanceExposureRisk'),
+  );
+  const [exposedTo, risk] = ['substance', 'exposureRisk'].map(
+    (part) => exposure?.extension?.find(({ url }) => url === part)?.valueCodeableConcept,
+  );
+  if (hasCode(risk, ['no-known-reaction-risk']) && reaction.length === 0)
+    return skipped(reading.at, 'allergy', titleOf(exposedTo), NOT_ALLERGIC);
+  const named = [allergy.code, exposedTo, ...reaction.map(({ substance }) => substance)].map(conceptOf);
   const { title, code } = named.find((concept) => concept.title) ?? conceptOf(allergy.code);
   const untrue = hasCode(verificationStatus, UNTRUE);
   const ended = hasCode(clinicalStatus, ENDED);

@@ -60,6 +60,19 @@ test('medications are named from a contained resource, another file or the refer
   ]);
 });
 
+const exposedTo = (risk: string): Partial<AllergyIntolerance> => ({
+  code: undefined,
+  extension: [
+    {
+      url: 'http://hl7.org/fhir/StructureDefinition/allergyintolerance-substanceExposureRisk',
+      extension: [
+        { url: 'substance', valueCodeableConcept: { text: 'Codeine' } },
+        { url: 'exposureRisk', valueCodeableConcept: status(risk) },
+      ],
+    },
+  ],
+});
+
 test.each<[string, Partial<AllergyIntolerance>, string]>([
   ['without a status', { clinicalStatus: undefined }, 'listed'],
   [
@@ -72,6 +85,8 @@ test.each<[string, Partial<AllergyIntolerance>, string]>([
     { code: { ...status('409137002'), text: 'NKDA except codeine' } },
     'listed',
   ],
+  ['named by its exposure risk', exposedTo('known-reaction-risk'), 'listed'],
+  ['named as no exposure risk', exposedTo('no-known-reaction-risk'), 'not-recorded'],
   ['resolved', { clinicalStatus: status('resolved') }, 'not-recorded'],
   ['refuted', { verificationStatus: status('refuted') }, 'not-recorded'],
   ['coded as no known drug allergy', { code: status('409137002') }, 'asserts-none'],

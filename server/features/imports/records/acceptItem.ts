@@ -39,6 +39,7 @@ function clipped(text: string, max: number): string {
   return text.length > max ? `${tidyLines(text.slice(0, max - 1))}…` : text;
 }
 
+export const NOT_ALLERGIC = 'The source says that the patient is not allergic to this';
 const NO_INFORMATION = 'It gives no information about allergies, which is not the same as none known';
 const STATEMENTS = { ...STATEMENT_TITLES, other: 'No known allergy of one kind' };
 

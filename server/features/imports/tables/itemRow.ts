@@ -1,3 +1,4 @@
+import { readAllergyStatement } from '../../../../src/models/chart/allergies';
 import type { ItemKind } from '../../../../src/models/chart/clinicalItem';
 import { displayUnit, VITALS } from '../../../../src/models/chart/vitals';
 import { VITAL_FIELDS } from '../../../../src/models/imports/tableKinds';
@@ -108,7 +109,8 @@ export function listedIn(row: Row): RowItem[] {
       .texts(field)
       .flatMap((cell) => cell.match(entry) ?? [])
       .map(tidy)
-      .filter(Boolean)
+      // "Unknown" and "N/A" say what an empty cell says.
+      .filter((title) => title && readAllergyStatement(title) !== 'no-information')
       .map((title) => ({
         kind,
         title: kind === 'allergy' && /^no$/i.test(title) ? 'None' : title,

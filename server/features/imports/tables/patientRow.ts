@@ -1,3 +1,4 @@
+import { parsePhone } from '../../../../src/models/patients/phone';
 import { acceptPatient, skippedPatient, type PatientDraft } from '../records/acceptPatient';
 import { patientKey } from '../records/keys';
 import { Unreadable, type PatientRecord, type SkippedRecord } from '../records/record';
@@ -21,6 +22,17 @@ function postalCodeIn(row: Row): string {
   const code = written.padStart(written.length < 5 ? 5 : 9, '0');
   row.notices.push(`ZIP code ${quoted(written)} was read as ${code}, since spreadsheets drop leading zeros`);
   return code;
+}
+
+/** Of several columns, such as Home and Cell, the first that holds a real number. */
+function phoneIn(row: Row): string | null {
+  const first = row.optional(() => row.identifier('phone'));
+  if (row.layout.columnsOf.get('phone')?.length === 1 || (first && parsePhone(first))) return first;
+  const written = row.texts('phone');
+  const real = written.find(parsePhone);
+  if (real && first)
+    row.notices.push(`Phone ${quoted(first)} is not a real number, so ${quoted(real)} is kept`);
+  return real ?? written[0] ?? null;
 }
 
 function deceasedIn(row: Row): boolean | undefined {
@@ -47,7 +59,7 @@ export function readPatientRow(row: Row): PatientRecord | SkippedRecord {
     ...nameIn(row),
     chart_number: row.identifier('chart_number') || (row.has('chart_number') ? null : id),
     date_of_birth: '',
-    phone: row.optional(() => row.identifier('phone')),
+    phone: phoneIn(row),
     address_line: joined(row.texts('address_line').map(tidy), ', '),
     city: row.text('city'),
     region: row.text('region'),
