@@ -27,14 +27,34 @@ create table thread_member (
   -- Both counts change only while the thread's row is locked.
   unread_count integer not null default 0,
   unread_urgent integer not null default 0,
+  -- Indexed in place of the count, which changes with every message.
+  unread boolean not null generated always as (unread_count > 0) stored,
   -- When this member is next owed an alert. It commits with the message, so none is lost.
   alert_due_at timestamptz(3),
+  active_on date not null default current_date,
   primary key (thread_id, user_id),
   foreign key (practice_id, thread_id) references thread (practice_id, id),
   foreign key (practice_id, user_id) references app_user (practice_id, id)
 ) with (fillfactor = 70);
-create index on thread_member (user_id);
+create index on thread_member (user_id, active_on);
+create index on thread_member (user_id) where unread;
 create index on thread_member (alert_due_at) where alert_due_at is not null;
+
+-- Each member's row repeats the day on which the thread was last active, so that an inbox is read
+-- in order from an index. The day changes rarely, which keeps sending from touching that index.
+create function copy_active_day() returns trigger language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  if tg_table_name = 'thread' then
+    update thread_member set active_on = (new.active_at at time zone 'UTC')::date where thread_id = new.id;
+  else
+    new.active_on := coalesce((select active_at at time zone 'UTC' from thread where id = new.thread_id), new.active_on);
+  end if;
+  return new;
+end $$;
+create trigger active_day before insert on thread_member for each row execute function copy_active_day();
+create trigger active_day after update of active_at on thread for each row
+  when ((old.active_at at time zone 'UTC')::date <> (new.active_at at time zone 'UTC')::date)
+  execute function copy_active_day();
 
 create table message (
   id uuid not null default gen_random_uuid(),

@@ -47,24 +47,29 @@ export async function selectOneEach(
   return new Map(rows.map((message) => [message.thread_id, message]));
 }
 
-/** The caller's threads that meet a condition on `t` (the thread) and `p` (its patient), most recently active first. */
+const ANY_WAY = sql`thread_member me join thread t on t.id = me.thread_id and me.user_id = (select current_user_id())`;
+
+/** For a condition that no index serves: the newest threads are tried first, until enough are found. */
+export const NEWEST_FIRST = sql`
+  (select * from thread_member where user_id = (select current_user_id()) order by active_on desc offset 0) me,
+  lateral (select * from thread where id = me.thread_id offset 0) t`;
+
+/** The caller's threads that meet a condition on `t` (the thread) and `me` (their membership), most recently active first. */
 export async function selectThreads(
   tx: UserTx,
   condition: RawBuilder<unknown>,
   limit: number,
+  way = ANY_WAY,
 ): Promise<Thread[]> {
   const { rows } = await sql<Omit<Thread, 'members' | 'last_message'>>`
     select t.*, me.unread_count, me.unread_urgent,
       (select coalesce(max(deleted_seq), 0) from message where thread_id = t.id and deleted_seq is not null)
         as deleted_seq,
-      case when p.id is not null then json_build_object(
-        'id', p.id, 'first_name', p.first_name, 'last_name', p.last_name, 'date_of_birth', p.date_of_birth
-      ) end as patient
-    from thread_member me
-      join thread t on t.id = me.thread_id
-      left join patient p on p.id = t.patient_id
-    where me.user_id = ${tx.user_id} and ${condition}
-    order by t.active_at desc, t.id desc
+      (select json_build_object('id', id, 'first_name', first_name, 'last_name', last_name, 'date_of_birth', date_of_birth)
+        from patient where id = t.patient_id) as patient
+    from ${way}
+    where ${condition}
+    order by me.active_on desc, t.active_at desc, t.id desc
     limit ${limit}`.execute(tx.db);
   if (rows.length === 0) return [];
 
@@ -88,7 +93,7 @@ export function selectUnread(tx: UserTx): Promise<ThreadUnread[]> {
     .selectFrom('thread_member')
     .select(UNREAD_COLUMNS)
     .where('user_id', '=', tx.user_id)
-    .where('unread_count', '>', 0)
+    .where(sql<boolean>`unread`)
     .limit(1000)
     .execute();
 }

@@ -8,7 +8,7 @@ import { NOW } from '../../db/values';
 import { announce } from '../../realtime/announce';
 import { publish } from '../../realtime/signals';
 import { threadNews } from './news';
-import { findThread, lockThread, recount, selectOneEach, selectThreads, UNREAD_COLUMNS } from './queries';
+import { findThread, lockThread, NEWEST_FIRST, recount, selectOneEach, selectThreads, UNREAD_COLUMNS } from './queries';
 
 const MAX_MATCHES = 50;
 const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
@@ -21,9 +21,10 @@ export async function pageOfThreads(
   tx: UserTx,
   { patient_id, before, before_id = LOWEST_ID, limit }: ParsedInputOf<typeof listThreads>['query'],
 ): Promise<ReplyOf<typeof listThreads>> {
-  const about = patient_id ? sql`t.patient_id = any(chart_ids(${patient_id}))` : sql`true`;
-  const older = before ? sql`(t.active_at, t.id) < (${before}::timestamptz, ${before_id}::uuid)` : sql`true`;
-  const threads = await selectThreads(tx, sql`${about} and ${older}`, limit + 1);
+  const about = patient_id ? sql`t.patient_id = any((select chart_ids(${patient_id}))::uuid[])` : sql`true`;
+  const older = before ? sql`me.active_on <= (${before}::timestamptz at time zone 'UTC')::date
+        and (t.active_at, t.id) < (${before}::timestamptz, ${before_id}::uuid)` : sql`true`;
+  const threads = await selectThreads(tx, sql`${about} and ${older}`, limit + 1, patient_id ? undefined : NEWEST_FIRST);
   return { items: threads.slice(0, limit), has_more: threads.length > limit };
 }
 
@@ -31,13 +32,14 @@ export async function pageOfThreads(
 export async function matchThreads(tx: UserTx, words: string): Promise<ThreadMatch[]> {
   const patterns = words.split(/\s+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
   const inBody = sql`body ilike all(${patterns}::text[])`;
-  const inNames = sql`concat_ws(' ', t.subject, p.first_name, p.last_name, (
-    select string_agg(u.full_name, ' ') from thread_member m join app_user u on u.id = m.user_id
-    where m.thread_id = t.id and m.user_id <> me.user_id)) ilike all(${patterns}::text[])`;
+  const inNames = sql`concat_ws(' ', t.subject,
+    (select first_name || ' ' || last_name from patient where id = t.patient_id),
+    (select string_agg((select full_name from app_user where id = m.user_id), ' ') from thread_member m
+      where m.thread_id = t.id and m.user_id <> me.user_id)) ilike all(${patterns}::text[])`;
   // Asked this way, only the caller's own messages are scanned, thread by thread.
   const inMessages = sql`(select seq from message where thread_id = t.id and ${inBody} order by seq desc limit 1) is not null`;
 
-  const threads = await selectThreads(tx, sql`(${inNames} or ${inMessages})`, MAX_MATCHES);
+  const threads = await selectThreads(tx, sql`(${inNames} or ${inMessages})`, MAX_MATCHES, NEWEST_FIRST);
   const matches = await selectOneEach(
     tx,
     threads.map(({ id }) => id),
