@@ -47,11 +47,11 @@ export async function selectOneEach(
   return new Map(rows.map((message) => [message.thread_id, message]));
 }
 
-const ANY_WAY = sql`thread_member me join thread t on t.id = me.thread_id and me.user_id = (select current_user_id())`;
+const ANY_WAY = sql`thread_member me join thread t on t.id = me.thread_id`;
 
 /** For a condition that no index serves: the newest threads are tried first, until enough are found. */
 export const NEWEST_FIRST = sql`
-  (select * from thread_member where user_id = (select current_user_id()) order by active_on desc offset 0) me,
+  thread_member me,
   lateral (select * from thread where id = me.thread_id offset 0) t`;
 
 /** The caller's threads that meet a condition on `t` (the thread) and `me` (their membership), most recently active first. */
@@ -68,7 +68,7 @@ export async function selectThreads(
       (select json_build_object('id', id, 'first_name', first_name, 'last_name', last_name, 'date_of_birth', date_of_birth)
         from patient where id = t.patient_id) as patient
     from ${way}
-    where ${condition}
+    where me.user_id = ${tx.user_id} and ${condition}
     order by me.active_on desc, t.active_at desc, t.id desc
     limit ${limit}`.execute(tx.db);
   if (rows.length === 0) return [];

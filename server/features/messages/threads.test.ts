@@ -159,6 +159,24 @@ describe('finding threads', () => {
     expect(first.items[0]).toMatchObject({ unread_count: 1, last_message: { body: 'Back to the top' } });
   });
 
+  it('moves a thread that was quiet for days to the top of every inbox, a new member’s included', async () => {
+    const { staff, provider, admin, transact } = await server.newPractice();
+    const [old, recent] = [await start(staff, [provider]), await start(staff, [provider, admin])];
+    await transact((tx) =>
+      sql`update thread set active_at = now() - interval '1 day' * case id when ${old.id} then 9 else 2 end`.execute(
+        tx.db,
+      ),
+    );
+    const inboxOf = async (person: typeof staff) =>
+      (await person.call(api.listThreads, { query: {} })).items.map(({ id }) => id);
+    expect(await inboxOf(provider)).toEqual([recent.id, old.id]);
+
+    await staff.call(api.addMembers, { params: { id: old.id }, body: { member_ids: [admin.id] } });
+    for (const person of [staff, provider, admin]) expect(await inboxOf(person)).toEqual([old.id, recent.id]);
+    await say(staff, recent, 'Any news?');
+    for (const person of [staff, provider, admin]) expect(await inboxOf(person)).toEqual([recent.id, old.id]);
+  });
+
   it("searches words, subjects and names in one's own threads only", async () => {
     const { staff, provider, admin } = await server.newPractice();
     const labs = await start(staff, [provider], {

@@ -8,7 +8,15 @@ import { NOW } from '../../db/values';
 import { announce } from '../../realtime/announce';
 import { publish } from '../../realtime/signals';
 import { threadNews } from './news';
-import { findThread, lockThread, NEWEST_FIRST, recount, selectOneEach, selectThreads, UNREAD_COLUMNS } from './queries';
+import {
+  findThread,
+  lockThread,
+  NEWEST_FIRST,
+  recount,
+  selectOneEach,
+  selectThreads,
+  UNREAD_COLUMNS,
+} from './queries';
 
 const MAX_MATCHES = 50;
 const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
@@ -22,9 +30,16 @@ export async function pageOfThreads(
   { patient_id, before, before_id = LOWEST_ID, limit }: ParsedInputOf<typeof listThreads>['query'],
 ): Promise<ReplyOf<typeof listThreads>> {
   const about = patient_id ? sql`t.patient_id = any((select chart_ids(${patient_id}))::uuid[])` : sql`true`;
-  const older = before ? sql`me.active_on <= (${before}::timestamptz at time zone 'UTC')::date
-        and (t.active_at, t.id) < (${before}::timestamptz, ${before_id}::uuid)` : sql`true`;
-  const threads = await selectThreads(tx, sql`${about} and ${older}`, limit + 1, patient_id ? undefined : NEWEST_FIRST);
+  const older = before
+    ? sql`me.active_on <= (${before}::timestamptz at time zone 'UTC')::date
+        and (t.active_at, t.id) < (${before}::timestamptz, ${before_id}::uuid)`
+    : sql`true`;
+  const threads = await selectThreads(
+    tx,
+    sql`${about} and ${older}`,
+    limit + 1,
+    patient_id ? undefined : NEWEST_FIRST,
+  );
   return { items: threads.slice(0, limit), has_more: threads.length > limit };
 }
 

@@ -38,20 +38,24 @@ export async function readLog(
     sql`s.signed_at`,
     sql`s.id`,
   ];
+  const ordered = sql.join(keys.map((key) => sql`${key} ${order === 'asc' ? sql`asc` : sql`desc`}`));
+  // Parsing is most of the work. PostgreSQL skips it for rows beyond the page, unless the order needs it.
+  const parsed = sql`lateral (select s.content::jsonb as c offset 0) parsed`;
   const { rows } = await sql<LogEntry & { total: number }>`
-    with s as materialized (
-      select id, prescription_id, version, signed_at, content::jsonb as c from prescription_signature
+    with s as (
+      select id, prescription_id, version, signed_at, content, count(*) over ()::int as total
+      from prescription_signature s, ${parsed}
       where provider_id = ${provider_id} and signed_at >= ${instantAt(from, '00:00', timezone)}
         and signed_at < ${instantAt(addDays(to, 1), '00:00', timezone)}
+      order by ${ordered} limit ${page?.limit ?? null} offset ${page?.offset ?? 0}
     )
     select s.id, s.prescription_id, s.version, s.signed_at, c ->> 'issue_date' as issue_date,
       c -> 'patient' as patient, c -> 'medication' as medication,
       c #>> '{prescriber,dea_number}' as dea_number, c #>> '{pharmacy,name}' as pharmacy_name,
       case when r.version = s.version then r.status else 'replaced' end as status,
-      r.version = s.version and r.simulated as simulated, count(*) over ()::int as total
-    from s join prescription_request r on r.id = s.prescription_id
-    order by ${sql.join(keys.map((key) => sql`${key} ${order === 'asc' ? sql`asc` : sql`desc`}`))}
-    limit ${page?.limit ?? null} offset ${page?.offset ?? 0}`.execute(tx.db);
+      r.version = s.version and r.simulated as simulated, total
+    from s join prescription_request r on r.id = s.prescription_id, ${parsed}
+    order by ${ordered}`.execute(tx.db);
   return { items: rows.map(({ total: _total, ...entry }) => entry), total: rows[0]?.total ?? 0 };
 }
 

@@ -1,16 +1,21 @@
 import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone.js';
 import utc from 'dayjs/plugin/utc.js';
+import { remembered } from './remembered';
 
 dayjs.extend(utc);
 dayjs.extend(timezone);
+
+const DAY_MS = 86_400_000;
 
 /** An ISO 8601 time, a Date or epoch milliseconds. */
 export type Moment = string | number | Date;
 
 // Arithmetic is done on plain dates: adding days to a zoned dayjs value keeps a stale UTC offset.
 export function addDays(date: string, days: number): string {
-  return dayjs.utc(date).add(days, 'day').format('YYYY-MM-DD');
+  const moved = new Date(dayjs.utc(date).valueOf() + Math.round(days) * DAY_MS);
+  // dayjs's format() costs many times the rest, and a list calls this thousands of times.
+  return Number.isNaN(moved.getTime()) ? 'Invalid Date' : moved.toISOString().slice(0, 10);
 }
 
 export function addMonths(date: string, months: number): string {
@@ -50,7 +55,7 @@ export function clockIn(at: Moment, timeZone: string): string {
 }
 
 /** The moment at which a zone's clocks show `HH:MM` on a date. */
-export function instantAt(date: string, clock: string, timeZone: string): string {
+export const instantAt = remembered((date: string, clock: string, timeZone: string): string => {
   const offset = dayjs.tz(`${date} ${clock}`, timeZone).utcOffset();
   return dayjs.utc(`${date} ${clock}`).subtract(offset, 'minute').toISOString();
-}
+});

@@ -1,4 +1,5 @@
 import type { FieldErrors } from '../common/errors';
+import { remembered } from '../common/remembered';
 import type { DrugClass } from './drugClass';
 import { type QuantityUnit, unitOfForm } from './forms';
 import { brandStem, namedIn, RELEASE_WORDS, wordsOf } from './names';
@@ -78,8 +79,17 @@ function entriesFor(name: string, ingredients: string[], list: PracticeList): Pr
 }
 
 /** Works out which drug some text means. Where it could mean several, the strictest schedule wins. */
-export function identify(text: DrugText, practiceList: PracticeList = []): Drug {
-  const { drug_name, strength = '', dosage_form = '' } = text;
+export function identify(
+  { drug_name, strength = '', dosage_form = '' }: DrugText,
+  practiceList: PracticeList = [],
+): Drug {
+  return identified(drug_name, strength, dosage_form, practiceList);
+}
+
+// A list identifies the same few drugs hundreds of times.
+const identified = remembered(workOut);
+
+function workOut(drug_name: string, strength: string, dosage_form: string, practiceList: PracticeList): Drug {
   const written = namedIn(drug_name);
   const entries = entriesFor(drug_name, written.ingredients, practiceList);
   const added = namedIn(entries.map((entry) => entry.ingredients ?? '').join(' '));

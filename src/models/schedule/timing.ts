@@ -14,10 +14,26 @@ export function endOf({ starts_at, duration_min }: Span): number {
   return Date.parse(starts_at) + duration_min * MINUTE;
 }
 
-/** A cancelled or missed visit holds no time, and one visit may start as another ends. */
+interface Stretch {
+  start: number;
+  end: number;
+}
+
+function stretchOf(span: Span): Stretch {
+  return { start: Date.parse(span.starts_at), end: endOf(span) };
+}
+
+/** One visit may start as another ends. */
+function meet(one: Stretch, other: Stretch): boolean {
+  return one.start < other.end && other.start < one.end;
+}
+
+function holdsTime({ status }: Booking): boolean {
+  return status !== 'cancelled' && status !== 'no_show';
+}
+
 export function overlaps(wanted: Span, booked: Booking): boolean {
-  if (booked.status === 'cancelled' || booked.status === 'no_show') return false;
-  return Date.parse(wanted.starts_at) < endOf(booked) && Date.parse(booked.starts_at) < endOf(wanted);
+  return holdsTime(booked) && meet(stretchOf(wanted), stretchOf(booked));
 }
 
 /** The same time on the practice's clock some days on, whatever daylight saving does in between. */
@@ -45,18 +61,19 @@ interface FreeTimeSearch {
 
 /** The next starts in office hours that clash with nothing. A weekend day is offered only when it is `from`. */
 export function freeTimes({ from, duration_min, booked, timeZone, now }: FreeTimeSearch): string[] {
+  const taken = booked.filter(holdsTime).map(stretchOf);
   const found: string[] = [];
   for (let day = 0; day < FREE_TIME_DAYS; day++) {
     const date = addDays(from, day);
     if (day > 0 && weekdayOf(date) % 6 === 0) continue;
     const opens = Date.parse(instantAt(date, OFFICE_HOURS.opens, timeZone));
     const closes = Date.parse(instantAt(date, OFFICE_HOURS.closes, timeZone));
-    const thatDay = booked.filter((visit) => endOf(visit) > opens && Date.parse(visit.starts_at) < closes);
+    const thatDay = taken.filter((visit) => meet(visit, { start: opens, end: closes }));
 
     for (let at = opens; at + duration_min * MINUTE <= closes; at += STEP_MINUTES * MINUTE) {
-      const wanted = { starts_at: new Date(at).toISOString(), duration_min };
-      if (at < now || thatDay.some((visit) => overlaps(wanted, visit))) continue;
-      if (found.push(wanted.starts_at) === SUGGESTIONS) return found;
+      const wanted = { start: at, end: at + duration_min * MINUTE };
+      if (at < now || thatDay.some((visit) => meet(wanted, visit))) continue;
+      if (found.push(new Date(at).toISOString()) === SUGGESTIONS) return found;
     }
   }
   return found;
