@@ -1,7 +1,10 @@
 import { afterAll, expect, it } from 'vitest';
+import { endClinicalItem } from '../../src/interfaces/contract/chart';
+import { mergePatients } from '../../src/interfaces/contract/patients';
 import { issueAccessToken } from '../http/accessTokens';
 import { callerFor } from '../testing/caller';
 import { listenAs } from '../testing/listener';
+import { addTestItem, addTestPatient } from '../testing/patients';
 import { startTestServer } from '../testing/server';
 import { announce } from './announce';
 import { disconnect } from './disconnect';
@@ -44,6 +47,19 @@ it('announces a change to its own practice only', async () => {
   await other_practice_staff.transact((tx) => announce(tx, 'drugs'));
   await expect.poll(() => outsider.heard('changed')).toEqual([{ topics: ['drugs'] }]);
   await expect.poll(() => colleague.heard('changed')).toEqual([{ topics: ['schedule'] }]);
+});
+
+it('names the patient of a change to one chart, with the charts merged into it', async () => {
+  const { admin, staff, provider } = await server.newPractice();
+  const kept = await addTestPatient(staff);
+  const duplicate = await addTestPatient(staff, { first_name: 'Other' });
+  const item = await addTestItem(staff, duplicate, { kind: 'problem', title: 'Asthma' });
+  await admin.call(mergePatients, { params: { id: kept.id }, body: { duplicate_id: duplicate.id } });
+  const colleague = await listenAs(provider);
+  await staff.call(endClinicalItem, { params: { id: item.id }, body: { reason: 'stopped' } });
+  await expect
+    .poll(() => colleague.heard('changed'))
+    .toContainEqual({ topics: ['patients'], chart_ids: [kept.id, duplicate.id] });
 });
 
 it('answers malformed events with 400, and a flood with 429, without troubling anyone else', async () => {

@@ -18,6 +18,8 @@ import { applyReadMarker, applyUnread, settleOutgoing, timelineKey } from './thr
 
 const CATCH_UP_LIMIT = 500;
 const KEPT_MESSAGES = 200;
+/** Few enough to draw in the middle of a scroll. */
+const OLDER_AT_A_TIME = 25;
 const EXCERPT_REACH = 25;
 const RETRIES = 5;
 
@@ -86,7 +88,7 @@ export function useOlderMessages(id: string): UseMutationResult<void, AppError, 
   return useMutation({
     async mutationFn() {
       const before = heldTimeline(id)?.messages[0]?.seq;
-      const page = await fetchPage(id, { before });
+      const page = await fetchPage(id, { before, limit: OLDER_AT_A_TIME });
       const held = heldTimeline(id);
       if (!held || held.messages[0]?.seq !== before) return;
       const longer = withOlder(held, page);

@@ -20,6 +20,9 @@ function searchWords({ name, generic, dosage_form, strengths }: Product): string
   return words.includes('extended') ? [...words, ...RELEASE_WORDS] : words;
 }
 
+// Worked out once, since a search runs on every keystroke.
+const TABLE_WORDS = new Map(PRODUCTS.map((product) => [product, searchWords(product)]));
+
 /** Products by brand or generic name, closest first, each under the schedule that this practice applies. */
 export function searchDrugs(query: string, practiceList: readonly PracticeDrug[] = []): Product[] {
   const typed = wordsOf(query);
@@ -27,7 +30,7 @@ export function searchDrugs(query: string, practiceList: readonly PracticeDrug[]
   if (!first) return [];
   const all = [...practiceList.flatMap(offeredBy), ...PRODUCTS];
   let matches = all.filter((product) => {
-    const words = searchWords(product);
+    const words = TABLE_WORDS.get(product) ?? searchWords(product);
     return typed.every((part) => words.some((word) => word.startsWith(part)));
   });
   if (matches.length === 0) {
@@ -43,9 +46,10 @@ export function searchDrugs(query: string, practiceList: readonly PracticeDrug[]
     return words.some((word) => word.startsWith(first)) ? 2 : 3;
   };
   return matches
-    .toSorted((a, b) => distance(a) - distance(b))
+    .map((product) => ({ product, away: distance(product) }))
+    .sort((a, b) => a.away - b.away)
     .slice(0, MAX_RESULTS)
-    .map((product) => {
+    .map(({ product }) => {
       const text = { drug_name: product.name, dosage_form: product.dosage_form };
       return { ...product, schedule: identify(text, practiceList).schedule ?? product.schedule };
     });
