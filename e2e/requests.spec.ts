@@ -154,6 +154,23 @@ test('case 16: Xanax for a patient allergic to alprazolam warns staff, then the 
   await expect(field(signer, 'Reason to sign despite “Allergy: alprazolam”')).toBeVisible();
 });
 
+test('an allergy is recorded without leaving the form, and is checked at once', async ({ openAs, apiAs, demo }) => {
+  const staff = await apiAs('staff');
+  const patient = await patientWithPharmacy(staff, { last_name: 'Unasked' });
+  const page = await openAs('staff', formFor(patient));
+  await pick(page, 'xanax', /^Xanax tablet/, '0.5 mg');
+  await page.getByRole('combobox', { name: 'Prescriber' }).selectOption(demo.accounts.provider.id);
+  await button(page, 'Record allergies').click();
+  await button(page, 'Add an allergy').click();
+  await field(page, 'Allergic to').fill('Diazepam');
+  await page.keyboard.press('Enter');
+
+  await expect(checks(page)).toContainText('Allergy: Diazepam');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(field(page, 'Quantity')).toHaveValue('30');
+  expect(await storedFor(staff, patient)).toEqual([]);
+});
+
 test('case 20: a provider writes Concerta 54 mg as 3 × 30 days and goes straight to signing', async ({
   openAs,
   apiAs,

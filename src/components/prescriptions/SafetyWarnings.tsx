@@ -1,6 +1,6 @@
 import { helpCircle } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import type { Severity, Warning } from '../../models/drugs/warning';
+import { ALLERGIES_NOT_RECORDED_KEY, type Severity, type Warning } from '../../models/drugs/warning';
 import { Callout } from '../kit/Callout';
 import type { Tone } from '../kit/classes';
 import './medication.css';
@@ -12,8 +12,14 @@ const LOOKS: Record<Severity, { tone: Tone; word: string; icon?: string }> = {
   info: { tone: 'neutral', word: 'Note' },
 };
 
+interface SafetyWarningsProps {
+  warnings: readonly Warning[];
+  /** Offered when nobody has asked about allergies. */
+  recordAllergies: ReactNode;
+}
+
 /** Findings, worst first, and always what the checks leave out: an empty list does not mean safe. */
-export function SafetyWarnings({ warnings }: { warnings: readonly Warning[] }): ReactNode {
+export function SafetyWarnings({ warnings, recordAllergies }: SafetyWarningsProps): ReactNode {
   return (
     <div className="safety">
       {warnings.length > 0 && (
@@ -23,6 +29,7 @@ export function SafetyWarnings({ warnings }: { warnings: readonly Warning[] }): 
               <Callout
                 tone={LOOKS[severity].tone}
                 icon={LOOKS[severity].icon}
+                action={key === ALLERGIES_NOT_RECORDED_KEY ? recordAllergies : undefined}
                 title={
                   <>
                     <span>{title}</span>{' '}

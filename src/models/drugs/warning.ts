@@ -18,6 +18,8 @@ const warningKind = z.enum([
   'drug',
 ]);
 
+export const ALLERGIES_NOT_RECORDED_KEY = 'allergy:not-recorded';
+
 export const warning = z.object({
   /** The same finding has the same key each time, so a recorded reason can name what it answers. */
   key: z.string(),

@@ -14,6 +14,7 @@ import { seriousAmong } from '../../models/drugs/warning';
 import { hasFullAddress } from '../../models/patients/demographics';
 import { findRenewal, formWarnings } from '../../models/requests/requestForm';
 import { requestInput } from '../../models/requests/requestInput';
+import { RecordAllergiesButton } from '../chart/RecordAllergiesButton';
 import { AmountFields } from './AmountFields';
 import { DrugFields } from './DrugFields';
 import { HandlingFields } from './HandlingFields';
@@ -127,7 +128,10 @@ export function RequestForm({ title, renewId, onStartOver, ...options }: Request
             }
           >
             <div ref={checks}>
-              <SafetyWarnings warnings={warnings} />
+              <SafetyWarnings
+                warnings={warnings}
+                recordAllergies={<RecordAllergiesButton patient={patient} />}
+              />
             </div>
           </Section>
         )}

@@ -1,6 +1,6 @@
 import { ALLERGIES_NOT_RECORDED } from '../../chart/allergies';
 import { namedIn, wordsOf } from '../names';
-import type { Warning } from '../warning';
+import { ALLERGIES_NOT_RECORDED_KEY, type Warning } from '../warning';
 import type { SafetyContext, Subject } from './subject';
 
 type Allergy = SafetyContext['allergies'][number];
@@ -62,7 +62,7 @@ export function allergyWarnings(subject: Subject): Warning[] {
   if (allergy_state === 'not-recorded') {
     return [
       unchecked(
-        'allergy:not-recorded',
+        ALLERGIES_NOT_RECORDED_KEY,
         ALLERGIES_NOT_RECORDED,
         'No allergy check was possible. Ask the patient and record the answer.',
       ),

@@ -11,6 +11,7 @@ import type { ReadyMarks } from '../../../hooks/prescriptions/useReadyMarks';
 import { formatDate } from '../../../models/common/formats';
 import { seriousAmong } from '../../../models/drugs/warning';
 import type { ReviewItem } from '../../../models/prescriptions/views';
+import { RecordAllergiesButton } from '../../chart/RecordAllergiesButton';
 import { WhatChanged } from '../../insights/WhatChanged';
 import { RequestFacts } from '../RequestFacts';
 import type { SheetAction } from '../sheets/RequestSheet';
@@ -68,7 +69,12 @@ export function ItemSection({ item, place, sameAs, marks, onAction }: ItemSectio
           <MedicationLine prescription={prescription} />
         )}
         <WhatChanged alone prescription={prescription} />
-        {(!sameAs || unsaid.length > 0) && <SafetyWarnings warnings={unsaid} />}
+        {(!sameAs || unsaid.length > 0) && (
+          <SafetyWarnings
+            warnings={unsaid}
+            recordAllergies={<RecordAllergiesButton patient={prescription.patient} />}
+          />
+        )}
         {seriousAmong(warnings).map(({ key, title }) => (
           <Field
             key={key}
