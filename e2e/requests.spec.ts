@@ -154,7 +154,11 @@ test('case 16: Xanax for a patient allergic to alprazolam warns staff, then the 
   await expect(field(signer, 'Reason to sign despite “Allergy: alprazolam”')).toBeVisible();
 });
 
-test('an allergy is recorded without leaving the form, and is checked at once', async ({ openAs, apiAs, demo }) => {
+test('an allergy is recorded without leaving the form, and is checked at once', async ({
+  openAs,
+  apiAs,
+  demo,
+}) => {
   const staff = await apiAs('staff');
   const patient = await patientWithPharmacy(staff, { last_name: 'Unasked' });
   const page = await openAs('staff', formFor(patient));
