@@ -172,6 +172,8 @@ test('from an empty database to a newly invited provider signing a prescription'
   await expect(colleague.getByText('Approved, not sent').first()).toBeVisible();
   await expect(button(colleague, 'Print')).toBeInViewport();
   await capture(colleague, 'approved-not-sent');
+  await button(colleague, 'Mark as handled').click();
+  await expect(colleague.getByRole('alertdialog')).toContainText('No pharmacy has it');
 
   await visit(colleague, '/settings/prescription-log');
   await colleague.getByRole('button', { name: /Zolpidem.*Rivera, Ana/i }).click();

@@ -9,7 +9,7 @@ const SHARP = { deviceScaleFactor: 1.5 };
 function sideBySide(screens: Buffer[]): string {
   return `<style>
       body { display: inline-flex; gap: 28px; margin: 0; padding: 28px; background: #dfe9e7; }
-      img { width: 390px; border: 1px solid #a9bcba; border-radius: 20px; }
+      img { width: 390px; outline: 1px solid #a9bcba; border-radius: 20px; }
     </style>
     ${screens.map((png) => `<img src="data:image/png;base64,${png.toString('base64')}">`).join('')}`;
 }

@@ -22,6 +22,7 @@ function PrintButton({ prescription }: { prescription: ListedPrescription }): Re
     <Button
       small
       needsConnection
+      kind={prescription.status === 'approved' && !prescription.printed_at ? 'primary' : 'secondary'}
       icon={printOutline}
       busy={busy}
       onClick={prescription.printed_at ? print : () => void printOriginal()}
@@ -48,6 +49,14 @@ export function RequestActions({ prescription }: { prescription: ListedPrescript
   const [sheet, setSheet] = useState<SheetAction | null>(null);
   const params = { id };
 
+  async function putAside(): Promise<void> {
+    const undelivered = can.has('print') && !prescription.printed_at;
+    const message = 'No pharmacy has it, and it has not been printed. Nobody will be reminded of it again.';
+    if (undelivered && !(await confirm({ title: 'Leave it unsent?', message, action: 'Mark as handled' })))
+      return;
+    markHandled.mutate({ params });
+  }
+
   return (
     <div className="actions request-actions">
       {can.has('edit') && (
@@ -70,12 +79,7 @@ export function RequestActions({ prescription }: { prescription: ListedPrescript
       )}
       {can.has('print') && <PrintButton prescription={prescription} />}
       {can.has('mark_handled') && (
-        <Button
-          small
-          needsConnection
-          busy={markHandled.isPending}
-          onClick={() => markHandled.mutate({ params })}
-        >
+        <Button small needsConnection busy={markHandled.isPending} onClick={() => void putAside()}>
           Mark as handled
         </Button>
       )}

@@ -32,7 +32,7 @@ function NextRequest({ after }: { after: ListedPrescription }): ReactNode {
   const next = nextInQueue(waiting, after);
   return (
     <Button
-      kind="primary"
+      kind={after.needs_attention && after.status !== 'rejected' ? 'secondary' : 'primary'}
       busy={queue.isFetching && !queue.data}
       onClick={() => (next ? replace(`request/${next.id}`) : back())}
     >
