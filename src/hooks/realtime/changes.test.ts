@@ -7,6 +7,7 @@ import { trackPrescription } from '../../interfaces/contract/prescriptions';
 import { listRenewals } from '../../interfaces/contract/requests';
 import { queryClient, queryKeyOf } from '../core/queryClient';
 import { applyChange } from './changes';
+import { patch } from './refetch';
 
 /** Puts a reply on screen, and returns what would fetch it again. */
 function showing(endpoint: Endpoint, id: string, reply: object): Mock {
@@ -51,4 +52,12 @@ it('a burst of changes is fetched at once, and once more for all the rest', asyn
   expect(chart).toHaveBeenCalledTimes(1);
   await vi.advanceTimersByTimeAsync(5_000);
   expect(chart).toHaveBeenCalledTimes(2);
+});
+
+it('a covered screen’s reply stays stale when it is patched after a change', () => {
+  const queryKey = queryKeyOf(listPatients);
+  queryClient.setQueryData(queryKey, 1);
+  applyChange({ topics: ['patients'] });
+  patch<number>({ queryKey }, (count) => count + 1);
+  expect(queryClient.getQueryState(queryKey)).toMatchObject({ data: 2, isInvalidated: true });
 });

@@ -24,7 +24,13 @@ export function refetch(filters: QueryFilters): void {
 
 /** Changes cached replies in place. A reply that is on its way would undo that, so it is fetched again. */
 export function patch<Data>(filters: QueryFilters, change: (data: Data) => Data | undefined): void {
+  const outdated = queryClient
+    .getQueryCache()
+    .findAll(filters)
+    .filter(({ state }) => state.isInvalidated);
   queryClient.setQueriesData<Data>(filters, (data) => data && change(data));
+  // Setting data marks it fresh, though it still lacks whatever had made it stale.
+  for (const query of outdated) query.invalidate();
   refetch({ ...filters, fetchStatus: 'fetching' });
 }
 
