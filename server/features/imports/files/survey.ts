@@ -3,7 +3,6 @@ import { formatBytes, IMPORT_LIMITS } from '../../../../src/models/imports/limit
 import { skipped, Unreadable, type SkippedRecord } from '../records/record';
 import { NOT_UTF8 } from './decode';
 import { memoryFile, readHead, readWhole, tooManyFiles, type SourceFile } from './sourceFile';
-import { asUtf8 } from './transcode';
 import { zipEntries } from './zip';
 
 export type Format = 'json' | 'ndjson' | 'xml' | 'csv' | 'xlsx';
@@ -63,10 +62,8 @@ export async function surveyFiles(given: readonly SourceFile[]): Promise<Survey>
   async function visit(file: SourceFile, depth: number): Promise<void> {
     if (survey.files.length + survey.refused.length >= IMPORT_LIMITS.files) throw tooManyFiles();
     try {
-      const head = await readHead(file, HEAD_BYTES);
-      const text = asUtf8(file, head);
-      const format = formatOf(file.name, text === file ? head : await readHead(text, HEAD_BYTES));
-      if (format !== 'zip') return add(text, format);
+      const format = formatOf(file.name, await readHead(file, HEAD_BYTES));
+      if (format !== 'zip') return add(file, format);
       const seekable =
         depth === 0
           ? file
