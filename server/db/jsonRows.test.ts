@@ -18,7 +18,7 @@ test('a row reads the same as JSON as it does through the value parsers', async 
     const seen_at = moment.toISOString();
     const { rows } = await engine.transaction((connection) =>
       sql<{ json: string }>`
-        select *, ${jsonRow(columns)} as json from (
+        select *, ${sql.raw(jsonRow(columns))} as json from (
           values (${seen_at}::timestamptz(3), null::timestamptz, date '1961-03-04', 72.50, ${note}::text)
         ) given (${sql.raw(columns.join())})`.execute(queryBuilder(connection.query)),
     );

@@ -1,16 +1,14 @@
-import { sql, type RawBuilder } from 'kysely';
-
 /**
- * A row of `columns` as JSON text, for a JsonList. Columns that end in `_at` are instants, and are
+ * SQL for a row of `columns` as JSON text, for a JsonList. Columns that end in `_at` are instants, and are
  * written as the value parsers would write them.
  */
-export function jsonRow(columns: readonly string[]): RawBuilder<string> {
+export function jsonRow(columns: readonly string[]): string {
   const values = columns.map((column) =>
     column.endsWith('_at')
       ? `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as ${column.split('.').at(-1)}`
       : column,
   );
-  return sql.raw(`(select row_to_json(fields)::text from (select ${values.join(', ')}) fields)`);
+  return `(select row_to_json(fields)::text from (select ${values.join(', ')}) fields)`;
 }
 
 /**

@@ -5,7 +5,7 @@ import { searchWords } from '../../../src/models/chart/itemText';
 import type { Tx } from '../../db/database';
 import { JsonList, jsonRow } from '../../db/jsonRows';
 
-const ITEM = jsonRow(clinicalItem.keyof().options);
+const ITEM = sql.raw(jsonRow(clinicalItem.keyof().options));
 const NAMES = sql.raw(`
   left join (select id as author_id, full_name as recorded_by_name from app_user) author on author_id = recorded_by
   left join (select id as ender_id, full_name as ended_by_name from app_user) ender on ender_id = ended_by`);

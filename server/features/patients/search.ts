@@ -113,7 +113,7 @@ function waysAsTyped(query: SearchQuery): Hits[] {
   return ways;
 }
 
-const LISTED_JSON = jsonRow(listedPatient.keyof().options);
+const LISTED_JSON = sql.raw(jsonRow(listedPatient.keyof().options));
 
 async function best(tx: Tx, ways: Hits[]): Promise<{ items: JsonList<ListedPatient>; more: boolean }> {
   const hits = sql.join(

@@ -13,11 +13,11 @@ import { JsonList, jsonRow } from '../../db/jsonRows';
 export const APPOINTMENT_COLUMNS = appointment.keyof().options;
 const MAX_VISITS_A_DAY = 5000;
 
-const LISTED = sql`
+const LISTED = sql.raw(`
   select ${jsonRow([...APPOINTMENT_COLUMNS.map((column) => `a.${column}`), 'patient', 'provider_name'])} as json
   from appointment a
     join (select id, full_name as provider_name from app_user) provider on provider.id = a.provider_id,
-    lateral (select ${sql.raw(patientIdentity.keyof().options.join(', '))} from patient where id = a.patient_id offset 0) patient`;
+    lateral (select ${patientIdentity.keyof().options.join(', ')} from patient where id = a.patient_id offset 0) patient`);
 
 async function listedAsJson(tx: Tx, rest: RawBuilder<unknown>): Promise<JsonList<ListedAppointment>> {
   return new JsonList((await sql<{ json: string }>`${LISTED} ${rest}`.execute(tx.db)).rows);
