@@ -23,7 +23,9 @@ export class Bridge {
 
   /** The options of each call so far to `Plugin.method`. */
   callsTo(name: string): Record<string, unknown>[] {
-    return this.calls.filter((call) => `${call.pluginId}.${call.methodName}` === name).map(({ options }) => options);
+    return this.calls
+      .filter((call) => `${call.pluginId}.${call.methodName}` === name)
+      .map(({ options }) => options);
   }
 
   forgetListeners(): void {
@@ -42,7 +44,9 @@ export class Bridge {
     this.calls.push(call);
     if (call.methodName === 'addListener') return void this.listeners.push(call);
     if (call.methodName === 'removeListener')
-      return void (this.listeners = this.listeners.filter(({ callbackId }) => callbackId !== call.options.callbackId));
+      return void (this.listeners = this.listeners.filter(
+        ({ callbackId }) => callbackId !== call.options.callbackId,
+      ));
     await this.reply({ ...call, save: false, ...this.answer(call) });
   }
 

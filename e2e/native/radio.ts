@@ -10,7 +10,10 @@ export interface Radio {
 }
 
 /** Puts TLS in front of the demo, since the apps accept nothing else, with a switch for airplane mode. */
-export async function startRadio(demoUrl: string, certificate: { key: string; cert: string }): Promise<Radio> {
+export async function startRadio(
+  demoUrl: string,
+  certificate: { key: string; cert: string },
+): Promise<Radio> {
   const sockets = new Set<Socket>();
   let connected = true;
   const server = createServer(certificate, (phone) => {

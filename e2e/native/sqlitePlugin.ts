@@ -29,7 +29,8 @@ export class SqlitePlugin {
 
   private opened(database: string): Database {
     const file = this.files.get(database);
-    if (!this.connections.has(database)) throw new Rejection(`No available connection for database ${database}`);
+    if (!this.connections.has(database))
+      throw new Rejection(`No available connection for database ${database}`);
     if (!file || !this.connections.get(database)) throw new Rejection(`database ${database} not opened`);
     return file.sql;
   }
@@ -49,13 +50,23 @@ export class SqlitePlugin {
       if (!result) this.connections.clear();
       return { result };
     },
-    createConnection: ({ database, encrypted, mode }: { database: string; encrypted: boolean; mode: string }) => {
+    createConnection: ({
+      database,
+      encrypted,
+      mode,
+    }: {
+      database: string;
+      encrypted: boolean;
+      mode: string;
+    }) => {
       if (!encrypted || mode !== 'secret') throw new Error('The app asked for an unencrypted database');
-      if (this.connections.has(database)) throw new Rejection(`CreateConnection: Connection ${database} already exists`);
+      if (this.connections.has(database))
+        throw new Rejection(`CreateConnection: Connection ${database} already exists`);
       this.connections.set(database, false);
     },
     open: ({ database }: Statement) => {
-      if (!this.connections.has(database)) throw new Rejection(`Open: No available connection for database ${database}`);
+      if (!this.connections.has(database))
+        throw new Rejection(`Open: No available connection for database ${database}`);
       if (!this.secret) throw new Rejection('Open: No Passphrase stored');
       const file = this.files.get(database) ?? { secret: this.secret, sql: new this.engine.Database() };
       if (file.secret !== this.secret) throw new Rejection('Open: file is not a database');
@@ -69,10 +80,17 @@ export class SqlitePlugin {
       changes: { changes: this.opened(database).run(statement, values).getRowsModified() },
     }),
     query: ({ database, statement, values }: Statement) => {
-      const [{ columns, values: cells } = { columns: [], values: [] }] = this.opened(database).exec(statement, values);
-      const rows = cells.map((row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])));
+      const [{ columns, values: cells } = { columns: [], values: [] }] = this.opened(database).exec(
+        statement,
+        values,
+      );
+      const rows = cells.map((row) =>
+        Object.fromEntries(columns.map((column, index) => [column, row[index]])),
+      );
       // Swift dictionaries have no order, so iOS sends the column names as a first row.
-      return { values: this.platform === 'ios' && rows.length > 0 ? [{ ios_columns: columns }, ...rows] : rows };
+      return {
+        values: this.platform === 'ios' && rows.length > 0 ? [{ ios_columns: columns }, ...rows] : rows,
+      };
     },
   };
 }

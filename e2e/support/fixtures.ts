@@ -1,4 +1,10 @@
-import { test as base, expect, type BrowserContext, type BrowserContextOptions, type Page } from '@playwright/test';
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
 import { getDemoCode, signInToDemo } from '../../src/interfaces/contract/demo';
 import { addressOf } from '../../src/interfaces/contract/endpoint';
 import { apiAs, apiFor, type Api } from './api';
@@ -65,7 +71,9 @@ export const test = base.extend<Fixtures, { running: RunningDemo }>({
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => crashes.push(error));
-      await expect(await page.request.post(addressOf(signInToDemo), { data: { account, client: 'browser' } })).toBeOK();
+      await expect(
+        await page.request.post(addressOf(signInToDemo), { data: { account, client: 'browser' } }),
+      ).toBeOK();
       await page.goto(path);
       return page;
     });

@@ -10,12 +10,24 @@ export const TODAY = '2027-01-05';
 
 type Fields = Partial<PastPrescription>;
 
-function monthOf(drug_name: string, strength: string, dosage_form: string, quantity: number, directions: string) {
+function monthOf(
+  drug_name: string,
+  strength: string,
+  dosage_form: string,
+  quantity: number,
+  directions: string,
+) {
   return { drug_name, strength, dosage_form, quantity, directions, days_supply: 30, refills: 0 };
 }
 
 export const ADDERALL = monthOf('Adderall', '20 mg', 'tablet', 30, 'Take 1 tablet by mouth every morning');
-export const CONCERTA = monthOf('Concerta', '54 mg', 'extended-release tablet', 30, 'Take 1 tablet by mouth daily');
+export const CONCERTA = monthOf(
+  'Concerta',
+  '54 mg',
+  'extended-release tablet',
+  30,
+  'Take 1 tablet by mouth daily',
+);
 export const OXYCODONE = monthOf('oxycodone', '10 mg', 'tablet', 60, 'Take 1 tablet by mouth twice daily');
 export const XANAX = monthOf('Xanax', '0.5 mg', 'tablet', 30, 'Take 1 tablet by mouth at bedtime');
 
@@ -55,5 +67,13 @@ export function chartItem(title: string, detail: string | null = null, daysAgo =
 
 export function chartWith(known: Partial<SafetyContext> = {}): SafetyContext {
   const allergy_state = known.allergies?.length ? 'listed' : 'asserts-none';
-  return { today: TODAY, allergy_state, allergies: [], medications: [], history: [], practice_drugs: [], ...known };
+  return {
+    today: TODAY,
+    allergy_state,
+    allergies: [],
+    medications: [],
+    history: [],
+    practice_drugs: [],
+    ...known,
+  };
 }

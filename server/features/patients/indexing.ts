@@ -8,7 +8,9 @@ export async function indexPatients(tx: Tx, patients: readonly (Named & { id: st
   const unique = new Map(patients.map((patient) => [patient.id, patient]));
   if (unique.size === 0) return;
   const terms = [...unique].flatMap(([id, patient]) => termsOf(patient).map((term) => ({ id, ...term })));
-  const words = [...new Set(terms.map(({ word }) => word))].filter(({ length }) => length >= SHORTEST_MISSPELLING);
+  const words = [...new Set(terms.map(({ word }) => word))].filter(
+    ({ length }) => length >= SHORTEST_MISSPELLING,
+  );
 
   await Promise.all([
     sql`delete from patient_term where patient_id = any(${[...unique.keys()]}::uuid[])`.execute(tx.db),

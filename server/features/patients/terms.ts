@@ -25,7 +25,9 @@ function initialOf(word: string): string {
 /** Every word of a name, alone and paired with each other word. `De La Cruz` also counts as `delacruz`. */
 export function termsOf({ first_name, last_name }: Named): Term[] {
   const [first = '', last = ''] = [first_name, last_name].map((part) => clipped(foldWords(part).join('')));
-  const parts = [last_name, first_name].map((part) => foldWords(part).slice(0, MAX_WORDS_PER_PART).map(clipped));
+  const parts = [last_name, first_name].map((part) =>
+    foldWords(part).slice(0, MAX_WORDS_PER_PART).map(clipped),
+  );
   const spoken = parts.flat();
   const words = [...new Set([last, first, ...spoken])].filter(Boolean);
   const word_count = spoken.length;

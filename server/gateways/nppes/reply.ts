@@ -65,7 +65,8 @@ export function readProvider(body: unknown, npi: string): NpiLookup {
   const reply = registryReply.safeParse(body).data;
   if (!reply) return failure('unreachable');
   if ('Errors' in reply) {
-    if (reply.Errors.some(({ description }) => /deactivated/i.test(description))) return failure('deactivated');
+    if (reply.Errors.some(({ description }) => /deactivated/i.test(description)))
+      return failure('deactivated');
     return failure(reply.Errors.some(({ field }) => field === 'number') ? 'not_found' : 'unreachable');
   }
 

@@ -1,6 +1,13 @@
 import apn, { type Provider, type ResponseFailure } from '@parse/node-apn';
 import { ALERT_TEXT, type Alert } from '../../../src/models/push/alert';
-import { ALERT_LIFETIME_SECONDS, backOff, PUSH_TIMEOUT_MS, type PushOutcome, type PushSender, type PushTarget } from './outcome';
+import {
+  ALERT_LIFETIME_SECONDS,
+  backOff,
+  PUSH_TIMEOUT_MS,
+  type PushOutcome,
+  type PushSender,
+  type PushTarget,
+} from './outcome';
 
 const SERVER_FAULT_WAIT_SECONDS = 15 * 60;
 const TOKEN_RENEWAL_WAIT_SECONDS = 20 * 60;
@@ -20,7 +27,8 @@ function outcomeOf(failure: ResponseFailure, attempt: number): PushOutcome {
   const retry = (afterSeconds: number): PushOutcome => ({ result: 'retry', reason, afterSeconds });
 
   if (status === 410) return { result: 'dead', reason };
-  if (reason === 'BadDeviceToken' || reason === 'DeviceTokenNotForTopic') return { result: 'refused', reason };
+  if (reason === 'BadDeviceToken' || reason === 'DeviceTokenNotForTopic')
+    return { result: 'refused', reason };
   // The library has already renewed its token by the time that it reports this.
   if (failure.error?.message === 'ExpiredProviderToken') return retry(0);
   if (reason === 'TooManyProviderTokenUpdates') return retry(TOKEN_RENEWAL_WAIT_SECONDS);

@@ -2,7 +2,13 @@ import { importPKCS8, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import * as z from 'zod';
 import { ALERT_TEXT, type Alert } from '../../../src/models/push/alert';
-import { ALERT_LIFETIME_SECONDS, backOff, PUSH_TIMEOUT_MS, type PushOutcome, type PushSender } from './outcome';
+import {
+  ALERT_LIFETIME_SECONDS,
+  backOff,
+  PUSH_TIMEOUT_MS,
+  type PushOutcome,
+  type PushSender,
+} from './outcome';
 import type { ServiceAccount } from './settings';
 
 const SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
@@ -62,7 +68,9 @@ function retryAfter(response: Response): number {
 async function outcomeOf(response: Response, attempt: number): Promise<PushOutcome> {
   const reply: unknown = await response.json().catch(() => null);
   if (response.ok) return { result: 'accepted' };
-  const code = refusal.safeParse(reply).data?.error.details.find((each) => each['@type'] === FCM_ERROR)?.errorCode;
+  const code = refusal
+    .safeParse(reply)
+    .data?.error.details.find((each) => each['@type'] === FCM_ERROR)?.errorCode;
   const reason = code ?? `HTTP ${response.status}`;
   // The payload never varies, so an invalid argument can only be the token. The code decides,
   // not the status: a wrong project id also answers 404, and must not cost every token.
@@ -105,7 +113,8 @@ export function createFcmSender(options: FcmOptions): PushSender {
         const bearerLapsed = outcome.result === 'misconfigured' && outcome.reason === 'HTTP 401';
         return bearerLapsed ? await outcomeOf(await post(message, true), attempt) : outcome;
       } catch (error) {
-        if (error instanceof CredentialsRefused) return { result: 'misconfigured', reason: 'service account refused' };
+        if (error instanceof CredentialsRefused)
+          return { result: 'misconfigured', reason: 'service account refused' };
         return { result: 'retry', reason: 'no answer', afterSeconds: backOff(10, attempt) };
       }
     },

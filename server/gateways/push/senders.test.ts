@@ -79,7 +79,11 @@ describe('APNs', () => {
   beforeAll(async () => {
     [apns, sandbox] = await Promise.all([startApnsStandIn(), startApnsStandIn()]);
     const ca = apns.credentials.ca + '\n' + sandbox.credentials.ca;
-    sender = createApnsSender({ ...apns.credentials, ca, urls: { production: apns.url, sandbox: sandbox.url } });
+    sender = createApnsSender({
+      ...apns.credentials,
+      ca,
+      urls: { production: apns.url, sandbox: sandbox.url },
+    });
   });
   afterAll(async () => {
     await sender.close();
@@ -90,7 +94,11 @@ describe('APNs', () => {
     await sender.send(to('AA'), { ...alert, kind: 'message' }, 0);
     expect(await sender.send(to('BB'), alert, 0)).toEqual({ result: 'accepted' });
     const [first, second] = apns.received;
-    expect(first?.payload).toEqual({ aps: { alert: 'New message', sound: 'default' }, ...alert, kind: 'message' });
+    expect(first?.payload).toEqual({
+      aps: { alert: 'New message', sound: 'default' },
+      ...alert,
+      kind: 'message',
+    });
     expect(second?.providerToken).toBe(first?.providerToken);
   });
 

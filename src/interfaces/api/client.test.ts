@@ -15,11 +15,14 @@ const read = endpoint({ ...common, reply: z.object({ ok: z.boolean() }) });
 let answer: (request: IncomingMessage, response: ServerResponse) => void;
 const server = createServer((request, response) => answer(request, response));
 await once(server.listen(0, '127.0.0.1'), 'listening');
-vi.spyOn(device.serverAddress, 'get').mockReturnValue(`http://127.0.0.1:${(server.address() as AddressInfo).port}`);
+vi.spyOn(device.serverAddress, 'get').mockReturnValue(
+  `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+);
 vi.spyOn(device.network, 'isConnected').mockReturnValue(true);
 
 function reply(response: ServerResponse, status: number): void {
-  const body = status === 200 ? { ok: true } : { code: 'refused', message: 'No', fields: { name: 'Required' } };
+  const body =
+    status === 200 ? { ok: true } : { code: 'refused', message: 'No', fields: { name: 'Required' } };
   response.writeHead(status, { 'Content-Type': 'application/json' }).end(JSON.stringify(body));
 }
 
@@ -96,7 +99,8 @@ it('notes that the app is too old', async () => {
 });
 
 it('uploads a file and downloads one under its name', async () => {
-  answer = (request, response) => request.pipe(response.setHeader('Content-Disposition', 'attachment; filename="log.csv"'));
+  answer = (request, response) =>
+    request.pipe(response.setHeader('Content-Disposition', 'attachment; filename="log.csv"'));
   const echo = endpoint({ ...common, method: 'POST', upload: { maxBytes: 10 }, download: 'text/csv' });
   const file = await download(echo, {}, { file: new Blob(['a,b']) });
   expect([file.name, await file.text()]).toEqual(['log.csv', 'a,b']);

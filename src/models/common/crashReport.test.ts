@@ -7,7 +7,10 @@ function thrown(name: string, message: string, stack: string): Error {
 }
 
 it.each([
-  ['Chromium', 'TypeError: no dose for Ana Rivera\n    at sign (https://localhost/assets/index-a1.js:12:345)'],
+  [
+    'Chromium',
+    'TypeError: no dose for Ana Rivera\n    at sign (https://localhost/assets/index-a1.js:12:345)',
+  ],
   ['WebKit', 'sign@capacitor://localhost/assets/index-a1.js:12:345'],
 ])('keeps the type and the code positions of a %s error', (_, stack) => {
   expect(crashReportOf(thrown('TypeError', 'no dose for Ana Rivera', stack))).toEqual({

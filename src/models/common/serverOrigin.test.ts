@@ -9,9 +9,13 @@ it.each([
   expect(serverOrigin.parse(typed)).toBe(origin);
 });
 
-it.each(['', 'http://clinic.example.org', 'ftp://clinic.example.org', 'my clinic', 'ana@clinic.example.org', 'https://'])(
-  'refuses "%s"',
-  (typed) => {
-    expect(serverOrigin.safeParse(typed).success).toBe(false);
-  },
-);
+it.each([
+  '',
+  'http://clinic.example.org',
+  'ftp://clinic.example.org',
+  'my clinic',
+  'ana@clinic.example.org',
+  'https://',
+])('refuses "%s"', (typed) => {
+  expect(serverOrigin.safeParse(typed).success).toBe(false);
+});

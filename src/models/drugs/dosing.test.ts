@@ -60,10 +60,17 @@ test.each([
 });
 
 test('the quantity for some days lasts those days, with less than a unit over', () => {
-  const rates = fc.record({ dose: fc.constantFrom(0.5, 1, 1.5, 2), hours: fc.constantFrom(4, 6, 8, 12, 24, 48, 72) });
+  const rates = fc.record({
+    dose: fc.constantFrom(0.5, 1, 1.5, 2),
+    hours: fc.constantFrom(4, 6, 8, 12, 24, 48, 72),
+  });
   fc.assert(
     fc.property(rates, fc.integer({ min: 1, max: 90 }), ({ dose, hours }, days) => {
-      const dosing = { dosage_form: 'tablet', strength: '5 mg', directions: `Take ${dose} tablets every ${hours} hours` };
+      const dosing = {
+        dosage_form: 'tablet',
+        strength: '5 mg',
+        directions: `Take ${dose} tablets every ${hours} hours`,
+      };
       const quantity = quantityFor({ ...dosing, quantity: 30, days_supply: 30 }, days);
       expect(daysSupplyOf(dosing, quantity)).toBeGreaterThanOrEqual(days);
       expect(quantity - (days * dose * 24) / hours).toBeLessThan(1);
@@ -78,7 +85,11 @@ test('an as-needed drug is bridged at the rate prescribed, not the most allowed'
 });
 
 test('any text gives a positive daily amount or none', () => {
-  const words = fc.constantFrom(...'take 0 1 2 .5 1/2 - to or tablet mL mg every q h hours times daily max per day and at am prn'.split(' '));
+  const words = fc.constantFrom(
+    ...'take 0 1 2 .5 1/2 - to or tablet mL mg every q h hours times daily max per day and at am prn'.split(
+      ' ',
+    ),
+  );
   fc.assert(
     fc.property(fc.array(words, { maxLength: 14 }), (parts) => {
       const use = readDirections(parts.join(' '));
@@ -89,12 +100,16 @@ test('any text gives a positive daily amount or none', () => {
 });
 
 test('every wording that the form offers can be read back', () => {
-  const offered = PRODUCTS.flatMap(({ name, dosage_form }) => commonDirections(identify({ drug_name: name, dosage_form }), dosage_form));
+  const offered = PRODUCTS.flatMap(({ name, dosage_form }) =>
+    commonDirections(identify({ drug_name: name, dosage_form }), dosage_form),
+  );
   expect(offered.length).toBeGreaterThan(500);
   expect([...new Set(offered)].filter((directions) => !readDirections(directions))).toEqual([]);
 });
 
 test('directions that name their end are a one-off course', () => {
-  expect(['1 daily for five days', '1 tab before dental procedure', 'Taper as directed'].map(isOneOffCourse)).not.toContain(false);
+  expect(
+    ['1 daily for five days', '1 tab before dental procedure', 'Taper as directed'].map(isOneOffCourse),
+  ).not.toContain(false);
   expect(['1 daily for ADHD', 'Take 1 tablet daily for 30 days'].map(isOneOffCourse)).not.toContain(true);
 });

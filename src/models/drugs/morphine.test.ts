@@ -5,7 +5,17 @@ import { morphineEquivalents } from './morphine';
 import { PRODUCTS } from './table/products';
 
 // CDC 2022, Table of morphine milligram equivalent doses.
-const CDC: Record<string, number> = { codeine: 0.15, hydrocodone: 1, hydromorphone: 5, methadone: 4.7, morphine: 1, oxycodone: 1.5, oxymorphone: 3, tapentadol: 0.4, tramadol: 0.2 };
+const CDC: Record<string, number> = {
+  codeine: 0.15,
+  hydrocodone: 1,
+  hydromorphone: 5,
+  methadone: 4.7,
+  morphine: 1,
+  oxycodone: 1.5,
+  oxymorphone: 3,
+  tapentadol: 0.4,
+  tramadol: 0.2,
+};
 
 function mme(drug_name: string, strength: string, dosage_form: string, directions: string, amounts = {}) {
   const use = { strength, dosage_form, directions, ...amounts };
@@ -23,7 +33,16 @@ test('every listed opioid, form and strength has the CDC’s factor, or says tha
     for (const strength of strengths) {
       const label = `${name} ${strength} ${dosage_form}`;
       const [amounts = '', unit = '', millilitres] = strength.split(/ |\/(?=\d)/);
-      const result = mme(name, strength, dosage_form, liquid ? 'Take 5 mL twice daily' : dosage_form === 'patch' ? 'Apply 1 patch every 72 hours' : 'Take 1 twice daily');
+      const result = mme(
+        name,
+        strength,
+        dosage_form,
+        liquid
+          ? 'Take 5 mL twice daily'
+          : dosage_form === 'patch'
+            ? 'Apply 1 patch every 72 hours'
+            : 'Take 1 twice daily',
+      );
       if (generic === 'fentanyl' && dosage_form === 'patch') {
         expect(result, label).toBeCloseTo(Number(amounts) * 2.4);
       } else if (!opioid || dosage_form === 'suppository') {

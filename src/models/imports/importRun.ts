@@ -60,7 +60,6 @@ export const tableChoice = z.object({
   /** Null leaves it to the table's own dates. */
   date_order: dateOrder.nullable(),
 });
-export type TableChoice = z.infer<typeof tableChoice>;
 
 export const MAX_PRACTITIONERS = 1000;
 

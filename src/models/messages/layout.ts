@@ -14,21 +14,33 @@ export interface PlacedMessage {
 }
 
 function sameRun(earlier: Message | undefined, later: Message | undefined): boolean {
-  if (earlier?.kind !== 'text' || later?.kind !== 'text' || earlier.sender_id !== later.sender_id) return false;
+  if (earlier?.kind !== 'text' || later?.kind !== 'text' || earlier.sender_id !== later.sender_id)
+    return false;
   return Date.parse(later.sent_at) - Date.parse(earlier.sent_at) < RUN_GAP_MS;
 }
 
 /** The first message that a member has yet to read. */
-export function firstUnreadOf(messages: Message[], user_id: string, last_read_seq: number): Message | undefined {
+export function firstUnreadOf(
+  messages: Message[],
+  user_id: string,
+  last_read_seq: number,
+): Message | undefined {
   return messages.find(
-    ({ seq, sender_id, kind, deleted_at }) => seq > last_read_seq && sender_id !== user_id && kind === 'text' && !deleted_at,
+    ({ seq, sender_id, kind, deleted_at }) =>
+      seq > last_read_seq && sender_id !== user_id && kind === 'text' && !deleted_at,
   );
 }
 
-export function placeMessages(messages: Message[], timeZone: string, firstUnreadSeq: number | null): PlacedMessage[] {
+export function placeMessages(
+  messages: Message[],
+  timeZone: string,
+  firstUnreadSeq: number | null,
+): PlacedMessage[] {
   const days = messages.map(({ sent_at }) => dateIn(sent_at, timeZone));
   const joinsPrevious = (index: number): boolean =>
-    days[index] === days[index - 1] && messages[index]?.seq !== firstUnreadSeq && sameRun(messages[index - 1], messages[index]);
+    days[index] === days[index - 1] &&
+    messages[index]?.seq !== firstUnreadSeq &&
+    sameRun(messages[index - 1], messages[index]);
   return messages.map((message, index) => ({
     message,
     day: days[index] === days[index - 1] ? null : (days[index] ?? null),

@@ -9,13 +9,17 @@ export interface Receipt {
 }
 
 export function receiptOf(message: Message, members: ThreadMember[]): Receipt {
-  const recipients = members.filter(({ user_id, joined_seq }) => user_id !== message.sender_id && joined_seq < message.seq);
+  const recipients = members.filter(
+    ({ user_id, joined_seq }) => user_id !== message.sender_id && joined_seq < message.seq,
+  );
   const unread = recipients.filter(({ last_read_seq }) => last_read_seq < message.seq);
   return {
     read: recipients.filter((each) => !unread.includes(each)),
     unread,
     // A device that took the alert and has failed since counts as not alerted: the safer mistake.
-    unalerted: unread.filter(({ user_id, alerts_on }) => !alerts_on || !message.alerted_ids.includes(user_id)),
+    unalerted: unread.filter(
+      ({ user_id, alerts_on }) => !alerts_on || !message.alerted_ids.includes(user_id),
+    ),
   };
 }
 

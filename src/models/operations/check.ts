@@ -22,5 +22,9 @@ export const STATE_LABELS: Record<Finding['state'], string> = {
 export const stuckJobs = z.object({ name: z.string(), overdue: z.int(), failed: z.int() });
 export type StuckJobs = z.infer<typeof stuckJobs>;
 
-export const systemStatus = z.object({ version: z.string(), checks: z.array(check), stuck_jobs: z.array(stuckJobs) });
+export const systemStatus = z.object({
+  version: z.string(),
+  checks: z.array(check),
+  stuck_jobs: z.array(stuckJobs),
+});
 export type SystemStatus = z.infer<typeof systemStatus>;

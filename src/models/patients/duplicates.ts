@@ -30,6 +30,7 @@ export function mayBeSamePerson(a: Person, b: Person): boolean {
     return alike(a.last_name, b.last_name) || sameFirst || reversed;
   }
   const mistyped =
-    withinOneSlip(a.date_of_birth, b.date_of_birth) || withMonthAndDaySwapped(a.date_of_birth) === b.date_of_birth;
+    withinOneSlip(a.date_of_birth, b.date_of_birth) ||
+    withMonthAndDaySwapped(a.date_of_birth) === b.date_of_birth;
   return mistyped && sameFirst && foldName(a.last_name) === foldName(b.last_name);
 }

@@ -12,7 +12,8 @@ export type MergedDetails = Partial<Pick<Patient, (typeof GROUPS)[number][number
 
 /** What the kept chart gains from its duplicate: only what it lacks altogether. */
 export function detailsGained(kept: Patient, duplicate: Patient): MergedDetails {
-  const filled = (patient: Patient, group: (typeof GROUPS)[number]): boolean => group.some((field) => patient[field]);
+  const filled = (patient: Patient, group: (typeof GROUPS)[number]): boolean =>
+    group.some((field) => patient[field]);
   const gaps = GROUPS.filter((group) => !filled(kept, group) && filled(duplicate, group));
   return Object.fromEntries(gaps.flat().map((field) => [field, duplicate[field]]));
 }

@@ -25,7 +25,11 @@ describe('Capacitor', () => {
 
   it('encrypts the database and hides the screen from launch', () => {
     expect(config.plugins).toMatchObject({
-      CapacitorSQLite: { iosIsEncryption: true, androidIsEncryption: true, iosDatabaseLocation: 'Library/Practice' },
+      CapacitorSQLite: {
+        iosIsEncryption: true,
+        androidIsEncryption: true,
+        iosDatabaseLocation: 'Library/Practice',
+      },
       PrivacyScreen: { enable: true },
     });
   });
@@ -51,8 +55,14 @@ describe('Capacitor', () => {
   it('includes a plugin that needs Firebase only where that platform has its file', async () => {
     const both = ['push', 'crashlytics'];
     expect(await firebasePluginsWith([])).toEqual({ android: [], ios: ['push'] });
-    expect(await firebasePluginsWith(['android/app/google-services.json'])).toEqual({ android: both, ios: ['push'] });
-    expect(await firebasePluginsWith(['ios/App/App/GoogleService-Info.plist'])).toEqual({ android: [], ios: both });
+    expect(await firebasePluginsWith(['android/app/google-services.json'])).toEqual({
+      android: both,
+      ios: ['push'],
+    });
+    expect(await firebasePluginsWith(['ios/App/App/GoogleService-Info.plist'])).toEqual({
+      android: [],
+      ios: both,
+    });
   });
 
   it.each([
@@ -87,37 +97,53 @@ describe('Android', () => {
       networkSecurityConfig: '@xml/network_security_config',
     });
     expect(android('res/xml/network_security_config.xml')['network-security-config']).toEqual({
-      'base-config': { cleartextTrafficPermitted: 'false', 'trust-anchors': { certificates: { src: 'system' } } },
+      'base-config': {
+        cleartextTrafficPermitted: 'false',
+        'trust-anchors': { certificates: { src: 'system' } },
+      },
     });
   });
 
   it('asks for notifications and biometrics, and names the channel that the app creates', () => {
     expect(permissions).toEqual(
-      ['INTERNET', 'POST_NOTIFICATIONS', 'USE_BIOMETRIC'].map((name) => ({ name: `android.permission.${name}` })),
+      ['INTERNET', 'POST_NOTIFICATIONS', 'USE_BIOMETRIC'].map((name) => ({
+        name: `android.permission.${name}`,
+      })),
     );
     expect(application['meta-data']).toEqual(
       expect.arrayContaining([
         { name: 'com.google.firebase.messaging.default_notification_channel_id', value: 'alerts' },
-        { name: 'com.google.firebase.messaging.default_notification_icon', resource: '@drawable/ic_notification' },
+        {
+          name: 'com.google.firebase.messaging.default_notification_icon',
+          resource: '@drawable/ic_notification',
+        },
       ]),
     );
   });
 
   it('shares one folder only, and makes room for the keyboard', () => {
-    expect(android('res/xml/file_paths.xml').paths).toEqual({ 'cache-path': { name: 'shared', path: 'shared/' } });
+    expect(android('res/xml/file_paths.xml').paths).toEqual({
+      'cache-path': { name: 'shared', path: 'shared/' },
+    });
     expect(application.activity.windowSoftInputMode).toBe('adjustResize');
   });
 
   it('has its own name, icon, splash screen and version', () => {
     expect(read('android/app/src/main/res/values/strings.xml')).toContain(`"app_name">${config.appName}<`);
-    expect(android('res/mipmap-anydpi-v26/ic_launcher.xml')['adaptive-icon'].background.drawable).toBe('@color/chrome');
-    expect(read('android/app/src/main/res/values/styles.xml')).toContain('AnimatedIcon">@drawable/ic_launcher_foreground');
+    expect(android('res/mipmap-anydpi-v26/ic_launcher.xml')['adaptive-icon'].background.drawable).toBe(
+      '@color/chrome',
+    );
+    expect(read('android/app/src/main/res/values/styles.xml')).toContain(
+      'AnimatedIcon">@drawable/ic_launcher_foreground',
+    );
     expect(gradle).toContain(`applicationId "${config.appId}"`);
     expect(gradle).toContain(`versionName "${version}"`);
   });
 
   it('applies Firebase only with its file, and leaves out the compressed copies of the app', () => {
-    expect(gradle).toMatch(/if \(file\('google-services.json'\).exists\(\)\) {[^}]*google-services[^}]*crashlytics/);
+    expect(gradle).toMatch(
+      /if \(file\('google-services.json'\).exists\(\)\) {[^}]*google-services[^}]*crashlytics/,
+    );
     expect(gradle).toMatch(/ignoreAssetsPattern = .*:!\*\.gz'/);
   });
 });
@@ -139,8 +165,12 @@ describe('iOS', () => {
   it('is entitled to push, and passes the token to the plugin', () => {
     expect(ios('App.entitlements')).toHaveProperty('aps-environment');
     expect(project.match(/CODE_SIGN_ENTITLEMENTS = App\/App.entitlements;/g)).toHaveLength(2);
-    expect(appDelegate).toContain('post(name: .capacitorDidRegisterForRemoteNotifications, object: deviceToken)');
-    expect(appDelegate).toContain('post(name: .capacitorDidFailToRegisterForRemoteNotifications, object: error)');
+    expect(appDelegate).toContain(
+      'post(name: .capacitorDidRegisterForRemoteNotifications, object: deviceToken)',
+    );
+    expect(appDelegate).toContain(
+      'post(name: .capacitorDidFailToRegisterForRemoteNotifications, object: error)',
+    );
   });
 
   it('keeps app data out of backups', () => {
