@@ -1,6 +1,7 @@
 import { copyFileSync, existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
+import { DAY_MS } from '../../src/models/common/durations';
 import { seedClinic } from '../demo/seed/clinic';
 import { sealAuditTrail } from '../features/audit/sealer';
 import { addGeneration } from '../keys/keyFile';
@@ -10,7 +11,7 @@ import { runCommand } from '../testing/command';
 import { startTestServer } from '../testing/server';
 import { createTestDatabase } from '../testing/testDatabase';
 import { backUp, backupDirOf, listBackups } from './backup';
-import { backUpIfDue, DAY_MS } from './dailyBackup';
+import { backUpIfDue } from './dailyBackup';
 import { restore } from './restore';
 
 const server = await startTestServer({ standIns: ['pharmacy'] });

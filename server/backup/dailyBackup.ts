@@ -1,9 +1,8 @@
 import { rm } from 'node:fs/promises';
+import { DAY_MS, MINUTE_MS } from '../../src/models/common/durations';
 import type { Platform } from '../platform';
 import type { Settings } from '../settings';
 import { backUp, listBackups, newBackupPath } from './backup';
-
-export const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** On for the private PostgreSQL; for another database, once the operator names a folder. */
 export function backsUpDaily({ BACKUP_DAYS, BACKUP_DIR, DATABASE_URL }: Settings): boolean {
@@ -15,7 +14,7 @@ export async function backUpIfDue(platform: Platform, now = Date.now()): Promise
   const { settings } = platform;
   if (!backsUpDaily(settings) || !platform.databaseUrl) return;
   const [latest] = listBackups(settings);
-  if (latest && now - latest.madeAt < DAY_MS - 30 * 60_000) return;
+  if (latest && now - latest.madeAt < DAY_MS - 30 * MINUTE_MS) return;
 
   await backUp(platform, newBackupPath(settings));
   // The newest few stay whatever their age, so a long stop does not leave a single copy.

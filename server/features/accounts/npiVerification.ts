@@ -1,4 +1,5 @@
 import type { NpiLookup } from '../../../src/models/accounts/npiLookup';
+import { HOUR_MS } from '../../../src/models/common/durations';
 import { conflict } from '../../../src/models/common/errors';
 import type { UserActor } from '../../db/actor';
 import type { Tx } from '../../db/database';
@@ -9,7 +10,7 @@ import { lockUser } from './queries';
 import { readUser } from './service';
 import { NO_GRANT, noteCredentialChange, saveCredential } from './standing';
 
-const LOOKUP_LIFETIME_MS = 60 * 60_000;
+const LOOKUP_LIFETIME_MS = HOUR_MS;
 
 async function clearVerification(tx: Tx, user_id: string): Promise<void> {
   await Promise.all([

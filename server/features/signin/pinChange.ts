@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../../src/models/common/durations';
 import { AppError, invalid } from '../../../src/models/common/errors';
 import type { PinChange } from '../../../src/models/signin/lock';
 import type { UserActor } from '../../db/actor';
@@ -9,7 +10,7 @@ import { confirmed } from './confirming';
 import { hashPassword, passwordMatches } from './hashing';
 import { auditOwn, readHashes } from './people';
 
-const JUST_SIGNED_IN_MS = 10 * 60_000;
+const JUST_SIGNED_IN_MS = 10 * MINUTE_MS;
 const action = 'set_pin';
 
 export async function changePin(platform: Platform, actor: UserActor, change: PinChange): Promise<void> {

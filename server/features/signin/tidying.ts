@@ -1,10 +1,11 @@
+import { DAY_MS } from '../../../src/models/common/durations';
 import { LOCK_OUT_MS } from '../../../src/models/signin/attempts';
 import { platformActor, SYSTEM } from '../../db/actor';
 import type { Platform } from '../../platform';
 import { endSession, fromNow } from './sessions';
 
 /** A disabled person's phone may come back weeks later, and its token must still earn a 423. */
-const KEEP_ENDED_MS = 30 * 86_400_000;
+const KEEP_ENDED_MS = 30 * DAY_MS;
 
 /** Ends sign-ins that have run out, which stops their notifications, and drops what can no longer be used. */
 export async function tidySignIns({ database }: Platform): Promise<void> {

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { MINUTE_MS } from '../../../src/models/common/durations';
 import { AppError } from '../../../src/models/common/errors';
 import { formatCount } from '../../../src/models/common/formats';
 import { MB } from '../../../src/models/imports/limits';
@@ -132,7 +133,7 @@ export async function pull(platform: Platform, ticket: Pull, shutdown: AbortSign
   if (row?.last_run_id !== ticket.run_id) return;
 
   const stop = new AbortController();
-  const deadline = AbortSignal.timeout(settings.SYNC_TIMEOUT_MINUTES * 60_000);
+  const deadline = AbortSignal.timeout(settings.SYNC_TIMEOUT_MINUTES * MINUTE_MS);
   const heartbeat = setInterval(() => {
     database.withActor(actor, (tx) => updateAttempt(tx, ticket)).catch(() => stop.abort());
   }, HEARTBEAT_MS);

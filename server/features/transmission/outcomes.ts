@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../../src/models/common/durations';
 import {
   advanceMessage,
   advancePrescription,
@@ -43,7 +44,7 @@ export async function recordOutcome(
   const { next, ...change } = step;
   const due_at = {
     retry: inMs(settings.PHARMACY_RETRY_MS * 2 ** (before.attempts - 1)),
-    wait: inMs(ANSWER_MINUTES * 60_000),
+    wait: inMs(ANSWER_MINUTES * MINUTE_MS),
     rest: null,
   }[next];
   await tx.db

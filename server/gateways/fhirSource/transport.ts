@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { RequestInit, Response } from 'undici';
 import * as z from 'zod';
+import { MINUTE_MS } from '../../../src/models/common/durations';
 import { AppError } from '../../../src/models/common/errors';
 import type { Settings } from '../../settings';
 import { guardedFetch } from '../guardedFetch';
@@ -18,7 +19,7 @@ export function sourceFailed(message: string): AppError {
 
 const MAX_JSON_BYTES = 8 * 1024 * 1024;
 const MAX_REDIRECTS = 5;
-const LONGEST_WAIT_MS = 10 * 60_000;
+const LONGEST_WAIT_MS = 10 * MINUTE_MS;
 
 /** A reply's JSON, or undefined when it has none. */
 export async function jsonOf(response: Response): Promise<unknown> {
@@ -73,7 +74,7 @@ export async function pause(
 ): Promise<void> {
   const asked = response?.headers.get('retry-after') ?? '';
   const wanted = /^\d+$/.test(asked) ? Number(asked) * 1000 : Date.parse(asked) - Date.now();
-  const wait = Number.isNaN(wanted) ? Math.min(500 * 2 ** round, 60_000) : wanted;
+  const wait = Number.isNaN(wanted) ? Math.min(500 * 2 ** round, MINUTE_MS) : wanted;
   await sleep(Math.min(Math.max(wait, 100), LONGEST_WAIT_MS), undefined, { signal });
 }
 

@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import type { Endpoint, Topic } from '../../interfaces/contract/endpoint';
+import { DAY_MS } from '../../models/common/durations';
 import type { AppError } from '../../models/common/errors';
 
 declare module '@tanstack/react-query' {
@@ -7,8 +8,6 @@ declare module '@tanstack/react-query' {
     defaultError: AppError;
   }
 }
-
-const DAY_MS = 24 * 60 * 60_000;
 
 export const queryClient = new QueryClient({
   defaultOptions: {

@@ -1,12 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { getChecklist, getReadiness, setChecklistDismissed } from '../../interfaces/contract/readiness';
+import { MINUTE_MS } from '../../models/common/durations';
 import type { Checklist } from '../../models/insights/checklist';
 import type { Readiness } from '../../models/insights/holdups';
 import { type ApiMutation, useApiMutation } from '../core/useApiMutation';
 import { useApiQuery } from '../core/useApiQuery';
 
 // Nothing announces that midnight has passed or that a sync has fallen silent.
-const IDLE_MS = 5 * 60_000;
+const IDLE_MS = 5 * MINUTE_MS;
 const RETRYING_MS = 2_000;
 
 export function useReadiness(): UseQueryResult<Readiness> {

@@ -8,11 +8,11 @@ import { listUsers } from '../../interfaces/contract/users';
 import type { Unsubscribe } from '../../interfaces/device/capabilities';
 import type { User } from '../../models/accounts/user';
 import { addDays } from '../../models/common/calendar';
+import { MINUTE_MS } from '../../models/common/durations';
 import { CHARTS_PER_FETCH, patientsAhead } from '../../models/offline/fetchAhead';
 import { queryClient, queryKeyOf } from '../core/queryClient';
 import { apiQuery } from '../core/useApiQuery';
 
-const MINUTE_MS = 60_000;
 const FIRST_RUN_MS = 1_000;
 const RENEW_AFTER_MS = 30 * MINUTE_MS;
 // Any change to any chart marks them all stale, so that alone does not renew them at once.

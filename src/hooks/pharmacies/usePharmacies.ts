@@ -1,12 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import * as api from '../../interfaces/contract/pharmacies';
+import { HOUR_MS, MINUTE_MS } from '../../models/common/durations';
 import type { Pharmacy, PharmacyListing } from '../../models/pharmacies/pharmacy';
 import { useApiMutation, type ApiMutation } from '../core/useApiMutation';
 import { ALONGSIDE, useApiQuery } from '../core/useApiQuery';
 
 /** The practice's pharmacies by name, retired ones included. */
 export function usePharmacies(): UseQueryResult<{ items: Pharmacy[] }> {
-  return useApiQuery(api.listPharmacies, {}, { staleTime: 5 * 60_000 });
+  return useApiQuery(api.listPharmacies, {}, { staleTime: 5 * MINUTE_MS });
 }
 
 export function usePatientPharmacy(
@@ -17,7 +18,7 @@ export function usePatientPharmacy(
 
 export function useRegistryPharmacies(near: string | null): UseQueryResult<{ items: PharmacyListing[] }> {
   return useApiQuery(api.searchPharmacyRegistry, near ? { query: { near } } : null, {
-    staleTime: 60 * 60_000,
+    staleTime: HOUR_MS,
   });
 }
 

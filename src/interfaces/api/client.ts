@@ -1,4 +1,5 @@
 import { version } from '../../../package.json';
+import { MINUTE_MS } from '../../models/common/durations';
 import { AppError, type ErrorBody } from '../../models/common/errors';
 import { addressOf, type Endpoint, type InputOf, type ReplyOf } from '../contract/endpoint';
 import { device } from '../device/device';
@@ -6,7 +7,7 @@ import { markReachable, markUnreachable, needsConnection, outdated, serverUrl } 
 import { accessToken, renewToken, reportRefusal } from './tokenSource';
 
 const TIMEOUT_MS = 15_000;
-const FILE_TIMEOUT_MS = 30 * 60_000;
+const FILE_TIMEOUT_MS = 30 * MINUTE_MS;
 
 export interface CallOptions {
   signal?: AbortSignal;

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../common/durations';
 import { conflict, invalid } from '../common/errors';
 import { readAllergyStatement } from './allergies';
 import type { ClinicalItem, NewClinicalItem } from './clinicalItem';
@@ -8,7 +9,7 @@ const CONTENT = ['kind', 'title', 'detail', 'code', 'value', 'diastolic', 'unit'
 
 export type CheckedContent = Pick<ClinicalItem, (typeof CONTENT)[number]>;
 
-const CLOCK_SLACK_MS = 5 * 60_000;
+const CLOCK_SLACK_MS = 5 * MINUTE_MS;
 
 /** An item in stored form, or the refusal that a person should see. */
 export function checkedContent(item: NewClinicalItem, now: number): CheckedContent {

@@ -1,12 +1,11 @@
 import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone.js';
 import utc from 'dayjs/plugin/utc.js';
+import { DAY_MS } from './durations';
 import { remembered } from './remembered';
 
 dayjs.extend(utc);
 dayjs.extend(timezone);
-
-const DAY_MS = 86_400_000;
 
 /** An ISO 8601 time, a Date or epoch milliseconds. */
 export type Moment = string | number | Date;

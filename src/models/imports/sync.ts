@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { DAY_MS, HOUR_MS } from '../common/durations';
 import { instant, optionalText, requiredText } from '../common/fields';
 import { importRun, providerChoices, sourceName } from './importRun';
 
@@ -62,8 +63,6 @@ export const syncConnection = z.object({
 });
 export type SyncConnection = z.infer<typeof syncConnection>;
 
-const HOUR_MS = 3_600_000;
-
 interface Timetable {
   settings: Pick<SyncSettings, 'every_hours'>;
   last_started_at: string | null;
@@ -79,5 +78,5 @@ export function isSyncDue({ settings, last_started_at, last_error }: Timetable, 
 
 /** A patient who joins the exported group arrives without their history, so each week has a full pull. */
 export function isFullPullDue(last_full_at: string | null, now: number): boolean {
-  return !last_full_at || now - Date.parse(last_full_at) >= 7 * 24 * HOUR_MS;
+  return !last_full_at || now - Date.parse(last_full_at) >= 7 * DAY_MS;
 }

@@ -2,12 +2,11 @@ import { type Credentials, RENEWAL_DAYS } from '../accounts/credentials';
 import type { User } from '../accounts/user';
 import { allergyStatusOf } from '../chart/allergies';
 import { daysBetween } from '../common/calendar';
+import { HOUR_MS } from '../common/durations';
 import { hasFullAddress } from '../patients/demographics';
 import { actionsFor } from '../prescriptions/actions';
 import type { ListedPrescription } from '../prescriptions/views';
 import type { Holdup, HoldupOf } from './holdups';
-
-const HOUR_MS = 3_600_000;
 
 export interface ExpectedPatient extends Omit<HoldupOf<'address'>, 'kind'> {
   /** Every allergy entry of the chart, past ones too. */

@@ -1,7 +1,8 @@
 import { dateIn } from '../common/calendar';
+import { MINUTE_MS } from '../common/durations';
 import type { Message } from './message';
 
-const RUN_GAP_MS = 5 * 60_000;
+const RUN_GAP_MS = 5 * MINUTE_MS;
 
 export interface PlacedMessage {
   message: Message;

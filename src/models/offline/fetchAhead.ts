@@ -1,6 +1,7 @@
+import { DAY_MS } from '../common/durations';
 import type { Appointment } from '../schedule/appointment';
 
-export const CACHE_LIFETIME_MS = 24 * 60 * 60_000;
+export const CACHE_LIFETIME_MS = DAY_MS;
 export const CHARTS_PER_FETCH = 20;
 export const MAX_CHARTS_AHEAD = 300;
 

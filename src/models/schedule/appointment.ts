@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { MINUTE_MS } from '../common/durations';
 import { id, instant } from '../common/fields';
 import { formatCount } from '../common/formats';
 import { patientIdentity } from '../patients/patient';
@@ -55,7 +56,7 @@ const LONGEST_WAIT_MINUTES = 12 * 60;
 /** Whole minutes since the patient arrived, while they are checked in. A visit left open overnight has none. */
 export function minutesWaited({ status, checked_in_at }: Appointment, now: number): number | null {
   if (status !== 'checked_in' || !checked_in_at) return null;
-  const minutes = Math.max(0, Math.floor((now - Date.parse(checked_in_at)) / 60_000));
+  const minutes = Math.max(0, Math.floor((now - Date.parse(checked_in_at)) / MINUTE_MS));
   return minutes < LONGEST_WAIT_MINUTES ? minutes : null;
 }
 

@@ -1,8 +1,9 @@
+import { HOUR_MS } from '../common/durations';
 import { foldName } from '../patients/names';
 import { isOpen, type Appointment, type AppointmentStatus, type ListedAppointment } from './appointment';
 import { endOf, type Booking } from './timing';
 
-const RUNNING_LATE_MS = 60 * 60_000;
+const RUNNING_LATE_MS = HOUR_MS;
 const MAX_ROOMS_OFFERED = 12;
 
 const NEXT_STATUSES: Record<AppointmentStatus, AppointmentStatus[]> = {

@@ -1,17 +1,17 @@
 import { addDays, clockIn, dateIn, instantAt, weekdayOf } from '../common/calendar';
+import { MINUTE_MS } from '../common/durations';
 import type { Appointment } from './appointment';
 
 export type Span = Pick<Appointment, 'starts_at' | 'duration_min'>;
 export type Booking = Span & Pick<Appointment, 'status'>;
 
-const MINUTE = 60_000;
 const OFFICE_HOURS = { opens: '08:00', closes: '17:00' };
 const STEP_MINUTES = 15;
 const SUGGESTIONS = 8;
 export const FREE_TIME_DAYS = 28;
 
 export function endOf({ starts_at, duration_min }: Span): number {
-  return Date.parse(starts_at) + duration_min * MINUTE;
+  return Date.parse(starts_at) + duration_min * MINUTE_MS;
 }
 
 interface Stretch {
@@ -70,8 +70,8 @@ export function freeTimes({ from, duration_min, booked, timeZone, now }: FreeTim
     const closes = Date.parse(instantAt(date, OFFICE_HOURS.closes, timeZone));
     const thatDay = taken.filter((visit) => meet(visit, { start: opens, end: closes }));
 
-    for (let at = opens; at + duration_min * MINUTE <= closes; at += STEP_MINUTES * MINUTE) {
-      const wanted = { start: at, end: at + duration_min * MINUTE };
+    for (let at = opens; at + duration_min * MINUTE_MS <= closes; at += STEP_MINUTES * MINUTE_MS) {
+      const wanted = { start: at, end: at + duration_min * MINUTE_MS };
       if (at < now || thatDay.some((visit) => meet(wanted, visit))) continue;
       if (found.push(new Date(at).toISOString()) === SUGGESTIONS) return found;
     }

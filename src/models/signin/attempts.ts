@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../common/durations';
 import { AppError } from '../common/errors';
 
 /**
@@ -16,7 +17,7 @@ const ATTEMPTS_ALLOWED = {
 } as const;
 export type AttemptScope = keyof typeof ATTEMPTS_ALLOWED;
 
-export const LOCK_OUT_MS = 15 * 60_000;
+export const LOCK_OUT_MS = 15 * MINUTE_MS;
 
 export interface Attempts {
   failures: number;
@@ -35,7 +36,7 @@ export function lockedOutUntil(scope: AttemptScope, attempts: Attempts, now: num
 }
 
 export function lockedOut(until: number, now: number): AppError {
-  const minutes = Math.max(1, Math.ceil((until - now) / 60_000));
+  const minutes = Math.max(1, Math.ceil((until - now) / MINUTE_MS));
   const wait = minutes === 1 ? '1 minute' : `${minutes} minutes`;
   return new AppError(429, 'locked_out', `Too many attempts. Try again in ${wait}.`);
 }

@@ -1,14 +1,15 @@
 import * as z from 'zod';
+import { MINUTE_MS } from '../common/durations';
 import { AppError } from '../common/errors';
 import { biometricAssertion } from './factors';
 import { newPin, typedPassword, typedPin } from './secrets';
 
-export const BACKGROUND_LOCK_MS = 5 * 60_000;
-export const IDLE_LOCK_MS = 10 * 60_000;
+export const BACKGROUND_LOCK_MS = 5 * MINUTE_MS;
+export const IDLE_LOCK_MS = 10 * MINUTE_MS;
 /** How often a browser in front tells the server, and its other tabs, that it is still there. */
-export const HEARTBEAT_MS = 60_000;
+export const HEARTBEAT_MS = MINUTE_MS;
 export const UNLOCK_TRIES = 5;
-const CLOCK_SLACK_MS = 60_000;
+const CLOCK_SLACK_MS = MINUTE_MS;
 
 /** When the person was last known to be at the device. Times are milliseconds on its clock. */
 export interface Presence {

@@ -1,10 +1,11 @@
 import { X509Certificate } from 'node:crypto';
 import { stat, statfs } from 'node:fs/promises';
 import { sql } from 'kysely';
+import { DAY_MS, HOUR_MS } from '../../../../src/models/common/durations';
 import { formatCount } from '../../../../src/models/common/formats';
 import type { Finding } from '../../../../src/models/operations/check';
 import { listBackups } from '../../../backup/backup';
-import { backsUpDaily, DAY_MS } from '../../../backup/dailyBackup';
+import { backsUpDaily } from '../../../backup/dailyBackup';
 import { SYSTEM } from '../../../db/actor';
 import { readCertificate } from '../../../http/certificate';
 import { keyFileOf } from '../../../keys/openKeyring';
@@ -66,7 +67,7 @@ export function checkCertificate({ settings, publicUrl }: Platform, now = Date.n
 
 export function checkBackups({ settings }: Platform, now = Date.now()): Finding {
   const [latest] = listBackups(settings);
-  const hours = latest && Math.floor((now - latest.madeAt) / 3_600_000);
+  const hours = latest && Math.floor((now - latest.madeAt) / HOUR_MS);
   const detail =
     hours === undefined ? 'None has been made yet' : `The latest is ${formatCount(hours, 'hour')} old`;
   if (hours !== undefined && hours < 48) return { state: 'ok', detail };
