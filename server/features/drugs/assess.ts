@@ -2,8 +2,9 @@ import { safetyChecker } from '../../../src/models/drugs/safety/checks';
 import type { Warning } from '../../../src/models/drugs/warning';
 import type { Prescription } from '../../../src/models/prescriptions/prescription';
 import type { Tx } from '../../db/database';
+import { practiceClock } from '../../db/practiceClock';
 import { clinicalSummary } from '../chart/service';
-import { practiceClock, readHistories } from './history';
+import { readHistories } from './history';
 import { readPracticeDrugs } from './practiceDrugs';
 
 /** The safety warnings of each request, by its id and worst first. Any mix of patients takes one round trip. */

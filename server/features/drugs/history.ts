@@ -1,18 +1,6 @@
 import { sql } from 'kysely';
-import { dateIn } from '../../../src/models/common/calendar';
 import { HISTORY_DAYS, MAX_HISTORY, type PastPrescription } from '../../../src/models/drugs/history';
 import type { Tx } from '../../db/database';
-import { practiceTimeZone } from '../../db/practiceClock';
-
-export interface PracticeClock {
-  timezone: string;
-  today: string;
-}
-
-export async function practiceClock(tx: Tx): Promise<PracticeClock> {
-  const timezone = await practiceTimeZone(tx);
-  return { timezone, today: dateIn(Date.now(), timezone) };
-}
 
 /** Each patient's pending requests, and the live prescriptions whose supply reaches into the last `days`. */
 export async function readHistories(

@@ -4,7 +4,7 @@ import { CONTINUING_DAYS } from '../../../src/models/drugs/treatments';
 import { LAPSED_DAYS, supplyGaps, UNBOOKED_DAYS } from '../../../src/models/insights/gaps';
 import { type GapPage, GAPS_PAGE, type ListedGap } from '../../../src/models/insights/views';
 import type { UserTx } from '../../db/database';
-import { type PracticeClock, practiceClock } from '../drugs/history';
+import { type PracticeClock, practiceClock } from '../../db/practiceClock';
 import { readSituations } from './situations';
 
 type Position = NonNullable<GapPage['next']>;

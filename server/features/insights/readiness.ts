@@ -4,9 +4,9 @@ import { isBusy } from '../../../src/models/imports/importRun';
 import { MAX_HOLDUPS, type Readiness } from '../../../src/models/insights/holdups';
 import { type ExpectedPatient, holdupsOf, type SyncState } from '../../../src/models/insights/readiness';
 import type { UserTx } from '../../db/database';
+import { type PracticeClock, practiceClock } from '../../db/practiceClock';
 import type { Platform } from '../../platform';
 import { readFacts } from '../accounts/standing';
-import { type PracticeClock, practiceClock } from '../drugs/history';
 import { OLDEST_FIRST, selectListed } from '../prescriptions/listing';
 import { readConnection } from '../sync/connection';
 

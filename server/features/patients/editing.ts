@@ -1,21 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { dateIn } from '../../../src/models/common/calendar';
 import { conflict, found, invalid, validated, type AppError } from '../../../src/models/common/errors';
 import type { Patient } from '../../../src/models/patients/patient';
 import { patientEntry, type PatientDetails } from '../../../src/models/patients/patientEntry';
 import type { NewPatient, PatientChange } from '../../../src/models/patients/patientInput';
 import type { Tx } from '../../db/database';
-import { practiceTimeZone } from '../../db/practiceClock';
+import { practiceClock } from '../../db/practiceClock';
 import { announceAbout } from '../../realtime/announce';
 import { audit } from '../audit/record';
 import { PATIENT_COLUMNS } from './columns';
 import { indexPatients } from './indexing';
 import { insertPatients, readPatient } from './service';
-
-async function practiceToday(tx: Tx): Promise<string> {
-  return dateIn(Date.now(), await practiceTimeZone(tx));
-}
 
 function chartNumberTaken(): AppError {
   return invalid({ chart_number: 'Another patient has this chart number' });
@@ -29,7 +24,8 @@ function differences(stored: Patient, details: PatientDetails): (keyof PatientDe
 
 export async function addPatient(tx: Tx, input: NewPatient): Promise<Patient> {
   const id = input.id ?? randomUUID();
-  const details = validated(patientEntry(await practiceToday(tx)), input);
+  const { today } = await practiceClock(tx);
+  const details = validated(patientEntry(today), input);
   const [patient] = await insertPatients(tx, [{ ...details, id }]);
   if (patient) {
     await Promise.all([
@@ -70,7 +66,8 @@ export async function changePatient(tx: Tx, id: string, change: PatientChange): 
   const stored = await lockPatient(tx, id);
   if (stored.merged_into) throw conflict('merged', 'This chart was merged into another');
 
-  const details = validated(patientEntry(await practiceToday(tx)), {
+  const { today } = await practiceClock(tx);
+  const details = validated(patientEntry(today), {
     ...stored,
     // The old extension does not belong to a new number, and a date of death implies the death.
     ...(change.phone !== undefined && change.phone !== stored.phone && { phone_extension: null }),

@@ -9,7 +9,8 @@ import {
   scheduleFor,
 } from '../../../src/models/requests/requestRules';
 import type { Tx } from '../../db/database';
-import { practiceClock, readHistory } from '../drugs/history';
+import { practiceClock } from '../../db/practiceClock';
+import { readHistory } from '../drugs/history';
 import { readPracticeDrugs } from '../drugs/practiceDrugs';
 import { readPharmacy } from '../pharmacies/service';
 

@@ -7,10 +7,11 @@ import {
 import { renewalsOf } from '../../../src/models/requests/renewals';
 import type { PrescribingContext } from '../../../src/models/requests/views';
 import type { Tx } from '../../db/database';
+import { practiceClock } from '../../db/practiceClock';
 import type { Feature } from '../../http/feature';
 import { route } from '../../http/route';
 import { clinicalSummary } from '../chart/service';
-import { practiceClock, readHistory } from '../drugs/history';
+import { readHistory } from '../drugs/history';
 import { readPracticeDrugs } from '../drugs/practiceDrugs';
 import { auditView } from '../patients/service';
 import { defaultPharmacy } from '../pharmacies/service';
