@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import type { Practice } from '../../../src/models/accounts/practice';
 import type { Patient } from '../../../src/models/patients/patient';
 import type { Prescription } from '../../../src/models/prescriptions/prescription';
@@ -10,11 +9,8 @@ import {
   prescriptionContent,
 } from '../../../src/models/prescriptions/signedContent';
 import type { Tx } from '../../db/database';
+import { sha256 } from '../../keys/tokens';
 import { readPharmacy } from '../pharmacies/service';
-
-export function sha256(text: string): string {
-  return createHash('sha256').update(text).digest('base64url');
-}
 
 const UNLISTED = {
   address_line: null,

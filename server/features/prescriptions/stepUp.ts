@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { MINUTE_MS } from '../../../src/models/common/durations';
 import { invalid } from '../../../src/models/common/errors';
 import { PROOF_MINUTES } from '../../../src/models/prescriptions/blockers';
 import type { StepUpInput } from '../../../src/models/prescriptions/inputs';
@@ -6,9 +6,9 @@ import type { Prescription } from '../../../src/models/prescriptions/prescriptio
 import type { UserActor } from '../../db/actor';
 import type { UserTx } from '../../db/database';
 import { isLivePharmacy } from '../../gateways/pharmacy/settings';
+import { randomToken, sha256 } from '../../keys/tokens';
 import type { Platform } from '../../platform';
 import { verifyTwoFactors } from '../signin/twoFactors';
-import { sha256 } from './content';
 import { auditRequest, notYours, readRequest } from './queries';
 import {
   assertReviewed,
@@ -21,7 +21,7 @@ import {
 
 /** A proof made before this moment has run out. */
 export function proofCutoff(): string {
-  return new Date(Date.now() - PROOF_MINUTES * 60_000).toISOString();
+  return new Date(Date.now() - PROOF_MINUTES * MINUTE_MS).toISOString();
 }
 
 function chosenRegistration({ dea_numbers }: SigningContext, chosen: string | undefined): string {
@@ -74,7 +74,7 @@ export async function issueProof(
     requireSeparateToken: live,
   });
 
-  const proof = randomBytes(32).toString('base64url');
+  const proof = randomToken();
   const second_factor_at = new Date().toISOString();
   const { practice_id, user_id, session_id } = actor;
   const shared = {

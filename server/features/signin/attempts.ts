@@ -7,8 +7,8 @@ import {
 } from '../../../src/models/signin/attempts';
 import { SYSTEM, type Actor } from '../../db/actor';
 import type { Tx } from '../../db/database';
+import { sha256 } from '../../keys/tokens';
 import type { Platform } from '../../platform';
-import { digestOf } from './hashing';
 import { auditOwn, onBehalfOf, type Person } from './people';
 
 export interface Attempt {
@@ -77,7 +77,7 @@ export async function limited<T>(
 
 /** The answer for an address with no account: the same refusals, and then the same lock-out. */
 export function refuseStranger(platform: Platform, email: string, refusal: AppError): Promise<AppError> {
-  const counter: Counter = { subject: digestOf(email), scope: 'password', practice_id: null };
+  const counter: Counter = { subject: sha256(email), scope: 'password', practice_id: null };
   return platform.database.withActor(SYSTEM, (tx) =>
     judge<never>(tx, counter, () => Promise.resolve(refusal)),
   );

@@ -4,8 +4,8 @@ import { inGroups } from '../../../src/models/signin/secrets';
 import type { Authenticator } from '../../../src/models/signin/security';
 import { acceptedSteps } from '../../../src/models/signin/totp';
 import type { Tx } from '../../db/database';
+import { sha256 } from '../../keys/tokens';
 import type { Platform } from '../../platform';
-import { digestOf } from './hashing';
 import type { Person } from './people';
 
 const RECOVERY_CODES = 10;
@@ -83,7 +83,7 @@ export async function spendSignInCode(
   const spent = await tx.db
     .deleteFrom('recovery_code')
     .where('user_id', '=', user_id)
-    .where('code_hash', '=', digestOf(code))
+    .where('code_hash', '=', sha256(code))
     .returning('user_id')
     .executeTakeFirst();
   return spent && 'recovery_code';
@@ -125,7 +125,7 @@ export async function issueRecoveryCodes(tx: Tx, { id: user_id, practice_id }: P
   await tx.db.deleteFrom('recovery_code').where('user_id', '=', user_id).execute();
   await tx.db
     .insertInto('recovery_code')
-    .values(codes.map((code) => ({ user_id, practice_id, code_hash: digestOf(code) })))
+    .values(codes.map((code) => ({ user_id, practice_id, code_hash: sha256(code) })))
     .execute();
   return codes.map((code) => inGroups(code, '-'));
 }

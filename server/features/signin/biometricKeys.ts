@@ -1,14 +1,15 @@
 import { sql } from 'kysely';
+import { MINUTE_MS } from '../../../src/models/common/durations';
 import type { BiometricAssertion, BiometricChallenge } from '../../../src/models/signin/factors';
 import type { Tx } from '../../db/database';
+import { randomToken } from '../../keys/tokens';
 import type { Platform } from '../../platform';
-import { randomToken } from './hashing';
 import { auditOwn } from './people';
 import { staleBiometric } from './refusals';
 import { verifyAssertion, type Ceremony } from './signatures';
 import type { BiometricKeyRow, SessionRow } from './tables';
 
-const CHALLENGE_MS = 5 * 60_000;
+const CHALLENGE_MS = 5 * MINUTE_MS;
 
 /** A browser's key outlives its sign-ins. A phone's serves only the sign-in that enrolled it. */
 export function usableKeys(tx: Tx, session: SessionRow): Promise<BiometricKeyRow[]> {

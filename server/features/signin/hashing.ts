@@ -1,5 +1,5 @@
-import { createHash, randomBytes } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
+import { randomToken } from '../../keys/tokens';
 
 /** For passwords and PINs: argon2id with 19 MiB and two passes, the library's defaults and OWASP's minimum. */
 export function hashPassword(password: string): Promise<string> {
@@ -12,13 +12,4 @@ let decoy: Promise<string> | undefined;
 export async function passwordMatches(stored: string | null | undefined, typed: string): Promise<boolean> {
   const against = stored ?? (await (decoy ??= hashPassword(randomToken())));
   return verify(against, typed.normalize('NFKC'));
-}
-
-export function randomToken(): string {
-  return randomBytes(32).toString('base64url');
-}
-
-/** For values too random to guess, which need no slow hash. */
-export function digestOf(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
 }

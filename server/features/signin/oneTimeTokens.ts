@@ -1,20 +1,20 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/models/common/durations';
 import { SYSTEM, type Actor } from '../../db/actor';
 import type { Tx } from '../../db/database';
+import { randomToken, sha256 } from '../../keys/tokens';
 import type { Platform } from '../../platform';
 import { newSecret } from './authenticators';
-import { digestOf, randomToken } from './hashing';
 import type { Person } from './people';
 import type { OneTimeTokenRow } from './tables';
 
 type Purpose = OneTimeTokenRow['purpose'];
 
-const HOUR = 3_600_000;
 const LIFETIME_MS: Record<Purpose, number> = {
-  challenge: 5 * 60_000,
-  reset: HOUR,
-  second_factor: 24 * HOUR,
-  setup: 24 * HOUR,
-  invitation: 7 * 24 * HOUR,
+  challenge: 5 * MINUTE_MS,
+  reset: HOUR_MS,
+  second_factor: DAY_MS,
+  setup: DAY_MS,
+  invitation: 7 * DAY_MS,
 };
 
 export async function issueToken(
@@ -28,7 +28,7 @@ export async function issueToken(
   await tx.db
     .insertInto('one_time_token')
     .values({
-      token_hash: digestOf(token),
+      token_hash: sha256(token),
       practice_id: person?.practice_id,
       user_id: person?.id,
       purpose,
@@ -45,7 +45,7 @@ export function findToken(platform: Platform, token: string): Promise<OneTimeTok
     tx.db
       .selectFrom('one_time_token')
       .selectAll()
-      .where('token_hash', '=', digestOf(token))
+      .where('token_hash', '=', sha256(token))
       .where('expires_at', '>', new Date().toISOString())
       .executeTakeFirst(),
   );

@@ -3,9 +3,9 @@ import { sql } from 'kysely';
 import { accountDisabled, AppError } from '../../../src/models/common/errors';
 import { SYSTEM } from '../../db/actor';
 import type { Tx } from '../../db/database';
+import { sha256 } from '../../keys/tokens';
 import type { Platform } from '../../platform';
 import { readAccount, type Admission } from './account';
-import { digestOf } from './hashing';
 import { auditOwn, onBehalfOf, readUser } from './people';
 import { sessionEnded } from './refusals';
 import { endSession, expiryFor, storeRefreshToken } from './sessions';
@@ -34,11 +34,7 @@ async function examine(tx: Tx, session_id: string, token: string): Promise<Prese
   if (session.revoked_at || Date.parse(session.expires_at) <= Date.now()) return sessionEnded();
 
   const stored = (value: string) =>
-    tx.db
-      .selectFrom('refresh_token')
-      .selectAll()
-      .where('token_hash', '=', digestOf(value))
-      .executeTakeFirst();
+    tx.db.selectFrom('refresh_token').selectAll().where('token_hash', '=', sha256(value)).executeTakeFirst();
   const row = await stored(token);
   if (!row) return sessionEnded();
   // The row's id never leaves the server, so holding a token does not reveal the next.
@@ -57,7 +53,7 @@ async function examine(tx: Tx, session_id: string, token: string): Promise<Prese
     await tx.db
       .updateTable('refresh_token')
       .set({ used_at: new Date().toISOString() })
-      .where('token_hash', '=', digestOf(token))
+      .where('token_hash', '=', sha256(token))
       .execute();
     await storeRefreshToken(tx, session, successor);
     return successor;
@@ -79,7 +75,7 @@ export async function withSignIn<T>(
     tx.db
       .selectFrom('refresh_token')
       .select(['session_id as id', 'practice_id'])
-      .where('token_hash', '=', digestOf(token))
+      .where('token_hash', '=', sha256(token))
       .executeTakeFirst(),
   );
   if (!session) throw sessionEnded();

@@ -1,16 +1,15 @@
 import { sql } from 'kysely';
+import { DAY_MS } from '../../../src/models/common/durations';
 import type { ClientKind } from '../../../src/models/signin/account';
 import { BACKGROUND_LOCK_MS, HEARTBEAT_MS } from '../../../src/models/signin/lock';
 import type { Tx } from '../../db/database';
+import { randomToken, sha256 } from '../../keys/tokens';
 import { disconnect } from '../../realtime/disconnect';
 import { dropPushDevices } from '../push/devices';
 import { readAccount, type Admission } from './account';
 import type { Client } from './deviceName';
-import { digestOf, randomToken } from './hashing';
 import type { Person } from './people';
 import type { SessionRow } from './tables';
-
-const DAY_MS = 86_400_000;
 
 export const fromNow = (ms: number): string => new Date(Date.now() + ms).toISOString();
 
@@ -27,7 +26,7 @@ export function firstLockTime(): string {
 export async function storeRefreshToken(tx: Tx, session: SessionRow, token: string): Promise<void> {
   await tx.db
     .insertInto('refresh_token')
-    .values({ practice_id: session.practice_id, session_id: session.id, token_hash: digestOf(token) })
+    .values({ practice_id: session.practice_id, session_id: session.id, token_hash: sha256(token) })
     .execute();
 }
 
