@@ -9,6 +9,7 @@ import {
 import type { Tx } from '../../db/database';
 import { announce } from '../../realtime/announce';
 import { audit } from '../audit/record';
+import { lockImports } from './load/lanes';
 
 function personOf({
   first_name,
@@ -52,7 +53,7 @@ export async function listHolds(tx: Tx): Promise<{ items: ImportHold[]; total: n
 
 /** Loads a held patient into the chart that they resembled or into a new one, or lets them go. */
 export async function decideHold(tx: Tx, id: string, decision: HoldDecision): Promise<void> {
-  const [{ Loader, lockImports }, { ProviderMatcher }] = await Promise.all([
+  const [{ Loader }, { ProviderMatcher }] = await Promise.all([
     import('./load/loader'),
     import('./load/providers'),
   ]);

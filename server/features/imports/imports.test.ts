@@ -290,6 +290,31 @@ test('an interrupted import is finished by running it again, and two at once add
   expect(await stored()).toBe(5000);
 });
 
+test('items written side by side reach their own charts, the later version wins, and each chart is audited', async () => {
+  const { admin, staff, transact } = await server.newPractice();
+  const ids = Array.from({ length: 30 }, (_, index) => String(index));
+  await importFiles(admin, {
+    a: ndjson(...ids.map((id) => sourcePatient(id, `Ana Rivera${id}x`, '1961-03-04'))),
+  });
+  const problems = (title: string, lastUpdated: string): object[] =>
+    ids.flatMap((id) =>
+      Array.from({ length: 50 }, (_, index) => ({
+        ...sourceProblem(`${id}-${index}`, id, `${title} ${id}`),
+        meta: { lastUpdated },
+      })),
+    );
+  const files = { b: ndjson(...problems('Cough', '2024-01-01'), ...problems('Asthma', '2025-01-01')) };
+  const run = await importFiles(admin, files);
+  expect(run.total).toMatchObject({ read: 3000, new: 1500, changed: 1500 });
+  expect(activeTitles(await chartFor(staff, 'rivera17x'), 'problem')).toEqual(Array(50).fill('Asthma 17'));
+
+  const events = await transact(({ db }) =>
+    db.selectFrom('audit_event').select('patient_id').where('action', '=', 'import').execute(),
+  );
+  expect(events).toHaveLength(2 * ids.length);
+  expect((await importFiles(admin, files)).total).toMatchObject({ read: 3000, unchanged: 3000 });
+});
+
 test('uploaded files are gone after the run, a discard or a day, and only administrators can read them', async () => {
   const { admin, staff, transact } = await server.newPractice();
   const chunks = async (reader = { transact }): Promise<number> =>

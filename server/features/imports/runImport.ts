@@ -128,6 +128,25 @@ export async function runImport(
     practitioners: providers.report(),
   });
 
+  const commit = <T>(work: (tx: Tx) => Promise<T>, progress?: number): Promise<T> =>
+    transact(async (tx) => {
+      const result = await work(tx);
+      // A lane leaves the report alone, since the lanes beside it may yet fail.
+      const counted = preview || progress === undefined ? undefined : report();
+      await updateAttempt(tx, ticket, { progress, report: counted });
+      await storeLines(tx, run_id, ledger.lines.splice(0));
+      return result;
+    });
+
+  async function write(batch: SourceRecord[], progress: number): Promise<void> {
+    if (!loader.canDivide(batch)) return commit((tx) => loader.load(tx, batch), progress);
+    const lanes = await commit((tx) => loader.divide(tx, batch), progress);
+    const writes = lanes.map((lane) => commit((tx) => loader.loadLane(tx, lane)));
+    // Even after a failure, none is left running.
+    await Promise.allSettled(writes);
+    await Promise.all(writes);
+  }
+
   let writing: Promise<void> = Promise.resolve();
   try {
     for await (const batch of batchesOf(reader.records())) {
@@ -135,11 +154,7 @@ export async function runImport(
       options.signal?.throwIfAborted();
       const progress = Math.min(reader.progress, 0.99);
       options.onProgress?.(progress);
-      writing = transact(async (tx) => {
-        await loader.load(tx, batch);
-        await updateAttempt(tx, ticket, { progress, report: preview ? undefined : report() });
-        await storeLines(tx, run_id, ledger.lines.splice(0));
-      });
+      writing = write(batch, progress);
       // Its failure is met when it is next awaited.
       writing.catch(() => undefined);
     }

@@ -9,6 +9,7 @@ import { NOW } from '../../db/values';
 import type { SourceFile } from './files/sourceFile';
 
 const CHUNK_BYTES = MB;
+const PIECE_BYTES = CHUNK_BYTES / 16;
 
 type Bytes = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 
@@ -91,7 +92,7 @@ export async function storedFiles(
 ): Promise<SourceFile[]> {
   // A zip is read in many small pieces, most of them from the chunk before.
   const chunks = new LRUCache<string, Buffer, { file_id: string; position: number }>({
-    max: 4,
+    max: 6,
     ignoreFetchAbort: true,
     async fetchMethod(_key, _stale, { context: { file_id, position } }) {
       const chunk = await database.withActor(actor, ({ db }) =>
@@ -108,14 +109,18 @@ export async function storedFiles(
     },
   });
 
+  const chunkAt = (file_id: string, position: number): Promise<Buffer> =>
+    chunks.forceFetch(`${file_id} ${position}`, { context: { file_id, position } });
+
   async function* range(file_id: string, start: number, end: number): AsyncGenerator<Buffer> {
     for (let position = Math.floor(start / CHUNK_BYTES); position * CHUNK_BYTES < end; position++) {
-      const bytes = await chunks.forceFetch(`${file_id} ${position}`, { context: { file_id, position } });
+      const bytes = await chunkAt(file_id, position);
       const offset = position * CHUNK_BYTES;
+      // Fetched ahead. A failure is met when its turn comes.
+      if (offset + CHUNK_BYTES < end) chunkAt(file_id, position + 1).catch(() => undefined);
       const wanted = bytes.subarray(Math.max(start - offset, 0), end - offset);
       // In small pieces, so that parsing one never holds up the server's other work for long.
-      for (let at = 0; at < wanted.length; at += CHUNK_BYTES / 8)
-        yield wanted.subarray(at, at + CHUNK_BYTES / 8);
+      for (let at = 0; at < wanted.length; at += PIECE_BYTES) yield wanted.subarray(at, at + PIECE_BYTES);
     }
   }
 

@@ -42,10 +42,10 @@ export function checkVital(name: VitalName, reading: Reading): VitalConcern | nu
   }
 
   const usual = convertVital(value, unit, type.units[0]);
-  const shown = `${type.title} of ${formatReading(reading)}`;
-  if (outside(usual, type.possible)) return impossible('value', `${shown} is not possible`);
+  const shown = (): string => `${type.title} of ${formatReading(reading)}`;
+  if (outside(usual, type.possible)) return impossible('value', `${shown()} is not possible`);
   if (outside(usual, type.plausible) || (paired && outside(diastolic, PLAUSIBLE_DIASTOLIC))) {
-    return { level: 'implausible', field: 'value', message: `${shown} is unusual` };
+    return { level: 'implausible', field: 'value', message: `${shown()} is unusual` };
   }
   return null;
 }

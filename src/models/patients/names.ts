@@ -33,6 +33,7 @@ const PLAIN_LETTERS: Record<string, string> = {
 
 /** The words of a name in lower case, without accents or apostrophes: `O’Grady-Bél` is `ogrady`, `bel`. */
 export function foldWords(text: string): string[] {
+  if (/^[a-z]+$/i.test(text)) return [text.toLowerCase()];
   const folded = text
     .replace(/['’‘ʼʻ`´]/g, '')
     .normalize('NFKD')

@@ -46,7 +46,6 @@ export function readAppointment(appointment: Appointment, reading: Reading): Sou
 
   return acceptVisit(
     {
-      ...reading.at,
       key: reading.key,
       patient: reading.patientOf(actorOf('Patient')),
       practitioner: practitioner ? practitionerAt(practitioner, reading) : null,
@@ -57,6 +56,7 @@ export function readAppointment(appointment: Appointment, reading: Reading): Sou
       reason: titleOf(reasonCode?.[0]) || tidy(appointment.description),
       room: tidy(actorOf('Location')?.display),
       status,
+      ...reading.at,
     },
     reading.context,
   );

@@ -16,12 +16,17 @@ export interface Reading {
   patientOf(reference: Reference | undefined): PatientRef;
 }
 
+function plainCode(code: string | undefined): string {
+  if (typeof code === 'string' && /^[a-z\d-]*$/.test(code)) return code;
+  return tidy(code).normalize('NFKC').toLowerCase().replace(/\.$/, '');
+}
+
 /** The codes of a status, which older servers send as a bare string. */
 export function codesOf(concept: CodeableConcept | string | undefined): string[] {
   if (!concept) return [];
   const codes =
     typeof concept === 'string' ? [concept] : (concept.coding?.map(({ code }) => code) ?? [concept.text]);
-  return codes.map((code) => tidy(code).normalize('NFKC').toLowerCase().replace(/\.$/, '')).filter(Boolean);
+  return codes.map(plainCode).filter(Boolean);
 }
 
 export function conceptOf(concept: CodeableConcept | undefined): Concept {

@@ -50,12 +50,13 @@ export function readPatient(
   const died = tidy(patient.deceasedDateTime);
   const born = tidy(patient.birthDate).replace(/[T ]\d\d:.*/, '');
 
+  const { first_name, last_name } = nameOf(patient.name);
   const draft: PatientDraft = {
-    ...at,
     keys: keysOf(patient, fullUrl),
     sex: tidy(patient.gender),
     entry: {
-      ...nameOf(patient.name),
+      first_name,
+      last_name,
       chart_number: tidy(patient.identifier?.find((entry) => entry.value && isChartNumber(entry))?.value),
       date_of_birth: born,
       phone: phones.length > 1 ? (phones.find(parsePhone) ?? phones[0]) : phones[0],
@@ -66,6 +67,7 @@ export function readPatient(
       deceased: died ? true : (patient.deceasedBoolean ?? undefined),
       deceased_on: died.length >= 10 ? died.slice(0, 10) : null,
     },
+    ...at,
   };
   if (born && !/^\d{4}-\d\d-\d\d$/.test(born))
     return skippedPatient(draft, `Date of birth ${quoted(born)} is not a whole date written YYYY-MM-DD`);

@@ -45,7 +45,7 @@ export async function filesAt(paths: readonly string[]): Promise<SourceFile[]> {
         if (!isClutter(child)) await visit(join(path, child), `${name}/${child}`, depth + 1);
     } else if (entry.isFile()) {
       const open: SourceFile['open'] = (start, end) =>
-        Promise.resolve(createReadStream(path, { start, end: end && end - 1, highWaterMark: 256 * 1024 }));
+        Promise.resolve(createReadStream(path, { start, end: end && end - 1 }));
       if (files.push({ name, size: entry.size, open }) > IMPORT_LIMITS.files) throw tooManyFiles();
     } else if (depth === 0) throw new Unreadable(`${path}: not a file or a folder`);
   }

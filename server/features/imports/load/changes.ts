@@ -5,6 +5,7 @@ import { allocateChartNumbers } from '../../patients/chartNumbers';
 import { indexPatients } from '../../patients/indexing';
 import type { DependentRecord, PatientRecord } from '../records/record';
 import type { Chart } from './directory';
+import { planOnce } from './plans';
 import { DETAIL_COLUMNS } from './versions';
 
 export type EntryTable = 'clinical_item' | 'appointment';
@@ -52,7 +53,7 @@ export class Changes {
     const unnumbered = [...this.opened].filter(({ details }) => !details.chart_number);
     // An imported number of the generated shape must be in the table before others are generated.
     const numbered = [...this.opened].filter(({ details }) => details.chart_number);
-    await this.insertCharts(tx, source, numbered);
+    await Promise.all([this.onlyAdds() && planOnce(tx), this.insertCharts(tx, source, numbered)]);
     const numbers = await allocateChartNumbers(tx, unnumbered.length);
     for (const [index, { details }] of unnumbered.entries()) details.chart_number = numbers[index] ?? null;
 
@@ -75,6 +76,11 @@ export class Changes {
           .execute()
       : [];
     await indexPatients(tx, [...named, ...stored]);
+  }
+
+  private onlyAdds(): boolean {
+    const { updated, changed, touched } = this;
+    return touched.size > 0 && updated.size + changed.clinical_item.size + changed.appointment.size === 0;
   }
 
   private async insertCharts(tx: Tx, source: string, charts: Chart[]): Promise<void> {

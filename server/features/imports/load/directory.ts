@@ -23,9 +23,13 @@ export type Placement =
   | { outcome: 'new' }
   | { outcome: 'hold'; candidate: Chart; reason: string; lookalike?: true };
 
+const settledKeys = new WeakMap<PatientRecord, string>();
+
 /** Stands for one source's record of one person. Once linked, it matches whatever is edited here later. */
-export function settledKey({ keys, details }: PatientRecord): string {
-  return `settled|${digestOf(keys[0] + personKey(details))}`;
+export function settledKey(record: PatientRecord): string {
+  const key = settledKeys.get(record) ?? `settled|${digestOf(record.keys[0] + personKey(record.details))}`;
+  settledKeys.set(record, key);
+  return key;
 }
 
 function agreement(
@@ -136,7 +140,8 @@ export class Directory {
     const { chart_number } = record.details;
     const holders = this.links.get(patientKey('chart', chart_number ?? '')) ?? [];
     const taken = holders.some(({ details }) => details.chart_number === chart_number);
-    const details = { ...record.details, chart_number: taken ? null : chart_number };
+    const details = { ...record.details };
+    if (taken) details.chart_number = null;
     const chart = {
       id,
       current_id: id,
@@ -188,6 +193,7 @@ export class Directory {
     const found = patient.keys.flatMap((key) => this.targetsOf(key));
     const [target, ...others] =
       found.length > 0 ? found : (patient.otherwise ?? []).flatMap((key) => this.targetsOf(key));
+    if (target && others.length === 0) return target;
     const named = `“${patient.keys[0]?.replace(/^\w+\|/, '')}”`;
     if (!target)
       return { reason: `No patient has the identifier ${named}. Import the patients first, or with it` };

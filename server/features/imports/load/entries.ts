@@ -46,7 +46,7 @@ async function storedVersions(tx: Tx, table: EntryTable, ids: string[]): Promise
 function versionOf(entry: Entry): Version {
   const { record } = entry;
   const fields: Partial<Record<string, unknown>> =
-    record.type === 'item' ? record.fields : { ...record.fields, provider_id: record.provider_id };
+    record.type === 'item' ? record.fields : { provider_id: record.provider_id, ...record.fields };
   // In the table's order, because a record that was held comes back with its fields in another.
   const values = ENTRY_COLUMNS[tableOf(entry)].map((column) => fields[column]);
   return { digest: digestOf(values.join('\0')), as_of: record.as_of };

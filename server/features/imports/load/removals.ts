@@ -4,6 +4,7 @@ import type { RemovalRecord } from '../records/record';
 import type { Changes } from './changes';
 import { KEPT_EDIT, type Entry } from './entries';
 import type { Ledger } from './ledger';
+import { planEachStatement } from './plans';
 
 interface Found {
   id: string;
@@ -35,6 +36,7 @@ export async function retire(
   const { source, preview, ledger, changes } = context;
   const keys = [...removals.map(({ key }) => key), ...arrivals.map(({ record }) => record.key)];
   if (keys.length === 0) return;
+  await planEachStatement(tx);
   const { rows } = await sql<Found>`
     select id, patient_id, patient_id::text as chart_id, source_key as key, title, edited_at is not null as edited
     from clinical_item where source = ${source} and source_key = any(${keys}::text[]) and active

@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import { readAllergyStatement, STATEMENT_TITLES } from '../../../../src/models/chart/allergies';
 import { itemContent, MAX_DETAIL, MAX_TITLE } from '../../../../src/models/chart/clinicalItem';
 import { checkVital } from '../../../../src/models/chart/vitalChecks';
@@ -110,7 +111,7 @@ const SETTLE = {
 };
 
 // Dates were checked as they were read.
-const contentRules = itemContent.omit({ recorded_at: true });
+const contentRules = z.compile(itemContent.omit({ recorded_at: true }));
 
 /** Applies the chart's rules to a problem, medication, allergy, vital or note. */
 export function acceptItem(draft: ItemDraft): ItemRecord | SkippedRecord {

@@ -1,4 +1,6 @@
+import * as z from 'zod';
 import { fieldErrorsOf } from '../../../../src/models/common/errors';
+import { remembered } from '../../../../src/models/common/remembered';
 import { FIELD_LABELS } from '../../../../src/models/imports/tableKinds';
 import { listName } from '../../../../src/models/patients/names';
 import type { Sex } from '../../../../src/models/patients/patient';
@@ -24,6 +26,8 @@ const SEXES: [Sex, RegExp][] = [
 const ESSENTIAL = ['first_name', 'last_name', 'date_of_birth'];
 const LABELS = new Map<string, string>(Object.entries(FIELD_LABELS));
 
+const rulesOn = remembered((today: string) => z.compile(patientEntry(today)));
+
 export function patientKeysOf({ keys, entry }: Pick<PatientDraft, 'keys' | 'entry'>): string[] {
   return entry.chart_number ? [...keys, patientKey('chart', entry.chart_number)] : keys;
 }
@@ -39,10 +43,10 @@ export function acceptPatient(draft: PatientDraft, today: string): PatientRecord
   const sex = SEXES.find(([, spelling]) => spelling.test(written))?.[0];
   if (!sex) notices.push(`Sex ${quoted(draft.sex)} was not understood, and is recorded as unknown`);
 
-  const entry: Record<string, unknown> = { ...draft.entry, sex: sex ?? 'unknown' };
+  const entry: Record<string, unknown> = { sex: sex ?? 'unknown', ...draft.entry };
   // Some systems write the hyphen of ZIP+4 even without the four.
   entry.postal_code = draft.entry.postal_code?.replace(/-$/, '');
-  let checked = patientEntry(today).safeParse(entry);
+  let checked = rulesOn(today).safeParse(entry);
   // Twice, because the rule on the date of death is tried only once the others pass.
   for (let round = 0; checked.error && round < 2; round++) {
     for (const [name, message] of Object.entries(fieldErrorsOf(checked.error))) {
@@ -52,7 +56,7 @@ export function acceptPatient(draft: PatientDraft, today: string): PatientRecord
       notices.push(`${field} was left out: ${message}`);
       entry[name] = null;
     }
-    checked = patientEntry(today).safeParse(entry);
+    checked = rulesOn(today).safeParse(entry);
   }
   if (checked.error) return skippedPatient(draft, checked.error.issues[0]?.message ?? 'Not a valid patient');
 

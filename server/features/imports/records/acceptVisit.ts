@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import { foldName } from '../../../../src/models/patients/names';
 import type { AppointmentStatus } from '../../../../src/models/schedule/appointment';
 import { appointmentDetails } from '../../../../src/models/schedule/appointmentInput';
@@ -34,7 +35,7 @@ const STATUSES: [AppointmentStatus, RegExp][] = [
 ];
 
 const USUAL_MINUTES = 30;
-const visitRules = appointmentDetails.omit({ patient_id: true, provider_id: true });
+const visitRules = z.compile(appointmentDetails.omit({ patient_id: true, provider_id: true }));
 
 /** Applies the rules of the appointment form. */
 export function acceptVisit(draft: VisitDraft, { now }: ReadContext): AppointmentRecord | SkippedRecord {
@@ -52,13 +53,20 @@ export function acceptVisit(draft: VisitDraft, { now }: ReadContext): Appointmen
 
   const minutes = draft.duration_min ?? (ends_at ? Math.round((Date.parse(ends_at) - start) / 60_000) : null);
   if (minutes === null) notices.push(`It has no length, so ${USUAL_MINUTES} minutes were taken`);
-  const { data, error } = visitRules.safeParse({ ...draft, type, duration_min: minutes ?? USUAL_MINUTES });
+  const { reason, room } = draft;
+  const { data, error } = visitRules.safeParse({
+    starts_at,
+    duration_min: minutes ?? USUAL_MINUTES,
+    type,
+    reason,
+    room,
+  });
   if (error) {
     const [issue] = error.issues;
     return skip(
       `${issue?.message}${issue?.path[0] === 'duration_min' && minutes ? `, and it is ${minutes}` : ''}`,
     );
   }
-  const fields = { ...data, reason: data.reason ?? null, room: data.room ?? null, status };
+  const fields = Object.assign(data, { reason: data.reason ?? null, room: data.room ?? null, status });
   return { type: 'appointment', where, cells, as_of, notices, key, patient, practitioner, fields };
 }

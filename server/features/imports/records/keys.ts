@@ -56,7 +56,7 @@ export function contentKeys(): (owner: string, ...parts: Part[]) => string {
   return (owner, ...parts) => {
     const digest = digestOf(parts.join('\n').toLowerCase());
     // A number takes a fraction of a string's memory, which tells in a file of a million rows.
-    const mark = hash('sha256', owner + digest, 'buffer').readIntBE(0, 6);
+    const mark = parseInt(hash('sha256', owner + digest, 'hex').slice(0, 12), 16);
     const count = (seen.get(mark) ?? 0) + 1;
     seen.set(mark, count);
     return `${digest}#${count}`;

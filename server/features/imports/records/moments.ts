@@ -1,9 +1,32 @@
 import { LRUCache } from 'lru-cache';
+import * as z from 'zod';
 import { instantAt } from '../../../../src/models/common/calendar';
 import { plainDate } from '../../../../src/models/common/fields';
 
-// A time zone look-up costs more than all the rest of reading a record.
-const hours = new LRUCache<string, number>({ max: 50_000 });
+const WEEK_MS = 7 * 86_400_000;
+
+// Finding a zone's offset costs more than all the rest of reading a record.
+const weeks = new LRUCache<string, number>({ max: 20_000 });
+
+/** `wall` is a clock's reading, counted as if it were UTC. The result is in milliseconds east. */
+function offsetAt(wall: number, timeZone: string): number {
+  const written = new Date(wall).toISOString();
+  return wall - Date.parse(instantAt(written.slice(0, 10), written.slice(11, 16), timeZone));
+}
+
+function offsetAtStartOf(week: number, timeZone: string): number {
+  const key = `${week} ${timeZone}`;
+  let offset = weeks.get(key);
+  if (offset === undefined) weeks.set(key, (offset = offsetAt(week * WEEK_MS, timeZone)));
+  return offset;
+}
+
+/** Only in a week in which the clocks change is the hour itself looked up. */
+function zoneOffset(wall: number, timeZone: string): number {
+  const week = Math.floor(wall / WEEK_MS);
+  const offset = offsetAtStartOf(week, timeZone);
+  return offset === offsetAtStartOf(week + 1, timeZone) ? offset : offsetAt(wall, timeZone);
+}
 
 export interface Clock {
   hour: number;
@@ -18,13 +41,8 @@ const MIDDAY: Clock = { hour: 12, minute: 0, second: 0, offset: null };
 
 export function momentOf(date: string, clock: Clock | null, timeZone: string): string {
   const { hour, minute, second, offset } = clock ?? MIDDAY;
-  const onTheHour = `${String(hour).padStart(2, '0')}:00`;
-  let start: number | undefined;
-  if (offset === null) {
-    const key = `${timeZone} ${date} ${onTheHour}`;
-    start = hours.get(key);
-    if (start === undefined) hours.set(key, (start = Date.parse(instantAt(date, onTheHour, timeZone))));
-  } else start = Date.parse(`${date}T${onTheHour}Z`) - offset * 60_000;
+  const wall = Date.parse(date) + hour * 3_600_000;
+  const start = wall - (offset === null ? zoneOffset(wall, timeZone) : offset * 60_000);
   return new Date(start + Math.round((minute * 60 + second) * 1000)).toISOString();
 }
 
@@ -47,12 +65,14 @@ export function parseClock(text: string): Clock | null {
   };
 }
 
+const realDate = z.compile(plainDate);
+
 /** Reads ISO 8601 as FHIR writes it, in which a year or a month may stand alone. */
 export function isoMoment(text: string, timeZone: string): string | null {
   const [, year, month = '01', day = '01', time] =
     /^(\d{4})(?:-(\d\d)(?:-(\d\d)(?:[T ](.+))?)?)?$/.exec(text) ?? [];
   const date = `${year}-${month}-${day}`;
   const clock = time ? parseClock(time) : null;
-  if (!year || (time && !clock) || !plainDate.safeParse(date).success) return null;
+  if (!year || (time && !clock) || !realDate.safeParse(date).success) return null;
   return momentOf(date, clock, timeZone);
 }

@@ -55,8 +55,10 @@ export function referenceIn(row: Row): { keys: string[]; otherwise?: string[] } 
 export function readPatientRow(row: Row): PatientRecord | SkippedRecord {
   const id = row.identifier('patient_id');
   const died = row.optional(() => row.date('deceased_on'));
+  const { first_name, last_name } = nameIn(row);
   const entry: PatientDraft['entry'] = {
-    ...nameIn(row),
+    first_name,
+    last_name,
     chart_number: row.identifier('chart_number') || (row.has('chart_number') ? null : id),
     date_of_birth: '',
     phone: phoneIn(row),
@@ -70,10 +72,10 @@ export function readPatientRow(row: Row): PatientRecord | SkippedRecord {
     deceased_on: died?.date,
   };
   const draft: PatientDraft = {
-    ...row.take(),
     keys: id ? [patientKey('table', id)] : [],
     sex: row.text('sex'),
     entry,
+    ...row.take(),
   };
   try {
     const born = row.date('date_of_birth');

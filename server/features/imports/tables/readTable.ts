@@ -65,7 +65,7 @@ class RowReader {
         const visit = visitIn(row);
         const id = row.identifier('record_id');
         const key = id ? sourceKey('visit/', id) : this.keyOf(owner, 'visit', visit.starts_at);
-        return acceptVisit({ ...visit, ...row.take(), key, patient }, row.layout.context);
+        return acceptVisit(Object.assign(visit, row.take(), { key, patient }), row.layout.context);
       }
       const vitals = kind === 'vitals' ? vitalsIn(row) : [];
       for (const vital of vitals) this.attempt(row, () => this.item(row, vital(), patient, owner));
@@ -106,7 +106,8 @@ class RowReader {
   private item(row: Row, item: RowItem, patient: PatientRef, owner: string): SourceRecord {
     // A row's ID is often just its number, so it never makes one drug or allergy replace another.
     const key = this.keyOf(owner, item.kind, item.title, row.text('record_id') || item.recorded_at);
-    return acceptItem({ ...item, ...row.take(), key, patient });
+    // An object that starts with a spread and then grows costs V8 more than the rest of the row.
+    return acceptItem(Object.assign(item, row.take(), { key, patient }));
   }
 }
 
