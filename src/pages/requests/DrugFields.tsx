@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { Field, FieldRow } from '../../components/kit/Field';
 import { ChoiceField, TextField } from '../../components/kit/FormFields';
 import { List, Row } from '../../components/kit/Row';
@@ -57,10 +57,10 @@ export function DrugFields({ state }: { state: RequestFormState }): ReactNode {
   const { form, values, draft, context, fill } = state;
   const [searching, setSearching] = useState(false);
   const drug = identify(draft, context.practice_drugs);
-  const suggestions = useMemo(
-    () => (searching ? searchDrugs(draft.drug_name, context.practice_drugs).slice(0, MAX_SUGGESTIONS) : []),
-    [searching, draft.drug_name, context.practice_drugs],
-  );
+  // The keystroke is answered first, and its suggestions a moment later.
+  const sought = useDeferredValue(searching ? draft.drug_name : '');
+  const found = useMemo(() => searchDrugs(sought, context.practice_drugs), [sought, context.practice_drugs]);
+  const suggestions = searching ? found.slice(0, MAX_SUGGESTIONS) : [];
   const strengths = strengthsFor(draft, context.practice_drugs);
 
   /** A change of name or form may change the schedule, the unit, and whether this still renews anything. */
