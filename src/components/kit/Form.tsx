@@ -6,7 +6,7 @@ import { classes } from './classes';
 import './controls.css';
 
 /** What `useAppForm` returns, as far as the kit needs it. */
-interface Submittable<Values extends FieldValues, Parsed> {
+export interface Submittable<Values extends FieldValues, Parsed> {
   control: Control<Values, unknown, Parsed>;
   elementId: string;
   submit: (event?: BaseSyntheticEvent) => Promise<void>;

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { FormSheet } from '../../components/kit/FormSheet';
 import { useCompleteGrant } from '../../hooks/accounts/useCredentials';
 import { toast } from '../../hooks/core/toast';
 import { useAppForm } from '../../hooks/core/useAppForm';
@@ -6,7 +7,6 @@ import { useViewer } from '../../hooks/core/useViewer';
 import type { Credentials } from '../../models/accounts/credentials';
 import { formatDeaNumber } from '../../models/accounts/identifiers';
 import { twoFactors } from '../../models/signin/factors';
-import { FormSheet } from '../signin/FormSheet';
 import { CodeField, PasswordField } from '../signin/SecretFields';
 
 const passwordAndCode = twoFactors.pick({ password: true, code: true }).required();

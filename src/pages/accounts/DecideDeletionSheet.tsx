@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Callout } from '../../components/kit/Callout';
 import { ChoiceField, TextAreaField } from '../../components/kit/FormFields';
+import { FormSheet } from '../../components/kit/FormSheet';
 import { useDecideDeletion } from '../../hooks/accounts/useDeletionRequests';
 import { toast } from '../../hooks/core/toast';
 import { useAppForm } from '../../hooks/core/useAppForm';
 import type { Account } from '../../models/accounts/account';
 import { deletionDecision, RETENTION_NOTICE } from '../../models/accounts/deletion';
-import { FormSheet } from '../signin/FormSheet';
 import { SuccessorField } from './SuccessorField';
 
 const DECISIONS = [

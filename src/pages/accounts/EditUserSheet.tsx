@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { FormSheet } from '../../components/kit/FormSheet';
 import { useChangeUser } from '../../hooks/accounts/useAccounts';
 import { toast } from '../../hooks/core/toast';
 import { useAppForm } from '../../hooks/core/useAppForm';
 import type { Account } from '../../models/accounts/account';
 import { handingOver, profile } from '../../models/accounts/userInput';
-import { FormSheet } from '../signin/FormSheet';
 import { ProfileFields } from './ProfileFields';
 import { SuccessorField } from './SuccessorField';
 

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
+import { FormSheet } from '../../components/kit/FormSheet';
 import { useInviteUser } from '../../hooks/accounts/useAccounts';
 import { toast } from '../../hooks/core/toast';
 import { useAppForm } from '../../hooks/core/useAppForm';
 import { useNavigation } from '../../hooks/core/useNavigation';
 import type { User } from '../../models/accounts/user';
 import { profile } from '../../models/accounts/userInput';
-import { FormSheet } from '../signin/FormSheet';
 import { HandoverSheet, type LinkToHand } from './HandoverSheet';
 import { ProfileFields } from './ProfileFields';
 

@@ -4,6 +4,7 @@ import { Button } from '../../components/kit/Button';
 import { Callout } from '../../components/kit/Callout';
 import { Fact, Facts } from '../../components/kit/Facts';
 import { TextField } from '../../components/kit/FormFields';
+import { FormSheet } from '../../components/kit/FormSheet';
 import { Sheet } from '../../components/kit/Sheet';
 import { useChangeUser } from '../../hooks/accounts/useAccounts';
 import { useConfirmNpi, useLookUpNpi } from '../../hooks/accounts/useCredentials';
@@ -12,7 +13,6 @@ import { useAppForm } from '../../hooks/core/useAppForm';
 import type { Credentials } from '../../models/accounts/credentials';
 import { namesAgree, type NpiLookup, type RegisteredProvider } from '../../models/accounts/npiLookup';
 import { npiInput } from '../../models/accounts/userInput';
-import { FormSheet } from '../signin/FormSheet';
 
 interface NpiSheetProps {
   credentials: Credentials;

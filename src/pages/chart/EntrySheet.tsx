@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { Form, SubmitButton } from '../../components/kit/Form';
 import { NumberField, TextAreaField, TextField } from '../../components/kit/FormFields';
+import { FormSheet } from '../../components/kit/FormSheet';
 import { Choices } from '../../components/kit/Segments';
-import { Sheet } from '../../components/kit/Sheet';
 import { useItemForm, useVitalsForm } from '../../hooks/chart/useEntryForms';
 import { toast } from '../../hooks/core/toast';
 import type { ClinicalItem, ItemKind } from '../../models/chart/clinicalItem';
@@ -45,30 +44,28 @@ function ItemEntry({ kind, ...props }: EntryProps & { kind: ListedKind }): React
   const form = useItemForm(kind, entryOf(props, 'Saved to the chart'));
   const wording = ENTRY[kind];
   return (
-    <Sheet
+    <FormSheet
       title={`${props.old ? 'Edit' : 'Add'} ${KINDS[kind].noun}`}
       form={form}
       onClose={props.onClose}
       pinned={<Whose patient={props.patient} />}
-      footer={<SubmitButton form={form}>Save</SubmitButton>}
+      action="Save"
     >
-      <Form form={form} padded>
-        <TextField
-          form={form}
-          name="title"
-          label={wording.title}
-          hint={`For example, ${wording.example}`}
-          autoFocus
-        />
-        <TextAreaField form={form} name="detail" label={wording.detail} optional rows={2} />
-        {kind === 'problem' && (
-          <TextField form={form} name="code" label="ICD-10 code" optional autoCapitalize="characters" />
-        )}
-        {kind === 'medication' && (
-          <p className="quiet">This records what the patient takes. It does not prescribe it.</p>
-        )}
-      </Form>
-    </Sheet>
+      <TextField
+        form={form}
+        name="title"
+        label={wording.title}
+        hint={`For example, ${wording.example}`}
+        autoFocus
+      />
+      <TextAreaField form={form} name="detail" label={wording.detail} optional rows={2} />
+      {kind === 'problem' && (
+        <TextField form={form} name="code" label="ICD-10 code" optional autoCapitalize="characters" />
+      )}
+      {kind === 'medication' && (
+        <p className="quiet">This records what the patient takes. It does not prescribe it.</p>
+      )}
+    </FormSheet>
   );
 }
 
@@ -118,21 +115,19 @@ function VitalsEntry(props: EntryProps): ReactNode {
     ? [only]
     : VITAL_NAMES.toSorted((a, b) => VITALS[a].units.length - VITALS[b].units.length);
   return (
-    <Sheet
+    <FormSheet
       title={only ? 'Edit reading' : 'Record vitals'}
       form={form}
       onClose={props.onClose}
       pinned={<Whose patient={props.patient} />}
-      footer={<SubmitButton form={form}>Save</SubmitButton>}
+      action="Save"
     >
-      <Form form={form} padded>
-        <div className="vital-fields">
-          {names.map((name) => (
-            <VitalField key={name} form={form} name={name} />
-          ))}
-        </div>
-      </Form>
-    </Sheet>
+      <div className="vital-fields">
+        {names.map((name) => (
+          <VitalField key={name} form={form} name={name} />
+        ))}
+      </div>
+    </FormSheet>
   );
 }
 

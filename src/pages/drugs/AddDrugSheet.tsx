@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import * as z from 'zod';
-import { Form, SubmitButton } from '../../components/kit/Form';
 import { ChoiceField, SelectField, TextField } from '../../components/kit/FormFields';
-import { Sheet } from '../../components/kit/Sheet';
+import { FormSheet } from '../../components/kit/FormSheet';
 import { toast } from '../../hooks/core/toast';
 import { useAppForm } from '../../hooks/core/useAppForm';
 import { useAddPracticeDrug } from '../../hooks/drugs/useDrugLists';
@@ -35,45 +34,38 @@ export function AddDrugSheet({ onClose }: { onClose: () => void }): ReactNode {
     },
   });
   return (
-    <Sheet
-      title="Add a drug"
-      form={form}
-      onClose={onClose}
-      footer={<SubmitButton form={form}>Add drug</SubmitButton>}
-    >
-      <Form form={form} padded>
-        <TextField
-          form={form}
-          name="name"
-          label="Name"
-          autoFocus
-          hint="A generic name also covers its brands and combinations."
-        />
-        <ChoiceField form={form} name="schedule" label="Schedule" options={optionsOf(drugSchedule.options)} />
-        <TextField
-          form={form}
-          name="ingredients"
-          label="Active ingredients"
-          optional
-          hint="For a new brand, so that allergies can be checked."
-        />
-        <SelectField
-          form={form}
-          name="drug_class"
-          label="Class"
-          optional
-          options={optionsOf(drugClass.options)}
-        />
-        <TextField form={form} name="dosage_form" label="Form" optional autoCapitalize="none" />
-        <TextField
-          form={form}
-          name="strengths"
-          label="Strengths"
-          optional
-          autoCapitalize="none"
-          hint="For example: 100 mg, 300 mg"
-        />
-      </Form>
-    </Sheet>
+    <FormSheet title="Add a drug" form={form} onClose={onClose} action="Add drug">
+      <TextField
+        form={form}
+        name="name"
+        label="Name"
+        autoFocus
+        hint="A generic name also covers its brands and combinations."
+      />
+      <ChoiceField form={form} name="schedule" label="Schedule" options={optionsOf(drugSchedule.options)} />
+      <TextField
+        form={form}
+        name="ingredients"
+        label="Active ingredients"
+        optional
+        hint="For a new brand, so that allergies can be checked."
+      />
+      <SelectField
+        form={form}
+        name="drug_class"
+        label="Class"
+        optional
+        options={optionsOf(drugClass.options)}
+      />
+      <TextField form={form} name="dosage_form" label="Form" optional autoCapitalize="none" />
+      <TextField
+        form={form}
+        name="strengths"
+        label="Strengths"
+        optional
+        autoCapitalize="none"
+        hint="For example: 100 mg, 300 mg"
+      />
+    </FormSheet>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { AddressFields } from '../../components/accounts/PremisesFields';
-import { Form, SubmitButton } from '../../components/kit/Form';
-import { Sheet } from '../../components/kit/Sheet';
+import { FormSheet } from '../../components/kit/FormSheet';
 import { toast } from '../../hooks/core/toast';
 import { useAppForm } from '../../hooks/core/useAppForm';
 import { useSaveAddress } from '../../hooks/insights/useRemedies';
@@ -40,17 +39,15 @@ function AddressSheet({ patient, onClose }: AddressSheetProps): ReactNode {
     },
   });
   return (
-    <Sheet
+    <FormSheet
       title="Add address"
       form={form}
       onClose={onClose}
       pinned={<Whose patient={patient} />}
-      footer={<SubmitButton form={form}>Save</SubmitButton>}
+      action="Save"
     >
-      <Form form={form} padded>
-        <AddressFields form={form} />
-      </Form>
-    </Sheet>
+      <AddressFields form={form} />
+    </FormSheet>
   );
 }
 

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { PremisesFields } from '../../components/accounts/PremisesFields';
 import { Actions, Button } from '../../components/kit/Button';
 import { FieldRow } from '../../components/kit/Field';
-import { Form, SubmitButton } from '../../components/kit/Form';
 import { TextField } from '../../components/kit/FormFields';
-import { Sheet } from '../../components/kit/Sheet';
+import { FormSheet } from '../../components/kit/FormSheet';
 import { toast } from '../../hooks/core/toast';
 import { useAppForm } from '../../hooks/core/useAppForm';
 import { useAddPharmacy, useChangePharmacy } from '../../hooks/pharmacies/usePharmacies';
@@ -47,31 +46,29 @@ export function PharmacyFormSheet({ start, onSaved, onClose }: PharmacyFormSheet
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={id ? 'Edit pharmacy' : 'New pharmacy'}
       form={form}
       onClose={onClose}
-      footer={<SubmitButton form={form}>Save pharmacy</SubmitButton>}
+      action="Save pharmacy"
     >
-      <Form form={form} padded>
-        <TextField form={form} name="name" label="Name" autoCapitalize="words" />
-        <PremisesFields form={form} />
-        <FieldRow>
-          <TextField form={form} name="npi" label="NPI" optional inputMode="numeric" />
-          <TextField form={form} name="ncpdp_id" label="NCPDP ID" optional inputMode="numeric" />
-        </FieldRow>
-        <p className="field-hint">
-          Electronic prescriptions are routed by the NCPDP ID. The NPI registry does not list it, so ask the
-          pharmacy.
-        </p>
-        {id && (
-          <Actions>
-            <Button needsConnection onClick={() => setActive(id, !start.active)}>
-              {start.active ? 'Retire this pharmacy' : 'Restore this pharmacy'}
-            </Button>
-          </Actions>
-        )}
-      </Form>
-    </Sheet>
+      <TextField form={form} name="name" label="Name" autoCapitalize="words" />
+      <PremisesFields form={form} />
+      <FieldRow>
+        <TextField form={form} name="npi" label="NPI" optional inputMode="numeric" />
+        <TextField form={form} name="ncpdp_id" label="NCPDP ID" optional inputMode="numeric" />
+      </FieldRow>
+      <p className="field-hint">
+        Electronic prescriptions are routed by the NCPDP ID. The NPI registry does not list it, so ask the
+        pharmacy.
+      </p>
+      {id && (
+        <Actions>
+          <Button needsConnection onClick={() => setActive(id, !start.active)}>
+            {start.active ? 'Retire this pharmacy' : 'Restore this pharmacy'}
+          </Button>
+        </Actions>
+      )}
+    </FormSheet>
   );
 }

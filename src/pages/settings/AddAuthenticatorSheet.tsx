@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { CheckboxField, TextField } from '../../components/kit/FormFields';
+import { FormSheet } from '../../components/kit/FormSheet';
 import { Choices } from '../../components/kit/Segments';
 import { AuthenticatorKey } from '../../components/signin/AuthenticatorKey';
 import { toast } from '../../hooks/core/toast';
@@ -7,7 +8,6 @@ import { useAppForm } from '../../hooks/core/useAppForm';
 import { useViewer } from '../../hooks/core/useViewer';
 import { useAddAuthenticator } from '../../hooks/signin/useSecurity';
 import { newAuthenticator, SEPARATE_DEVICE } from '../../models/signin/security';
-import { FormSheet } from '../signin/FormSheet';
 import { CodeField, PasswordField } from '../signin/SecretFields';
 
 type Kind = 'app' | 'token';

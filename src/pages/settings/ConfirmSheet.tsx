@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { FormSheet } from '../../components/kit/FormSheet';
 import { useAppForm } from '../../hooks/core/useAppForm';
 import { useViewer } from '../../hooks/core/useViewer';
 import { confirmation, type Confirmation } from '../../models/signin/security';
-import { FormSheet } from '../signin/FormSheet';
 import { CodeField, PasswordField } from '../signin/SecretFields';
 
 interface ConfirmSheetProps<Saved> {

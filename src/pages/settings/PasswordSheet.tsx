@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
+import { FormSheet } from '../../components/kit/FormSheet';
 import { toast } from '../../hooks/core/toast';
 import { useAppForm } from '../../hooks/core/useAppForm';
 import { useViewer } from '../../hooks/core/useViewer';
 import { useChangePassword } from '../../hooks/signin/useSecurity';
 import { passwordChange } from '../../models/signin/security';
-import { FormSheet } from '../signin/FormSheet';
 import { NewPasswordField, PasswordField } from '../signin/SecretFields';
 
 export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {

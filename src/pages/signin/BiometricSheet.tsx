@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
+import { FormSheet } from '../../components/kit/FormSheet';
 import { toast } from '../../hooks/core/toast';
 import { useAppForm } from '../../hooks/core/useAppForm';
 import { useViewer } from '../../hooks/core/useViewer';
 import { useEnrolBiometrics } from '../../hooks/signin/useSecurity';
 import { passwordOnly } from '../../models/signin/security';
-import { FormSheet } from './FormSheet';
 import { PasswordField } from './SecretFields';
 
 export function BiometricSheet({ name, onClose }: { name: string; onClose: () => void }): ReactNode {

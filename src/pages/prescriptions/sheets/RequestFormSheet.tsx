@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { FormSheet } from '../../../components/kit/FormSheet';
 import { fullName } from '../../../models/patients/names';
 import { drugDescription } from '../../../models/prescriptions/prescription';
 import type { ListedPrescription } from '../../../models/prescriptions/views';
-import { FormSheet } from '../../signin/FormSheet';
 
 export interface SheetProps {
   prescription: ListedPrescription;

@@ -1,18 +1,20 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Form, SubmitButton } from '../../components/kit/Form';
-import { Sheet } from '../../components/kit/Sheet';
-import type { AppForm } from '../../hooks/core/useAppForm';
+import { Form, SubmitButton, type Submittable } from './Form';
+import { Sheet } from './Sheet';
 
 interface FormSheetProps<Values extends FieldValues, Parsed> {
   title: string;
-  form: AppForm<Values, Parsed>;
+  form: Submittable<Values, Parsed> & { mayClose: () => Promise<boolean> };
   action: string;
   danger?: boolean;
+  /** Stays under the title while the fields scroll. */
+  pinned?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
 
+/** A short form in a sheet, with one button that saves it. */
 export function FormSheet<V extends FieldValues, P>({
   form,
   action,
