@@ -3,8 +3,9 @@ import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { US_STATES } from '../../models/patients/usStates';
 import { FieldRow } from '../kit/Field';
 import { SelectField, TextField } from '../kit/FormFields';
+import { labelledOptions } from '../kit/options';
 
-export const STATE_OPTIONS = Object.entries(US_STATES).map(([value, label]) => ({ value, label }));
+export const STATE_OPTIONS = labelledOptions(US_STATES);
 
 type Part = 'address_line' | 'city' | 'region' | 'postal_code';
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { NumberField, TextAreaField, TextField } from '../../components/kit/FormFields';
 import { FormSheet } from '../../components/kit/FormSheet';
+import { plainOptions } from '../../components/kit/options';
 import { Choices } from '../../components/kit/Segments';
 import { useItemForm, useVitalsForm } from '../../hooks/chart/useEntryForms';
 import { toast } from '../../hooks/core/toast';
@@ -99,7 +100,7 @@ function VitalField({ form, name }: { form: ReturnType<typeof useVitalsForm>; na
       <NumberField form={form} name={`${name}.value`} label={title} />
       <Choices
         label={`${title} unit`}
-        options={units.map((value) => ({ value, label: value }))}
+        options={plainOptions(units)}
         value={unit.value}
         onChange={unit.onChange}
       />

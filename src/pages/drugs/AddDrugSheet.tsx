@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import * as z from 'zod';
 import { ChoiceField, SelectField, TextField } from '../../components/kit/FormFields';
 import { FormSheet } from '../../components/kit/FormSheet';
+import { plainOptions } from '../../components/kit/options';
 import { toast } from '../../hooks/core/toast';
 import { useAppForm } from '../../hooks/core/useAppForm';
 import { useAddPracticeDrug } from '../../hooks/drugs/useDrugLists';
@@ -18,9 +19,6 @@ const typedDrug = practiceDrugInput.extend({
       'List up to 20 short strengths, with commas between',
     ),
 });
-
-const optionsOf = (values: readonly string[]): { value: string; label: string }[] =>
-  values.map((value) => ({ value, label: value }));
 
 export function AddDrugSheet({ onClose }: { onClose: () => void }): ReactNode {
   const add = useAddPracticeDrug();
@@ -42,7 +40,12 @@ export function AddDrugSheet({ onClose }: { onClose: () => void }): ReactNode {
         autoFocus
         hint="A generic name also covers its brands and combinations."
       />
-      <ChoiceField form={form} name="schedule" label="Schedule" options={optionsOf(drugSchedule.options)} />
+      <ChoiceField
+        form={form}
+        name="schedule"
+        label="Schedule"
+        options={plainOptions(drugSchedule.options)}
+      />
       <TextField
         form={form}
         name="ingredients"
@@ -55,7 +58,7 @@ export function AddDrugSheet({ onClose }: { onClose: () => void }): ReactNode {
         name="drug_class"
         label="Class"
         optional
-        options={optionsOf(drugClass.options)}
+        options={plainOptions(drugClass.options)}
       />
       <TextField form={form} name="dosage_form" label="Form" optional autoCapitalize="none" />
       <TextField

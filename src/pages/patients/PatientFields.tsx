@@ -8,14 +8,12 @@ import {
   SelectField,
   TextField,
 } from '../../components/kit/FormFields';
+import { labelledOptions } from '../../components/kit/options';
 import { Section } from '../../components/kit/Section';
 import type { PatientForm } from '../../hooks/patients/usePatientForm';
 import { SEX_LABELS } from '../../models/patients/demographics';
 import { PATIENT_LABELS, type PatientField } from '../../models/patients/patientForm';
 import { US_STATES } from '../../models/patients/usStates';
-
-const optionsOf = (labels: Record<string, string>): { value: string; label: string }[] =>
-  Object.entries(labels).map(([value, label]) => ({ value, label }));
 
 const NAME = { autoCapitalize: 'words', autoCorrect: 'off', spellCheck: false };
 
@@ -41,14 +39,14 @@ export function PatientFields({ form, existing, children }: PatientFieldsProps):
         </FieldRow>
         <DateField {...field('date_of_birth')} />
         {children}
-        <ChoiceField {...field('sex')} options={optionsOf(SEX_LABELS)} />
+        <ChoiceField {...field('sex')} options={labelledOptions(SEX_LABELS)} />
       </Section>
       <Section padded title="Contact" note="A controlled prescription needs the whole address.">
         <TextField {...field('phone')} optional type="tel" hint="For example, (212) 555-0123 x45" />
         <TextField {...field('address_line')} optional autoCapitalize="words" />
         <TextField {...field('city')} optional autoCapitalize="words" />
         <FieldRow>
-          <SelectField {...field('region')} optional options={optionsOf(regions)} />
+          <SelectField {...field('region')} optional options={labelledOptions(regions)} />
           <TextField {...field('postal_code')} optional inputMode="numeric" />
         </FieldRow>
       </Section>

@@ -1,6 +1,7 @@
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { Field, FieldRow } from '../../components/kit/Field';
 import { ChoiceField, TextField } from '../../components/kit/FormFields';
+import { plainOptions } from '../../components/kit/options';
 import { List, Row } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
 import { Choices } from '../../components/kit/Segments';
@@ -120,7 +121,7 @@ export function DrugFields({ state }: { state: RequestFormState }): ReactNode {
       {!searching && strengths.length > 1 && (
         <Choices
           label="Listed strengths"
-          options={strengths.map((value) => ({ value, label: value }))}
+          options={plainOptions(strengths)}
           value={draft.strength}
           onChange={(strength) => fill({ strength })}
         />

@@ -3,6 +3,7 @@ import { PremisesFields } from '../../components/accounts/PremisesFields';
 import { Button } from '../../components/kit/Button';
 import { Form, SubmitButton } from '../../components/kit/Form';
 import { ChoiceField, SelectField, TextField } from '../../components/kit/FormFields';
+import { labelledOptions } from '../../components/kit/options';
 import { AuthenticatorKey } from '../../components/signin/AuthenticatorKey';
 import { Door } from '../../components/signin/Door';
 import { useAppForm } from '../../hooks/core/useAppForm';
@@ -11,7 +12,7 @@ import { practiceDetails, US_TIME_ZONES } from '../../models/accounts/practiceIn
 import { firstAdministrator, setUp } from '../../models/signin/links';
 import { CodeField, EmailField, NewPasswordField } from './SecretFields';
 
-const ZONES = Object.entries(US_TIME_ZONES).map(([value, label]) => ({ value, label }));
+const ZONES = labelledOptions(US_TIME_ZONES);
 const ROLES = [
   { value: 'provider', label: 'Provider', hint: 'You see patients and sign prescriptions' },
   { value: 'staff', label: 'Staff', hint: 'You manage the practice or work its front desk' },
