@@ -1,8 +1,7 @@
 import type { CSSProperties, ReactNode } from 'react';
 import { addMonths, daysBetween } from '../../models/common/calendar';
-import { formatCount, formatDate } from '../../models/common/formats';
+import { formatCount, formatDate, formatShortDate } from '../../models/common/formats';
 import type { Span } from '../../models/drugs/supply';
-import { shortDate } from '../../models/insights/gapWording';
 import type { Timeline } from '../../models/insights/views';
 import './insights.css';
 
@@ -63,7 +62,7 @@ export function TimelineChart({ timeline }: { timeline: Timeline }): ReactNode {
                 .toSorted((a, b) => b.start.localeCompare(a.start))
                 .map((event, index) => (
                   <li key={index}>
-                    <span>{shortDate(event.start)}</span> {event.text}
+                    <span>{formatShortDate(event.start)}</span> {event.text}
                   </li>
                 ))}
             </ol>

@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { pharmacyAddress, type Pharmacy, type PharmacyListing } from '../../models/pharmacies/pharmacy';
+import { formatAddress } from '../../models/patients/demographics';
+import type { Pharmacy, PharmacyListing } from '../../models/pharmacies/pharmacy';
 import { Row } from '../kit/Row';
 import './pharmacies.css';
 
@@ -12,7 +13,7 @@ interface PharmacyRowProps extends Omit<ComponentProps<typeof Row>, 'title' | 'd
 /** A pharmacy with its address, which is all that tells the branches of a chain apart. */
 export function PharmacyRow({ pharmacy, note, children, ...row }: PharmacyRowProps): ReactNode {
   return (
-    <Row title={pharmacy.name} detail={pharmacyAddress(pharmacy)} {...row}>
+    <Row title={pharmacy.name} detail={formatAddress(pharmacy)} {...row}>
       {note && <div className="pharmacy-note">{note}</div>}
       {children}
     </Row>

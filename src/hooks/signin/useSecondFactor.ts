@@ -6,6 +6,7 @@ import { signChallenge } from '../../interfaces/session/biometricKey';
 import { updateAccount } from '../../interfaces/session/session';
 import { sessionState } from '../../interfaces/session/state';
 import { AppError, type FieldErrors } from '../../models/common/errors';
+import { formatCount } from '../../models/common/formats';
 import {
   BIOMETRIC_FAILURES_ALLOWED,
   type BiometricAssertion,
@@ -89,7 +90,7 @@ export function useSecondFactor({
         device.haptics.play('error');
         const left = await countFailure();
         setErrors({
-          assertion: `Not recognized. ${left === 1 ? '1 try' : `${left} tries`} left for this sign-in.`,
+          assertion: `Not recognized. ${formatCount(left, 'try', 'tries')} left for this sign-in.`,
         });
       }
     } catch (error) {

@@ -8,6 +8,11 @@ export function formatDate(date: string, pattern = 'MMM D, YYYY'): string {
   return dayjs(`${date}T12:00`).format(pattern);
 }
 
+/** `Mar 4`, where the year is plain from the context. */
+export function formatShortDate(date: string): string {
+  return formatDate(date, 'MMM D');
+}
+
 /** `9:05 AM`, from `HH:MM`. */
 export function formatClock(clock: string): string {
   return dayjs(`2000-01-01T${clock}`).format('h:mm A');

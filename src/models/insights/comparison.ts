@@ -1,5 +1,5 @@
 import { daysBetween } from '../common/calendar';
-import { formatCount, formatDate, formatNumber } from '../common/formats';
+import { formatCount, formatNumber, formatShortDate } from '../common/formats';
 import { isBridge } from '../drugs/history';
 import { treatmentKey } from '../drugs/identify';
 import { wordsOf } from '../drugs/names';
@@ -59,7 +59,7 @@ function timing(start: string, due: string, today: string): Part {
   const early = daysBetween(start, due);
   if (early > 0) return part(`${formatCount(early, 'day')} early`, early > GRACE_DAYS);
   if (early < 0) return part(`${formatCount(-early, 'day')} late`, -early > GRACE_DAYS);
-  return part(start === today ? 'due today' : `due ${formatDate(start, 'MMM D')}`, false);
+  return part(start === today ? 'due today' : `due ${formatShortDate(start)}`, false);
 }
 
 /** Compares a pending request with the last prescription of its ingredient. `courses` is oldest first. */

@@ -1,16 +1,12 @@
 import { daysBetween } from '../common/calendar';
-import { formatCount, formatDate } from '../common/formats';
+import { formatCount, formatShortDate } from '../common/formats';
 import type { SupplyGap } from './views';
-
-export function shortDate(date: string): string {
-  return formatDate(date, 'MMM D');
-}
 
 /** `Runs out today`, `Runs out Feb 4`, `Ran out Jan 2`. */
 export function describeRunOut(runs_out: string, today: string): string {
   const days = daysBetween(today, runs_out);
-  if (days < 0) return `Ran out ${shortDate(runs_out)}`;
-  return `Runs out ${['today', 'tomorrow'][days] ?? shortDate(runs_out)}`;
+  if (days < 0) return `Ran out ${formatShortDate(runs_out)}`;
+  return `Runs out ${['today', 'tomorrow'][days] ?? formatShortDate(runs_out)}`;
 }
 
 export function describeOpenedGap({
@@ -20,8 +16,8 @@ export function describeOpenedGap({
   next_visit,
   gap_days,
 }: SupplyGap): string {
-  const start = `${drug_name} ${strength} is prescribed until ${shortDate(runs_out)}`;
+  const start = `${drug_name} ${strength} is prescribed until ${formatShortDate(runs_out)}`;
   return next_visit && gap_days
-    ? `${start}, which leaves ${formatCount(gap_days, 'day')} before the visit on ${shortDate(next_visit)}.`
+    ? `${start}, which leaves ${formatCount(gap_days, 'day')} before the visit on ${formatShortDate(next_visit)}.`
     : `${start}, and no other visit is booked.`;
 }

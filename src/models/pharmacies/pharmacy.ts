@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { id, instant } from '../common/fields';
+import { formatAddress } from '../patients/demographics';
 import { foldName, foldWords } from '../patients/names';
 
 export const MAX_PHARMACIES = 2000;
@@ -27,17 +28,8 @@ export const pharmacy = pharmacyListing.extend({
 });
 export type Pharmacy = z.infer<typeof pharmacy>;
 
-export function pharmacyAddress({
-  address_line,
-  city,
-  region,
-  postal_code,
-}: PharmacyListing | Pharmacy): string {
-  return `${address_line}, ${city}, ${region} ${postal_code}`;
-}
-
 /** Whether every typed word is in the pharmacy's name, address or phone number. */
 export function matchesPharmacy(candidate: Pharmacy, search: string): boolean {
-  const known = foldName(`${candidate.name} ${pharmacyAddress(candidate)} ${candidate.phone}`);
+  const known = foldName(`${candidate.name} ${formatAddress(candidate) ?? ''} ${candidate.phone}`);
   return foldWords(search).every((word) => known.includes(word));
 }

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '../common/durations';
 import { AppError } from '../common/errors';
+import { formatCount } from '../common/formats';
 
 /**
  * Wrong answers allowed before a lock-out. Each scope counts apart: a right password must not
@@ -37,6 +38,9 @@ export function lockedOutUntil(scope: AttemptScope, attempts: Attempts, now: num
 
 export function lockedOut(until: number, now: number): AppError {
   const minutes = Math.max(1, Math.ceil((until - now) / MINUTE_MS));
-  const wait = minutes === 1 ? '1 minute' : `${minutes} minutes`;
-  return new AppError(429, 'locked_out', `Too many attempts. Try again in ${wait}.`);
+  return new AppError(
+    429,
+    'locked_out',
+    `Too many attempts. Try again in ${formatCount(minutes, 'minute')}.`,
+  );
 }

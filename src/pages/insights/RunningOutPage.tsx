@@ -14,8 +14,8 @@ import { useClock } from '../../hooks/core/useClock';
 import { useNavigation } from '../../hooks/core/useNavigation';
 import { useViewer } from '../../hooks/core/useViewer';
 import { useBridgeGap, useSetGapDismissed, useSupplyGaps } from '../../hooks/insights/useInsights';
-import { formatCount, formatDate } from '../../models/common/formats';
-import { describeRunOut, shortDate } from '../../models/insights/gapWording';
+import { formatCount, formatDate, formatShortDate } from '../../models/common/formats';
+import { describeRunOut } from '../../models/insights/gapWording';
 import type { ListedGap } from '../../models/insights/views';
 import { listName } from '../../models/patients/names';
 import { MAX_DAYS_SUPPLY } from '../../models/requests/requestInput';
@@ -54,7 +54,7 @@ function GapRow({ gap }: { gap: ListedGap }): ReactNode {
     >
       <p className="comparison">
         <Chip tone={runs_out <= today ? 'caution' : 'neutral'}>{describeRunOut(runs_out, today)}</Chip>{' '}
-        {next_visit ? `Next visit ${shortDate(next_visit)}` : 'No visit booked'}
+        {next_visit ? `Next visit ${formatShortDate(next_visit)}` : 'No visit booked'}
       </p>
       <div className="actions gap-actions">
         {next_visit && gap_days ? (

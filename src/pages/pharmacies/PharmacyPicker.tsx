@@ -8,7 +8,8 @@ import {
   usePharmacies,
   useSetPatientPharmacy,
 } from '../../hooks/pharmacies/usePharmacies';
-import { pharmacyAddress, type Pharmacy } from '../../models/pharmacies/pharmacy';
+import { formatAddress } from '../../models/patients/demographics';
+import type { Pharmacy } from '../../models/pharmacies/pharmacy';
 import { ChoosePharmacySheet } from './ChoosePharmacySheet';
 
 interface PharmacyPickerProps {
@@ -64,7 +65,7 @@ export function PharmacyPicker({
           >
             <span>
               {chosen?.name ?? (fallbackName || <span className="quiet">Choose a pharmacy</span>)}
-              {chosen && <small>{pharmacyAddress(chosen)}</small>}
+              {chosen && <small>{formatAddress(chosen)}</small>}
               {note && <span className="pharmacy-note">{note}</span>}
             </span>
             <Icon icon={chevronDown} />

@@ -10,7 +10,7 @@ import { useClock } from '../../hooks/core/useClock';
 import { useComparisons } from '../../hooks/insights/useInsights';
 import { useApprovalQueue } from '../../hooks/prescriptions/usePrescriptions';
 import { dateIn } from '../../models/common/calendar';
-import { formatCount, formatDate } from '../../models/common/formats';
+import { formatCount, formatDate, formatShortDate } from '../../models/common/formats';
 import { listName } from '../../models/patients/names';
 import { drugDescription } from '../../models/prescriptions/prescription';
 import { groupByPatient } from '../../models/prescriptions/queue';
@@ -39,9 +39,7 @@ function PatientRequests({
       detail={
         <span className="queue-facts">
           <span>Born {formatDate(patient.date_of_birth)}</span>{' '}
-          <time dateTime={created_at}>
-            Since {day === today ? time(created_at) : formatDate(day, 'MMM D')}
-          </time>
+          <time dateTime={created_at}>Since {day === today ? time(created_at) : formatShortDate(day)}</time>
         </span>
       }
     >
@@ -54,7 +52,7 @@ function PatientRequests({
                 {' '}
                 <span className="quiet nowrap">
                   {later.length > 0 && `${later.length + 1} × ${formatCount(request.days_supply, 'day')} `}
-                  from {formatDate(request.earliest_fill_date, 'MMM D')}
+                  from {formatShortDate(request.earliest_fill_date)}
                 </span>
               </>
             )}
@@ -68,7 +66,7 @@ function PatientRequests({
         {requests.some(({ two_copies }) => two_copies) && <Chip tone="caution">Two copies may be live</Chip>}
         {needed_by && (
           <Chip tone={needed_by <= today ? 'caution' : 'neutral'}>
-            Needed {needed_by === today ? 'today' : `by ${formatDate(needed_by, 'MMM D')}`}
+            Needed {needed_by === today ? 'today' : `by ${formatShortDate(needed_by)}`}
           </Chip>
         )}
       </p>

@@ -13,12 +13,12 @@ import { List, Row } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
 import { toast } from '../../hooks/core/toast';
 import { useAddFavourite } from '../../hooks/drugs/useDrugLists';
+import { formatShortDate } from '../../models/common/formats';
 import { commonDirections } from '../../models/drugs/commonDirections';
 import { daysSupplyOf } from '../../models/drugs/dosing';
 import { favouriteInput } from '../../models/drugs/favourite';
 import { quantityUnit, unitWord } from '../../models/drugs/forms';
 import { identify } from '../../models/drugs/identify';
-import { shortDate } from '../../models/insights/gapWording';
 import { seriesDates } from '../../models/requests/requestForm';
 import type { RequestFormState } from './useRequestForm';
 
@@ -105,14 +105,14 @@ export function AmountFields({
           hint={
             draft.series_count > 1 &&
             draft.days_supply > 0 &&
-            `Fill dates ${seriesDates(draft, context.today).map(shortDate).join(', ')}. One signing covers them all.`
+            `Fill dates ${seriesDates(draft, context.today).map(formatShortDate).join(', ')}. One signing covers them all.`
           }
         />
       )}
       <DateField form={form} name="earliest_fill_date" label="Earliest fill date" optional />
       {runsOut && runsOut > context.today && !values.earliest_fill_date && (
         <Button small onClick={() => fill({ earliest_fill_date: runsOut })}>
-          Fill from {shortDate(runsOut)}, when the supply ends
+          Fill from {formatShortDate(runsOut)}, when the supply ends
         </Button>
       )}
     </Section>

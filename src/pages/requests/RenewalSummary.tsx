@@ -4,7 +4,7 @@ import { Fact, Facts } from '../../components/kit/Facts';
 import { Section } from '../../components/kit/Section';
 import { MedicationLine } from '../../components/prescriptions/MedicationLine';
 import type { User } from '../../models/accounts/user';
-import { shortDate } from '../../models/insights/gapWording';
+import { formatShortDate } from '../../models/common/formats';
 import { seriesDates } from '../../models/requests/requestForm';
 import type { RequestFormState } from './useRequestForm';
 
@@ -35,7 +35,7 @@ export function RenewalSummary({
       <Facts>
         {draft.series_count > 1 && (
           <Fact wide label={`${draft.series_count} × ${draft.days_supply} days, filled from`}>
-            {seriesDates(draft, context.today).map(shortDate).join(', ')}
+            {seriesDates(draft, context.today).map(formatShortDate).join(', ')}
           </Fact>
         )}
         <Fact label="Prescriber">{prescribers.find(({ id }) => id === values.provider_id)?.full_name}</Fact>

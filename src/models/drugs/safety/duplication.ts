@@ -1,5 +1,5 @@
 import { daysBetween } from '../../common/calendar';
-import { formatCount, formatDate } from '../../common/formats';
+import { formatCount, formatDate, formatShortDate } from '../../common/formats';
 import { type Drug, sharedClass, treatmentKey } from '../identify';
 import { wordsOf } from '../names';
 import { laterOf } from '../supply';
@@ -25,7 +25,7 @@ function supplyLeft({ drug, span, others, concurrent, context }: Subject): Warni
   if (!concurrent.some(isSame)) return [];
   const remaining = others.filter((course) => isSame(course) && course.end > span.start);
   const days = daysBetween(span.start, laterOf(span.start, ...remaining.map(({ end }) => end)));
-  const when = span.start === context.today ? '' : ` on ${formatDate(span.start, 'MMM D')}`;
+  const when = span.start === context.today ? '' : ` on ${formatShortDate(span.start)}`;
   return [
     {
       key: 'in_supply:ingredient',
