@@ -16,7 +16,7 @@ export function useComparisons(patient_id?: string): UseQueryResult<{ items: Com
   return useApiQuery(listComparisons, { query: { patient_id } }, ALONGSIDE);
 }
 
-export function useTimeline(patientId: string): UseQueryResult<Timeline> {
+export function useSupplyTimeline(patientId: string): UseQueryResult<Timeline> {
   return useApiQuery(getTimeline, { params: { id: patientId } }, ALONGSIDE);
 }
 

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { TimelineChart } from '../../components/insights/TimelineChart';
 import { QueryView } from '../../components/kit/QueryView';
 import { Section } from '../../components/kit/Section';
-import { useTimeline } from '../../hooks/insights/useInsights';
+import { useSupplyTimeline } from '../../hooks/insights/useInsights';
 
 export function SupplyTimeline({ patientId }: { patientId: string }): ReactNode {
-  const timeline = useTimeline(patientId);
+  const timeline = useSupplyTimeline(patientId);
   return (
     <Section
       padded

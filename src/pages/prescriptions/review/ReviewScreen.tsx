@@ -6,7 +6,7 @@ import { QueryView } from '../../../components/kit/QueryView';
 import { Section } from '../../../components/kit/Section';
 import { PatientBanner } from '../../../components/patients/PatientBanner';
 import { useClock } from '../../../hooks/core/useClock';
-import { useComparisons, useTimeline } from '../../../hooks/insights/useInsights';
+import { useComparisons, useSupplyTimeline } from '../../../hooks/insights/useInsights';
 import { useReview } from '../../../hooks/prescriptions/usePrescriptions';
 import { useReadyMarks } from '../../../hooks/prescriptions/useReadyMarks';
 import { useSecondFactor } from '../../../hooks/signin/useSecondFactor';
@@ -37,7 +37,7 @@ export function ReviewScreen({ request, act }: ReviewScreenProps): ReactNode {
   const review = query.data;
   // These sections share the review's round trip.
   useComparisons(request.patient.id);
-  useTimeline(request.patient.id);
+  useSupplyTimeline(request.patient.id);
   const { today } = useClock();
   const marks = useReadyMarks(review);
   const factor = useSecondFactor({ requirePassword: review?.connection === 'live' });
