@@ -4,9 +4,8 @@ import { id, instant, plainDate } from '../common/fields';
 export const sex = z.enum(['female', 'male', 'other', 'unknown'], 'Choose a sex');
 export type Sex = z.infer<typeof sex>;
 
-export const patient = z.object({
-  id,
-  practice_id: id,
+/** What a person enters about a patient. Saving, editing and merging all follow this list. */
+const details = z.object({
   chart_number: z.string(),
   first_name: z.string(),
   last_name: z.string(),
@@ -23,6 +22,15 @@ export const patient = z.object({
   insurance_member_id: z.string().nullable(),
   deceased: z.boolean(),
   deceased_on: plainDate.nullable(),
+});
+
+export const DETAIL_FIELDS = details.keyof().options;
+export type DetailField = (typeof DETAIL_FIELDS)[number];
+
+export const patient = z.object({
+  id,
+  practice_id: id,
+  ...details.shape,
   /** The chart that this one was merged into. */
   merged_into: id.nullable(),
   version: z.int(),

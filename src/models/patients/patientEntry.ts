@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { requiredText, text } from '../common/fields';
+import { DETAIL_FIELDS, type DetailField } from './patient';
 import { patientInput } from './patientInput';
 import { INVALID_PHONE, parsePhone } from './phone';
 import { parseTypedDate } from './typedDate';
@@ -22,6 +23,14 @@ const phone = text('Phone', 40)
     return parsed;
   });
 
+type WithNulls<Entry extends Partial<Record<DetailField, unknown>>> = {
+  [Field in DetailField]: undefined extends Entry[Field] ? NonNullable<Entry[Field]> | null : Entry[Field];
+};
+
+function withNulls<Entry extends Partial<Record<DetailField, unknown>>>(entry: Entry): WithNulls<Entry> {
+  return Object.fromEntries(DETAIL_FIELDS.map((field) => [field, entry[field] ?? null])) as WithNulls<Entry>;
+}
+
 function buildEntry(today: string) {
   return patientInput
     .extend({
@@ -35,19 +44,9 @@ function buildEntry(today: string) {
         .optional(),
     })
     .transform((entry) => ({
-      chart_number: entry.chart_number ?? null,
-      first_name: entry.first_name,
-      last_name: entry.last_name,
-      date_of_birth: entry.date_of_birth,
-      sex: entry.sex,
+      ...withNulls(entry),
       phone: entry.phone?.phone ?? null,
       phone_extension: entry.phone ? (entry.phone.phone_extension ?? entry.phone_extension ?? null) : null,
-      address_line: entry.address_line ?? null,
-      city: entry.city ?? null,
-      region: entry.region ?? null,
-      postal_code: entry.postal_code ?? null,
-      insurance_payer: entry.insurance_payer ?? null,
-      insurance_member_id: entry.insurance_member_id ?? null,
       deceased: entry.deceased ?? Boolean(entry.deceased_on),
       deceased_on: entry.deceased === false ? null : (entry.deceased_on ?? null),
     }))

@@ -1,6 +1,6 @@
 import { formatDate } from '../common/formats';
 import { SEX_LABELS } from './demographics';
-import type { Patient } from './patient';
+import type { DetailField, Patient } from './patient';
 import type { PatientEntry } from './patientEntry';
 import { formatPhone } from './phoneDisplay';
 
@@ -19,7 +19,7 @@ export const PATIENT_LABELS = {
   chart_number: 'Chart number',
   deceased: 'Deceased',
   deceased_on: 'Date of death',
-} as const;
+} as const satisfies Record<Exclude<DetailField, 'phone_extension'>, string>;
 
 export type PatientField = keyof typeof PATIENT_LABELS;
 
@@ -30,18 +30,10 @@ export type PatientFormValues = Partial<PatientEntry>;
 
 export function formValuesOf(patient: Partial<Patient>): PatientFormValues {
   return {
-    first_name: patient.first_name ?? '',
-    last_name: patient.last_name ?? '',
-    date_of_birth: patient.date_of_birth ?? '',
+    ...Object.fromEntries(PATIENT_FIELDS.map((field) => [field, patient[field] ?? ''])),
     sex: patient.sex,
     phone: formatPhone(patient.phone ?? '', patient.phone_extension),
-    address_line: patient.address_line ?? '',
-    city: patient.city ?? '',
     region: patient.region ?? null,
-    postal_code: patient.postal_code ?? '',
-    insurance_payer: patient.insurance_payer ?? '',
-    insurance_member_id: patient.insurance_member_id ?? '',
-    chart_number: patient.chart_number ?? '',
     deceased: patient.deceased ?? false,
     deceased_on: patient.deceased_on ?? null,
   };
