@@ -19,8 +19,9 @@ type Hits = RawBuilder<unknown>;
 const WAYS = { chart: 1, birth: 2, phone: 3, name: 4, similar: 100 } as const;
 
 const ENOUGH = sql.lit(SEARCH_LIMIT + 1);
-// One patient can lie in a range several times, under each word of a long name.
-const ENOUGH_TERMS = sql.lit((SEARCH_LIMIT + 1) * 4);
+// One patient can lie in a range several times, under each word of a long name. Few do, so a
+// search reads a few terms to spare, and goes deeper only when those were not enough.
+const DEPTH = { usual: SEARCH_LIMIT + 10, deep: (SEARCH_LIMIT + 1) * 4 };
 const MAX_TERMS_READ = sql.lit(2000);
 const MAX_SPELLINGS = sql.lit(20);
 
@@ -72,7 +73,9 @@ function probeRows(probes: Probe[]): RawBuilder<unknown> {
   ) with ordinality probe (word, initial, other_word, rest, number)`;
 }
 
-function termsWhere(wordMatches: RawBuilder<unknown>): RawBuilder<unknown> {
+const WHERE_HAS_REST = sql`where probe.rest = '' or ${hasWords('term.patient_id', sql`string_to_array(probe.rest, ' ')`)}`;
+
+function termsWhere(probes: Probe[], wordMatches: RawBuilder<unknown>, depth: number): RawBuilder<unknown> {
   return sql`
     select patient_id, row_number() over () as place from (
       select patient_id from patient_term term
@@ -81,66 +84,89 @@ function termsWhere(wordMatches: RawBuilder<unknown>): RawBuilder<unknown> {
       order by term.word, term.other_word, term.word_count
       limit ${MAX_TERMS_READ}
     ) term
-    where probe.rest = '' or ${hasWords('term.patient_id', sql`string_to_array(probe.rest, ' ')`)}
-    limit ${ENOUGH_TERMS}`;
+    ${probes.some(({ rest }) => rest.length > 0) ? WHERE_HAS_REST : sql``}
+    limit ${sql.lit(depth)}`;
 }
 
-function byName(words: string[]): Hits {
+function byName(words: string[], depth: number): Hits {
+  const probes = probesFor(words);
   return sql`
     select term.patient_id, ${sql.lit(WAYS.name)} + probe.number, term.place
-    from ${probeRows(probesFor(words))},
-      lateral (${termsWhere(sql`term.word >= probe.word and term.word < probe.word || ${END}`)}) term`;
+    from ${probeRows(probes)},
+      lateral (${termsWhere(probes, sql`term.word >= probe.word and term.word < probe.word || ${END}`, depth)}) term`;
 }
 
 // Places restart with each spelling, so a common one cannot crowd out the others.
-function bySimilarName(words: string[]): Hits {
+function bySimilarName(words: string[], depth: number): Hits {
+  const probes = misspellingProbes(words);
   return sql`
     select term.patient_id, ${sql.lit(WAYS.similar)}, term.place
-    from ${probeRows(misspellingProbes(words))},
+    from ${probeRows(probes)},
       lateral (
         select word from name_variant where variant = any(spelling_variants(probe.word))
         group by word order by count(*) desc, word limit ${MAX_SPELLINGS}
       ) spelling,
-      lateral (${termsWhere(sql`term.word = spelling.word`)}) term`;
+      lateral (${termsWhere(probes, sql`term.word = spelling.word`, depth)}) term`;
 }
 
-function waysAsTyped(query: SearchQuery): Hits[] {
+function waysAsTyped(query: SearchQuery, depth: number): Hits[] {
   const { words, birth_dates, chart_numbers, phone } = query;
   const ways = [byChartNumber(chart_numbers)];
   if (birth_dates.length > 0) ways.push(byBirth(query, WAYS.birth));
-  else if (words.length > 0) ways.push(byName(words));
+  else if (words.length > 0) ways.push(byName(words, depth));
   if (phone) ways.push(byPhone(phone));
   return ways;
 }
 
+function waysAsMisspelt(query: SearchQuery, depth: number): Hits[] {
+  const isDated = query.birth_dates.length > 0;
+  return [isDated ? byBirth(query, WAYS.similar, similarWord) : bySimilarName(query.words, depth)];
+}
+
 const LISTED_JSON = sql.raw(jsonRow(listedPatient.keyof().options));
 
-async function best(tx: Tx, ways: Hits[]): Promise<{ items: JsonList<ListedPatient>; more: boolean }> {
+interface Found {
+  json: string;
+  rank: number;
+  /** The first rank at which a range ran out of depth. Patients may be missing after it. */
+  cut: number | null;
+}
+
+async function ranked(tx: Tx, ways: Hits[], depth: number): Promise<Found[]> {
   const hits = sql.join(
     ways.map((way) => sql`(${way})`),
     sql` union all `,
   );
-  const { rows } = await sql<{ json: string }>`
-    select ${LISTED_JSON} as json from (
-      select id as hit_id, min(way * 1000000::bigint + place) as rank from (${hits}) hit (id, way, place)
-      group by id order by rank limit ${ENOUGH}
+  const { rows } = await sql<Found>`
+    select ${LISTED_JSON} as json, rank, cut from (
+      select id as hit_id, min(rank) as rank, min(min(rank) filter (where place = ${sql.lit(depth)})) over () as cut
+      from (select *, way * 1000000::bigint + place as rank from (${hits}) hit (id, way, place)) hit
+      group by id order by 2 limit ${ENOUGH}
     ) hit, lateral (select ${LISTED_PATIENT} from patient where id = hit_id and merged_into is null offset 0) listed
     order by hit.rank`.execute(tx.db);
-  return { items: new JsonList(rows.slice(0, SEARCH_LIMIT)), more: rows.length > SEARCH_LIMIT };
+  return rows;
 }
 
-/** Similar spellings are looked up only when nothing matches as typed. */
+/** Usually one round trip. Similar spellings are looked up only when nothing matches as typed. */
 export async function searchPatients(
   database: Database,
   actor: UserActor,
   query: SearchQuery,
 ): Promise<WithJsonLists<PatientList>> {
-  const exact = await database.withActor(actor, (tx) => tx.finish(best(tx, waysAsTyped(query))));
+  async function find(
+    ways: typeof waysAsTyped,
+    depth = DEPTH.usual,
+  ): Promise<{ items: JsonList<ListedPatient>; more: boolean }> {
+    const rows = await database.withActor(actor, (tx) => tx.finish(ranked(tx, ways(query, depth), depth)));
+    const mayLack = (rows[0]?.cut ?? Infinity) < (rows[SEARCH_LIMIT]?.rank ?? Infinity);
+    if (mayLack && depth < DEPTH.deep) return find(ways, DEPTH.deep);
+    return { items: new JsonList(rows.slice(0, SEARCH_LIMIT)), more: rows.length > SEARCH_LIMIT };
+  }
+
+  const exact = await find(waysAsTyped);
   if (exact.items.length > 0) return { ...exact, approximate: false, recent: 0 };
 
-  const way =
-    query.birth_dates.length > 0 ? byBirth(query, WAYS.similar, similarWord) : bySimilarName(query.words);
-  const similar = await database.withActor(actor, (tx) => tx.finish(best(tx, [way])));
+  const similar = await find(waysAsMisspelt);
   const items = similar.items.toJSON().sort((a, b) => listName(a).localeCompare(listName(b), 'en'));
   return { items, more: similar.more, approximate: items.length > 0, recent: 0 };
 }
