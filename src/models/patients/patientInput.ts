@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { id, optionalText, plainDate, requiredText } from '../common/fields';
-import { sex } from './patient';
+import { type DetailField, sex } from './patient';
 import { stateCode } from './usStates';
 
 function zipPlusFour(code: string): string {
@@ -38,7 +38,7 @@ export const patientInput = z.object({
   insurance_member_id: optionalText('Member ID', 64),
   deceased: z.boolean().optional(),
   deceased_on: plainDate.nullish(),
-});
+} satisfies Record<DetailField, z.ZodType>);
 
 export const newPatient = patientInput.extend({ id: id.optional() });
 export type NewPatient = z.input<typeof newPatient>;
