@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { afterAll, describe, expect, it } from 'vitest';
 import * as api from '../../../src/interfaces/contract/messages';
-import { createPatient } from '../../../src/interfaces/contract/patients';
 import { listenAs } from '../../testing/listener';
+import { addTestPatient } from '../../testing/patients';
 import { startTestServer, type Person } from '../../testing/server';
 import { movePatientThreads } from './threads';
 
@@ -14,11 +14,6 @@ const start = (by: Person, others: Person[], more: object = {}) =>
   by.call(api.createThread, { body: { member_ids: others.map(({ id }) => id), ...more } });
 const say = (by: Person, { id }: { id: string }, body: string) =>
   by.call(api.sendMessage, { params: { id }, body: { body } });
-const addPatient = (by: Person, last_name: string) =>
-  by.call(createPatient, {
-    body: { first_name: 'Ana', last_name, date_of_birth: '1990-01-01', sex: 'female' },
-  });
-
 describe('starting a thread', () => {
   it('makes its creator a member and tells the others', async () => {
     const { staff, provider } = await server.newPractice();
@@ -65,7 +60,10 @@ describe('starting a thread', () => {
     expect(await statusOf({ member_ids: [provider2.id] })).toBe(400);
     expect(await statusOf({ member_ids: [outsider.id] })).toBe(404);
     expect(
-      await statusOf({ member_ids: [provider.id], patient_id: (await addPatient(outsider, 'Far')).id }),
+      await statusOf({
+        member_ids: [provider.id],
+        patient_id: (await addTestPatient(outsider, { last_name: 'Far' })).id,
+      }),
     ).toBe(404);
     expect((await staff.call(api.listThreads, { query: {} })).items).toEqual([]);
   });
@@ -181,7 +179,7 @@ describe('finding threads', () => {
     const { staff, provider, admin } = await server.newPractice();
     const labs = await start(staff, [provider], {
       subject: 'Labs',
-      patient_id: (await addPatient(staff, 'Rivera')).id,
+      patient_id: (await addTestPatient(staff, { last_name: 'Rivera' })).id,
     });
     await say(staff, labs, 'Lithium level is 0.8');
     await say(staff, labs, 'Thanks');
@@ -199,7 +197,10 @@ describe('finding threads', () => {
 
   it('lists by patient, audits reading, and follows a merge made by a non-member', async () => {
     const { staff, provider, admin, transact } = await server.newPractice();
-    const [old, kept] = [await addPatient(staff, 'Old'), await addPatient(staff, 'Kept')];
+    const [old, kept] = [
+      await addTestPatient(staff, { last_name: 'Old' }),
+      await addTestPatient(staff, { last_name: 'Kept' }),
+    ];
     const { id } = await start(staff, [provider], { patient_id: old.id });
     await start(staff, [provider]);
     await provider.call(api.listMessages, { params: { id }, query: {} });

@@ -1,20 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, it } from 'vitest';
 import { fetchChartsAhead, reportCachedViews } from '../../../src/interfaces/contract/offline';
-import { createPatient } from '../../../src/interfaces/contract/patients';
 import { createAppointment } from '../../../src/interfaces/contract/schedule';
 import { addDays, dateIn, instantAt } from '../../../src/models/common/calendar';
+import { addTestPatient } from '../../testing/patients';
 import { startTestServer, type Person } from '../../testing/server';
 
 const server = await startTestServer();
 afterAll(server.close);
 
-const addPatient = async (by: Person): Promise<string> =>
-  (
-    await by.call(createPatient, {
-      body: { first_name: 'Ana', last_name: 'Rivera', date_of_birth: '1990-01-01', sex: 'female' },
-    })
-  ).id;
+const addPatient = async (by: Person): Promise<string> => (await addTestPatient(by)).id;
 const eventsBy = (person: Person) =>
   person.transact((tx) =>
     tx.db.selectFrom('audit_event').selectAll().where('actor_id', '=', person.id).execute(),
