@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { isActiveAdmin } from '../../../src/models/accounts/account';
 import {
   RETENTION_NOTICE,
   type DeletionDecision,
   type DeletionRequest,
 } from '../../../src/models/accounts/deletion';
+import { isActiveAdmin } from '../../../src/models/accounts/user';
 import { conflict, found } from '../../../src/models/common/errors';
 import type { Tx, UserTx } from '../../db/database';
 import { idInUse } from '../../db/replay';

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { isActiveAdmin, isActiveProvider, type Account } from '../../../src/models/accounts/account';
+import type { Account } from '../../../src/models/accounts/account';
 import { missingCredentials } from '../../../src/models/accounts/credentials';
-import type { User } from '../../../src/models/accounts/user';
+import { isActiveAdmin, isActiveProvider, type User } from '../../../src/models/accounts/user';
 import { MAX_USERS, type NewUser, type UserChange } from '../../../src/models/accounts/userInput';
 import { AppError, conflict, invalid } from '../../../src/models/common/errors';
 import type { Tx, UserTx } from '../../db/database';

@@ -1,5 +1,5 @@
-import { isActiveAdmin } from '../../../src/models/accounts/account';
 import type { Practice } from '../../../src/models/accounts/practice';
+import { isActiveAdmin } from '../../../src/models/accounts/user';
 import {
   findingsIn,
   INCIDENT_KINDS,

@@ -1,4 +1,5 @@
 import { type RawBuilder, sql } from 'kysely';
+import { isActiveProvider } from '../../../src/models/accounts/user';
 import { addDays, dateIn, instantAt } from '../../../src/models/common/calendar';
 import { isBusy } from '../../../src/models/imports/importRun';
 import { MAX_HOLDUPS, type Readiness } from '../../../src/models/insights/holdups';
@@ -97,7 +98,7 @@ export async function readReadiness(platform: Platform, tx: UserTx): Promise<Rea
     countOwnAuthenticators(tx),
     is_admin ? syncState(tx) : null,
   ]);
-  const prescribers = people.map(({ facts }) => facts).filter((one) => one.active && one.role === 'provider');
+  const prescribers = people.map(({ facts }) => facts).filter(isActiveProvider);
   const viewer = { id: tx.user_id, role, is_admin };
   const facts = { viewer, patients, failed, prescribers, own_authenticators, sync };
   const holdups = holdupsOf(facts, clock.today, Date.now());

@@ -1,3 +1,4 @@
+import { isActiveProvider } from '../../../src/models/accounts/user';
 import { invalid } from '../../../src/models/common/errors';
 import { platformActor } from '../../db/actor';
 import type { Tx } from '../../db/database';
@@ -70,8 +71,7 @@ export async function requireProvider(tx: Tx, id: string): Promise<void> {
     .select(['role', 'active'])
     .where('id', '=', id)
     .executeTakeFirst();
-  if (user?.role !== 'provider' || !user.active)
-    throw invalid({ provider_id: 'Choose a prescriber who is active' });
+  if (!user || !isActiveProvider(user)) throw invalid({ provider_id: 'Choose a prescriber who is active' });
 }
 
 /** Gives all of a provider's pending requests to another, and returns how many there were. */

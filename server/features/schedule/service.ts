@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isActiveProvider } from '../../../src/models/accounts/user';
 import { found, invalid } from '../../../src/models/common/errors';
 import type { Appointment } from '../../../src/models/schedule/appointment';
 import {
@@ -22,8 +23,7 @@ async function requireProvider(tx: Tx, id: string): Promise<void> {
     .select(['role', 'active'])
     .where('id', '=', id)
     .executeTakeFirst();
-  const { role, active } = found(user, 'Provider');
-  if (role !== 'provider' || !active) throw invalid({ provider_id: 'Choose an active provider' });
+  if (!isActiveProvider(found(user, 'Provider'))) throw invalid({ provider_id: 'Choose an active provider' });
 }
 
 function lockVisit(tx: Tx, id: string): Promise<Appointment | undefined> {

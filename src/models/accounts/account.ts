@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { instant } from '../common/fields';
-import { user, type Role, type User } from './user';
+import { isActiveProvider, type Role, user, type User } from './user';
 
 const accountStatus = z.enum(['invited', 'active', 'deactivated', 'erased']);
 export type AccountStatus = z.infer<typeof accountStatus>;
@@ -23,14 +23,6 @@ export const ROLE_NAMES: Record<Role, string> = { provider: 'Provider', staff: '
 
 export function describeRole({ role, is_admin }: Pick<User, 'role' | 'is_admin'>): string {
   return is_admin ? `${ROLE_NAMES[role]} · Administrator` : ROLE_NAMES[role];
-}
-
-export function isActiveProvider({ role, active }: Pick<User, 'role' | 'active'>): boolean {
-  return active && role === 'provider';
-}
-
-export function isActiveAdmin({ is_admin, active }: Pick<User, 'is_admin' | 'active'>): boolean {
-  return active && is_admin;
 }
 
 /** The providers who could take over someone's pending requests, those who can sign first. */

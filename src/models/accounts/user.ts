@@ -20,6 +20,14 @@ export const user = z.object({
 });
 export type User = z.infer<typeof user>;
 
+export function isActiveProvider({ role, active }: Pick<User, 'role' | 'active'>): boolean {
+  return active && role === 'provider';
+}
+
+export function isActiveAdmin({ is_admin, active }: Pick<User, 'is_admin' | 'active'>): boolean {
+  return active && is_admin;
+}
+
 /** The claims of an access token. `sub` is the user and `sid` the sign-in. */
 export interface AccessClaims {
   sub: string;

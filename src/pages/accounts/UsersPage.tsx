@@ -10,12 +10,13 @@ import { Section } from '../../components/kit/Section';
 import { EmptyState } from '../../components/kit/States';
 import { useAccounts } from '../../hooks/accounts/useAccounts';
 import { describeRole, type Account } from '../../models/accounts/account';
+import { isActiveProvider } from '../../models/accounts/user';
 import { formatCount } from '../../models/common/formats';
 import { foldName } from '../../models/patients/names';
 import { InviteSheet } from './InviteSheet';
 
 const GROUPS: Record<string, (account: Account) => boolean> = {
-  Providers: ({ active, role }) => active && role === 'provider',
+  Providers: isActiveProvider,
   Staff: ({ active, role }) => active && role === 'staff',
   'No longer active': ({ active }) => !active,
 };

@@ -10,6 +10,7 @@ import { useFavourites } from '../../hooks/drugs/useDrugLists';
 import { usePatientPharmacy, usePharmacies } from '../../hooks/pharmacies/usePharmacies';
 import { useStockReports } from '../../hooks/prescriptions/useOutOfStockNotes';
 import { usePrescribingContext } from '../../hooks/requests/useRequests';
+import { isActiveProvider } from '../../models/accounts/user';
 import { ALREADY_HANDLED } from '../../models/prescriptions/status';
 import { PatientPicker } from '../patients/PatientPicker';
 import { RequestForm } from './RequestForm';
@@ -63,7 +64,7 @@ export function PrescribePage(): ReactNode {
       key={`${patientId} ${attempt}`}
       title={title}
       context={context.data}
-      prescribers={colleagues.data.items.filter((user) => user.role === 'provider' && user.active)}
+      prescribers={colleagues.data.items.filter(isActiveProvider)}
       renewId={search.get('renew')}
       editing={editing}
       onStartOver={() => setAttempt(attempt + 1)}

@@ -7,6 +7,7 @@ import { useAppForm } from '../../../hooks/core/useAppForm';
 import { useNavigation } from '../../../hooks/core/useNavigation';
 import { useOutOfStockNotes } from '../../../hooks/prescriptions/useOutOfStockNotes';
 import { useRequestActions } from '../../../hooks/prescriptions/useRequestActions';
+import { isActiveProvider } from '../../../models/accounts/user';
 import { formatCount } from '../../../models/common/formats';
 import { outOfStockInput } from '../../../models/prescriptions/inputs';
 import { PharmacyPicker } from '../../pharmacies/PharmacyPicker';
@@ -47,7 +48,7 @@ export function OutOfStockSheet(sheet: SheetProps): ReactNode {
           form.setValue('pharmacy_name', name, { shouldValidate: true });
         }}
       />
-      {prescriber && !(prescriber.active && prescriber.role === 'provider') && (
+      {prescriber && !isActiveProvider(prescriber) && (
         <ChoiceField
           form={form}
           name="provider_id"
