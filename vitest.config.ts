@@ -16,6 +16,8 @@ function suite(
       include,
       exclude,
       globalSetup,
+      // Loading the server again for each file would take longer than the tests. Each file has its own database.
+      isolate: false,
       testTimeout: 60_000,
       hookTimeout: 60_000,
       expect: { poll: { timeout: 20_000 } },

@@ -135,7 +135,7 @@ async function replayed(
   if (!earlier) return undefined;
   const holder = await requirePatient(tx, earlier.patient_id);
   if (holder.id === patient_id && sameContent(earlier, content)) return earlier;
-  throw conflict('id_taken', 'This item was already saved with other details');
+  throw conflict('id_in_use', 'This item was already saved with other details');
 }
 
 async function itemToCorrect(

@@ -38,7 +38,7 @@ export async function addPatient(tx: Tx, input: NewPatient): Promise<Patient> {
   const earlier = await readPatient(tx, id);
   if (!earlier && details.chart_number) throw chartNumberTaken();
   if (earlier && differences(earlier, details).length === 0) return earlier;
-  throw conflict('id_taken', 'This patient was already saved with other details');
+  throw conflict('id_in_use', 'This patient was already saved with other details');
 }
 
 /** Holds a record against other writers, without holding up the rows that refer to it. */
