@@ -1,3 +1,5 @@
+import { remembered } from '../common/remembered';
+
 export interface Strength {
   /** Milligrams of each ingredient, in the order written. */
   amounts: number[];
@@ -32,8 +34,8 @@ export function readStrength(text: string): Strength | null {
 }
 
 /** Equal for two ways of writing one strength: `5-325 mg` and `325 MG / 5 MG`. */
-export function strengthKey(text: string): string {
+export const strengthKey = remembered((text: string): string => {
   const strength = readStrength(text);
   if (!strength) return text.toLowerCase().replace(/\s/g, '');
   return `${strength.amounts.toSorted((a, b) => a - b).join('-')}/${strength.per}`;
-}
+});

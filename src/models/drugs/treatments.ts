@@ -27,13 +27,8 @@ export function coursesOf(
     .map((prescription) => {
       const drug = identify(prescription, list);
       const pending = prescription.status === 'pending';
-      return {
-        ...supplyOf(prescription, today),
-        prescription,
-        drug,
-        dose: doseKey(drug, prescription.strength),
-        pending,
-      };
+      const { start, end } = supplyOf(prescription, today);
+      return { start, end, prescription, drug, dose: doseKey(drug, prescription.strength), pending };
     })
     .sort((a, b) => orderOf(a).localeCompare(orderOf(b)));
 }
