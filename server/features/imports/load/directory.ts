@@ -62,7 +62,8 @@ const CONTESTED = 'contested';
 function add<T>(map: Map<string, T[]>, key: string, value: T): boolean {
   const values = map.get(key) ?? [];
   if (values.includes(value)) return false;
-  map.set(key, [...values, value]);
+  // A spread would leave room for 16 more, and a preview keeps several of these for every patient.
+  map.set(key, values.concat([value]));
   return true;
 }
 
