@@ -303,10 +303,10 @@ test('items written side by side reach their own charts, the later version wins,
         meta: { lastUpdated },
       })),
     );
-  const files = { b: ndjson(...problems('Cough', '2024-01-01'), ...problems('Asthma', '2025-01-01')) };
+  const files = { b: ndjson(...problems('Cough', '2024-01-01'), ...problems('Sjögren’s', '2025-01-01')) };
   const run = await importFiles(admin, files);
   expect(run.total).toMatchObject({ read: 3000, new: 1500, changed: 1500 });
-  expect(activeTitles(await chartFor(staff, 'rivera17x'), 'problem')).toEqual(Array(50).fill('Asthma 17'));
+  expect(activeTitles(await chartFor(staff, 'rivera17x'), 'problem')).toEqual(Array(50).fill('Sjögren’s 17'));
 
   const events = await transact(({ db }) =>
     db.selectFrom('audit_event').select('patient_id').where('action', '=', 'import').execute(),

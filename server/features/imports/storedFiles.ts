@@ -95,17 +95,19 @@ export async function storedFiles(
     max: 6,
     ignoreFetchAbort: true,
     async fetchMethod(_key, _stale, { context: { file_id, position } }) {
-      const chunk = await database.withActor(actor, ({ db }) =>
-        db
-          .selectFrom('import_chunk')
-          .select('bytes')
-          .where('file_id', '=', file_id)
-          .where('position', '=', position)
-          .executeTakeFirst(),
+      // Bytes travel as hex, at twice the size and slow to decode. Without a NUL they can go as text.
+      const { rows } = await database.withActor(actor, ({ db }) =>
+        sql<{ text: string | null; bytes: Buffer | null }>`
+          select case when plain then convert_from(bytes, 'LATIN1') end as text, case when not plain then bytes end as bytes
+          from (
+            select bytes, position(decode('00', 'hex') in bytes) = 0 as plain from import_chunk
+            where file_id = ${file_id} and position = ${position} offset 0
+          ) chunk`.execute(db),
       );
+      const [chunk] = rows;
       if (!chunk)
         throw new AppError(409, 'files_gone', 'The files are no longer on the server. Choose them again');
-      return chunk.bytes;
+      return chunk.bytes ?? Buffer.from(chunk.text ?? '', 'latin1');
     },
   });
 
