@@ -148,9 +148,10 @@ test('the backup taken under load restores to the same data', async () => {
   const { platform: restored, close } = await openPlatform(readSettings(environment));
   teardown.add(close);
 
-  // Prescriptions and threads move on after a backup; these rows never change.
+  // Prescriptions and threads move on after a backup; these rows never change. Restoring adds an event of its own.
   for (const table of ['patient', 'appointment', 'message', 'prescription_signature', 'audit_event']) {
-    const query = sql`select md5(t::text) as digest, to_jsonb(t) ->> 'id' as id from ${sql.table(table)} t`;
+    const query = sql`select md5(t::text) as digest, to_jsonb(t) ->> 'id' as id from ${sql.table(table)} t
+      where to_jsonb(t) ->> 'action' is distinct from 'restore'`;
     const [copies, originals] = [
       await rowsOf(query, restored),
       new Set((await rowsOf(query)).map(({ digest }) => digest)),
