@@ -6,7 +6,7 @@ import { preloadScreen, renderScreen } from './screenCode';
 
 const workspace = {
   async load() {
-    const [{ Workspace }, { TAB_ROUTES }] = await Promise.all([import('./Workspace'), import('./routes')]);
+    const [{ Workspace }, { TAB_ROUTES }] = await Promise.all([import('./Workspace'), import('./tabs')]);
     await Promise.all(TAB_ROUTES.map(preloadScreen));
     return Workspace;
   },

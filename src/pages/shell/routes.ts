@@ -11,7 +11,6 @@ import { prescriptionsRoutes } from '../prescriptions/routes';
 import { requestsRoutes } from '../requests/routes';
 import { scheduleRoutes } from '../schedule/routes';
 import { settingsRoutes } from '../settings/routes';
-import { SETTINGS, TABS } from './tabs';
 
 export const ROUTES: ScreenRoute[] = [
   ...scheduleRoutes,
@@ -27,8 +26,3 @@ export const ROUTES: ScreenRoute[] = [
   ...importsRoutes,
   ...operationsRoutes,
 ];
-
-/** The first screen of each tab in the tab bar. */
-export const TAB_ROUTES = ROUTES.filter(
-  ({ path }) => path !== SETTINGS && TABS.some(({ root }) => root === path),
-);

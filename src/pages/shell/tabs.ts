@@ -14,6 +14,7 @@ import type { ComponentType } from 'react';
 import type { Access } from '../../models/accounts/access';
 import { MessagesBadge } from '../messages/MessagesBadge';
 import { ApprovalsBadge } from '../prescriptions/ApprovalsBadge';
+import { ROUTES } from './routes';
 
 export interface Tab {
   root: string;
@@ -79,3 +80,8 @@ export const TABS: Tab[] = [
 export function tabRootOf(pathname: string): string {
   return `/${pathname.split('/')[1] ?? ''}`;
 }
+
+/** The first screen of each tab in the tab bar. */
+export const TAB_ROUTES = ROUTES.filter(
+  ({ path }) => path !== SETTINGS && TABS.some(({ root }) => root === path),
+);
