@@ -27,6 +27,7 @@ function suite(
 
 export default defineConfig({
   test: {
+    maxWorkers: '100%',
     projects: [
       suite('models', ['src/**/*.test.{ts,tsx}', 'scripts/**/*.test.ts'], [SAMPLE_DATA], false),
       suite('pglite', ['server/**/*.test.ts'], [POSTGRES_ONLY, SAMPLE_DATA]),
