@@ -3,6 +3,11 @@ import type { Named } from '../../../src/models/patients/names';
 import type { Tx } from '../../db/database';
 import { SHORTEST_MISSPELLING, termsOf } from './terms';
 
+/** A merged chart that kept its terms would take a place among a search's results, and hide that there are more. */
+export async function unindexPatients(tx: Tx, ids: readonly string[]): Promise<void> {
+  await sql`delete from patient_term where patient_id = any(${ids}::uuid[])`.execute(tx.db);
+}
+
 /** Makes patients findable by name. Call it after adding or renaming any number of them. */
 export async function indexPatients(tx: Tx, patients: readonly (Named & { id: string })[]): Promise<void> {
   const unique = new Map(patients.map((patient) => [patient.id, patient]));
@@ -13,7 +18,7 @@ export async function indexPatients(tx: Tx, patients: readonly (Named & { id: st
   );
 
   await Promise.all([
-    sql`delete from patient_term where patient_id = any(${[...unique.keys()]}::uuid[])`.execute(tx.db),
+    unindexPatients(tx, [...unique.keys()]),
     sql`
       insert into patient_term (practice_id, initial, word, other_word, word_count, patient_id)
       select ${tx.practice_id}::uuid, * from unnest(

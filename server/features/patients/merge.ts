@@ -8,6 +8,7 @@ import { movePatientThreads } from '../messages/threads';
 import { movePendingRequests } from '../prescriptions/queue';
 import { movePatientAppointments } from '../schedule/service';
 import { lockPatient, writePatient } from './editing';
+import { unindexPatients } from './indexing';
 
 // Always in the same order, so that two opposite merges cannot deadlock.
 async function lockBoth(tx: Tx, a: string, b: string): Promise<[Patient, Patient]> {
@@ -37,6 +38,7 @@ export async function mergeCharts(tx: Tx, kept_id: string, duplicate_id: string)
       .set({ merged_into: kept.id })
       .where((row) => row.or([row('id', '=', duplicate.id), row('merged_into', '=', duplicate.id)]))
       .execute(),
+    unindexPatients(tx, [duplicate.id]),
     movePatientAppointments(tx, duplicate.id, kept.id),
     movePendingRequests(tx, duplicate.id, kept.id),
     movePatientThreads(tx, duplicate.id, kept.id),

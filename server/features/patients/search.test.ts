@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { afterAll, describe, expect, it } from 'vitest';
-import { listPatients, updatePatient } from '../../../src/interfaces/contract/patients';
+import { listPatients, mergePatients, updatePatient } from '../../../src/interfaces/contract/patients';
 import { fullName } from '../../../src/models/patients/names';
 import { seedPatients } from '../../demo/seed/patients';
 import type { Caller } from '../../testing/caller';
@@ -158,6 +158,16 @@ it('stops at 50 results and says that there are more', async () => {
   for (const q of ['mar', 'mar mar', '3/4/1961']) {
     expect(await search(staff, q)).toMatchObject({ items: { length: 50 }, more: true });
   }
+});
+
+it('gives a merged chart no place among the 50', async () => {
+  const { staff, admin } = await server.newPractice();
+  const add = (first_name: string) => addTestPatient(staff, { first_name, last_name: 'Murphy' });
+  const [kept, duplicate] = [await add('Ann'), await add('Ann')];
+  for (let count = 0; count < 50; count++) await add('Zoe');
+  await admin.call(mergePatients, { params: { id: kept.id }, body: { duplicate_id: duplicate.id } });
+
+  expect(await search(staff, 'mur')).toMatchObject({ items: { length: 50 }, more: true });
 });
 
 it('lists recent patients, then each of the rest once, alphabetically', async () => {
