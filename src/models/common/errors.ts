@@ -16,6 +16,8 @@ export class AppError extends Error {
     readonly code: string,
     message: string,
     readonly fields?: FieldErrors,
+    /** Seconds until a lock-out ends. It travels as the `Retry-After` header. */
+    readonly retryAfter?: number,
   ) {
     super(message);
     this.name = 'AppError';

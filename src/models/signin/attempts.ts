@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../common/durations';
 import { AppError } from '../common/errors';
-import { formatCount } from '../common/formats';
+import { formatCount, formatTime } from '../common/formats';
 
 /**
  * Wrong answers allowed before a lock-out. Each scope counts apart: a right password must not
@@ -36,11 +36,14 @@ export function lockedOutUntil(scope: AttemptScope, attempts: Attempts, now: num
   return Date.parse(attempts.last_failed_at) + LOCK_OUT_MS;
 }
 
-export function lockedOut(until: number, now: number): AppError {
-  const minutes = Math.max(1, Math.ceil((until - now) / MINUTE_MS));
-  return new AppError(
-    429,
-    'locked_out',
-    `Too many attempts. Try again in ${formatCount(minutes, 'minute')}.`,
-  );
+/**
+ * Only the app names the time, on the device's clock. The server would have to use the practice's
+ * zone, which would tell a stranger that the address has an account.
+ */
+export function lockedOut(until: number, now: number, deviceZone?: string): AppError {
+  const wait = formatCount(Math.max(1, Math.ceil((until - now) / MINUTE_MS)), 'minute');
+  const firstFreeMinute = new Date(Math.ceil(until / MINUTE_MS) * MINUTE_MS).toISOString();
+  const at = deviceZone ? `, at ${formatTime(firstFreeMinute, deviceZone)}` : '';
+  const message = `Too many attempts. Try again in ${wait}${at}.`;
+  return new AppError(429, 'locked_out', message, undefined, Math.ceil((until - now) / 1000));
 }
