@@ -62,20 +62,20 @@ export async function saveConnection(
 ): Promise<{ connection: SyncConnection | null }> {
   if (!isSecureUrl(settings.base_url))
     throw invalid({ base_url: 'Enter an address that starts with https://' });
-  const fresh = (await database.withActor(actor, (tx) => connectionRow(tx))) ? null : await newClientKey();
+  const saved = await database.withActor(actor, (tx) => connectionRow(tx));
+  const fresh = saved?.public_key.alg === settings.key_type ? null : await newClientKey(settings.key_type);
+  const key = fresh && {
+    public_key: json(fresh.public_key),
+    private_key_encrypted: keys.encrypt(fresh.private_key),
+  };
 
   return database.withActor(actor, async (tx) => {
-    if (fresh) {
-      const key = {
-        public_key: json(fresh.public_key),
-        private_key_encrypted: keys.encrypt(fresh.private_key),
-      };
+    if (key)
       await tx.db
         .insertInto('sync_connection')
         .values({ practice_id: tx.practice_id, settings: json(settings), ...key })
         .onConflict((clash) => clash.doNothing())
         .execute();
-    }
     const row = found(await connectionRow(tx, true), 'Connection');
     if (await isPulling(tx, row)) throw conflict('sync_busy', 'Wait for the sync that is running to finish');
     // Any change but the timetable may bring in records that earlier pulls passed over.
@@ -87,15 +87,20 @@ export async function saveConnection(
     const since = elsewhere ? null : row.since;
     await tx.db
       .updateTable('sync_connection')
-      .set({ settings: json(settings), since, last_full_at })
+      .set({
+        settings: json(settings),
+        since,
+        last_full_at,
+        ...(row.public_key.alg !== settings.key_type && key),
+      })
       .execute();
     if (elsewhere) await tx.db.deleteFrom('sync_medication').execute();
-    const { base_url, client_id, every_hours } = settings;
+    const { base_url, client_id, every_hours, key_type } = settings;
     await audit(tx, {
       entity: 'sync',
       entity_id: null,
       action: 'configure',
-      detail: { base_url, client_id, every_hours },
+      detail: { base_url, client_id, every_hours, key_type },
     });
     await announce(tx, 'imports');
     return readConnection(tx);

@@ -180,3 +180,16 @@ test('the timetable starts a pull when one is due, and not again within its inte
   expect(await transact(({ db }) => db.selectFrom('import_run').select('id').execute())).toHaveLength(1);
   expect(kickOffs(source)).toEqual([false]);
 });
+
+test('a system that accepts only RS384 says so, and works once the key type is changed', async () => {
+  const { admin, source } = await connect();
+  source.keyTypes = ['RS384'];
+  expect((await admin.call(testSync, {})).message).toMatch(/accepts only RS384 keys/);
+
+  const body = { source: 'Old EHR', base_url: source.url, client_id: 'us', key_type: 'RS384' } as const;
+  const keys = (await admin.call(saveSync, { body })).connection?.key_set.keys ?? [];
+  expect(keys.map((key) => Object.keys(key).sort())).toEqual([['alg', 'e', 'kid', 'kty', 'n', 'use']]);
+  source.register('us', { keys });
+  await admin.call(saveSync, { body: { ...body, every_hours: 4 } });
+  expect((await admin.call(testSync, {})).ok).toBe(true);
+});

@@ -1,6 +1,6 @@
 import type { Response } from 'undici';
 import * as z from 'zod';
-import { resourceTypesOf, type SyncSettings } from '../../../src/models/imports/sync';
+import { KEY_TYPES, resourceTypesOf, type SyncSettings } from '../../../src/models/imports/sync';
 import { clientAssertion, type ClientKey } from './clientKey';
 import { jsonOf, pause, send, sourceFailed, type Transport } from './transport';
 
@@ -30,7 +30,10 @@ export interface Manifest {
   files: ExportFile[];
 }
 
-const discovery = z.object({ token_endpoint: z.url() });
+const discovery = z.object({
+  token_endpoint: z.url(),
+  token_endpoint_auth_signing_alg_values_supported: z.array(z.string()).catch([]),
+});
 const grant = z.object({
   access_token: z.string().regex(/^[!-~]+$/),
   expires_in: z.coerce.number().default(300),
@@ -64,19 +67,27 @@ export class BulkClient {
     this.base = source.base_url.replace(/\/+$/, '');
   }
 
+  /** The address at which the source grants tokens. */
+  private async discover(): Promise<string> {
+    const url = `${this.base}/.well-known/smart-configuration`;
+    const reply = await send(this.transport, 'reading its SMART configuration', url, () => ({
+      headers: JSON_ONLY,
+    }));
+    const offer = await expected(discovery, reply, 'a SMART configuration. Check the FHIR address');
+    const accepted = KEY_TYPES.filter((type) =>
+      offer.token_endpoint_auth_signing_alg_values_supported.includes(type),
+    );
+    if (accepted.length > 0 && !accepted.includes(this.source.key_type))
+      throw sourceFailed(
+        `The existing system accepts only ${accepted[0]} keys. Choose that key type under Edit, and register the new key`,
+      );
+    return offer.token_endpoint;
+  }
+
   /** Gets an access token, and returns the resource types that it does not cover. */
   async signIn(): Promise<string[]> {
     const { transport, source } = this;
-    if (!this.tokenUrl) {
-      const url = `${this.base}/.well-known/smart-configuration`;
-      const reply = await send(transport, 'reading its SMART configuration', url, () => ({
-        headers: JSON_ONLY,
-      }));
-      this.tokenUrl = (
-        await expected(discovery, reply, 'a SMART configuration. Check the FHIR address')
-      ).token_endpoint;
-    }
-    const { tokenUrl } = this;
+    const tokenUrl = (this.tokenUrl ??= await this.discover());
     const types = resourceTypesOf(source);
     const reply = await send(transport, 'signing in', tokenUrl, async () => ({
       method: 'POST',

@@ -23,6 +23,10 @@ export function describeInterval(hours: number): string {
   return { 0: 'Only on request', 1: 'Every hour', 24: 'Every day' }[hours] ?? `Every ${hours} hours`;
 }
 
+/** SMART has a client offer both, and lets a server accept only one. An RSA key is far slower to make. */
+export const KEY_TYPES = ['ES384', 'RS384'] as const;
+export type KeyType = (typeof KEY_TYPES)[number];
+
 export const syncSettings = z.object({
   source: sourceName,
   base_url: requiredText('FHIR address', 500)
@@ -36,6 +40,7 @@ export const syncSettings = z.object({
   group_id: optionalText('Group ID', 200),
   /** Without one, read access to each resource type is asked for. */
   scope: optionalText('Scope', 1000),
+  key_type: z.enum(KEY_TYPES).default('ES384'),
   contents: z.array(z.enum(ALL_CONTENTS)).max(ALL_CONTENTS.length).default(ALL_CONTENTS),
   /** 0 pulls only on request. */
   every_hours: z.literal(SYNC_INTERVALS).default(24),

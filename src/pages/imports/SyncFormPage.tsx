@@ -13,6 +13,7 @@ import { useSync, useSyncActions } from '../../hooks/imports/useSync';
 import {
   ALL_CONTENTS,
   describeInterval,
+  KEY_TYPES,
   SYNC_CONTENTS,
   SYNC_INTERVALS,
   syncSetup,
@@ -32,6 +33,7 @@ function SyncForm({ settings }: { settings: SyncSetup | undefined }): ReactNode 
       client_id: '',
       contents: ALL_CONTENTS,
       every_hours: 24,
+      key_type: KEY_TYPES[0],
     },
     save: (body) => save.mutateAsync({ body }),
     onSaved: () => navigation.back(),
@@ -116,6 +118,13 @@ function SyncForm({ settings }: { settings: SyncSetup | undefined }): ReactNode 
             optional
             hint="Such as system/*.read"
             {...VERBATIM}
+          />
+          <SelectField
+            form={form}
+            name="key_type"
+            label="Key type"
+            hint="Changing it makes a new key, which must be registered again."
+            options={KEY_TYPES.map((value) => ({ value, label: value }))}
           />
         </Section>
       </Form>
