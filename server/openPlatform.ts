@@ -1,4 +1,5 @@
 import type { DestinationStream } from 'pino';
+import { withStoredCredentials } from './credentials/store';
 import { createDatabase } from './db/database';
 import type { Engine } from './db/engine';
 import { migrate } from './db/migrate';
@@ -64,7 +65,7 @@ export function openPlatform(settings: Settings, options: PlatformOptions = {}):
     const database = createDatabase(engine);
     const signals = await listenForSignals(engine, log);
     const platform: Platform = {
-      settings,
+      settings: await withStoredCredentials({ database, keys }, settings),
       database,
       databaseUrl: engine.url,
       keys,

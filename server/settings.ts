@@ -66,15 +66,19 @@ const schema = z.object({
 export type Settings = z.output<typeof schema>;
 export type Environment = Record<string, string | undefined>;
 
+function parse(environment: Environment): Settings {
+  const parsed = schema.safeParse(environment);
+  if (parsed.success) return parsed.data;
+  const [issue] = parsed.error.issues;
+  throw new OperatorError(`The setting ${issue?.path.join('.')} is wrong: ${issue?.message}.`);
+}
+
+export function checkSetting(name: keyof Settings, value: string): void {
+  parse({ [name]: value });
+}
+
 export function readSettings(environment: Environment): Settings {
-  const parsed = schema.safeParse(
-    Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
-  );
-  if (!parsed.success) {
-    const [issue] = parsed.error.issues;
-    throw new OperatorError(`The setting ${issue?.path.join('.')} is wrong: ${issue?.message}.`);
-  }
-  const settings = parsed.data;
+  const settings = parse(Object.fromEntries(Object.entries(environment).filter(([, value]) => value)));
   if (!settings.TLS_CERT_FILE !== !settings.TLS_KEY_FILE) {
     throw new OperatorError('Set TLS_CERT_FILE and TLS_KEY_FILE together.');
   }

@@ -8,6 +8,7 @@ import { exportCommand } from './commands/export';
 import { verifyAuditCommand } from './commands/verifyAudit';
 import { resetAccessCommand } from './commands/resetAccess';
 import { backupCommand } from './commands/backup';
+import { credentialCommand } from './commands/credential';
 import { doctorCommand } from './commands/doctor';
 import { restoreCommand } from './commands/restore';
 import { rotateKeysCommand } from './commands/rotateKeys';
@@ -25,10 +26,17 @@ const COMMANDS = [
   verifyAuditCommand,
   resetAccessCommand,
   rotateKeysCommand,
+  credentialCommand,
   doctorCommand,
 ];
 
-const program = new Command('practice-platform').version(VERSION);
+const program = new Command('practice-platform')
+  .version(VERSION)
+  .option('--settings <FILE>', 'read settings from a file of NAME=value lines; the environment wins')
+  .hook('preAction', (command) => {
+    const { settings } = command.opts<{ settings?: string }>();
+    if (settings) process.loadEnvFile(settings);
+  });
 for (const command of COMMANDS) program.addCommand(command);
 
 try {

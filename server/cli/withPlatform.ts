@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import { SYSTEM } from '../db/actor';
 import { openPlatform } from '../openPlatform';
 import { OperatorError } from '../operatorError';
@@ -12,6 +14,17 @@ export async function withPlatform<T>(work: (platform: Platform) => Promise<T>):
   } finally {
     await close();
   }
+}
+
+/** The same, but it creates none: with the wrong settings, a backup of nothing would look like success. */
+export function withInstallation<T>(work: (platform: Platform) => Promise<T>): Promise<T> {
+  const { DATABASE_URL, DATA_DIR } = readSettings(process.env);
+  if (!DATABASE_URL && !existsSync(join(DATA_DIR, 'postgres'))) {
+    throw new OperatorError(
+      `No database was found in ${DATA_DIR}. Start the server once, then run this as its user and with its settings.`,
+    );
+  }
+  return withPlatform(work);
 }
 
 /** The practice that `--practice` names by id or name, or the only one. */

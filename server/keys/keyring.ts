@@ -50,18 +50,18 @@ export class Keyring {
   }
 
   /** AES-256-GCM. */
-  encrypt(text: string): string {
+  encrypt(text: string, purpose = 'encryption'): string {
     const iv = crypto.randomBytes(IV_BYTES);
-    const cipher = crypto.createCipheriv('aes-256-gcm', this.secret('encryption'), iv);
+    const cipher = crypto.createCipheriv('aes-256-gcm', this.secret(purpose), iv);
     const body = Buffer.concat([cipher.update(text, 'utf8'), cipher.final()]);
     return this.label(Buffer.concat([iv, cipher.getAuthTag(), body]));
   }
 
-  decrypt(sealed: string): string {
+  decrypt(sealed: string, purpose = 'encryption'): string {
     const { id, bytes } = unlabel(sealed);
     const decipher = crypto.createDecipheriv(
       'aes-256-gcm',
-      this.secret('encryption', id),
+      this.secret(purpose, id),
       bytes.subarray(0, IV_BYTES),
     );
     decipher.setAuthTag(bytes.subarray(IV_BYTES, IV_BYTES + TAG_BYTES));

@@ -5,13 +5,13 @@ export const backupCommand = new Command('backup')
   .description('write one encrypted, consistent backup; the server can keep running')
   .argument('[FILE]', 'where to write it (default: a dated file in the backup folder)')
   .action(async (file?: string) => {
-    const [{ withPlatform }, { backUp, newBackupPath }, { keyFileOf }] = await Promise.all([
+    const [{ withInstallation }, { backUp, newBackupPath }, { keyFileOf }] = await Promise.all([
       import('../withPlatform'),
       import('../../backup/backup'),
       import('../../keys/openKeyring'),
     ]);
     const { auditOperator } = await import('../auditOperator');
-    await withPlatform(async (platform) => {
+    await withInstallation(async (platform) => {
       const path = file ? resolve(file) : newBackupPath(platform.settings);
       await backUp(platform, path);
       await auditOperator(platform, 'backup');

@@ -1,4 +1,5 @@
 import type { Check, Finding, SystemStatus } from '../../../src/models/operations/check';
+import { checkCredentials } from '../../credentials/check';
 import { probeMail } from '../../gateways/mail/probe';
 import { probeNppes } from '../../gateways/nppes/probe';
 import { probePharmacy } from '../../gateways/pharmacy/probe';
@@ -15,6 +16,7 @@ type Probe = (platform: Platform) => Finding | Promise<Finding>;
 const PROBES: Record<string, Probe> = {
   Database: checkDatabase,
   Keys: checkKeys,
+  Credentials: checkCredentials,
   Certificate: checkCertificate,
   Clock: checkClock,
   Disk: checkDisk,

@@ -8,7 +8,7 @@ export async function probeMail({ settings }: Pick<Platform, 'settings'>): Promi
     return {
       state: 'off',
       detail: 'Administrators hand over invitation and reset links themselves',
-      remedy: 'Set SMTP_URL and MAIL_FROM to have them e-mailed.',
+      remedy: 'To have them e-mailed, run "practice-platform credential set SMTP_URL" and set MAIL_FROM.',
     };
   }
   const { host } = new URL(settings.SMTP_URL);

@@ -29,7 +29,7 @@ export async function probePharmacy({ settings }: { settings: PharmacySettings }
     return {
       state: 'warning',
       detail: 'Later confirmations and errors from pharmacies are refused.',
-      remedy: 'Set PHARMACY_REPLY_TOKEN, and give it to the network.',
+      remedy: 'Run "practice-platform credential set PHARMACY_REPLY_TOKEN", and give the network that token.',
     };
   }
   return {

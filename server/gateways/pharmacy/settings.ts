@@ -2,13 +2,16 @@ import * as z from 'zod';
 import type { PharmacyConnection } from '../../../src/models/prescriptions/connection';
 import { isLoopback, serviceUrl } from '../addresses';
 
+// It goes into a header, and one that cannot would leave every send's outcome unknown.
+const token = z.string().regex(/^[!-~]+$/, 'must be one word of plain characters');
+
 export const pharmacySettings = {
   /** Where SCRIPT messages are posted. */
   PHARMACY_URL: serviceUrl.optional(),
   /** The bearer token that this server presents to the network. */
-  PHARMACY_TOKEN: z.string().min(1).optional(),
+  PHARMACY_TOKEN: token.optional(),
   /** The bearer token that the network presents with its later replies. */
-  PHARMACY_REPLY_TOKEN: z.string().min(32).optional(),
+  PHARMACY_REPLY_TOKEN: token.min(32, 'must have at least 32 characters').optional(),
   /** The id that the network gave this installation, sent as `From`. */
   PHARMACY_SENDER_ID: z.string().min(1).max(35).default('practice-platform'),
   /** The operator's record of the 21 CFR 1311.300 audit: who made it, when, and its reference. */

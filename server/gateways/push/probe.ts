@@ -2,15 +2,23 @@ import type { Finding } from '../../../src/models/operations/check';
 import { SYSTEM } from '../../db/actor';
 import { OperatorError } from '../../operatorError';
 import type { Platform } from '../../platform';
-import { openPushSenders } from './senders';
+import { APNS_SETTINGS, missingApnsSettings, openPushSenders } from './senders';
 
 const SERVICES = { android: 'FCM', ios: 'APNs' };
 
-/** Checks the credential files and how the latest alerts fared. Neither service can be asked without sending one. */
+/** Checks the credentials and how the latest alerts fared. Neither service can be asked without sending one. */
 export async function probePush({
   settings,
   database,
 }: Pick<Platform, 'settings' | 'database'>): Promise<Finding> {
+  const missing = missingApnsSettings(settings);
+  if (missing.length > 0 && missing.length < APNS_SETTINGS.length) {
+    return {
+      state: 'failed',
+      detail: `iPhones get no notifications without ${missing.join(', ')}`,
+      remedy: 'Store APNS_KEY with "practice-platform credential set", and set the other three.',
+    };
+  }
   try {
     const { android, ios } = await openPushSenders(settings);
     await Promise.all([android?.close(), ios?.close()]);
@@ -19,7 +27,7 @@ export async function probePush({
       return {
         state: 'off',
         detail: 'Phones get no notifications',
-        remedy: 'Set FCM_CREDENTIALS_FILE or the APNS_ settings.',
+        remedy: 'Store FCM_CREDENTIALS or APNS_KEY with "practice-platform credential set".',
       };
     }
 
@@ -44,6 +52,6 @@ export async function probePush({
   } catch (error) {
     const detail =
       error instanceof OperatorError ? error.message : 'The state of the phones could not be read';
-    return { state: 'failed', detail };
+    return { state: 'failed', detail, remedy: 'Mend that setting, or the database, and restart the server.' };
   }
 }

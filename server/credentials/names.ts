@@ -1,0 +1,9 @@
+/** The settings that are secrets, which `credential set` keeps encrypted. */
+export const CREDENTIAL_NAMES = [
+  'SMTP_URL',
+  'FCM_CREDENTIALS',
+  'APNS_KEY',
+  'PHARMACY_TOKEN',
+  'PHARMACY_REPLY_TOKEN',
+] as const;
+export type CredentialName = (typeof CREDENTIAL_NAMES)[number];
