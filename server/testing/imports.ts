@@ -23,16 +23,32 @@ import {
   type Tally,
 } from '../../src/models/imports/importRun';
 import { dryRun, type DryRun } from '../features/imports/dryRun';
-import { memoryFile } from '../features/imports/files/sourceFile';
+import { memoryFile, type SourceFile } from '../features/imports/files/sourceFile';
+import { readContext, SourceReader } from '../features/imports/readSources';
+import type { SourceRecord } from '../features/imports/records/record';
 import type { Caller } from './caller';
 import { openChart } from './patients';
 
 /** File contents by name. */
 export type Files = Record<string, string | Buffer>;
 
+const sourceFiles = (files: Files): SourceFile[] =>
+  Object.entries(files).map(([name, content]) => memoryFile(name, content));
+
 export function readFiles(files: Files, choices: Partial<ImportChoices> = {}): Promise<DryRun> {
-  const given = Object.entries(files).map(([name, content]) => memoryFile(name, content));
-  return dryRun(given, importChoices.parse(choices), 'America/New_York');
+  return dryRun(sourceFiles(files), importChoices.parse(choices), 'America/New_York');
+}
+
+/** What the readers make of some files, before any is placed on a chart. */
+export async function recordsIn(files: Files): Promise<SourceRecord[]> {
+  const reader = new SourceReader(
+    sourceFiles(files),
+    importChoices.parse({}),
+    readContext('America/New_York'),
+  );
+  const records: SourceRecord[] = [];
+  for await (const some of reader.records()) records.push(...some);
+  return records;
 }
 
 export function zipOf(files: Files): Promise<Buffer> {

@@ -14,7 +14,8 @@ export const STATEMENT_TITLES = { all: 'No known allergies', drug: 'No known dru
 /** `no-information` is a placeholder such as "Unknown": neither an allergy nor a statement of none. */
 export type AllergyStatement = AllergyScope | 'no-information';
 
-const SNOMED_STATEMENTS = new Map<string, AllergyStatement>([
+/** SNOMED CT's codes, then those of the International Patient Summary. */
+const CODED_STATEMENTS = new Map<string, AllergyStatement>([
   ['716186003', 'all'],
   ['160244002', 'all'],
   ['409137002', 'drug'],
@@ -22,38 +23,58 @@ const SNOMED_STATEMENTS = new Map<string, AllergyStatement>([
   ['428607008', 'other'],
   ['716184000', 'other'],
   ['1003774007', 'other'],
+  ['428197003', 'other'],
+  ['716220001', 'other'],
   ['1631000175102', 'no-information'],
+  ['no-known-allergies', 'all'],
+  ['no-known-medication-allergies', 'drug'],
+  ['no-known-food-allergies', 'other'],
+  ['no-known-environmental-allergies', 'other'],
+  ['no-allergy-info', 'no-information'],
 ]);
 
-const DENIAL = '(?:(?:patient|pt) )?(?:(?:has )?no|denies(?: any)?)(?: known)?(?: active| history of)?';
-const ALLERGY =
-  'allerg(?:y|ies)(?: (?:or|and) (?:intolerances|adverse reactions|drug allergies))?(?: known| reported)?(?: situation| finding)?(?: nkd?a)?';
 const ON_FILE = '(?:recorded|documented|entered|listed|on (?:file|record))';
-const DRUG = '(?:drug|medication|medicine|med)';
+const DRUG = '(?:drug|medication|medicine|med)s?';
+const NARROW = '(?:foods?|environmental|latex|seasonal)';
+const KIND = `(?:${DRUG}|${NARROW})`;
+const SUBJECT = '(?:(?:the |this )?(?:patient|pt) )?';
+const ALLERGY = 'allerg(?:y|ies)(?: (?:or |and )?(?:intolerances?|adverse (?:drug )?reactions?))?';
+// Without "known" or a conjunction, "no drug, latex allergy" could name one.
+const DENIED = `(?:(?:active )?known (?:active |current |history of )?(?:${KIND} (?:or |and )?){0,4}|(?:active |current |history of |reported )?(?:(?:${KIND} ){1,3}(?:or|and) )?(?:${KIND} )?)`;
+const DENIAL =
+  `(?:${SUBJECT}(?:(?:has |reports )?no|denies(?: any)?) ${DENIED}${ALLERGY}` +
+  `(?: (?:or|and) ${KIND} allergies| to ${KIND}(?: or ${KIND})?)?(?: known| reported)?` +
+  '|n ?k ?(?:[dmf] ?)?a|(?:none|nil)(?: known)?|denie[sd])';
+/** What follows a statement without adding to it: SNOMED's tag, who said so, and when. */
+const ASIDE =
+  '(?: (?:situation|finding|disorder|qualifier value|contextual qualifier|allergy to substance|at this time|to date' +
+  '|(?:documented )?as of this encounter|per (?:patient|pt|parent|mother|father|mom|dad|family)' +
+  String.raw`|(?:(?:as of|reviewed|verified|confirmed)(?: on)? )?(?:\d\d? \d\d? \d\d|(?:\d\d? ){0,2}\d{4}(?: \d\d \d\d)?)))*`;
 
 // Each matches the whole text, so "NKDA except penicillin" stays an allergy for a person to read.
-const WORDINGS = (
-  [
-    ['all', `nka|n k a|none|none known|nil|nil known|denie[sd]|(?:nka )?${DENIAL} ${ALLERGY}`],
-    ['drug', `nk[dm]a|n k d a|(?:nkda )?${DENIAL} ${DRUG} ${ALLERGY}|${DENIAL} allergies to ${DRUG}s?`],
-    ['other', `nkfa|${DENIAL} (?:food|environmental|latex|seasonal) ${ALLERGY}`],
+const NONE_KNOWN = new RegExp(`^${DENIAL}(?: (?:and )?${DENIAL}){0,3}${ASIDE}$`);
+const NO_INFORMATION = new RegExp(
+  '^(?:' +
     [
-      'no-information',
-      `unknown|unk|n a|na|tbd|not (?:asked|assessed|reviewed|known|${ON_FILE})|unable to (?:assess|obtain|verify)|` +
-        `no (?:allergy )?(?:information|data)(?: available| about allergies| ${ON_FILE})?|` +
-        `none (?:noted|reported|${ON_FILE})|no (?:active )?allergies ${ON_FILE}|allergies (?:unknown|not ${ON_FILE})`,
-    ],
-  ] as const
-).map(([statement, wording]) => ({
-  statement,
-  pattern: new RegExp(`^(?:${wording})(?: per (?:patient|pt))?$`),
-}));
+      'unk|n a|na|tbd|pending|unable to (?:assess|obtain|verify)(?: allergies)?',
+      `(?:${SUBJECT}|allerg(?:y|ies) (?:information |data |status |history )?(?:is |are )?)` +
+        `(?:unknown|unavailable|unobtainable|not (?:yet )?(?:asked|assessed|reviewed|known|available|specified|provided|${ON_FILE}))`,
+      `no (?:allergy )?(?:information|data)(?: available| about allergies| ${ON_FILE})?`,
+      `none (?:noted|reported|${ON_FILE})`,
+      `no (?:known )?(?:active )?(?:${KIND} )?allerg(?:y|ies) (?:(?:has|have) been )?(?:noted|${ON_FILE})`,
+    ].join('|') +
+    `)${ASIDE}$`,
+);
+const OF_DRUGS = new RegExp(String.raw`\b(?:${DRUG}(?! reaction)|n ?k ?[dm] ?a)\b`);
+const OF_OTHER_KINDS = new RegExp(String.raw`\b(?:${NARROW}|n ?k ?f ?a)\b`);
 
-/** Recognises `NKDA`, "No known allergies" and their like, by text or SNOMED code. Null for a real allergy. */
+/** Recognises `NKDA`, "No known allergies" and their like, by text or code. Null for a real allergy. */
 export function readAllergyStatement(text: string, code?: string | null): AllergyStatement | null {
+  const coded = CODED_STATEMENTS.get(code ?? '');
+  if (coded) return coded;
   const words = foldWords(text).join(' ');
-  const coded = SNOMED_STATEMENTS.get(code ?? '');
-  return coded ?? WORDINGS.find(({ pattern }) => pattern.test(words))?.statement ?? null;
+  if (!NONE_KNOWN.test(words)) return NO_INFORMATION.test(words) ? 'no-information' : null;
+  return OF_DRUGS.test(words) ? 'drug' : OF_OTHER_KINDS.test(words) ? 'other' : 'all';
 }
 
 type AllergyFacts = Pick<ClinicalItem, 'kind' | 'active'> &

@@ -8,7 +8,8 @@ const USUAL: Names = {
   patient_id: 'patientid patient ptid pid patientkey patientguid personid clientid subject externalid',
   chart_number:
     'chartnumber mrn chartno chartnum chart chartid medicalrecordnumber medicalrecordno medicalrecord ' +
-    'medrecno medrec mr mrnumber recordnumber patientnumber patientno accountnumber accountno acctno acct account',
+    'medrecno medrec mr mrnumber recordnumber patientnumber patientno accountnumber accountno acctno acct account ' +
+    'acctnumber prn pubpid',
   first_name: 'firstname first givenname given fname forename legalfirstname namefirst',
   last_name: 'lastname last familyname family surname lname legallastname namelast',
   full_name: 'fullname patientname name lastfirst lastnamefirstname namelastfirst legalname clientname',
@@ -16,7 +17,8 @@ const USUAL: Names = {
   sex: 'sex gender legalsex administrativesex administrativegender birthsex sexatbirth mf sexmf gendermf',
   phone:
     'phone phonenumber primaryphone preferredphone mobilephone cellphone mobile cell homephone ' +
-    'telephone telephonenumber tel phoneno contactnumber mobilenumber cellnumber homenumber mainphone dayphone',
+    'telephone telephonenumber tel phoneno contactnumber mobilenumber cellnumber homenumber mainphone dayphone ' +
+    'phonehome phonecell phonemobile phoneprimary',
   address_line: 'address addressline streetaddress street addr homeaddress mailingaddress apt',
   city: 'city town',
   region: 'state region st province stateprovince statecode',
@@ -30,8 +32,10 @@ const USUAL: Names = {
   deceased_on: 'deceasedon dateofdeath deathdate deceaseddate dod',
   allergies:
     'allergies allergy allergen allergens knownallergies drugallergies medicationallergies foodallergies ' +
-    'otherallergies allergylist allergicto activeallergies',
-  problems: 'problems problem problemlist diagnoses diagnosis conditions condition activeproblems',
+    'otherallergies allergylist allergicto activeallergies drugallergy foodallergy allergyname',
+  reactions: 'reaction reactions allergyreaction allergyreactions allergicreaction allergicreactions',
+  problems:
+    'problems problem problemlist diagnoses diagnosis conditions condition activeproblems medicalconditions chronicconditions',
   medications: 'medications medication meds currentmedications activemedications medicationlist currentmeds',
   record_id: 'id recordid rowid',
   kind: 'kind itemtype itemkind recordtype entrytype type category section',
@@ -39,9 +43,9 @@ const USUAL: Names = {
   strength: 'strength dose dosage',
   detail: 'detail details comment comments note notes',
   code: 'code snomed snomedcode rxnorm rxcui rxnormcode icd10 icd10code icd icdcode loinc ndc',
-  status: 'status clinicalstatus active isactive',
+  status: 'status clinicalstatus active isactive activity',
   start:
-    'start startdate date recordedat recordeddate daterecorded recorded onset onsetdate datetime entered',
+    'start startdate date recordedat recordeddate daterecorded recorded onset onsetdate datetime entered begdate',
   time: 'time starttime',
   end: 'stop stopdate end enddate resolveddate dateresolved discontinueddate abatement',
   value: 'value result reading',
@@ -60,7 +64,8 @@ const USUAL: Names = {
   reason: 'reason reasonforvisit visitreason appointmentreason chiefcomplaint description notes',
   room: 'room examroom location',
   practitioner:
-    'provider providername practitioner physician doctor clinician renderingprovider providerid resource',
+    'provider providername practitioner physician doctor clinician renderingprovider providerid resource ' +
+    'appointmentprovider appointmentprovidername apptprovider schedulingprovider renderingprovidername',
   npi: 'npi providernpi npinumber',
 };
 
@@ -71,19 +76,23 @@ const PARTICULAR: Partial<Record<TableKind, Names>> = {
     record_id: 'appointmentid apptid encounterid visitid',
     start:
       'startsat start appointmentdatetime appointmentdate apptdate visitdate encounterdate dateofservice',
-    time: 'appointmenttime appttime visittime',
-    end: 'endtime endsat',
-    status: 'appointmentstatus apptstatus visitstatus',
+    time: 'appointmenttime appttime visittime appointmentstarttime apptstarttime',
+    end: 'endtime endsat appointmentendtime apptendtime',
+    status: 'appointmentstatus apptstatus visitstatus apptslotstatus',
   },
   allergies: {
     record_id: 'allergyid',
-    title: 'allergen allergy allergies substance allergyname allergenname allergicto agent drug medication',
-    detail: 'reaction reactions severity criticality description',
+    title:
+      'allergen allergy allergies substance allergyname allergenname allergicto agent drug medication ' +
+      'allergydescription allergendescription allergydesc substancename drugname',
+    detail:
+      'reaction reactions severity criticality description allergyreaction allergyseverity reactiondescription',
     status: 'allergystatus',
   },
   medications: {
     record_id: 'medicationid prescriptionid rxid',
-    title: 'medication medicationname drug drugname medications med medname medicine',
+    title:
+      'medication medicationname drug drugname medications med medname medicine medicationdescription drugdescription',
     detail: 'directions sig instructions frequency route',
     status: 'medicationstatus',
     start: 'dateprescribed prescribed prescribeddate',
@@ -137,6 +146,9 @@ const KNOWN = new Set(
 
 const unprefixed = (heading: string): string => heading.replace(/^(patient|pt)(?=.{3})/, '');
 
+/** An inactive "Patient status" says nothing of the allergy in that row. */
+const OF_THE_ROW: Field[] = ['title', 'status', 'start', 'end'];
+
 /** How many cells of a row read as column names, which tells a header from a title above it. */
 export function countHeadings(row: readonly string[]): number {
   return new Set(row.map((cell) => unprefixed(plainHeading(cell))).filter((name) => KNOWN.has(name))).size;
@@ -166,7 +178,9 @@ export function matchColumns(kind: TableKind, headings: readonly string[]): Colu
       const index = readings.findIndex(
         (all, at) =>
           !columns[at] &&
-          all.some((heading) => heading === usual || (name !== 'title' && unprefixed(heading) === usual)),
+          all.some(
+            (heading) => heading === usual || (!OF_THE_ROW.includes(name) && unprefixed(heading) === usual),
+          ),
       );
       if (index < 0) continue;
       columns[index] = name;

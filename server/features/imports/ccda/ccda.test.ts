@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readFiles } from '../../../testing/imports';
+import { readFiles, recordsIn } from '../../../testing/imports';
 
 function documentWith(code: string, narrative: string, entries: string, attributes = ''): string {
   return `<?xml version="1.0"?>
@@ -103,6 +103,42 @@ test.each<[string, string, Allergy, string[] | 'asserts-none' | 'not-recorded']>
     { more: '<text><reference value="#a"/></text>' },
     ['codeine'],
   ],
+  [
+    'ended on a database’s date for never',
+    '',
+    { substance: CODEINE, more: lasting('', '19000101') },
+    ['Codeine'],
+  ],
+  ['ended before it began', '', { substance: CODEINE, more: lasting('20100101', '20000101') }, ['Codeine']],
+  [
+    'negated, beside empty cells',
+    'Codeine Not available',
+    { substance: CODEINE, negated: true },
+    ['Codeine'],
+  ],
+  [
+    'coded as any substance, and named',
+    '',
+    { substance: 'code="105590001"><originalText>Kiwi</originalText></code><code' },
+    ['Kiwi'],
+  ],
+  [
+    'about two substances',
+    '',
+    {
+      substance: CODEINE,
+      more: '<participant><participantRole><playingEntity><name>Sulfa</name></playingEntity></participantRole></participant>',
+    },
+    ['Sulfa', 'Codeine'],
+  ],
+  [
+    'negated, of foods',
+    '',
+    { negated: true, substance: 'code="255620007" displayName="Foods"' },
+    'not-recorded',
+  ],
+  ['negated, of latex in the text', 'No known latex allergy', { negated: true }, 'not-recorded'],
+  ['negated, with an exception', 'NKDA except sulfa', { negated: true }, ['NKDA except sulfa']],
   ['only a code', '', { substance: 'code="2670"' }, ['Unnamed substance (code 2670)']],
   ['only a reaction', '', { more: HIVES }, ['Unnamed substance']],
   ['ended', 'Codeine', { substance: CODEINE, more: lasting('20100101', '20120101') }, 'not-recorded'],
@@ -155,6 +191,20 @@ test.each<[string, string, string, string[] | 'asserts-none' | 'not-recorded']>(
     allergy({ negated: true }),
     'asserts-none',
   ],
+  [
+    'a qualified line',
+    'Sulfa<br/>Penicillin (rash, no swelling)',
+    '',
+    ['Sulfa', 'Penicillin (rash, no swelling)'],
+  ],
+  ['a label', 'Allergies: Sulfa', '', ['Sulfa']],
+  ['a labelled denial', 'Food allergies: none', '', 'not-recorded'],
+  [
+    'none known, with a footnote',
+    'No known active allergies<footnote>as at the visit</footnote>',
+    '',
+    'asserts-none',
+  ],
   ['only headings', table(), '', 'not-recorded'],
   ['a placeholder', table('No allergy data is applicable||active'), allergy({}), 'not-recorded'],
   ['a remark', 'Allergies reviewed', '', 'not-recorded'],
@@ -205,4 +255,32 @@ test('a medication is current unless it has ended or is held, and a later docume
   expect((await readFiles({ a: earlier })).patients[0]?.medications).toEqual(['Aspirin', 'Lipitor']);
   expect((await readFiles({ a: earlier, b: later })).patients[0]?.medications).toEqual(['Aspirin']);
   expect((await readFiles({ a: later, b: earlier })).patients[0]?.medications).toEqual(['Aspirin']);
+});
+
+test('"none known" beside text that may name an allergy is pointed out', async () => {
+  const { notices } = await readFiles({
+    a: documentWith('48765-2', 'NKDA. Latex: rash', allergy({ negated: true })),
+  });
+  expect(notices[0]?.reason).toMatch(/Check that the text lists no allergy: “NKDA. Latex: rash”/);
+});
+
+test('an allergy under another section code is read, with its criticality and comment', async () => {
+  const more = `<entryRelationship><observation><value code="CRITH"/></observation></entryRelationship>
+    <entryRelationship><act><code code="48767-8"/><text>Carries a pen</text></act></entryRelationship>`;
+  const entry = allergy({ substance: CODEINE, more }).replace(
+    '<act>',
+    '<act><templateId root="2.16.840.1.113883.10.20.22.4.30"/>',
+  );
+  expect((await recordsIn({ a: documentWith('10155-0', '', entry) }))[1]).toMatchObject({
+    fields: { title: 'Codeine', detail: 'High risk; Carries a pen' },
+  });
+});
+
+test.each([
+  ['10160-0', 'Warfarin 5 mg daily', '', ['skipped', 'item']],
+  ['10160-0', 'No known medications', '', []],
+  ['10183-2', 'Warfarin', '<entry><act/></entry>', ['skipped']],
+])('medications that cannot be listed are reported: %s, %s', async (code, narrative, entries, types) => {
+  const [, ...records] = await recordsIn({ a: documentWith(code, narrative, entries) });
+  expect(records.map(({ type }) => type)).toEqual(types);
 });

@@ -1,6 +1,7 @@
 import { all, attribute, first, linesOf, textOf, type Element } from '../files/xml';
-import { isName, type ItemDraft } from '../records/acceptItem';
-import { isoMoment } from '../records/moments';
+import type { ItemDraft } from '../records/acceptItem';
+import { isName } from '../records/wording';
+import { isoMoment, standsForNever } from '../records/moments';
 import type { Located, SourceRecord } from '../records/record';
 
 export type Facts = Omit<ItemDraft, 'where' | 'key' | 'patient'>;
@@ -94,7 +95,8 @@ export function startOf(act: Element): string {
 }
 
 export function endOf(act: Element): string {
-  return attribute(act, 'effectiveTime/high', 'value');
+  const end = attribute(act, 'effectiveTime/high', 'value');
+  return standsForNever(end) ? '' : end;
 }
 
 export function isPast(time: string, { writtenOn }: Entry): boolean {
@@ -102,7 +104,7 @@ export function isPast(time: string, { writtenOn }: Entry): boolean {
 }
 
 /**
- * The standing of an allergy or problem. Vendors write `completed`, and an end equal to the start,
+ * The standing of an allergy or problem. Vendors write `completed`, and an end that is not after the start,
  * on entries that their own narrative calls active, so neither ends anything.
  */
 export function standingOf(
@@ -113,7 +115,10 @@ export function standingOf(
   const status = statusCodeOf(concern);
   const dated = endOf(observation) || status === 'active' ? observation : concern;
   const end = endOf(dated);
-  const ended = isPast(end, entry) && end.slice(0, 8) !== startOf(dated).slice(0, 8);
+  const ended =
+    isPast(end, entry) &&
+    end.slice(0, 8).padEnd(8, '9') > startOf(dated).slice(0, 8) &&
+    end !== startOf(dated);
   return {
     active:
       statedActive(observation, concern) ??
@@ -134,4 +139,10 @@ export function observationsOf(concern: Element): Element[] {
   return (found.length > 0 ? found : related(concern)).filter(
     (observation) => !isStatusObservation(observation) && attribute(observation, 'code', 'code') !== 'SEV',
   );
+}
+
+/** Keeps a section's text on the chart when it cannot be read as a list. */
+export function textAsNote(list: string, entry: Entry): SourceRecord {
+  const title = `${list}, as the source wrote them`;
+  return entry.item({ kind: 'note', title, detail: entry.narrative, active: true });
 }

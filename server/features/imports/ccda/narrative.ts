@@ -1,6 +1,6 @@
 import { foldName } from '../../../../src/models/patients/names';
 import { descendants, linesOf, textOf, type Element } from '../files/xml';
-import { isName } from '../records/acceptItem';
+import { isName } from '../records/wording';
 import { joined } from '../records/text';
 
 /** One thing that a section's text for people lists. */
@@ -15,9 +15,10 @@ export interface Listing {
 // The likeliest first.
 const NAME_HEADINGS = [
   /^(substance|allergen|agent|causativeagent|allergicto)/,
-  /^(allerg(y|ies)(name|description|intolerance)?|name|description|drug|medication)$/,
+  /^((active|known)?allerg(y|ies)(name|description|intolerance)?|name|description|drug|medication)$/,
 ];
 const DETAIL_HEADING = /reaction|severity|criticality|comment|note/;
+const LABEL = /^(known |active )?allergies: *(?=\S)/i;
 const ENDED = /^(inactive|resolved|no longer active|entered in error|deleted)$/i;
 
 function cellsOf(row: Element): Element[] {
@@ -31,12 +32,16 @@ function isHeadingRow(element: Element): boolean {
 
 function withoutHeadings(element: Element): Element {
   const content = element.content.flatMap<Element | string>((child) =>
-    typeof child === 'string' ? child : isHeadingRow(child) ? [] : withoutHeadings(child),
+    typeof child === 'string'
+      ? child
+      : isHeadingRow(child) || child.name === 'footnote'
+        ? []
+        : withoutHeadings(child),
   );
   return { ...element, content };
 }
 
-/** What a section's text says, without the column headings that even an empty table has. */
+/** What a section's text says, without footnotes and the column headings that even an empty table has. */
 export function narrativeOf(text: Element | undefined): string {
   return textOf(text && withoutHeadings(text));
 }
@@ -71,6 +76,11 @@ export function listingsIn(text: Element | undefined): Listing[] {
   const listings =
     tables.length > 0
       ? tables.flatMap(tableListings)
-      : linesOf(text).map((name) => ({ name, detail: null, active: true, headed: false }));
+      : linesOf(text && withoutHeadings(text)).map((line) => ({
+          name: line.replace(LABEL, ''),
+          detail: null,
+          active: true,
+          headed: false,
+        }));
   return listings.filter(({ name }) => isName(name));
 }

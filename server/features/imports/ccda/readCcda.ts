@@ -2,48 +2,59 @@ import { IMPORT_LIMITS } from '../../../../src/models/imports/limits';
 import { decodeText } from '../files/decode';
 import { readWhole, type SourceFile } from '../files/sourceFile';
 import { all, attribute, descendants, first, linesOf, parseXml, textOf, type Element } from '../files/xml';
-import { acceptItem, isName, isPlaceholder } from '../records/acceptItem';
+import { acceptItem } from '../records/acceptItem';
 import { contentKeys } from '../records/keys';
 import { skipped, Unreadable, type PatientRef, type ReadContext, type SourceRecord } from '../records/record';
-import { readAllergy } from './allergies';
+import { isName, isPlaceholder } from '../records/wording';
+import { readAllergies } from './allergies';
 import { hl7Moment, observationsOf, type Entry } from './entry';
 import { narrativeOf } from './narrative';
 import { readPatientRole } from './patient';
-import { readMedication, readNoteActivity, readProblem, readVitals } from './sections';
+import { readMedications, readNoteActivity, readProblem, readUncodedList, readVitals } from './sections';
 import { withUncodedAllergies } from './uncodedAllergies';
 
 interface SectionReader {
   name: string;
   code: string;
-  /** For a section that has no code. */
+  /** For a section that has no code, and for allergies under any code. */
   template: string;
   read(act: Element, entry: Entry): SourceRecord[];
 }
 
-function concerns(of: 'allergy' | 'problem', read: typeof readAllergy): SectionReader['read'] {
+function concerns(
+  of: 'allergy' | 'problem',
+  read: (concern: Element, observation: Element, entry: Entry) => SourceRecord | SourceRecord[],
+): SectionReader['read'] {
   return (concern, entry) => {
     const observations = observationsOf(concern);
     if (observations.length === 0) return [skipped(entry.at, of, '', `The entry holds no ${of}`)];
-    return observations.map((observation) => read(concern, observation, entry));
+    return observations.flatMap((observation) => read(concern, observation, entry));
   };
 }
 
 const SECTIONS: SectionReader[] = [
-  { name: 'Allergies', code: '48765-2', template: '6', read: concerns('allergy', readAllergy) },
+  { name: 'Allergies', code: '48765-2', template: '6', read: concerns('allergy', readAllergies) },
   { name: 'Problems', code: '11450-4', template: '5', read: concerns('problem', readProblem) },
-  { name: 'Medications', code: '10160-0', template: '1', read: (act, entry) => [readMedication(act, entry)] },
+  { name: 'Medications', code: '10160-0', template: '1', read: readMedications },
   { name: 'Vital signs', code: '8716-3', template: '4', read: readVitals },
 ];
 
 /** Assessment, plan, history of present illness, reason for visit and hospital course. */
 const NOTE_SECTIONS = ['51848-0', '51847-2', '18776-5', '10164-2', '29299-5', '46239-0', '8648-8'];
 const NOTE_ACTIVITY = '34109-9';
+const ALLERGY_CONCERN = '2.16.840.1.113883.10.20.22.4.30';
+/** Medications on admission and at discharge. */
+const HOSPITAL_MEDICATIONS = ['42346-7', '10183-2', '75311-1'];
 
 function readerOf(section: Element): SectionReader | undefined {
   const code = attribute(section, 'code', 'code');
-  if (code) return SECTIONS.find((reader) => reader.code === code);
+  const coded = SECTIONS.find((reader) => reader.code === code);
+  if (coded) return coded;
+  // Allergy entries count wherever they stand, as in a subsection or under an older code.
+  if (all(section, 'entry/act/templateId').some((id) => attribute(id, '', 'root') === ALLERGY_CONCERN))
+    return SECTIONS[0];
   const templates = all(section, 'templateId').map((id) => attribute(id, '', 'root'));
-  return SECTIONS.find(
+  return SECTIONS.slice(0, code ? 1 : undefined).find(
     ({ template }) =>
       templates.includes(`2.16.840.1.113883.10.20.22.2.${template}`) ||
       templates.includes(`2.16.840.1.113883.10.20.22.2.${template}.1`),
@@ -67,7 +78,14 @@ function readSection(
   const place = (index: number): Entry => entryAt(`${title}, entry ${index + 1}`);
   if (reader) {
     const coded = acts.flatMap((act, index) => reader.read(act, place(index)));
-    return reader.name === 'Allergies' ? withUncodedAllergies(section, coded, entryAt(title)) : coded;
+    if (reader.name === 'Allergies') return withUncodedAllergies(section, coded, entryAt(title));
+    if (acts.length > 0 || reader.name === 'Vital signs') return coded;
+    return readUncodedList(reader.name === 'Problems' ? 'problem' : 'medication', title, entryAt(title));
+  }
+  if (acts.length > 0 && HOSPITAL_MEDICATIONS.includes(attribute(section, 'code', 'code'))) {
+    const reason =
+      'A hospital stay’s medications are not added to the current list. Review them in the document';
+    return [{ ...skipped(entryAt(title).at, 'medication', title, reason), count: acts.length }];
   }
 
   const notes = acts.flatMap((act, index) =>
@@ -120,5 +138,14 @@ export async function readCcda(file: SourceFile, { timeZone, today }: ReadContex
     };
     return readSection(section, entryAt, written);
   });
+  if (first(document, 'component/nonXMLBody'))
+    items.push(
+      skipped(
+        { where: file.name },
+        'other',
+        'Attachment',
+        'The document wraps a scan or a PDF, so only its patient is read',
+      ),
+    );
   return record ? [record, ...items] : items;
 }

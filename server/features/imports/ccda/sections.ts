@@ -1,8 +1,8 @@
 import { DIASTOLIC_CODE, SYSTOLIC_CODE, vitalNameOf, VITALS } from '../../../../src/models/chart/vitals';
 import { all, attribute, first, type Element } from '../files/xml';
-import { isName, isPlaceholder } from '../records/acceptItem';
 import { skipped, type SourceRecord } from '../records/record';
-import { joined } from '../records/text';
+import { joined, quoted } from '../records/text';
+import { isName, isPlaceholder, listsNothing } from '../records/wording';
 import {
   codeOf,
   endOf,
@@ -15,6 +15,7 @@ import {
   startOf,
   statedActive,
   statusCodeOf,
+  textAsNote,
   wordsOf,
   type Entry,
 } from './entry';
@@ -54,8 +55,9 @@ function directionsOf(administration: Element, entry: Entry): string | null {
   return said ?? joined([dose, attribute(administration, 'routeCode', 'displayName')], ', ');
 }
 
-export function readMedication(administration: Element, entry: Entry): SourceRecord {
-  const material = first(administration, 'consumable/manufacturedProduct/manufacturedMaterial');
+function readMedication(administration: Element, entry: Entry): SourceRecord {
+  const product = first(administration, 'consumable/manufacturedProduct');
+  const material = first(product, 'manufacturedMaterial') ?? first(product, 'manufacturedLabeledDrug');
   const coded = first(material, 'code');
   const names = [...namesOf(coded, entry), wordsOf(first(material, 'name'), entry)];
   const title = bestName([...names, wordsOf(first(administration, 'text'), entry)]);
@@ -74,6 +76,26 @@ export function readMedication(administration: Element, entry: Entry): SourceRec
     ended_at: ended ? hl7Moment(end, entry.timeZone) : null,
     end_reason: status === 'nullified' ? 'entered_in_error' : null,
   });
+}
+
+/** Some systems wrap their medications in an act. */
+export function readMedications(act: Element, entry: Entry): SourceRecord[] {
+  const wrapped = act.name === 'act' ? all(act, 'entryRelationship/substanceAdministration') : [];
+  return (wrapped.length > 0 ? wrapped : [act]).map((one) => readMedication(one, entry));
+}
+
+/** Problems or medications that are only text for people: reported, and kept as a note. */
+export function readUncodedList(of: 'problem' | 'medication', list: string, entry: Entry): SourceRecord[] {
+  const { narrative, at, unanswered } = entry;
+  if (
+    unanswered ||
+    !isName(narrative) ||
+    listsNothing(narrative) ||
+    /^(no|none)\b[^.;,]{0,60}\.?$/i.test(narrative)
+  )
+    return [];
+  const reason = `The section has no coded entries. Its text is kept as a note: ${quoted(narrative)}`;
+  return [skipped(at, of, list, reason), textAsNote(list, entry)];
 }
 
 function readingOf(observation: Element | undefined): number | null {

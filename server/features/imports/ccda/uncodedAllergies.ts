@@ -1,19 +1,23 @@
 import { readAllergyStatement } from '../../../../src/models/chart/allergies';
 import { foldWords } from '../../../../src/models/patients/names';
 import { attribute, first, type Element } from '../files/xml';
-import { deniesAnything, isName, isPlaceholder, NOT_ALLERGIC } from '../records/acceptItem';
+import { NOT_ALLERGIC } from '../records/acceptItem';
 import { skipped, type SourceRecord } from '../records/record';
 import { quoted } from '../records/text';
+import { deniesAnything, isName, isPlaceholder } from '../records/wording';
 import { NO_INFORMATION, NONE_KNOWN } from './allergies';
-import type { Entry } from './entry';
+import { textAsNote, type Entry } from './entry';
 import { listingsIn, type Listing } from './narrative';
 
 /** Words of a remark about the list, such as "Allergies reviewed" or "See attached". */
 const REMARK =
   /^(active )?allerg\w+( and \w+( \w+)?)?:?$|\b(section|review\w*|see|empty|blank|information|data|unavailable|omitted|excluded|documented|recorded)\b/i;
 
+const EXCEPTION = /\b(except|but|other than|however|(?<!not )allergic to)\b/i;
+
 function namesSubstance({ name, headed }: Listing, { narrative }: Entry): boolean {
-  if (readAllergyStatement(name) || isPlaceholder(name) || NONE_KNOWN.test(name)) return false;
+  if (readAllergyStatement(name) || isPlaceholder(name)) return false;
+  if (NONE_KNOWN.test(name)) return EXCEPTION.test(name);
   if (headed) return !/^(no|not|none)\b/i.test(name) && !name.endsWith(':');
   // Under "No known allergies", a line such as "Status: Active" is about that statement.
   if (
@@ -21,7 +25,11 @@ function namesSubstance({ name, headed }: Listing, { narrative }: Entry): boolea
     ((NONE_KNOWN.test(narrative) || NO_INFORMATION.test(narrative)) && /[:\d]|^active$/i.test(name))
   )
     return false;
-  return !deniesAnything(name) && !REMARK.test(name);
+  // What follows the name qualifies it: "Penicillin (rash, no swelling)".
+  const [head = ''] = name.split(/[(,:;]| [-–] /);
+  const denied = /\b(not allergic|no allerg|no reaction|negative|tolerat)/i.test(name);
+  const labelled = /allerg/i.test(head) && deniesAnything(name);
+  return isName(head) && !denied && !labelled && !deniesAnything(head) && !REMARK.test(head);
 }
 
 function isUnnamed(record: SourceRecord): boolean {
@@ -47,19 +55,18 @@ function readStatement(section: Element, listings: Listing[], entry: Entry): Sou
   const reason = `The section has no coded entries. Its text says ${quoted(narrative)}`;
   const report = skipped(at, 'allergy', 'Allergies', reason);
   if (statement || NO_INFORMATION.test(narrative)) return [report];
-  const title = 'Allergies, as the source wrote them';
-  return [report, entry.item({ kind: 'note', title, detail: narrative, active: true })];
+  return [report, textAsNote('Allergies', entry)];
 }
 
 /** Adds the allergies that the section's text lists and its coded entries leave out. */
 export function withUncodedAllergies(section: Element, coded: SourceRecord[], entry: Entry): SourceRecord[] {
   const listings = listingsIn(first(section, 'text'));
-  const named = coded.flatMap(substanceIn);
+  const named = [...new Set(coded.flatMap(substanceIn))];
   // Beside named entries, loose text is their reactions and remarks. Only a headed column can show a gap.
   const listed = listings.filter(
     (listing) => namesSubstance(listing, entry) && (listing.headed || named.length === 0),
   );
-  if (listed.length <= named.length)
+  if (new Set(listed.map(({ name }) => name)).size <= named.length)
     return coded.length > 0 ? coded : readStatement(section, listings, entry);
 
   const known = new Set(named.map((name) => foldWords(name)[0]));
@@ -74,5 +81,9 @@ export function withUncodedAllergies(section: Element, coded: SourceRecord[], en
         notices: ['It is only in the document’s text, with no coded entry. Confirm it with the patient'],
       }),
     );
-  return [...coded, ...added];
+  // Lines that were not taken for allergies may still hold one, so a person gets to read them.
+  const unread = listings.some(
+    (one) => !one.headed && !listed.includes(one) && !readAllergyStatement(one.name),
+  );
+  return [...coded, ...added, ...(unread && named.length === 0 ? [textAsNote('Allergies', entry)] : [])];
 }

@@ -1,5 +1,4 @@
 import type {
-  AllergyIntolerance,
   Annotation,
   CodeableConcept,
   Condition,
@@ -10,16 +9,15 @@ import type {
   MedicationStatement,
   Reference,
 } from 'fhir/r4';
-import { readAllergyStatement } from '../../../../src/models/chart/allergies';
-import { allergyScope, endReason } from '../../../../src/models/chart/clinicalItem';
-import { acceptItem, NOT_ALLERGIC, type ItemDraft } from '../records/acceptItem';
+import { endReason } from '../../../../src/models/chart/clinicalItem';
+import { acceptItem, type ItemDraft } from '../records/acceptItem';
 import { skipped, type Concept, type SourceRecord } from '../records/record';
 import { joined, quoted, tidy, tidyLines } from '../records/text';
 import { codesOf, conceptOf, momentIn, ownExtension, titleOf, typeAndId, type Reading } from './elements';
 
-const CURRENT = ['active', 'recurrence', 'relapse'];
-const ENDED = ['inactive', 'resolved', 'remission'];
-const UNTRUE = ['refuted', 'entered-in-error'];
+export const CURRENT = ['active', 'recurrence', 'relapse'];
+export const ENDED = ['inactive', 'resolved', 'remission'];
+export const UNTRUE = ['refuted', 'entered-in-error'];
 
 export function hasCode(concept: CodeableConcept | string | undefined, codes: readonly string[]): boolean {
   return codesOf(concept).some((code) => codes.includes(code));
@@ -59,46 +57,6 @@ export function itemFrom(
     end_reason:
       endReason.options.find((reason) => reason === written) ?? (facts.untrue ? 'entered_in_error' : null),
     ended_at: momentIn(reading, ownExtension(resource, 'ended-at')?.valueInstant) ?? facts.ended_at,
-  });
-}
-
-export function readAllergy(allergy: AllergyIntolerance, reading: Reading): SourceRecord {
-  const { clinicalStatus, verificationStatus, reaction = [] } = allergy;
-  // In place of a code, this extension names a substance and says whether it is a risk.
-  const exposure = allergy.extension?.find(({ url }) =>
-    url.endsWith('/allergyintolerance-substanceExposureRisk'),
-  );
-  const [exposedTo, risk] = ['substance', 'exposureRisk'].map(
-    (part) => exposure?.extension?.find(({ url }) => url === part)?.valueCodeableConcept,
-  );
-  if (hasCode(risk, ['no-known-reaction-risk']) && reaction.length === 0)
-    return skipped(reading.at, 'allergy', titleOf(exposedTo), NOT_ALLERGIC);
-  const named = [allergy.code, exposedTo, ...reaction.map(({ substance }) => substance)].map(conceptOf);
-  const { title, code } = named.find((concept) => concept.title) ?? conceptOf(allergy.code);
-  const untrue = hasCode(verificationStatus, UNTRUE);
-  const ended = hasCode(clinicalStatus, ENDED);
-  if (!untrue && !ended && !hasCode(clinicalStatus, CURRENT))
-    reading.at.notices.push('The source gives no clear status, so it is kept as active');
-
-  const reactions = reaction.map(({ manifestation = [], description, severity }) => {
-    const signs = joined(manifestation.map(titleOf), ', ') ?? tidy(description);
-    return signs && severity ? `${signs} (${tidy(severity)})` : signs;
-  });
-  const statements = allergy.code?.coding?.map((coding) => readAllergyStatement('', tidy(coding.code)));
-  const stated = ownExtension(allergy, 'asserts-none')?.valueCode ?? statements?.find(Boolean);
-  return itemFrom(allergy, allergy.patient, reading, {
-    kind: 'allergy',
-    title,
-    code: statements?.includes('no-information') ? null : code,
-    asserts_none: allergyScope.options.find((scope) => scope === stated),
-    detail: joined([
-      ...reactions,
-      allergy.criticality === 'high' ? 'High risk' : null,
-      ...notesOf(allergy.note),
-    ]),
-    recorded_at: momentIn(reading, allergy.recordedDate, allergy.onsetDateTime, allergy.onsetPeriod?.start),
-    active: !ended,
-    untrue,
   });
 }
 

@@ -3,7 +3,7 @@ import { patientKey } from '../records/keys';
 import { isoMoment } from '../records/moments';
 import type { Concept, Located, PatientRef, ReadContext } from '../records/record';
 import { joined, quoted, splitName, tidy } from '../records/text';
-import { isName } from '../records/acceptItem';
+import { isName, isPlaceholder } from '../records/wording';
 import { ownUrl } from './vocabulary';
 
 /** One resource being read, with what its bundle can resolve. */
@@ -25,15 +25,20 @@ function plainCode(code: string | undefined): string {
 export function codesOf(concept: CodeableConcept | string | undefined): string[] {
   if (!concept) return [];
   const codes =
-    typeof concept === 'string' ? [concept] : (concept.coding?.map(({ code }) => code) ?? [concept.text]);
+    typeof concept === 'string'
+      ? [concept]
+      : (concept.coding?.map(({ code, display }) => code ?? display ?? concept.text) ?? [concept.text]);
   return codes.map(plainCode).filter(Boolean);
 }
 
 export function conceptOf(concept: CodeableConcept | undefined): Concept {
   const codings =
     concept?.coding?.filter(({ system }) => !/NullFlavor|data-absent-reason/.test(system ?? '')) ?? [];
-  const names = [concept?.text, ...codings.map(({ display }) => display)].map(tidy);
-  return { title: names.find(isName) ?? '', code: tidy(codings.find(({ code }) => code)?.code) || null };
+  const names = [concept?.text, ...codings.map(({ display }) => display)].map(tidy).filter(isName);
+  return {
+    title: names.find((name) => !isPlaceholder(name)) ?? names[0] ?? '',
+    code: tidy(codings.find(({ code }) => code)?.code) || null,
+  };
 }
 
 export function titleOf(concept: CodeableConcept | undefined): string {
@@ -93,10 +98,13 @@ export function patientKeysIn(reference: Reference | undefined): string[] {
 }
 
 export function nameOf(names: HumanName[] | undefined): { first_name: string; last_name: string } {
+  const written = names?.filter(({ family, given, text }) => family ?? given ?? text) ?? [];
+  // A former name may stay "official", with only its period to show that it has ended.
   const name =
-    names?.find(({ use }) => use === 'official') ??
-    names?.find(({ use }) => use !== 'old' && use !== 'maiden') ??
-    names?.[0];
+    written.find(({ use, period }) => use === 'official' && !period?.end) ??
+    written.find(({ use }) => use === 'official') ??
+    written.find(({ use }) => use !== 'old' && use !== 'maiden') ??
+    written[0];
   if (!name?.family && !name?.given) return splitName(tidy(name?.text));
   const [given] = [name.given].flat();
   return { first_name: tidy(given), last_name: joined([name.family].flat().map(tidy), ' ') ?? '' };

@@ -87,6 +87,23 @@ test.each<[string, Partial<AllergyIntolerance>, string]>([
   ],
   ['named by its exposure risk', exposedTo('known-reaction-risk'), 'listed'],
   ['named as no exposure risk', exposedTo('no-known-reaction-risk'), 'not-recorded'],
+  [
+    'coded as none known, and worded as both',
+    { code: { ...status('409137002'), text: 'NKDA, latex' } },
+    'listed',
+  ],
+  [
+    'coded as none known, and worded as no food allergy',
+    { code: { ...status('716186003'), text: 'No known food allergies' } },
+    'not-recorded',
+  ],
+  [
+    'coded as none known, and worded as not on file',
+    { code: { ...status('716186003'), text: 'Not on file' } },
+    'not-recorded',
+  ],
+  ['a patient summary’s "none known"', { code: status('no-known-allergies') }, 'asserts-none'],
+  ['a patient summary’s "no information"', { code: status('no-allergy-info') }, 'not-recorded'],
   ['resolved', { clinicalStatus: status('resolved') }, 'not-recorded'],
   ['refuted', { verificationStatus: status('refuted') }, 'not-recorded'],
   ['coded as no known drug allergy', { code: status('409137002') }, 'asserts-none'],
@@ -125,7 +142,7 @@ test('a broken line costs only itself, and unused resources are counted', async 
   expect(patients[0]?.allergies).toEqual(['Codeine']);
   expect(skipped.map(({ where, reason }) => `${where}: ${reason}`)).toEqual([
     expect.stringMatching(/^a.ndjson, line 2: It is not valid JSON/),
-    'a.ndjson: 2 Claim resources: a chart here has no place for them',
+    'a.ndjson: 2 Claim resources: A chart here has no place for them',
   ]);
 });
 
@@ -157,4 +174,37 @@ test('an element of any shape is read or reported, and never stops the import', 
     }),
     { seed: 7, numRuns: 600 },
   );
+});
+
+test.each<[Partial<AllergyIntolerance>, string]>([
+  [{ code: { text: 'Unknown', coding: [{ display: 'Sulfa' }] } }, 'Sulfa'],
+  [{ code: { text: 'Unknown' }, text: { status: 'additional', div: '<div xmlns="x">Sulfa</div>' } }, 'Sulfa'],
+  [
+    {
+      code: { text: 'Drug allergy (disorder)' },
+      reaction: ['Sulfa', 'Codeine'].map((text) => ({ substance: { text }, manifestation: [] })),
+    },
+    'Sulfa, Codeine',
+  ],
+])('an allergy takes the name that tells most: %#', async (fields, title) => {
+  const { patients } = await readFiles({ a: bundleOf(ana, sourceAllergy('a', '1', '', fields)) });
+  expect(patients[0]?.allergies).toEqual([title]);
+});
+
+test('an ended name, an ended chart number and "no known problems" are passed over', async () => {
+  const period = { end: '2015-01-01' };
+  const patient = sourcePatient('1', 'Ana Rivera', '1961-03-04', {
+    name: [
+      { use: 'official', family: 'Former', given: ['Ana'], period },
+      { use: 'official', family: 'Rivera', given: ['Ana'] },
+    ],
+    identifier: [
+      { type: { text: 'MRN' }, value: '1', period },
+      { type: { text: 'EPI' }, value: '2' },
+    ],
+  });
+  const { patients } = await readFiles({
+    a: bundleOf(patient, sourceProblem('p', '1', 'No Known Medical Problems')),
+  });
+  expect(patients).toMatchObject([{ last_name: 'Rivera', chart_number: '2', problems: [] }]);
 });

@@ -92,10 +92,10 @@ export class FhirFile {
   /** One line for each type of resource that was passed over. */
   summary(): SourceRecord[] {
     return [...this.unused].map(([type, count]) => {
-      const what =
-        type === 'Observation' ? 'only vital signs are imported' : 'a chart here has no place for them';
-      const reason = `${formatCount(count, `${type} resource`)}: ${what}`;
-      return { ...skipped({ where: this.name }, 'other', type, reason), count };
+      const reason =
+        type === 'Observation' ? 'Only vital signs are imported' : 'A chart here has no place for them';
+      const subject = formatCount(count, `${type} resource`);
+      return { ...skipped({ where: this.name }, 'other', subject, reason), count };
     });
   }
 

@@ -15,8 +15,14 @@ import { joined, quoted, tidy } from '../records/text';
 import { codesOf, isChartNumberSystem, nameOf, titleOf, typeAndId, type Reading } from './elements';
 import { SYSTEMS } from './vocabulary';
 
-function isChartNumber({ type, system, use }: Identifier): boolean {
-  return use !== 'old' && (codesOf(type).includes('mr') || isChartNumberSystem(`${titleOf(type)} ${system}`));
+function isChartNumber({ type, system }: Identifier): boolean {
+  return codesOf(type).includes('mr') || isChartNumberSystem(`${titleOf(type)} ${system}`);
+}
+
+/** Failing a medical record number, the enterprise patient identifier is what staff know a chart by. */
+function chartNumberIn(identifiers: Identifier[]): string {
+  const given = identifiers.filter(({ value }) => value);
+  return tidy((given.find(isChartNumber) ?? given.find(({ type }) => titleOf(type) === 'EPI'))?.value);
 }
 
 function isGovernmentNumber({ type, system = '' }: Identifier): boolean {
@@ -57,7 +63,7 @@ export function readPatient(
     entry: {
       first_name,
       last_name,
-      chart_number: tidy(patient.identifier?.find((entry) => entry.value && isChartNumber(entry))?.value),
+      chart_number: chartNumberIn(current(patient.identifier)),
       date_of_birth: born,
       phone: phones.length > 1 ? (phones.find(parsePhone) ?? phones[0]) : phones[0],
       address_line: joined(address?.line?.map(tidy) ?? [], ', '),
@@ -71,8 +77,9 @@ export function readPatient(
   };
   if (born && !/^\d{4}-\d\d-\d\d$/.test(born))
     return skippedPatient(draft, `Date of birth ${quoted(born)} is not a whole date written YYYY-MM-DD`);
-  if (patient.link?.some(({ type }) => type === 'replaced-by'))
-    at.notices.push('The source has merged this chart into another. Merge the two here as well');
+  const merged = patient.link?.some(({ type }) => type === 'replaced-by');
+  if (merged && !last_name) return skippedPatient(draft, 'The source has merged this chart into another');
+  if (merged) at.notices.push('The source has merged this chart into another. Merge the two here as well');
   return acceptPatient(draft, context.today);
 }
 

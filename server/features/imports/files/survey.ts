@@ -34,9 +34,15 @@ function formatOf(name: string, head: Buffer): Format | 'zip' {
   if (start.startsWith('PK\x03\x04') || start.startsWith('PK\x05\x06')) return 'zip';
   if (start.startsWith('\xd0\xcf\x11\xe0'))
     throw new Unreadable('It is an old or password-protected Office file. Save it as .xlsx or CSV UTF-8');
-  if (start.includes('\0\0\0') || /^(%PDF|\x89PNG|\xff\xd8|GIF8)/.test(start) || /\.gz$/i.test(name))
+  if (start.startsWith('\x1f\x8b'))
+    throw new Unreadable('It is packed with gzip. Unpack it, or put it in a zip');
+  if (start.includes('\0\0\0') || /^(%PDF|\x89PNG|\xff\xd8|GIF8)/.test(start))
     throw new Unreadable('It is not FHIR JSON, NDJSON, C-CDA, CSV, XLSX or zip');
   if (start.slice(0, 4).includes('\0')) throw new Unreadable(NOT_UTF8);
+  if (/^<(!doctype )?html/i.test(start))
+    throw new Unreadable(
+      'It is a web page. If it is a spreadsheet, open it and save it as .xlsx or CSV UTF-8',
+    );
   if (start.startsWith('<')) return 'xml';
   if (/^\[\s*[{\]]/.test(start)) return 'json';
   if (/\.(ndjson|jsonl)$/i.test(name) || /^\{.*\}[ \t]*[\r\n]\s*\{/.test(start)) return 'ndjson';

@@ -1,6 +1,11 @@
 import * as z from 'zod';
 import { readAllergyStatement, STATEMENT_TITLES } from '../../../../src/models/chart/allergies';
-import { itemContent, MAX_DETAIL, MAX_TITLE } from '../../../../src/models/chart/clinicalItem';
+import {
+  itemContent,
+  MAX_DETAIL,
+  MAX_TITLE,
+  type AllergyScope,
+} from '../../../../src/models/chart/clinicalItem';
 import { checkVital } from '../../../../src/models/chart/vitalChecks';
 import { displayUnit, vitalNameOf, VITALS, type VitalType } from '../../../../src/models/chart/vitals';
 import { formatNumber } from '../../../../src/models/common/formats';
@@ -13,6 +18,7 @@ import {
   type SkippedRecord,
 } from './record';
 import { joined, quoted, tidy, tidyLines } from './text';
+import { isName, isPlaceholder, listsNothing, saysOnlyNone } from './wording';
 
 export interface ItemDraft extends Located, Partial<ItemFields> {
   key: string;
@@ -20,20 +26,6 @@ export interface ItemDraft extends Located, Partial<ItemFields> {
   kind: ItemFields['kind'];
   title: string;
   active: boolean;
-}
-
-const PLACEHOLDER =
-  /^(no (\w+ )?(information|data)\b|no\b.*\bdata( (provided|available).*)?\.?$|not (available|recorded|on file)\.?$|(unknown|n\/?a)\.?$)/i;
-const NOTHING_LISTED =
-  /^(none( known)?|no (known |active |current )*(problems?|medications?|meds|conditions?|diagnos[ei]s)( or disability)?)( \(situation\))?\.?$/i;
-
-/** Whether text names something, unlike "????" or "-". */
-export function isName(text: string): boolean {
-  return /\p{L}/u.test(text);
-}
-
-export function isPlaceholder(text: string): boolean {
-  return PLACEHOLDER.test(text);
 }
 
 function clipped(text: string, max: number): string {
@@ -44,9 +36,9 @@ export const NOT_ALLERGIC = 'The source says that the patient is not allergic to
 const NO_INFORMATION = 'It gives no information about allergies, which is not the same as none known';
 const STATEMENTS = { ...STATEMENT_TITLES, other: 'No known allergy of one kind' };
 
-/** Whether text could mean that there is no allergy. */
-export function deniesAnything(text: string): boolean {
-  return /\b(no|not|none|nil|n ?k ?[dmf]? ?a|denie[sd]|negative)\b/i.test(text.replaceAll('.', ' '));
+/** A narrow statement has to name what it denies: "No known insect allergy". */
+function isStatementOf(scope: AllergyScope, title: string): boolean {
+  return saysOnlyNone(title) || (scope === 'other' && /^no known( \w+){1,3}( \(situation\))?$/i.test(title));
 }
 
 /** An allergy is kept whenever the source says anything of it, since a gap in the list can do harm. */
@@ -63,15 +55,15 @@ function settleAllergy(fields: ItemFields, notices: string[]): string | null {
       asserts_none: null,
     });
     notices.push('The source does not name the substance. Ask the patient, and correct the chart');
-  } else if (
-    statement &&
-    isName(title) &&
-    (!deniesAnything(title) || /\b(except|but|other than)\b/i.test(title))
-  ) {
+  } else if (statement && isName(title) && !isStatementOf(statement, title)) {
     Object.assign(fields, { code: null, asserts_none: null });
     notices.push('It is coded as none known, but its text says otherwise, so it is kept as an allergy');
   } else if (statement) {
-    Object.assign(fields, { title: isName(title) ? title : STATEMENTS[statement], asserts_none: statement });
+    // Where code and text differ, the narrower claim is the safe one.
+    const worded = readAllergyStatement(title);
+    if (worded === 'no-information') return NO_INFORMATION;
+    const scope = statement === 'all' || worded === 'other' ? (worded ?? statement) : statement;
+    Object.assign(fields, { title: isName(title) ? title : STATEMENTS[scope], asserts_none: scope });
   }
   return null;
 }
@@ -93,8 +85,8 @@ function settleVital(fields: ItemFields, notices: string[]): string | null {
 
 function settleEntry(fields: ItemFields, notices: string[]): string | null {
   if (fields.kind === 'note') return null;
-  if (isPlaceholder(fields.title) || NOTHING_LISTED.test(fields.title))
-    return `${quoted(fields.title)} is a placeholder, not a ${fields.kind}`;
+  if (listsNothing(fields.title, fields.code))
+    return `${quoted(fields.title || (fields.code ?? ''))} is a placeholder, not a ${fields.kind}`;
   if (isName(fields.title)) return null;
   if (!fields.code) return `The ${fields.kind} has no name`;
   fields.title = `Unnamed ${fields.kind} (code ${fields.code})`;

@@ -27,12 +27,18 @@ export interface VisitDraft extends Located {
 }
 
 const STATUSES: [AppointmentStatus, RegExp][] = [
-  ['scheduled', /^((re)?scheduled|booked|pending|proposed|(un)?confirmed|planned|open|active|future)$/],
-  ['checked_in', /^(checkedin|arrived|inroom|roomed|inprogress|waiting)$/],
-  ['completed', /^(completed?|fulfilled|finished|checkedout|seen|kept|done|closed)$/],
+  [
+    'scheduled',
+    /^((re)?scheduled|booked|pending|proposed|(un)?confirmed|planned|open|active|future|filled)$/,
+  ],
+  ['checked_in', /^(check(ed)?in|arrived|inroom|roomed|inprogress|waiting)$/],
+  ['completed', /^(completed?|fulfilled|finished|check(ed)?out|chargeentered|seen|kept|done|closed)$/],
   ['cancelled', /^(cancell?ed.*|.*cancell?ed|.*cancel|enteredinerror|deleted)$/],
   ['no_show', /^(noshow(ed)?|missed|dna)$/],
 ];
+
+/** The code before a status in "3 - Checked out" or "N/S : No show". */
+const STATUS_CODE = /^(\w - |[A-Z\d/]{1,10} ?: ?)(?=\p{L})/u;
 
 const USUAL_MINUTES = 30;
 const visitRules = z.compile(appointmentDetails.omit({ patient_id: true, provider_id: true }));
@@ -45,7 +51,7 @@ export function acceptVisit(draft: VisitDraft, { now }: ReadContext): Appointmen
     skipped(draft, 'appointment', starts_at ? `${type}, ${starts_at.slice(0, 10)}` : type, reason);
   if (!starts_at) return skip('It has no start time');
 
-  const written = foldName(draft.status);
+  const written = foldName(draft.status.replace(STATUS_CODE, ''));
   const start = Date.parse(starts_at);
   const assumed = start < now ? 'completed' : 'scheduled';
   const status = written ? STATUSES.find(([, spelling]) => spelling.test(written))?.[0] : assumed;

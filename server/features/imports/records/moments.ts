@@ -65,6 +65,11 @@ export function parseClock(text: string): Clock | null {
   };
 }
 
+/** The dates that databases and programs write for an end or a death that has not come. */
+export function standsForNever(date: string): boolean {
+  return /^(0001|1753|1899|1900|9999|19691231|19700101)/.test(date.replaceAll('-', ''));
+}
+
 const realDate = z.compile(plainDate);
 
 /** Reads ISO 8601 as FHIR writes it, in which a year or a month may stand alone. */

@@ -6,7 +6,7 @@ import { foldName } from '../../../../src/models/patients/names';
 const ITEM_KINDS: [ItemKind, RegExp][] = [
   ['allergy', /^((drug|food)?allerg(y|ies)|(allergy)?intolerance)$/],
   ['medication', /^(medications?|meds?|drug|rx|prescription)$/],
-  ['problem', /^(problems?|conditions?|diagnos[ie]s|dx)$/],
+  ['problem', /^((medical)?problems?|conditions?|diagnos[ie]s|dx)$/],
   ['vital', /^(vitals?|vitalsigns?)$/],
   ['note', /^notes?$/],
 ];
@@ -35,6 +35,9 @@ const SIGNS: [TableKind, RegExp, RegExp][] = [
   ['practitioners', /provider|practitioner|physician|doctor/, /^(npi|speciali?ty)$/],
 ];
 
+const OF_AN_ITEM =
+  /^(sig|directions|dose|strength|stop(date)?|enddate|onset(date)?|start(date)?|(allergy|medication|problem)status)$/;
+
 function isMixed(headings: string[], sample: string[][]): boolean {
   const column = matchColumns('items', headings).indexOf('kind');
   const kinds = sample.map((row) => itemKindOf(row[column] ?? '')).filter(Boolean);
@@ -53,17 +56,14 @@ export function guessKind(name: string, headings: string[], sample: string[][]):
   const fits = (kind: TableKind): boolean => !columnProblem(kind, matchColumns(kind, headings));
   const people = matchColumns('patients', headings);
 
-  // A list of patients may have a column of allergies or medications, but no status or dates for them.
+  // A list of patients may have a column of allergies or medications, but no directions or dates for them.
+  // Where it is plainly a roster, a status is the patient's, and reactions are read beside the allergies.
+  const roster =
+    named.length === 0 && (title !== '' || people.includes('postal_code') || people.includes('address_line'));
+  const describes = (heading: string): boolean =>
+    OF_AN_ITEM.test(heading) || (!roster && /^(reactions?|severity|status|clinicalstatus)$/.test(heading));
   const described = (['allergies', 'medications', 'problems'] as const).some(
-    (kind) =>
-      [...named, ...shown].includes(kind) &&
-      fits(kind) &&
-      plain.some(
-        (one) =>
-          /^(reactions?|severity|sig|directions|dose|strength|stop(date)?|enddate|onset(date)?|start(date)?|\w*status)$/.test(
-            one,
-          ) && one !== 'maritalstatus',
-      ),
+    (kind) => [...named, ...shown].includes(kind) && fits(kind) && plain.some(describes),
   );
   const listsVisits = [...named, ...shown].includes('appointments') && fits('appointments');
   const lists = new Set(

@@ -5,7 +5,8 @@ import { VITAL_FIELDS } from '../../../../src/models/imports/tableKinds';
 import { foldName } from '../../../../src/models/patients/names';
 import type { ItemDraft } from '../records/acceptItem';
 import { Unreadable } from '../records/record';
-import { quoted, tidy } from '../records/text';
+import { joined, quoted, tidy } from '../records/text';
+import { isPlaceholder, listsNothing } from '../records/wording';
 import type { Row } from './row';
 
 export type RowItem = Omit<ItemDraft, 'where' | 'key' | 'patient'>;
@@ -29,7 +30,7 @@ function statusIn(row: Row, kind: ItemKind): 'active' | 'ended' | 'untrue' | nul
 }
 
 const READING =
-  /^(-?(?:\d{1,3}(?:,\d{3})+|\d*)(?:\.\d+)?(?:e[+-]?\d+)?)(?: ?\/ ?(\d{1,3}))? ?([^\d,. ].*)?$/i;
+  /^(-?(?:\d{1,3}(?:,\d{3})+|\d*)(?:\.\d+)?(?:e[+-]?\d+)?)(?: ?\/ ?(\d{1,3}(?:\.\d+)?))? ?([^\d,. ].*)?$/i;
 
 /** Reads `154`, `154 lb`, `128/82`, `36,6` or `5'10"`. */
 function measure(written: string, unit: string): Pick<RowItem, 'value' | 'diastolic' | 'unit'> {
@@ -63,7 +64,7 @@ export function itemIn(row: Row, kind: ItemKind): RowItem {
     // A reaction given only as a code tells a reader nothing.
     detail: row
       .texts('detail')
-      .filter((text) => !/^\d{6,}$/.test(text))
+      .filter((text) => !/^\d{6,}$/.test(text) && (kind !== 'allergy' || !listsNothing(text)))
       .join(kind === 'note' ? '\n' : '; '),
     code: row.text('code'),
     ...(kind === 'vital' && row.text('value') ? measure(row.text('value'), row.text('unit')) : {}),
@@ -79,9 +80,9 @@ export function vitalsIn(row: Row): (() => RowItem)[] {
   return VITAL_FIELDS.flatMap((name) => {
     const halves = name === 'blood_pressure' ? [row.text('systolic'), row.text('diastolic')] : [];
     const written = row.text(name) || halves.filter(Boolean).join('/');
-    if (!written) return [];
+    if (!written || isPlaceholder(written)) return [];
     const { title, codes, units } = VITALS[name];
-    const remark = displayUnit(/[([](.*)[)\]]/.exec(row.heading(name))?.[1] ?? '');
+    const remark = displayUnit(/[([](.*)[)\]]/.exec(row.heading(name).normalize('NFKC'))?.[1] ?? '');
     const unit = units.find((known) => known === remark) ?? '';
     const read = (): RowItem => ({
       kind: 'vital',
@@ -102,19 +103,39 @@ const LISTS = [
   ['medications', 'medication', /(?:\([^()]*\)|[^;|\n])+/g],
 ] as const;
 
+function allergiesIn(row: Row, titles: string[]): RowItem[] {
+  const reactions = row
+    .texts('reactions')
+    .filter((text) => !listsNothing(text))
+    .join('; ');
+  return titles.map((title) => {
+    const item: RowItem = { kind: 'allergy', title, active: true };
+    if (/^(n|no|false)$/i.test(title)) return { ...item, title: 'None' };
+    if (/^(y|yes|true|x)$/i.test(title))
+      return {
+        ...item,
+        title: '',
+        detail: joined(['The source says only that there is an allergy', reactions]),
+      };
+    if (!reactions || readAllergyStatement(title)) return item;
+    return {
+      ...item,
+      detail: titles.length > 1 ? `Reactions to any of the listed allergies: ${reactions}` : reactions,
+    };
+  });
+}
+
 /** The items in a patient's row that lists them in a cell. */
 export function listedIn(row: Row): RowItem[] {
-  return LISTS.flatMap(([field, kind, entry]) =>
-    row
+  return LISTS.flatMap(([field, kind, entry]) => {
+    const titles = row
       .texts(field)
-      .flatMap((cell) => cell.match(entry) ?? [])
+      // "No known drug, food or latex allergies" is one statement.
+      .flatMap((cell) => (readAllergyStatement(cell) ? cell : (cell.match(entry) ?? [])))
       .map(tidy)
       // "Unknown" and "N/A" say what an empty cell says.
-      .filter((title) => title && readAllergyStatement(title) !== 'no-information')
-      .map((title) => ({
-        kind,
-        title: kind === 'allergy' && /^no$/i.test(title) ? 'None' : title,
-        active: true,
-      })),
-  );
+      .filter((title) => title && readAllergyStatement(title) !== 'no-information');
+    if (kind === 'allergy') return allergiesIn(row, titles);
+    return titles.filter((title) => !listsNothing(title)).map((title) => ({ kind, title, active: true }));
+  });
 }

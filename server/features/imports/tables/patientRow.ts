@@ -68,7 +68,8 @@ export function readPatientRow(row: Row): PatientRecord | SkippedRecord {
     postal_code: postalCodeIn(row),
     insurance_payer: row.text('insurance_payer'),
     insurance_member_id: row.optional(() => row.identifier('insurance_member_id')),
-    deceased: died || /\d/.test(row.text('deceased_on')) ? true : deceasedIn(row),
+    deceased:
+      died || (/\d/.test(row.text('deceased_on')) && !row.isNever('deceased_on')) ? true : deceasedIn(row),
     deceased_on: died?.date,
   };
   const draft: PatientDraft = {

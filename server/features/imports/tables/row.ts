@@ -1,5 +1,5 @@
 import { FIELD_LABELS, type Field } from '../../../../src/models/imports/tableKinds';
-import { momentOf, parseClock } from '../records/moments';
+import { momentOf, parseClock, standsForNever } from '../records/moments';
 import { Unreadable, type Located, type ReadContext } from '../records/record';
 import { quoted, tidy, tidyLines } from '../records/text';
 import { readDate, type CellDate } from './dates';
@@ -62,7 +62,10 @@ export class Row {
   /** An identifier, which a spreadsheet may have treated as a number. */
   identifier(field: Field): string {
     const text = this.text(field).normalize('NFKC');
-    if (/^\d(\.\d+)?e\+\d+$/i.test(text))
+    const [, digits, exponent] = /^(\d(?:\.\d+)?)e\+(\d+)$/i.exec(text) ?? [];
+    // With every digit written out, nothing was lost.
+    if (digits?.length === Number(exponent) + 2) return digits.replace('.', '');
+    if (digits)
       throw new Unreadable(
         `${FIELD_LABELS[field]} ${quoted(text)} was rounded by a spreadsheet. Export the column as text`,
       );
@@ -71,10 +74,18 @@ export class Row {
     return /^(\d+|\d{1,3}(,\d{3})+)(\.0)?$/.test(text) ? text.replace(/,|\.0$/g, '') : text;
   }
 
+  /** Whether an end or a death is the date that a database writes for none, such as `1/1/1900`. */
+  isNever(field: Field): boolean {
+    if (field !== 'end' && field !== 'deceased_on') return false;
+    const [, month = '', day = '', year] = /^(\d\d?)\D(\d\d?)\D(\d{4})/.exec(this.text(field)) ?? [];
+    const written = year ? year + month.padStart(2, '0') + day.padStart(2, '0') : this.text(field);
+    return /^\d{4}(-|\d{4})/.test(written) && standsForNever(written);
+  }
+
   /** A date that lies in the past, unless `ahead`. */
   date(field: Field, ahead = false): CellDate | null {
     const text = this.text(field).normalize('NFKC');
-    if (!text || NO_DATE.test(text)) return null;
+    if (!text || NO_DATE.test(text) || this.isNever(field)) return null;
     const { today } = this.layout.context;
     const latest = ahead ? `${Number(today.slice(0, 4)) + 10}${today.slice(4)}` : today;
     try {

@@ -19,8 +19,9 @@ export interface Table extends TableReport {
 
 const DATE_FIELDS: (Field | null)[] = ['date_of_birth', 'deceased_on', 'start', 'end', 'time'];
 
+/** A row of dashes, which reports draw under their headings, is as blank as an empty one. */
 export function isBlank(row: readonly string[]): boolean {
-  return row.every((cell) => !/\S/.test(cell));
+  return row.every((cell) => !/[^\s-]/.test(cell));
 }
 
 async function firstRows(grid: Grid): Promise<string[][]> {
