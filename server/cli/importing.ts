@@ -10,6 +10,7 @@ import {
   RECORD_LABELS,
   RECORD_TYPES,
   totalOf,
+  type ImportCause,
   type ImportChoices,
   type ImportReport,
   type Tally,
@@ -62,9 +63,20 @@ function choicesOf(options: ImportOptions): ImportChoices {
   });
 }
 
+/** Up to this many remarks are printed one by one. */
+const FEW = 20;
+const EACH_ROW = '--skipped FILE lists each of these with its row.';
+
+function describeCauses(causes: ImportCause[]): string[] {
+  return causes.map(
+    ({ outcome, type, reason, count }) =>
+      `${OUTCOME_LABELS[outcome].padEnd(8)}${formatNumber(count).padStart(9)}  ${RECORD_LABELS[type]}: ${reason}`,
+  );
+}
+
 async function readOnly(paths: string[], options: ImportOptions): Promise<void> {
   const timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
-  const { patients, skipped, notices, refused_files } = await dryRun(
+  const { patients, skipped, notices, refused_files, causes } = await dryRun(
     await filesAt(paths),
     choicesOf(options),
     timeZone,
@@ -75,22 +87,33 @@ async function readOnly(paths: string[], options: ImportOptions): Promise<void> 
   }
   if (options.json) {
     print(JSON.stringify({ patients, skipped }, null, 2));
-    for (const { where, reason } of [...notices, ...refused_files])
-      process.stderr.write(`${where}: ${reason}\n`);
+    const many = notices.length > FEW;
+    const single = [...(many ? [] : notices), ...refused_files].map(
+      ({ where, reason }) => `${where}: ${reason}`,
+    );
+    const grouped = many
+      ? [...describeCauses(causes.filter(({ outcome }) => outcome === 'notice')), EACH_ROW]
+      : [];
+    for (const line of [...single, ...grouped]) process.stderr.write(`${line}\n`);
   } else {
     for (const patient of patients) {
       const allergies = patient.allergies.join(', ') || patient.allergy_state;
       const lists = `${formatCount(patient.problems.length, 'problem')}, ${formatCount(patient.medications.length, 'medication')}`;
       print(`${listName(patient)}  ${patient.date_of_birth}  ${lists}; allergies: ${allergies}`);
     }
-    for (const { where, reason } of notices) print(`Notice: ${where}: ${reason}`);
-    for (const { where, reason } of skipped) print(`Skipped: ${where}: ${reason}`);
+    if (notices.length + skipped.length > FEW) {
+      for (const { where, reason } of refused_files) print(`Skipped: ${where}: ${reason}`);
+      [...describeCauses(causes), EACH_ROW].forEach(print);
+    } else {
+      for (const { where, reason } of notices) print(`Notice: ${where}: ${reason}`);
+      for (const { where, reason } of skipped) print(`Skipped: ${where}: ${reason}`);
+    }
     print(`${formatCount(patients.length, 'patient')} read. Nothing was imported.`);
   }
   if (refused_files.length > 0 && patients.length === 0) process.exitCode = 1;
 }
 
-function printReport({ counts, tables, practitioners, notices }: ImportReport): void {
+function printReport({ counts, tables, practitioners, causes }: ImportReport): void {
   for (const { name, kind, headings, columns } of tables) {
     const matched = columns.flatMap((field, index) => (field ? [`${headings[index]}=${field}`] : []));
     print(`${name}: ${kind}${matched.length > 0 ? ` (${matched.join(', ')})` : ''}`);
@@ -107,12 +130,9 @@ function printReport({ counts, tables, practitioners, notices }: ImportReport): 
     );
   row('', ['Read', ...OUTCOMES.map((outcome) => OUTCOME_LABELS[outcome])]);
   for (const type of RECORD_TYPES) if (counts[type]) tally(RECORD_LABELS[type], counts[type]);
-  const total = totalOf(counts);
-  tally('Total', total);
-  if (total.held + total.skipped + notices > 0)
-    print(
-      `${formatCount(notices, 'notice')}. The reasons are under Settings, Import, or use --skipped FILE.`,
-    );
+  tally('Total', totalOf(counts));
+  if (causes.length > 0)
+    ['', ...describeCauses(causes), `${EACH_ROW} So does Settings, Import.`].forEach(print);
 }
 
 async function providerChoicesOf(

@@ -63,6 +63,8 @@ create table import_line (
   subject text not null,
   reason text not null,
   content text,
+  -- Its id among the report's causes.
+  cause smallint,
   primary key (practice_id, run_id, outcome, position),
   foreign key (practice_id, run_id) references import_run (practice_id, id) on delete cascade
 );

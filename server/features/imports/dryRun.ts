@@ -1,13 +1,15 @@
 import { allergyStatusOf, type AllergyState } from '../../../src/models/chart/allergies';
 import type { ItemKind } from '../../../src/models/chart/clinicalItem';
-import type { ImportChoices } from '../../../src/models/imports/importRun';
+import type { ImportCause, ImportChoices, RecordType } from '../../../src/models/imports/importRun';
 import { listName } from '../../../src/models/patients/names';
 import type { PatientDetails } from '../../../src/models/patients/patientEntry';
 import type { SourceFile } from './files/sourceFile';
+import { Causes } from './load/causes';
 import { Directory, type Chart } from './load/directory';
 import { isLater, patchFor, REPEATED } from './load/versions';
 import { readContext, SourceReader } from './readSources';
 import {
+  recordTypeOf,
   subjectOf,
   type ItemRecord,
   type Located,
@@ -34,6 +36,7 @@ export interface DryRun {
   skipped: Remark[];
   notices: Remark[];
   refused_files: Remark[];
+  causes: ImportCause[];
 }
 
 type Listed = Pick<ItemRecord, 'as_of' | 'fields'>;
@@ -61,19 +64,24 @@ export async function dryRun(
   const context = readContext(timeZone);
   const directory = new Directory('');
   const items = new Map<Chart, Map<string, Listed>>();
-  const result: Omit<DryRun, 'patients'> = { skipped: [], notices: [], refused_files: [] };
+  const result: Omit<DryRun, 'patients' | 'causes'> = { skipped: [], notices: [], refused_files: [] };
+  const causes = new Causes();
   const remark = ({ where }: Located, subject: string, reason: string): Remark => ({
     where,
     reason: subject && !reason.includes(subject) && subject !== ', ' ? `${subject}: ${reason}` : reason,
   });
+
+  function skip(record: Located, type: RecordType, subject: string, reason: string, count?: number): void {
+    causes.add('skipped', type, reason, count);
+    result.skipped.push(remark(record, subject, reason));
+  }
 
   function takePatient(record: PatientRecord): void {
     const placement = directory.place(record);
     // Whether two namesakes from different sources are one person is a question for the import itself.
     if (placement.outcome === 'hold' && !placement.lookalike) {
       directory.settle(record, { hold_id: directory.holdIdOf(record) });
-      result.skipped.push(remark(record, listName(record.details), `Held for review. ${placement.reason}`));
-      return;
+      return skip(record, 'patient', listName(record.details), `Held for review. ${placement.reason}`);
     }
     const chart = placement.outcome === 'match' ? placement.chart : directory.open(record);
     const later = !record.mention && isLater(record.as_of, chart.as_of);
@@ -86,18 +94,21 @@ export async function dryRun(
   function take(record: SourceRecord): void {
     if (record.type === 'skipped') {
       directory.refuse(record);
-      const line = remark(record, record.refused_file ? '' : record.subject, record.reason);
-      if (record.refused_file) result.refused_files.push(line);
-      return void result.skipped.push(line);
+      if (record.refused_file) result.refused_files.push(remark(record, '', record.reason));
+      return skip(record, record.of, record.refused_file ? '' : record.subject, record.reason, record.count);
     }
-    for (const notice of record.notices ?? []) result.notices.push(remark(record, '', notice));
+    const type = 'patient' in record ? recordTypeOf(record) : record.type === 'patient' ? 'patient' : 'other';
+    for (const notice of record.notices ?? []) {
+      causes.add('notice', type, notice);
+      result.notices.push(remark(record, '', notice));
+    }
     if (record.type === 'patient') return takePatient(record);
     if (!('patient' in record)) return;
 
     const target = directory.resolve(record.patient);
     if (!('chart' in target)) {
       const reason = 'reason' in target ? target.reason : 'Its patient is held for review';
-      return void result.skipped.push(remark(record, subjectOf(record), reason));
+      return skip(record, type, subjectOf(record), reason);
     }
     if (record.type !== 'item' || record.fields.kind === 'vital' || record.fields.kind === 'note') return;
     const earlier = items.get(target.chart)?.get(record.key);
@@ -107,10 +118,14 @@ export async function dryRun(
       JSON.stringify(earlier.fields) !== JSON.stringify(record.fields) &&
       !isLater(earlier.as_of, record.as_of)
     )
-      result.skipped.push(remark(record, record.fields.title, REPEATED));
+      skip(record, type, record.fields.title, REPEATED);
   }
 
   for await (const records of new SourceReader(files, choices, context).records()) records.forEach(take);
   const now = new Date(context.now).toISOString();
-  return { patients: [...items].map(([chart, listed]) => summarize(chart, listed.values(), now)), ...result };
+  return {
+    patients: [...items].map(([chart, listed]) => summarize(chart, listed.values(), now)),
+    ...result,
+    causes: causes.list(),
+  };
 }

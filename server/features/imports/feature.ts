@@ -33,12 +33,13 @@ import { audit } from '../audit/record';
 import { decideHold, listHolds } from './holds';
 import { linesAfter, skippedCsv } from './lines';
 import { beginAttempt, createRun, readRun, sweepRuns, type Ticket } from './runs';
-import { storedFiles, storeFile } from './storedFiles';
+import { filesGone, storedFiles, storeFile } from './storedFiles';
 
 const importJob = defineJob<Ticket>('import', { retryLimit: 0, expireInSeconds: 12 * 3600 });
 
 async function begin(platform: Platform, tx: Tx, id: string, choices?: ImportChoices): Promise<ImportRun> {
   const { files, origin, status } = await readRun(tx, id, true);
+  if (files.length === 0 && status === 'previewed') throw filesGone();
   if (files.length === 0 || origin !== 'upload') throw conflict('no_files', 'Choose the files to import');
   if (!choices && status !== 'previewed') throw conflict('not_previewed', 'Preview the import first');
   await platform.jobs.enqueue(
@@ -90,10 +91,10 @@ const routes = [
     await audit(tx, { entity: 'import', entity_id: id, action: 'discard', detail: { status } });
   }),
 
-  route(listImportLines, async ({ tx, params: { id }, query: { outcome, after } }) => {
+  route(listImportLines, async ({ tx, params: { id }, query }) => {
     await readRun(tx, id);
-    const lines = await linesAfter(tx, id, outcome, after, PAGE_OF_LINES + 1);
-    await audit(tx, { entity: 'import', entity_id: id, action: 'view', detail: { outcome } });
+    const lines = await linesAfter(tx, id, query, PAGE_OF_LINES + 1);
+    await audit(tx, { entity: 'import', entity_id: id, action: 'view', detail: { outcome: query.outcome } });
     const items = lines.slice(0, PAGE_OF_LINES).map((line) => importLine.parse(line));
     return { items, next: lines.length > PAGE_OF_LINES ? (items.at(-1)?.position ?? null) : null };
   }),
@@ -123,14 +124,21 @@ export const importsFeature: Feature = {
       importJob,
       async ({ platform, data: ticket, signal }) => {
         const { runImport, failAttempt } = await import('./runImport');
-        const files = await storedFiles(platform.database, platformActor(ticket.practice_id), ticket.run_id);
-        await runImport(platform, ticket, files, { signal }).catch((error: unknown) =>
-          failAttempt(platform, ticket, error),
-        );
+        try {
+          const files = await storedFiles(
+            platform.database,
+            platformActor(ticket.practice_id),
+            ticket.run_id,
+          );
+          if (files.length === 0) throw filesGone();
+          await runImport(platform, ticket, files, { signal });
+        } catch (error) {
+          await failAttempt(platform, ticket, error);
+        }
       },
       { localConcurrency: 2 },
     ),
-    scheduled('import-sweep', '17 * * * *', (platform) =>
+    scheduled('import-sweep', '*/5 * * * *', (platform) =>
       forEachPractice(platform, (id) => platform.database.withActor(platformActor(id), sweepRuns)),
     ),
   ],

@@ -1,17 +1,7 @@
 import { afterAll, expect, test } from 'vitest';
-import {
-  decideImportHold,
-  discardImport,
-  downloadSkipped,
-  getImport,
-  listImportHolds,
-  previewImport,
-  startImport,
-} from '../../../src/interfaces/contract/imports';
+import { downloadSkipped, previewImport, startImport } from '../../../src/interfaces/contract/imports';
 import { listPatients, updatePatient } from '../../../src/interfaces/contract/patients';
-import { listAppointments } from '../../../src/interfaces/contract/schedule';
-import { importChoices, totalOf } from '../../../src/models/imports/importRun';
-import { sourceAllergy, sourceOrder, sourcePatient, sourceProblem } from '../../demo/sourceRecords';
+import { sourceAllergy, sourceOrder, sourcePatient } from '../../demo/sourceRecords';
 import {
   activeTitles,
   bundleOf,
@@ -23,12 +13,9 @@ import {
   settled,
   zipOf,
 } from '../../testing/imports';
-import { addTestItem, addTestPatient, openChart } from '../../testing/patients';
+import { addTestItem, openChart } from '../../testing/patients';
 import { startTestServer } from '../../testing/server';
 import { stopClinicalItem } from '../chart/service';
-import { memoryFile } from './files/sourceFile';
-import { runImport } from './runImport';
-import { beginAttempt, createRun, sweepRuns } from './runs';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -159,77 +146,6 @@ test('entries made or changed here are never overwritten', async () => {
   ]).toEqual(['Anabel', [], ['Gout'], ['Latex']]);
 });
 
-test.each([
-  ['same', 'a namesake with no identifier in common', {}, 1],
-  ['different', 'a twin under the same chart number', { chart_number: 'H1', first_name: 'Eva' }, 2],
-] as const)(
-  'a doubtful match waits with its records until ruled %s: %s',
-  async (decision, _, fields, charts) => {
-    const { admin, staff } = await server.newPractice();
-    const typed = await addTestPatient(staff, fields);
-    const files = { a: ndjson(ana, sourceAllergy('a', '1', 'Codeine')) };
-    expect((await importFiles(admin, files)).total).toMatchObject({ read: 2, held: 2 });
-    expect((await importFiles(admin, { later: ndjson(sourceProblem('p', '1', 'Asthma')) })).total.held).toBe(
-      1,
-    );
-    expect((await openChart(staff, typed)).clinical_items).toEqual([]);
-
-    const { items: holds } = await admin.call(listImportHolds, {});
-    expect(holds).toMatchObject([{ records: 2, allergies: 1, candidate: { id: typed.id } }]);
-    await admin.call(decideImportHold, { params: { id: holds[0]?.id ?? '' }, body: { decision } });
-    const { items: patients } = await staff.call(listPatients, { query: {} });
-    const chart = await openChart(staff, patients.find(({ first_name }) => first_name === 'Ana') ?? typed);
-    expect([patients.length, activeTitles(chart, 'allergy'), activeTitles(chart, 'problem')]).toEqual([
-      charts,
-      ['Codeine'],
-      ['Asthma'],
-    ]);
-    expect((await importFiles(admin, files)).total).toMatchObject({ read: 2, unchanged: 2 });
-    expect((await admin.call(listImportHolds, {})).total).toBe(0);
-  },
-);
-
-test('the records of a skipped patient do not go to the chart that has their number', async () => {
-  const { admin, staff } = await server.newPractice();
-  const typed = await addTestPatient(staff, { chart_number: '7' });
-  const run = await importFiles(admin, {
-    'allergies.csv': 'MRN,Allergen\n7,Codeine',
-    'patients.csv': 'MRN,Name,DOB\n7,"Doe, Jane",never',
-  });
-  expect([run.total.skipped, (await openChart(staff, typed)).allergies]).toEqual([2, []]);
-});
-
-test('practitioners are matched by NPI, by name or by choice, and times are the practice’s', async () => {
-  const { admin, staff, provider, provider2 } = await server.newPractice();
-  const [first, last] = provider2.user.full_name.replace(/^Dr\.? /, '').split(/[ ,]+/);
-  const rows = [
-    `9:00 AM,,${provider.user.npi},Confirmed`,
-    `9:30 AM,"${last}, ${first} MD",,No show`,
-    '7:30 PM,Dr. Else Where,,Canceled',
-  ];
-  const files = {
-    'patients.csv': 'MRN,Name,DOB\n1,"Rivera, Ana",1961-03-04',
-    'visits.csv': [
-      'MRN,Appt Date,Minutes,Appt Time,Provider,NPI,Status',
-      ...rows.map((row) => `1,1/15/2027,20,${row}`),
-    ].join('\n'),
-  };
-  const run = await importFiles(admin, files);
-  expect(run.practitioners.map(({ matched_by }) => matched_by)).toEqual(['npi', 'name', null]);
-  expect(await reasonsOf(admin, run, 'skipped')).toEqual(['No provider is matched to “Dr. Else Where”']);
-
-  await importFiles(admin, files, {
-    practitioners: [{ key: run.practitioners[2]?.key ?? '', provider_id: provider.id }],
-  });
-  const { items } = await staff.call(listAppointments, { query: { date: '2027-01-15' } });
-  expect(items.map(({ starts_at, provider_id, status }) => [starts_at, provider_id, status])).toEqual([
-    ['2027-01-15T14:00:00.000Z', provider.id, 'scheduled'],
-    ['2027-01-15T14:30:00.000Z', provider2.id, 'no_show'],
-    ['2027-01-16T00:30:00.000Z', provider.id, 'cancelled'],
-  ]);
-  expect((await importFiles(admin, files)).counts.appointment).toMatchObject({ read: 3, unchanged: 3 });
-});
-
 test('columns corrected after the first preview are the ones imported', async () => {
   const { admin, staff } = await server.newPractice();
   const { id, tables, total } = await previewFiles(admin, {
@@ -250,98 +166,4 @@ test('columns corrected after the first preview are the ones imported', async ()
     chart_number: '5',
     date_of_birth: '1961-04-03',
   });
-});
-
-test('an interrupted import is finished by running it again, and two at once add nothing twice', async () => {
-  const { practice, transact } = await server.newPractice();
-  const people = Array.from({ length: 30 }, (_, index) =>
-    sourcePatient(`${index}`, `Ann Lee${index}`, '1970-01-01'),
-  );
-  const problems = Array.from({ length: 5000 }, (_, index) =>
-    sourceProblem(`${index}`, `${index % 30}`, 'Asthma'),
-  );
-  const files = [memoryFile('a.ndjson', ndjson(...people, ...problems))];
-  const begin = () =>
-    transact(async (tx) =>
-      beginAttempt(tx, await createRun(tx, 'command', importChoices.parse({})), 'running'),
-    );
-  const stored = async (): Promise<number> =>
-    (
-      await transact(({ db }) =>
-        db.selectFrom('clinical_item').select('id').where('practice_id', '=', practice.id).execute(),
-      )
-    ).length;
-
-  const stop = new AbortController();
-  await expect(
-    runImport(server.platform, await begin(), files, {
-      signal: stop.signal,
-      onProgress: (done) => done > 0.15 && stop.abort(),
-    }),
-  ).rejects.toThrow();
-  const before = await stored();
-  expect(before).toBeGreaterThan(0);
-  expect(before).toBeLessThan(5000);
-
-  const reports = await Promise.all(
-    [await begin(), await begin()].map((ticket) => runImport(server.platform, ticket, files)),
-  );
-  expect(reports.reduce((sum, { counts }) => sum + totalOf(counts).new, 0)).toBe(5000 - before);
-  expect(await stored()).toBe(5000);
-});
-
-test('items written side by side reach their own charts, the later version wins, and each chart is audited', async () => {
-  const { admin, staff, transact } = await server.newPractice();
-  const ids = Array.from({ length: 30 }, (_, index) => String(index));
-  await importFiles(admin, {
-    a: ndjson(...ids.map((id) => sourcePatient(id, `Ana Rivera${id}x`, '1961-03-04'))),
-  });
-  const problems = (title: string, lastUpdated: string): object[] =>
-    ids.flatMap((id) =>
-      Array.from({ length: 50 }, (_, index) => ({
-        ...sourceProblem(`${id}-${index}`, id, `${title} ${id}`),
-        meta: { lastUpdated },
-      })),
-    );
-  const files = { b: ndjson(...problems('Cough', '2024-01-01'), ...problems('Sjögren’s', '2025-01-01')) };
-  const run = await importFiles(admin, files);
-  expect(run.total).toMatchObject({ read: 3000, new: 1500, changed: 1500 });
-  expect(activeTitles(await chartFor(staff, 'rivera17x'), 'problem')).toEqual(Array(50).fill('Sjögren’s 17'));
-
-  const events = await transact(({ db }) =>
-    db.selectFrom('audit_event').select('patient_id').where('action', '=', 'import').execute(),
-  );
-  expect(events).toHaveLength(2 * ids.length);
-  expect((await importFiles(admin, files)).total).toMatchObject({ read: 3000, unchanged: 3000 });
-});
-
-test('uploaded files are gone after the run, a discard or a day, and only administrators can read them', async () => {
-  const { admin, staff, transact } = await server.newPractice();
-  const chunks = async (reader = { transact }): Promise<number> =>
-    (await reader.transact(({ db }) => db.selectFrom('import_chunk').select('position').execute())).length;
-  const files = {
-    a: `${ndjson(ana)}\n${`${ndjson({ resourceType: 'Claim', text: 'x'.repeat(1000) })}\n`.repeat(1500)}`,
-  };
-  expect((await importFiles(admin, files)).total).toMatchObject({ read: 1501, new: 1 });
-  expect(await chunks()).toBe(0);
-
-  const discarded = await previewFiles(admin, files);
-  expect([await chunks(), await chunks(staff)]).toEqual([2, 0]);
-  await admin.call(discardImport, { params: { id: discarded.id } });
-  expect(await chunks()).toBe(0);
-
-  const { id } = await previewFiles(admin, files);
-  await transact(({ db }) =>
-    db
-      .updateTable('import_run')
-      .set({ status: 'running', updated_at: '2020-01-01T00:00:00Z' })
-      .where('id', '=', id)
-      .execute(),
-  );
-  expect(await admin.call(getImport, { params: { id } })).toMatchObject({
-    status: 'failed',
-    error: expect.stringContaining('interrupted') as string,
-  });
-  await transact(sweepRuns);
-  expect(await chunks()).toBe(0);
 });

@@ -7,12 +7,12 @@ import {
 import type { PlatformActor, UserActor } from '../../db/actor';
 import type { Database, Tx } from '../../db/database';
 import { csvHeader, toCsv } from '../../files/csv';
+import { causeOf } from './load/causes';
 
 export function linesAfter(
   tx: Tx,
   run_id: string,
-  outcome: LineOutcome,
-  after: number,
+  { outcome, cause, after }: { outcome: LineOutcome; cause?: number; after: number },
   limit: number,
 ): Promise<(ImportLine & { content: string | null })[]> {
   return tx.db
@@ -20,6 +20,7 @@ export function linesAfter(
     .select(['position', 'outcome', 'type', 'place', 'subject', 'reason', 'content'])
     .where('run_id', '=', run_id)
     .where('outcome', '=', outcome)
+    .$if(cause !== undefined, (query) => query.where('cause', '=', cause ?? null))
     .where('position', '>', after)
     .orderBy('position')
     .limit(limit)
@@ -32,11 +33,13 @@ export async function* skippedCsv(
   actor: UserActor | PlatformActor,
   run_id: string,
 ): AsyncGenerator<string> {
-  yield csvHeader(['Outcome', 'Where', 'Kind', 'Record', 'Reason', 'Row as written']);
+  yield csvHeader(['Outcome', 'Where', 'Kind', 'Record', 'Reason', 'Row as written', 'Cause']);
   for (const outcome of ['skipped', 'held', 'notice'] as const) {
     for (let after: number | undefined = 0; after !== undefined;) {
       const from: number = after;
-      const lines = await database.withActor(actor, (tx) => linesAfter(tx, run_id, outcome, from, 2000));
+      const lines = await database.withActor(actor, (tx) =>
+        linesAfter(tx, run_id, { outcome, after: from }, 2000),
+      );
       yield toCsv(
         lines.map((line) => [
           OUTCOME_LABELS[outcome],
@@ -45,6 +48,7 @@ export async function* skippedCsv(
           line.subject,
           line.reason,
           line.content,
+          causeOf(line.reason),
         ]),
       );
       after = lines.at(-1)?.position;

@@ -54,12 +54,12 @@ async function* batchesOf(records: AsyncIterable<SourceRecord[]>): AsyncGenerato
 async function storeLines(tx: Tx, run_id: string, lines: Line[]): Promise<void> {
   if (lines.length === 0) return;
   await sql`
-    insert into import_line (practice_id, run_id, outcome, position, type, place, subject, reason, content)
-    select ${tx.practice_id}, ${run_id}, outcome, position, type, place, subject, reason, content
+    insert into import_line (practice_id, run_id, outcome, position, type, place, subject, reason, content, cause)
+    select ${tx.practice_id}, ${run_id}, outcome, position, type, place, subject, reason, content, cause
     from jsonb_populate_recordset(null::import_line, ${json(lines)})`.execute(tx.db);
 }
 
-/** Marks an attempt failed, and returns the words for the administrator. */
+/** Marks an attempt failed, removes its files, and returns the words for the administrator. */
 export async function failAttempt(
   { database, log }: Platform,
   ticket: Ticket,
@@ -72,6 +72,7 @@ export async function failAttempt(
   await database
     .withActor(platformActor(ticket.practice_id), async (tx) => {
       await updateAttempt(tx, ticket, { status: 'failed', error: message });
+      await dropFiles(tx, ticket.run_id);
       await announce(tx, 'imports', 'patients', 'schedule');
     })
     .catch((failure: unknown) => {
@@ -123,6 +124,7 @@ export async function runImport(
   const report = (): ImportReport => ({
     counts: ledger.counts,
     notices: ledger.notices,
+    causes: ledger.causes.list(),
     refused_files: ledger.refused_files,
     tables: reader.tables.map((table) => tableReport.parse(table)),
     practitioners: providers.report(),

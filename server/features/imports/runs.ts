@@ -7,7 +7,7 @@ import { filesOf } from './storedFiles';
 import type { RunRow } from './tables';
 
 export const INTERRUPTED =
-  'The import was interrupted. Run it again: what it has loaded will not be added twice';
+  'The import was interrupted. Run it again with the same files: what it has loaded will not be added twice';
 
 /** One try at a preview or a run. */
 export interface Ticket {
@@ -86,10 +86,16 @@ export async function updateAttempt(
   return row;
 }
 
-/** Removes files that were never imported, and old reports: both hold patient data. */
+/**
+ * Removes abandoned files and old reports: both hold patient data. A preview leaves time to be read,
+ * whereas an upload or a worker that has gone silent is not coming back.
+ */
 export async function sweepRuns(tx: Tx): Promise<void> {
   await sql`
-    delete from import_file where run_id in (select id from import_run where updated_at < now() - interval '1 day')
+    delete from import_file where run_id in (
+      select id from import_run
+      where updated_at < now() - case when status = 'previewed' then interval '1 hour' else interval '10 minutes' end
+    )
   `.execute(tx.db);
   await sql`
     delete from import_run

@@ -11,6 +11,10 @@ import type { SourceFile } from './files/sourceFile';
 const CHUNK_BYTES = MB;
 const PIECE_BYTES = CHUNK_BYTES / 16;
 
+export function filesGone(): AppError {
+  return new AppError(409, 'files_gone', 'The files are no longer on the server. Choose them again');
+}
+
 type Bytes = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 
 async function* inChunks(source: Bytes): AsyncGenerator<Buffer> {
@@ -105,8 +109,7 @@ export async function storedFiles(
           ) chunk`.execute(db),
       );
       const [chunk] = rows;
-      if (!chunk)
-        throw new AppError(409, 'files_gone', 'The files are no longer on the server. Choose them again');
+      if (!chunk) throw filesGone();
       return chunk.bytes ?? Buffer.from(chunk.text ?? '', 'latin1');
     },
   });

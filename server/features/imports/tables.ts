@@ -26,7 +26,7 @@ declare module '../../db/tables' {
       'created_at'
     >;
     import_chunk: Table<Owned & { file_id: string; position: number; bytes: Buffer }>;
-    import_line: Table<Owned & ImportLine & { run_id: string; content: string | null }>;
+    import_line: Table<Owned & ImportLine & { run_id: string; content: string | null; cause: number | null }>;
     patient_link: Table<Owned & { key: string; patient_id: string }>;
     import_hold: Table<HoldRow, 'created_at'>;
     held_record: Table<Owned & { hold_id: string; key: string; record: DependentRecord }>;

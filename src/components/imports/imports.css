@@ -93,3 +93,9 @@
   color: var(--ink-soft);
   font-size: var(--text-caption);
 }
+.import-meaning {
+  margin: 0;
+  padding: var(--space-2) var(--gutter);
+  color: var(--ink-soft);
+  font-size: var(--text-small);
+}

@@ -42,8 +42,8 @@ export function useImportRun(id: string): UseQueryResult<ImportRun> {
   );
 }
 
-export function useImportLines(id: string, outcome: LineOutcome): Pages<ImportLine> {
-  return useApiPages(listImportLines, { params: { id }, query: { outcome } }, ({ next }) =>
+export function useImportLines(id: string, outcome: LineOutcome, cause?: number): Pages<ImportLine> {
+  return useApiPages(listImportLines, { params: { id }, query: { outcome, cause } }, ({ next }) =>
     next ? { after: next } : null,
   );
 }
@@ -110,7 +110,7 @@ export function useUpload(): Upload {
       return params.id;
     } catch (error) {
       if (!signal.aborted) toastError(error);
-      // If this fails too, the server removes the files by itself within a day.
+      // If this fails too, the server removes the files by itself in a few minutes.
       call(discardImport, { params }).catch(() => undefined);
       return null;
     } finally {

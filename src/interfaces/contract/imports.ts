@@ -90,6 +90,8 @@ export const listImportLines = endpoint({
   summary: `Up to ${PAGE_OF_LINES} records with one outcome`,
   query: z.object({
     outcome: lineOutcome,
+    /** The id of one of the report's causes. */
+    cause: z.coerce.number<number>().int().min(1).max(10_000).optional(),
     after: z.coerce.number<number>().int().min(0).max(1e9).default(0),
   }),
   reply: listOf(importLine).extend({ next: z.int().nullable() }),

@@ -133,9 +133,22 @@ const practitionerMatch = z.object({
 });
 export type PractitionerMatch = z.infer<typeof practitionerMatch>;
 
+/** The skipped or held records, or the notices, that have one reason. */
+const importCause = z.object({
+  id: z.int(),
+  outcome: lineOutcome,
+  type: recordType,
+  /** The reason without any record's own values. */
+  reason: z.string(),
+  count: z.int(),
+});
+export type ImportCause = z.infer<typeof importCause>;
+
 const importReport = z.object({
   counts: z.partialRecord(recordType, tally),
   notices: z.int(),
+  /** Allergies first, then the commonest. */
+  causes: z.array(importCause),
   /** Files that could not be read at all, or not to their end. */
   refused_files: z.int(),
   tables: z.array(tableReport),

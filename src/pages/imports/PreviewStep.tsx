@@ -38,22 +38,23 @@ export function PreviewStep({
   const total = totalOf(report.counts);
   const arriving = total.new + total.changed + total.held;
 
-  const footer = matches ? (
+  // An upload's files have expired, or the preview was made by command.
+  const gone = run.files.length === 0;
+
+  const footer = gone ? (
+    <Button kind="primary" to="/settings/import">
+      Choose files
+    </Button>
+  ) : matches ? (
     <Button kind="primary" needsConnection busy={busy} onClick={() => onProviders(matches)}>
       Update preview
     </Button>
   ) : (
-    <Button
-      kind="primary"
-      needsConnection
-      busy={busy}
-      disabled={arriving === 0 || run.files.length === 0}
-      onClick={onImport}
-    >
+    <Button kind="primary" needsConnection busy={busy} disabled={arriving === 0} onClick={onImport}>
       {arriving > 0 ? `Import ${formatCount(arriving, 'record')}` : 'Nothing to import'}
     </Button>
   );
-  const columns = report.tables.length > 0 && run.files.length > 0 && (
+  const columns = report.tables.length > 0 && !gone && (
     <Button small kind="quiet" onClick={onColumns}>
       Columns
     </Button>
@@ -61,11 +62,16 @@ export function PreviewStep({
 
   return (
     <Page title="Preview" subtitle={run.choices.source} actions={actions} footer={footer}>
+      {gone && (
+        <Callout tone="caution" title="The server does not have these files">
+          It keeps an upload for an hour after its preview. Choose the files again to import them.
+        </Callout>
+      )}
       {arriving === 0 && total.unchanged > 0 && (
         <Callout tone="accent" title="The charts already hold everything that could be read" />
       )}
       <RunCounts title="What the import will do" report={report} action={columns} />
-      {run.files.length > 0 && (
+      {!gone && (
         <ProviderMatches
           practitioners={report.practitioners}
           providers={providers}

@@ -1,18 +1,37 @@
-import { downloadOutline } from 'ionicons/icons';
+import { chevronForward, downloadOutline } from 'ionicons/icons';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/kit/Button';
 import { Chip } from '../../components/kit/Chip';
+import { Icon } from '../../components/kit/Icon';
 import { LoadMore, QueryView } from '../../components/kit/QueryView';
 import { List, Row } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
 import { Segments } from '../../components/kit/Segments';
+import { Sheet } from '../../components/kit/Sheet';
 import { useImportLines, useSkippedDownload } from '../../hooks/imports/useImports';
-import { OUTCOME_LABELS, totalOf, type ImportReport, type LineOutcome } from '../../models/imports/importRun';
+import { formatNumber } from '../../models/common/formats';
+import {
+  OUTCOME_LABELS,
+  RECORD_LABELS,
+  totalOf,
+  type ImportCause,
+  type ImportReport,
+  type LineOutcome,
+} from '../../models/imports/importRun';
 
 const ORDER: LineOutcome[] = ['skipped', 'held', 'notice', 'changed', 'new', 'unchanged'];
 
-function Lines({ id, outcome }: { id: string; outcome: LineOutcome }): ReactNode {
-  const lines = useImportLines(id, outcome);
+/** Up to this many records are listed at once. More are grouped by cause. */
+const FEW = 5;
+
+const MEANINGS: Partial<Record<LineOutcome, string>> = {
+  skipped: 'These go on no chart. To bring one in, correct the file and import it again.',
+  held: 'These may belong to a patient who has a chart here. They wait until an administrator decides.',
+  notice: 'These records are imported, with something assumed or left out.',
+};
+
+function Lines({ id, outcome, cause }: { id: string; outcome: LineOutcome; cause?: number }): ReactNode {
+  const lines = useImportLines(id, outcome, cause);
   return (
     <QueryView compact query={lines} what="the records">
       {({ items }) => (
@@ -37,6 +56,35 @@ function Lines({ id, outcome }: { id: string; outcome: LineOutcome }): ReactNode
   );
 }
 
+function Causes({ id, causes }: { id: string; causes: ImportCause[] }): ReactNode {
+  const [open, setOpen] = useState<ImportCause>();
+  return (
+    <>
+      <List label="Reasons">
+        {causes.map((cause) => (
+          <Row
+            key={cause.id}
+            className="import-line"
+            title={`${RECORD_LABELS[cause.type]} · ${formatNumber(cause.count)}`}
+            detail={cause.reason}
+            end={<Icon icon={chevronForward} className="row-chevron" />}
+            onClick={() => setOpen(cause)}
+          />
+        ))}
+      </List>
+      {open && (
+        <Sheet
+          tall
+          title={`${OUTCOME_LABELS[open.outcome]} · ${formatNumber(open.count)}`}
+          onClose={() => setOpen(undefined)}
+        >
+          <Lines id={id} outcome={open.outcome} cause={open.id} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
 /** The records behind the counts, starting with those that need a look. */
 export function RunLines({ id, report }: { id: string; report: ImportReport }): ReactNode {
   const download = useSkippedDownload();
@@ -45,6 +93,7 @@ export function RunLines({ id, report }: { id: string; report: ImportReport }): 
   const [chosen, setChosen] = useState<LineOutcome>();
   const shown = present.find((outcome) => outcome === chosen) ?? present[0];
   if (!shown) return null;
+  const causes = report.causes.filter(({ outcome }) => outcome === shown);
 
   return (
     <Section
@@ -71,7 +120,12 @@ export function RunLines({ id, report }: { id: string; report: ImportReport }): 
         value={shown}
         onChange={setChosen}
       />
-      <Lines id={id} outcome={shown} />
+      {MEANINGS[shown] && <p className="import-meaning">{MEANINGS[shown]}</p>}
+      {causes.length > 0 && counts[shown] > FEW ? (
+        <Causes id={id} causes={causes} />
+      ) : (
+        <Lines id={id} outcome={shown} />
+      )}
     </Section>
   );
 }

@@ -105,11 +105,16 @@ function Run({ run }: { run: ImportRun }): ReactNode {
     );
 
   const total = totalOf(report?.counts ?? {});
-  const again = run.files.length > 0 && (
-    <Button kind="primary" needsConnection busy={preview.isPending} onClick={() => previewWith({})}>
-      Try again
-    </Button>
-  );
+  const again =
+    run.files.length > 0 ? (
+      <Button kind="primary" needsConnection busy={preview.isPending} onClick={() => previewWith({})}>
+        Try again
+      </Button>
+    ) : (
+      <Button kind="primary" to="/settings/import">
+        Choose files again
+      </Button>
+    );
   return (
     <Page
       title="Import"

@@ -8,22 +8,24 @@ import type {
 import { toCsv } from '../../../files/csv';
 import type { Located, SkippedRecord } from '../records/record';
 import { tidy, tidyLines } from '../records/text';
+import { Causes } from './causes';
 
-export type Line = ImportLine & { content: string | null };
+export type Line = ImportLine & { content: string | null; cause: number | null };
 
 /** How many lines of each outcome are kept. Counts go on past these. */
 const KEPT: Record<LineOutcome, number> = {
   new: 500,
   changed: 5000,
   unchanged: 500,
-  held: 100_000,
+  held: 1_000_000,
   skipped: 1_000_000,
-  notice: 100_000,
+  notice: 1_000_000,
 };
 
 /** Gives every record exactly one outcome, so that the counts add up. */
 export class Ledger {
   readonly counts: Counts = {};
+  readonly causes = new Causes();
   notices = 0;
   refused_files = 0;
   /** Those not yet stored. */
@@ -34,7 +36,7 @@ export class Ledger {
     const tally = (this.counts[type] ??= { read: 0, new: 0, changed: 0, unchanged: 0, held: 0, skipped: 0 });
     tally.read += count;
     tally[outcome] += count;
-    this.write(record, type, outcome, subject, reason);
+    this.write(record, type, outcome, subject, reason, count);
     if (outcome !== 'skipped')
       for (const notice of record.notices ?? []) this.notice(record, type, subject, notice);
   }
@@ -55,16 +57,19 @@ export class Ledger {
     outcome: LineOutcome,
     subject: string,
     reason: string,
+    count = 1,
   ): void {
     const position = (this.positions.get(outcome) ?? 0) + 1;
-    // Whatever is wrong with an allergy is always written down.
     const faulty = outcome === 'skipped' || outcome === 'notice' || outcome === 'held';
+    const cause = faulty ? this.causes.add(outcome, type, tidy(reason), count) : null;
+    // Whatever is wrong with an allergy is always written down.
     if (position > KEPT[outcome] && !(faulty && type === 'allergy')) return;
     this.positions.set(outcome, position);
     this.lines.push({
       position,
       outcome,
       type,
+      cause,
       place: tidy(record.where),
       subject: tidy(subject.slice(0, 300)),
       reason: tidy(reason),

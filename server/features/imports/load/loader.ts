@@ -169,7 +169,7 @@ export class Loader {
         'patient',
         'held',
         describe(record),
-        `${reason}: ${listName(candidate.details)}`,
+        `${reason}: “${listName(candidate.details)}”`,
       );
     }
 

@@ -1,0 +1,84 @@
+import { afterAll, expect, test } from 'vitest';
+import { decideImportHold, listImportHolds } from '../../../src/interfaces/contract/imports';
+import { listPatients } from '../../../src/interfaces/contract/patients';
+import { listAppointments } from '../../../src/interfaces/contract/schedule';
+import { sourceAllergy, sourcePatient, sourceProblem } from '../../demo/sourceRecords';
+import { activeTitles, importFiles, ndjson, reasonsOf } from '../../testing/imports';
+import { addTestPatient, openChart } from '../../testing/patients';
+import { startTestServer } from '../../testing/server';
+
+const server = await startTestServer();
+afterAll(server.close);
+
+const ana = sourcePatient('1', 'Ana Rivera', '1961-03-04');
+
+test.each([
+  ['same', 'a namesake with no identifier in common', {}, 1],
+  ['different', 'a twin under the same chart number', { chart_number: 'H1', first_name: 'Eva' }, 2],
+] as const)(
+  'a doubtful match waits with its records until ruled %s: %s',
+  async (decision, _, fields, charts) => {
+    const { admin, staff } = await server.newPractice();
+    const typed = await addTestPatient(staff, fields);
+    const files = { a: ndjson(ana, sourceAllergy('a', '1', 'Codeine')) };
+    expect((await importFiles(admin, files)).total).toMatchObject({ read: 2, held: 2 });
+    expect((await importFiles(admin, { later: ndjson(sourceProblem('p', '1', 'Asthma')) })).total.held).toBe(
+      1,
+    );
+    expect((await openChart(staff, typed)).clinical_items).toEqual([]);
+
+    const { items: holds } = await admin.call(listImportHolds, {});
+    expect(holds).toMatchObject([{ records: 2, allergies: 1, candidate: { id: typed.id } }]);
+    await admin.call(decideImportHold, { params: { id: holds[0]?.id ?? '' }, body: { decision } });
+    const { items: patients } = await staff.call(listPatients, { query: {} });
+    const chart = await openChart(staff, patients.find(({ first_name }) => first_name === 'Ana') ?? typed);
+    expect([patients.length, activeTitles(chart, 'allergy'), activeTitles(chart, 'problem')]).toEqual([
+      charts,
+      ['Codeine'],
+      ['Asthma'],
+    ]);
+    expect((await importFiles(admin, files)).total).toMatchObject({ read: 2, unchanged: 2 });
+    expect((await admin.call(listImportHolds, {})).total).toBe(0);
+  },
+);
+
+test('the records of a skipped patient do not go to the chart that has their number', async () => {
+  const { admin, staff } = await server.newPractice();
+  const typed = await addTestPatient(staff, { chart_number: '7' });
+  const run = await importFiles(admin, {
+    'allergies.csv': 'MRN,Allergen\n7,Codeine',
+    'patients.csv': 'MRN,Name,DOB\n7,"Doe, Jane",never',
+  });
+  expect([run.total.skipped, (await openChart(staff, typed)).allergies]).toEqual([2, []]);
+});
+
+test('practitioners are matched by NPI, by name or by choice, and times are the practice’s', async () => {
+  const { admin, staff, provider, provider2 } = await server.newPractice();
+  const [first, last] = provider2.user.full_name.replace(/^Dr\.? /, '').split(/[ ,]+/);
+  const rows = [
+    `9:00 AM,,${provider.user.npi},Confirmed`,
+    `9:30 AM,"${last}, ${first} MD",,No show`,
+    '7:30 PM,Dr. Else Where,,Canceled',
+  ];
+  const files = {
+    'patients.csv': 'MRN,Name,DOB\n1,"Rivera, Ana",1961-03-04',
+    'visits.csv': [
+      'MRN,Appt Date,Minutes,Appt Time,Provider,NPI,Status',
+      ...rows.map((row) => `1,1/15/2027,20,${row}`),
+    ].join('\n'),
+  };
+  const run = await importFiles(admin, files);
+  expect(run.practitioners.map(({ matched_by }) => matched_by)).toEqual(['npi', 'name', null]);
+  expect(await reasonsOf(admin, run, 'skipped')).toEqual(['No provider is matched to “Dr. Else Where”']);
+
+  await importFiles(admin, files, {
+    practitioners: [{ key: run.practitioners[2]?.key ?? '', provider_id: provider.id }],
+  });
+  const { items } = await staff.call(listAppointments, { query: { date: '2027-01-15' } });
+  expect(items.map(({ starts_at, provider_id, status }) => [starts_at, provider_id, status])).toEqual([
+    ['2027-01-15T14:00:00.000Z', provider.id, 'scheduled'],
+    ['2027-01-15T14:30:00.000Z', provider2.id, 'no_show'],
+    ['2027-01-16T00:30:00.000Z', provider.id, 'cancelled'],
+  ]);
+  expect((await importFiles(admin, files)).counts.appointment).toMatchObject({ read: 3, unchanged: 3 });
+});
