@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { setPin } from '../src/interfaces/contract/signin';
+import { signInExpired } from '../src/models/signin/maximumAge';
 import { DESKTOP, expect, test } from './support/fixtures';
 import { capture, expectAccessible, screen } from './support/screens';
 import { button, choosePin, setHidden } from './support/signin';
@@ -51,7 +52,7 @@ test('five minutes in the background lock it, through a reload and in a new tab'
   await expect(tabs(second)).toBeVisible();
 });
 
-test('idleness locks it over an open dialog, and the half-filled form is still there', async ({ openAs }) => {
+test('idleness, and then the maximum age, cover an open dialog and keep its half-filled form', async ({ openAs }) => {
   const page = await withClock(await openAs('staff', '/settings/security'));
   await screen(page)
     .getByRole('button', { name: /^Change password/ })
@@ -66,6 +67,21 @@ test('idleness locks it over an open dialog, and the half-filled form is still t
   await expect(lockScreen(page)).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
   await pinField(page).fill(PIN);
+  await expect(page.getByLabel('New password')).toHaveValue('half a password');
+
+  // The server's clock cannot be moved from here, so its refusal is played once.
+  const refusal = { status: 401, json: signInExpired('browser').toBody() };
+  await page.route('**/auth/refresh', (route) => route.fulfill(refusal), { times: 1 });
+  await page.clock.fastForward('09:30');
+  const door = page.getByRole('main').filter({ hasText: 'a sign-in lasts 24 hours' });
+  await expect(door.getByRole('heading', { name: 'Sign in again' })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expectAccessible(page);
+  await capture(page, 'sign-in-again');
+  await button(door, 'Fill in password').click();
+  await button(door, 'Fill in code').click();
+  await button(door, 'Sign in').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
   await expect(page.getByLabel('New password')).toHaveValue('half a password');
 });
 

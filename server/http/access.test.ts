@@ -46,6 +46,7 @@ test('only these endpoints are open to someone signed out', () => {
       "POST /auth/login",
       "POST /auth/logout",
       "POST /auth/otp",
+      "POST /auth/reauthenticate",
       "POST /auth/refresh",
       "POST /auth/resume",
       "POST /auth/setup",

@@ -5,6 +5,8 @@ alter table session
   add device_name text not null default 'API client',
   add last_seen_at timestamptz(3) not null default now(),
   add expires_at timestamptz(3) not null default now() + interval '30 days',
+  -- When the password and a code were last given, from which its maximum age is counted.
+  add verified_at timestamptz(3) not null default now(),
   -- A browser keeps moving this forward while it is in use, so a closed tab comes back locked.
   add lock_due_at timestamptz(3),
   add pin_failures int not null default 0,

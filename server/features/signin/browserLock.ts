@@ -1,27 +1,15 @@
-import { sql } from 'kysely';
 import { UNLOCK_TRIES, wrongUnlock, type Unlocking } from '../../../src/models/signin/lock';
 import type { Tx } from '../../db/database';
 import type { Platform } from '../../platform';
-import { disconnect } from '../../realtime/disconnect';
 import type { Admission } from './account';
 import { recordKeyUse, signerOf, usableKeys } from './biometricKeys';
 import { passwordMatches } from './hashing';
+import { settleAge } from './maximumAge';
 import { auditOwn, readHashes } from './people';
 import { renew, withSignIn } from './refreshTokens';
 import { wrongBiometric } from './refusals';
-import { endSession, firstLockTime } from './sessions';
+import { endSession, firstLockTime, lockSession } from './sessions';
 import type { SessionRow } from './tables';
-
-/** From here on the database refuses this sign-in's access tokens. */
-export async function lockSession(tx: Tx, session: SessionRow): Promise<void> {
-  if (session.locked_at) return;
-  await tx.db
-    .updateTable('session')
-    .set({ locked_at: sql`now()` })
-    .where('id', '=', session.id)
-    .execute();
-  await disconnect(tx, { session_id: session.id });
-}
 
 /** Whether a sign-in is locked, locking it first if its browser has been silent for too long. */
 export async function settleLock(tx: Tx, session: SessionRow): Promise<boolean> {
@@ -51,11 +39,16 @@ export async function unlockBrowser(
   token: string | undefined,
   answer: Unlocking,
 ): Promise<Admission> {
-  const { before, hashes, keys } = await withSignIn(platform, token, async (tx, { session }) => ({
-    before: session,
-    hashes: await readHashes(tx, session.user_id),
-    keys: await usableKeys(tx, session),
-  }));
+  const { before, hashes, keys } = await withSignIn(
+    platform,
+    token,
+    async (tx, { session }) =>
+      (await settleAge(tx, session)) ?? {
+        before: session,
+        hashes: await readHashes(tx, session.user_id),
+        keys: await usableKeys(tx, session),
+      },
+  );
   const key = 'assertion' in answer ? await signerOf(platform, before, keys, answer.assertion) : undefined;
   if (key === null) throw wrongBiometric();
   const field = 'pin' in answer ? 'pin' : 'password';

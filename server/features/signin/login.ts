@@ -1,14 +1,13 @@
 import { accountDisabled, AppError } from '../../../src/models/common/errors';
+import type { Tx } from '../../db/database';
 import type { Platform } from '../../platform';
 import type { Admission } from './account';
 import { limited, refuseStranger } from './attempts';
 import { spendSignInCode } from './authenticators';
-import type { Client } from './deviceName';
 import { passwordMatches } from './hashing';
 import { findToken, holderOf, issueToken, spendToken } from './oneTimeTokens';
-import { auditOwn, findByEmail, onBehalfOf, readHashes, readUser } from './people';
+import { auditOwn, findByEmail, onBehalfOf, readHashes, readUser, type Person } from './people';
 import { wrongCode } from './refusals';
-import { openSession } from './sessions';
 
 const action = 'sign_in';
 
@@ -39,7 +38,7 @@ export async function checkPassword(platform: Platform, email: string, password:
 export async function checkCode(
   platform: Platform,
   { challenge, code }: { challenge: string; code: string },
-  client: Client,
+  admit: (tx: Tx, person: Person) => Promise<Admission>,
 ): Promise<Admission> {
   const token = await findToken(platform, challenge);
   const person = token?.purpose === 'challenge' && holderOf(token);
@@ -50,12 +49,12 @@ export async function checkCode(
     const factor = await spendSignInCode(platform, tx, person.id, code);
     if (!factor) return wrongCode(401);
     if (!(await spendToken(tx, token))) throw challengeExpired();
-    const admission = await openSession(tx, person, client);
+    const admission = await admit(tx, person);
     const { session_id } = admission.account;
     await auditOwn(tx, person.id, action, {
       factors: ['password', factor],
       session_id,
-      client: client.client,
+      client: admission.client,
     });
     return admission;
   });

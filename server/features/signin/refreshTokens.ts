@@ -22,7 +22,7 @@ export interface Presented {
   rotate(): Promise<string>;
 }
 
-async function examine(tx: Tx, session_id: string, token: string): Promise<Presented | AppError> {
+export async function examine(tx: Tx, session_id: string, token: string): Promise<Presented | AppError> {
   // Locking the sign-in puts simultaneous refreshes, and simultaneous PIN guesses, in a line.
   const session = await tx.db
     .selectFrom('session')

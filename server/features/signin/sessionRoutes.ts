@@ -9,12 +9,13 @@ import { manualRoute, route } from '../../http/route';
 import { readAccount, readSession } from './account';
 import { issueChallenge } from './biometricKeys';
 import { admit, cookieToken, forgetCookie } from './browser';
-import { lockSession, settleLock, unlockBrowser } from './browserLock';
+import { settleLock, unlockBrowser } from './browserLock';
 import { clientOf } from './deviceName';
 import { checkCode, checkPassword } from './login';
+import { settleAge, signInAgain } from './maximumAge';
 import { auditOwn } from './people';
 import { renew, withSignIn } from './refreshTokens';
-import { endSession, fromNow } from './sessions';
+import { endSession, fromNow, lockSession, openSession } from './sessions';
 import { isSetUp } from './setUp';
 
 /** For calls to which an ended sign-in is an answer rather than a failure. */
@@ -39,19 +40,30 @@ export const sessionRoutes = [
     challenge: await checkPassword(platform, body.email, body.password),
   })),
 
-  manualRoute(api.answerChallenge, async ({ platform, body, request, reply }) =>
-    admit(platform, reply, await checkCode(platform, body, clientOf(request, body.client))),
-  ),
+  manualRoute(api.answerChallenge, async ({ platform, body, request, reply }) => {
+    const client = clientOf(request, body.client);
+    return admit(
+      platform,
+      reply,
+      await checkCode(platform, body, (tx, person) => openSession(tx, person, client)),
+    );
+  }),
 
   manualRoute(api.refresh, async ({ platform, body, request, reply }) => {
     const token = body.refresh_token ?? cookieToken(request);
-    const admission = await withSignIn(platform, token, async (tx, { session, rotate }) =>
-      (await settleLock(tx, session))
-        ? new AppError(401, 'session_locked', 'Unlock the app to continue')
-        : renew(tx, session, await rotate()),
-    );
+    const admission = await withSignIn(platform, token, async (tx, { session, rotate }) => {
+      const expired = await settleAge(tx, session);
+      if (expired) return expired;
+      if (await settleLock(tx, session))
+        return new AppError(401, 'session_locked', 'Unlock the app to continue');
+      return renew(tx, session, await rotate());
+    });
     return admit(platform, reply, admission);
   }),
+
+  manualRoute(api.reauthenticate, async ({ platform, body, request, reply }) =>
+    admit(platform, reply, await signInAgain(platform, body.refresh_token ?? cookieToken(request), body)),
+  ),
 
   manualRoute(api.logout, async ({ platform, body, request, reply }) => {
     forgetCookie(reply);
@@ -66,14 +78,15 @@ export const sessionRoutes = [
 
   // The cookie is not rotated here: a page that is reloaded mid-call would never receive its successor.
   manualRoute(api.resume, async ({ platform, request, reply }) => {
-    const found = await withSignIn(platform, cookieToken(request), async (tx, { session, successor }) =>
-      (await settleLock(tx, session))
-        ? lockedView(await readAccount(tx, session))
-        : renew(tx, session, successor),
-    ).catch(unlessEnded);
+    const found = await withSignIn(platform, cookieToken(request), async (tx, { session, successor }) => {
+      const expired = Boolean(await settleAge(tx, session));
+      return expired || (await settleLock(tx, session))
+        ? { who: lockedView(await readAccount(tx, session)), expired }
+        : renew(tx, session, successor);
+    }).catch(unlessEnded);
     if (!found) return { status: 'signed_out' as const };
     if ('account' in found) return { status: 'open' as const, ...(await admit(platform, reply, found)) };
-    return { status: 'locked' as const, who: found };
+    return { status: 'locked' as const, ...found };
   }),
 
   route(api.getAccount, async ({ tx }) => readAccount(tx, await readSession(tx, tx.actor.session_id))),

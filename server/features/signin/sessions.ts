@@ -43,6 +43,7 @@ export async function openSession(
       user_id: person.id,
       client,
       device_name,
+      verified_at: fromNow(0),
       expires_at: expiryFor(client),
       lock_due_at: client === 'browser' ? firstLockTime() : null,
     })
@@ -51,6 +52,17 @@ export async function openSession(
   const refresh_token = randomToken();
   await storeRefreshToken(tx, session, refresh_token);
   return { account: await readAccount(tx, session), client, refresh_token };
+}
+
+/** From here on the database refuses this sign-in's access tokens. */
+export async function lockSession(tx: Tx, session: SessionRow): Promise<void> {
+  if (session.locked_at) return;
+  await tx.db
+    .updateTable('session')
+    .set({ locked_at: sql`now()` })
+    .where('id', '=', session.id)
+    .execute();
+  await disconnect(tx, { session_id: session.id });
 }
 
 /** Ends one sign-in with its tokens, socket and push registration. A phone's key goes with it. */

@@ -16,6 +16,7 @@ export interface SessionRow extends Owned {
   created_at: string;
   last_seen_at: string;
   expires_at: string;
+  verified_at: string;
   lock_due_at: string | null;
   locked_at: string | null;
   revoked_at: string | null;

@@ -6,8 +6,12 @@ import {
   login,
   requestPasswordReset,
 } from '../../interfaces/contract/signin';
-import { signIn } from '../../interfaces/session/session';
+import { signIn, signOut } from '../../interfaces/session/session';
+import { clientKind } from '../../interfaces/session/state';
+import { signInAgain } from '../../interfaces/session/unlocking';
 import type { ServerStatus } from '../../models/signin/account';
+import { describeMaximumAge } from '../../models/signin/maximumAge';
+import type { BothFactors } from '../../models/signin/secrets';
 import { useApiQuery } from '../core/useApiQuery';
 
 export function useServerStatus(): UseQueryResult<ServerStatus> {
@@ -21,6 +25,16 @@ export async function sendPassword(body: { email: string; password: string }): P
 
 export async function sendCode(challenge: string, code: string): Promise<void> {
   await signIn((client) => call(answerChallenge, { body: { challenge, code, client } }));
+}
+
+export interface SigningInAgain {
+  reason: string;
+  save: (factors: BothFactors) => Promise<void>;
+  switchUser: () => void;
+}
+
+export function useSignInAgain(): SigningInAgain {
+  return { reason: describeMaximumAge(clientKind()), save: signInAgain, switchUser: () => void signOut() };
 }
 
 export function askForReset(body: { email: string }): Promise<void> {

@@ -1,6 +1,7 @@
 import { version } from '../../../package.json';
 import { MINUTE_MS } from '../../models/common/durations';
 import { AppError, type ErrorBody } from '../../models/common/errors';
+import { lockedOut } from '../../models/signin/attempts';
 import { addressOf, type Endpoint, type InputOf, type ReplyOf } from '../contract/endpoint';
 import { device } from '../device/device';
 import { markReachable, markUnreachable, needsConnection, outdated, serverUrl } from './connection';
@@ -79,7 +80,10 @@ async function errorOf(answer: Answer): Promise<AppError> {
   const { status } = answer.response;
   if (!isJson(answer)) return new AppError(status, 'unexpected', 'The server gave an unexpected answer');
   const { code, message, fields } = JSON.parse(await answer.content.text()) as ErrorBody;
-  return new AppError(status, code, message, fields);
+  const wait = Number(answer.response.headers.get('Retry-After'));
+  if (code !== 'locked_out' || !wait) return new AppError(status, code, message, fields);
+  const now = Date.now();
+  return lockedOut(now + wait * 1000, now, Intl.DateTimeFormat().resolvedOptions().timeZone);
 }
 
 async function request(endpoint: Endpoint, input: Input = {}, options: CallOptions = {}): Promise<Answer> {

@@ -2,7 +2,13 @@ import * as z from 'zod';
 import { account, clientKind, lockedAccount, serverStatus, signedIn } from '../../models/signin/account';
 import { biometricChallenge } from '../../models/signin/factors';
 import { IDLE_LOCK_MS, pinChange, unlocking } from '../../models/signin/lock';
-import { credentials, forgottenPassword, opaqueToken, signInCode } from '../../models/signin/secrets';
+import {
+  bothFactors,
+  credentials,
+  forgottenPassword,
+  opaqueToken,
+  signInCode,
+} from '../../models/signin/secrets';
 import { endpoint } from './endpoint';
 
 const topic = 'signin';
@@ -56,7 +62,23 @@ export const refresh = endpoint({
   summary: 'Exchange a refresh token for a new pair; reusing an old one ends the sign-in',
   body: presented,
   reply: signedIn,
-  errors: { 401: 'The sign-in has ended or is locked', 423: 'The account is disabled' },
+  errors: {
+    401: 'The sign-in has ended, is locked or has reached its maximum age',
+    423: 'The account is disabled',
+  },
+});
+
+export const reauthenticate = endpoint({
+  ...open,
+  path: '/auth/reauthenticate',
+  summary: 'Give the password and a code again, to carry a sign-in past its maximum age',
+  body: bothFactors.extend({ refresh_token: opaqueToken.optional() }),
+  reply: signedIn,
+  errors: {
+    401: 'Wrong code, or the sign-in has ended',
+    423: 'The account is disabled',
+    429: LOCKED_OUT,
+  },
 });
 
 export const logout = endpoint({
@@ -72,7 +94,7 @@ export const resume = endpoint({
   summary: "Pick up a browser's sign-in from its cookie",
   reply: z.discriminatedUnion('status', [
     z.object({ status: z.literal('signed_out') }),
-    z.object({ status: z.literal('locked'), who: lockedAccount }),
+    z.object({ status: z.literal('locked'), who: lockedAccount, expired: z.boolean() }),
     signedIn.extend({ status: z.literal('open') }),
   ]),
   errors: { 423: 'The account is disabled' },
@@ -117,7 +139,10 @@ export const unlock = endpoint({
   summary: 'Unlock a browser with its PIN, the password or a biometric key',
   body: unlocking,
   reply: signedIn,
-  errors: { 401: 'The sign-in has ended, as it does after five wrong tries', 423: 'The account is disabled' },
+  errors: {
+    401: 'The sign-in has ended, as it does after five wrong tries, or has reached its maximum age',
+    423: 'The account is disabled',
+  },
 });
 
 export const setPin = endpoint({

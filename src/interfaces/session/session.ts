@@ -16,6 +16,12 @@ export function endsSignIn(error: unknown): error is AppError {
   return error instanceof AppError && (error.status === 401 || error.status === 423);
 }
 
+/** Covers the app until the password and a code are given again. Nothing is wiped. */
+export function expireHere(): void {
+  currentToken.set(null);
+  dispatch({ type: 'expired' });
+}
+
 /** A phone's PIN is its own, whatever the server holds for the person's browsers. */
 export async function forThisDevice(account: Account): Promise<Account> {
   return inBrowser() ? account : { ...account, has_pin: await hasPin() };
@@ -121,7 +127,8 @@ async function renew(): Promise<boolean> {
   } catch (error) {
     if (!endsSignIn(error)) throw error;
     if (currentSessionId() !== session_id) return false;
-    if (error.code === 'session_locked') lockHere();
+    if (error.code === 'sign_in_expired') expireHere();
+    else if (error.code === 'session_locked') lockHere();
     else await endSignIn(noticeFor(error));
     return false;
   }
@@ -140,7 +147,8 @@ export async function resumeBrowser(): Promise<void> {
     const found = await call(resume);
     currentToken.set(found.status === 'open' ? found.access_token : null);
     if (found.status === 'open') dispatch({ type: 'opened', account: found.account });
-    else if (found.status === 'locked') dispatch({ type: 'found_locked', who: found.who });
+    else if (found.status === 'locked')
+      dispatch({ type: 'found_locked', who: found.who, expired: found.expired });
     else await endHere(null);
   } catch (error) {
     if (endsSignIn(error)) await endHere(noticeFor(error));

@@ -1,15 +1,16 @@
 import { AppError } from '../../models/common/errors';
 import type { PinChange, Unlocking } from '../../models/signin/lock';
+import type { BothFactors } from '../../models/signin/secrets';
 import { accountOf, noticeFor } from '../../models/signin/session';
 import { call } from '../api/client';
-import { getUnlockChallenge, setPin, unlock } from '../contract/signin';
+import { getUnlockChallenge, reauthenticate, setPin, unlock } from '../contract/signin';
 import type { BiometricRefusal } from '../device/capabilities';
 import { device } from '../device/device';
 import { signChallenge } from './biometricKey';
 import { sendOrder } from './cookieOrders';
-import { endSignIn, endsSignIn, forThisDevice, open, signOut, updateAccount } from './session';
+import { endSignIn, endsSignIn, expireHere, forThisDevice, open, signOut, updateAccount } from './session';
 import { dispatch, inBrowser, sessionState } from './state';
-import { checkPin, hasPin, keepPin, readSignIn } from './vault';
+import { checkPin, hasPin, keepPin, keepSignIn, readSignIn } from './vault';
 
 const REASON = 'Unlock the app';
 
@@ -18,7 +19,9 @@ async function endingIfRefused<T>(attempt: () => Promise<T>): Promise<T> {
   try {
     return await attempt();
   } catch (error) {
-    if (endsSignIn(error)) await (inBrowser() ? endSignIn : signOut)(noticeFor(error));
+    if (!endsSignIn(error)) throw error;
+    if (error.code === 'sign_in_expired') expireHere();
+    else await (inBrowser() ? endSignIn : signOut)(noticeFor(error));
     throw error;
   }
 }
@@ -26,7 +29,7 @@ async function endingIfRefused<T>(attempt: () => Promise<T>): Promise<T> {
 async function openPhone(): Promise<void> {
   const kept = await readSignIn();
   const state = sessionState.get();
-  if (kept && state.status === 'locked')
+  if (kept && state.status === 'locked' && !state.expired)
     dispatch({ type: 'opened', account: state.account ?? (await forThisDevice(kept.account)) });
 }
 
@@ -55,6 +58,23 @@ export function unlockWithBiometrics(): Promise<'passed' | BiometricRefusal> {
     if (signed.outcome === 'passed') await openBrowser({ assertion: signed.value });
     return signed.outcome;
   });
+}
+
+/** Opens a sign-in that has reached its maximum age. It stays the same one, with its cache, PIN and keys. */
+export async function signInAgain(factors: BothFactors): Promise<void> {
+  await sendOrder();
+  const body = { ...factors, refresh_token: (await readSignIn())?.refresh_token };
+  const reply = await call(reauthenticate, { body }).catch(async (error: unknown) => {
+    // A wrong code is a 401 too.
+    if (endsSignIn(error) && (error.status === 423 || error.code === 'session_ended'))
+      await endSignIn(noticeFor(error));
+    throw error;
+  });
+  // Switch user may have been chosen meanwhile.
+  if (sessionState.get().status !== 'locked') return;
+  const account = await forThisDevice(reply.account);
+  if (reply.refresh_token) await keepSignIn({ refresh_token: reply.refresh_token, account });
+  open({ ...reply, account });
 }
 
 async function changePhonePin({ pin, current_pin = '' }: PinChange): Promise<void> {

@@ -70,5 +70,8 @@ export function inGroups(value: string, separator = ' '): string {
   return (value.match(/.{1,4}/g) ?? []).join(separator);
 }
 
+export const bothFactors = z.object({ password: typedPassword, code: signInCode });
+export type BothFactors = z.infer<typeof bothFactors>;
+
 export const credentials = z.object({ email: emailAddress, password: typedPassword });
 export const forgottenPassword = credentials.pick({ email: true });

@@ -18,6 +18,14 @@ test('locking keeps the app mounted, but a lock found on another sign-in does no
   ).toBeNull();
 });
 
+test('a sign-in that has reached its maximum age stays mounted, and expired until it is opened', () => {
+  const expired: SessionEvent = { type: 'expired' };
+  const later: SessionEvent[] = [{ type: 'locked' }, { type: 'account_changed', account }];
+  expect(after(opened, expired, ...later)).toMatchObject({ status: 'locked', expired: true, account });
+  expect(after(opened, expired, opened, { type: 'locked' })).toMatchObject({ expired: false });
+  expect(after({ type: 'ended', notice: null }, expired).status).toBe('signed_out');
+});
+
 test('a late reply neither unlocks the app, revives an ended sign-in nor replaces a newer one', () => {
   const late: SessionEvent = { type: 'account_changed', account: accountFor('first', 'Hannah Lee-Park') };
   expect(after(opened, { type: 'locked' }, late)).toMatchObject({

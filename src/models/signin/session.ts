@@ -9,18 +9,20 @@ export type SessionState =
   /**
    * `account` is set while the app stays mounted behind the lock, keeping what was typed.
    * `away` means that it locked out of sight, so whoever sees the lock has just come back.
+   * `expired` means that it has reached its maximum age, so only the password and a code open it.
    */
-  | { status: 'locked'; who: LockedAccount; account: Account | null; away: boolean }
+  | { status: 'locked'; who: LockedAccount; account: Account | null; away: boolean; expired: boolean }
   /** `fresh` lasts from typing the code until the offer of a PIN has been answered. */
   | { status: 'open'; account: Account; fresh: boolean };
 
 export type SessionEvent =
   | { type: 'unreachable' }
-  | { type: 'found_locked'; who: LockedAccount }
+  | { type: 'found_locked'; who: LockedAccount; expired?: boolean }
   | { type: 'opened'; account: Account; fresh?: boolean }
   | { type: 'account_changed'; account: Account }
   | { type: 'settled' }
   | { type: 'locked'; away?: boolean }
+  | { type: 'expired' }
   | { type: 'ended'; notice: string | null };
 
 export function accountOf(state: SessionState): Account | null {
@@ -34,7 +36,13 @@ export function nextSession(state: SessionState, event: SessionEvent): SessionSt
       return state.status === 'starting' ? { status: 'unreachable' } : state;
     case 'found_locked': {
       const same = current?.session_id === event.who.session_id;
-      return { status: 'locked', who: event.who, account: same ? current : null, away: true };
+      return {
+        status: 'locked',
+        who: event.who,
+        account: same ? current : null,
+        away: true,
+        expired: event.expired ?? false,
+      };
     }
     case 'opened':
       return { status: 'open', account: event.account, fresh: event.fresh ?? false };
@@ -56,7 +64,12 @@ export function nextSession(state: SessionState, event: SessionEvent): SessionSt
         who: lockedView(state.account),
         account: state.account,
         away: event.away ?? false,
+        expired: false,
       };
+    case 'expired': {
+      const locked = nextSession(state, { type: 'locked' });
+      return locked.status === 'locked' ? { ...locked, expired: true } : state;
+    }
     case 'ended':
       // Several calls may be refused at once; the first refusal is the one that explains.
       return state.status === 'signed_out' ? state : { status: 'signed_out', notice: event.notice };
