@@ -11,10 +11,11 @@ COPY --from=build /source/package.json ./
 COPY --from=build /source/node_modules node_modules
 COPY --from=build /source/dist dist
 COPY --from=build /source/server/db/migrations server/db/migrations
-RUN install -d -o node -g node -m 700 /data
+RUN install -d -o node -g node -m 700 /data \
+  && chmod +x dist/cli.js && ln -s /app/dist/cli.js /usr/local/bin/practice-platform
 ENV DATA_DIR=/data HOST=0.0.0.0
 USER node
 VOLUME /data
 EXPOSE 8100
-ENTRYPOINT ["node", "dist/cli.js"]
+ENTRYPOINT ["practice-platform"]
 CMD ["serve"]
