@@ -52,7 +52,9 @@ test('five minutes in the background lock it, through a reload and in a new tab'
   await expect(tabs(second)).toBeVisible();
 });
 
-test('idleness, and then the maximum age, cover an open dialog and keep its half-filled form', async ({ openAs }) => {
+test('idleness, and then the maximum age, cover an open dialog and keep its half-filled form', async ({
+  openAs,
+}) => {
   const page = await withClock(await openAs('staff', '/settings/security'));
   await screen(page)
     .getByRole('button', { name: /^Change password/ })

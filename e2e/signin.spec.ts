@@ -44,7 +44,9 @@ test('case 24: a lock-out says when it ends, and a reset link ends it', async ({
     await enterPassword(page, { email, password: `wrong guess ${guess}` });
     await refused;
   }
-  await expect(page.getByRole('alert')).toHaveText(/^Too many attempts\. Try again in 15 minutes, at \d+:\d\d [AP]M\.$/);
+  await expect(page.getByRole('alert')).toHaveText(
+    /^Too many attempts\. Try again in 15 minutes, at \d+:\d\d [AP]M\.$/,
+  );
   await button(page, 'Forgot password?').click();
   await expect(page.getByText('Ask your administrator for a reset link')).toBeVisible();
 

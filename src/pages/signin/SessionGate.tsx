@@ -7,6 +7,7 @@ import { AccountContext } from '../../hooks/signin/useSession';
 import { retryStart, useSessionState } from '../../hooks/signin/useSessionState';
 import { accountOf } from '../../models/signin/session';
 import { LockScreen } from './LockScreen';
+import { SignInAgain } from './SignInAgain';
 import { SignInPage } from './SignInPage';
 import { Welcome } from './Welcome';
 
@@ -49,7 +50,8 @@ export function SessionGate({ children }: SessionGateProps): ReactNode {
           )}
         </AccountContext>
       )}
-      {locked && <LockScreen who={state.who} away={state.away} />}
+      {locked && !state.expired && <LockScreen who={state.who} away={state.away} />}
+      {locked && state.expired && <SignInAgain who={state.who} coversApp={account !== null} />}
     </>
   );
 }
