@@ -8,6 +8,8 @@ import type { Tables } from './tables';
 /** A transaction, confined by row-level security to what its actor may see. */
 export interface Tx<A extends Actor = UserActor | PlatformActor> {
   readonly db: Kysely<Tables>;
+  /** Runs SQL that is already compiled. Features reach it through `statement`. */
+  readonly query: Connection['query'];
   readonly actor: A;
   readonly practice_id: A extends { practice_id: string } ? string : null;
   readonly user_id: A extends UserActor ? string : null;
@@ -62,8 +64,12 @@ async function runAs<A extends Actor, T>(
 
   const identity = identityOf(actor);
   const opening = query('select begin_actor($1, $2, $3, $4, $5)', identity);
+  let db: Kysely<Tables> | undefined;
   const tx = {
-    db: queryBuilder(query),
+    get db() {
+      return (db ??= queryBuilder(query));
+    },
+    query,
     actor,
     practice_id: identity[0],
     user_id: identity[1],

@@ -20,7 +20,9 @@ test('a row reads the same as JSON as it does through the value parsers', async 
       sql<{ json: string }>`
         select *, ${sql.raw(jsonRow(columns))} as json from (
           values (${seen_at}::timestamptz(3), null::timestamptz, date '1961-03-04', 72.50, ${note}::text)
-        ) given (${sql.raw(columns.join())})`.execute(queryBuilder(connection.query)),
+        ) given (${sql.raw(columns.join())})`.execute(
+        queryBuilder((text, values) => connection.query(text, values)),
+      ),
     );
     const expected = { seen_at, ended_at: null, born: '1961-03-04', weight: 72.5, note };
     expect(rows).toMatchObject([expected]);

@@ -1,11 +1,11 @@
 /**
  * SQL for a row of `columns` as JSON text, for a JsonList. Columns that end in `_at` are instants, and are
- * written as the value parsers would write them.
+ * written as the value parsers would write them. A zone given by name would be looked up for each value.
  */
 export function jsonRow(columns: readonly string[]): string {
   const values = columns.map((column) =>
     column.endsWith('_at')
-      ? `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as ${column.split('.').at(-1)}`
+      ? `to_char(${column} at time zone interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as ${column.split('.').at(-1)}`
       : column,
   );
   return `(select row_to_json(fields)::text from (select ${values.join(', ')}) fields)`;

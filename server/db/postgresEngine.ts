@@ -1,31 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
-import type { Connection, Engine } from './engine';
-import { PARSERS } from './values';
+import type { Engine } from './engine';
+import { PostgresTransaction } from './postgresTransaction';
 
-const MAX_PREPARED_STATEMENTS = 2000;
 const RELISTEN_DELAY_MS = 250;
-
-export const TYPES = new pg.TypeOverrides();
-for (const [type, parse] of Object.entries(PARSERS)) TYPES.setTypeParser(Number(type), parse);
-
-const statementNames = new Map<string, string>();
-
-function statementName(text: string): string | undefined {
-  const known = statementNames.get(text);
-  if (known || statementNames.size >= MAX_PREPARED_STATEMENTS) return known;
-  return statementNames.set(text, `s${statementNames.size}`).get(text);
-}
 
 // A broken connection also fails its queries, which is where the fault is reported.
 const ignore = (): void => undefined;
-
-/** Holds back the socket until this turn of the event loop ends, so its statements leave as one write. */
-function batchWrites({ connection: { stream } }: pg.PoolClient): void {
-  if (stream.writableCorked) return;
-  stream.cork();
-  setImmediate(() => stream.uncork());
-}
 
 export function openPostgres(url: string, poolSize = 10): Engine {
   const config = {
@@ -37,9 +18,7 @@ export function openPostgres(url: string, poolSize = 10): Engine {
   };
   const pool = new pg.Pool({
     ...config,
-    types: TYPES,
     max: poolSize,
-    pipeline: true,
     statement_timeout: 60_000,
     idleTimeoutMillis: 600_000,
   });
@@ -75,38 +54,16 @@ export function openPostgres(url: string, poolSize = 10): Engine {
     listen,
     jobOptions: { ...config, max: 3, useListenNotify: true },
 
-    async transaction(work, { snapshot } = {}) {
+    async transaction(work, options = {}) {
       const client = await pool.connect();
-      const send = (query: string | pg.QueryConfig, values?: unknown[]): Promise<pg.QueryResult> => {
-        batchWrites(client);
-        const reply = client.query(query, values);
-        reply.catch(ignore);
-        return reply;
-      };
-      let commit: Promise<pg.QueryResult> | undefined;
-      const connection: Connection = {
-        async query(text, values = []) {
-          const { rows, rowCount } = await send({ text, name: statementName(text) }, [...values]);
-          return { rows, rowCount: rowCount ?? 0 };
-        },
-        async script(text) {
-          await send(text);
-        },
-        commitEarly() {
-          commit ??= send('commit');
-        },
-      };
-
+      const transaction = new PostgresTransaction(client, options);
       try {
-        void send(snapshot ? 'begin isolation level repeatable read' : 'begin');
-        const result = await work(connection);
-        connection.commitEarly();
-        // COMMIT after a failed statement answers ROLLBACK rather than failing.
-        if ((await commit)?.command !== 'COMMIT') throw new Error('The transaction was rolled back');
+        const result = await work(transaction);
+        await transaction.commit();
         client.release();
         return result;
       } catch (error) {
-        await (commit ?? send('rollback')).then(
+        await transaction.abandon().then(
           () => client.release(),
           () => client.release(true),
         );

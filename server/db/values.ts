@@ -6,7 +6,7 @@ export function json<T>(value: T): RawBuilder<T> {
 }
 
 /** A text[] parameter. Seeing an array's length, PostgreSQL would plan each call anew, which takes longer than running it. */
-export function texts(values: readonly string[]): RawBuilder<string[]> {
+export function texts(values: readonly string[] | RawBuilder<string[]>): RawBuilder<string[]> {
   return sql`(select ${values}::text[])`;
 }
 

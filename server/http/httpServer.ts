@@ -10,7 +10,6 @@ import fastify, {
   type FastifyReply,
   type FastifyRequest,
 } from 'fastify';
-import helmet from 'helmet';
 import { API_PREFIX } from '../../src/interfaces/contract/endpoint';
 import { AppError } from '../../src/models/common/errors';
 import { isAppTooOld, MAX_BODY_BYTES } from '../../src/models/common/limits';
@@ -21,11 +20,13 @@ import { acceptJson } from './jsonBodies';
 import { identify, mountRoutes } from './mountRoutes';
 import { NATIVE_ORIGINS } from './origins';
 import type { Route } from './route';
+import { securityHeaders } from './securityHeaders';
 import { serveApp } from './serveApp';
 
 function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = toAppError(error);
   if (refusal.status >= 500) request.log.error({ err: error, req: request }, 'request failed');
+  if (refusal.retryAfter) void reply.header('Retry-After', refusal.retryAfter);
   void reply.code(refusal.status).type('application/json').send(refusal.toBody());
 }
 
@@ -91,29 +92,15 @@ export async function createHttpServer(
     );
     done();
   });
-  // Built once. @fastify/helmet would work the headers out again for every request.
-  const protect = helmet({
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'"],
-        // Ionic's components write style attributes and style elements.
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        // Ionicons reads its icons from data: addresses.
-        connectSrc: ["'self'", 'data:'],
-        objectSrc: ["'none'"],
-        baseUri: ["'self'"],
-        formAction: ["'self'"],
-        frameAncestors: ["'none'"],
-      },
-    },
+  const headers = securityHeaders();
+  server.addHook('onRequest', (_request, reply, done) => {
+    void reply.headers(headers);
+    done();
   });
-  server.addHook('onRequest', (request, reply, done) => protect(request.raw, reply.raw, () => done()));
   await server.register(cors, {
     origin: NATIVE_ORIGINS,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['Content-Disposition'],
+    exposedHeaders: ['Content-Disposition', 'Retry-After'],
     maxAge: 7200,
   });
   await server.register((api) => serveApi(api, platform, routes));

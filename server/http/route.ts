@@ -62,7 +62,8 @@ export function manualRoute<E extends Endpoint>(
     endpoint,
     async handle(call) {
       // The handler may do work before its first transaction, which is what checks the account.
-      if (call.actor) await call.platform.database.withActor(call.actor, () => Promise.resolve());
+      if (call.actor)
+        await call.platform.database.withActor(call.actor, (tx) => tx.finish(Promise.resolve()));
       return handler(call as unknown as Context<E>);
     },
   };

@@ -2,6 +2,7 @@ import { sql, type Expression } from 'kysely';
 import type { Logger } from 'pino';
 import type { Tx } from '../db/database';
 import type { Engine } from '../db/engine';
+import { statement } from '../db/statement';
 import { texts } from '../db/values';
 
 const CHANNEL = 'practice_signal';
@@ -17,10 +18,14 @@ export function defineSignal<Ids>(name: string): Signal<Ids> {
   return { name };
 }
 
+const NOTIFY = statement<{ payloads: string[] }, never>(
+  ({ payloads }) => sql`select pg_notify(${CHANNEL}, payload) from unnest(${texts(payloads)}) payload`,
+);
+
 /** Every process, this one included, hears the signal when the transaction commits: once for each of `news`. */
 export async function publish<Ids>(tx: Tx, signal: Signal<Ids>, ...news: Ids[]): Promise<void> {
   const payloads = news.map((ids) => JSON.stringify([signal.name, tx.practice_id, ids]));
-  await sql`select pg_notify(${CHANNEL}, payload) from unnest(${texts(payloads)}) payload`.execute(tx.db);
+  await NOTIFY(tx, { payloads });
 }
 
 /** The same, for ids that the database works out as JSON, which spares a round trip to read them. */

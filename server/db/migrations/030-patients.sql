@@ -40,6 +40,7 @@ create table patient (
   name_key text collate "C" not null
     generated always as (plain_key(last_name) || ' ' || plain_key(first_name)) stored,
   chart_key text collate "C" not null generated always as (ltrim(plain_key(chart_number), '0')) stored,
+  phone_reversed text collate "C" generated always as (reverse(phone)) stored,
   unique (practice_id, id),
   constraint chart_number_taken unique (practice_id, chart_number),
   foreign key (practice_id, merged_into) references patient (practice_id, id),
@@ -50,6 +51,7 @@ create index on patient (practice_id, name_key, id) where merged_into is null;
 create index on patient (practice_id, chart_key);
 create index on patient (practice_id, date_of_birth);
 create index on patient (practice_id, phone) where phone is not null;
+create index on patient (practice_id, phone_reversed) where phone_reversed is not null;
 create index on patient (practice_id, merged_into) where merged_into is not null;
 create unique index on patient (practice_id, source_key, source) where source_key is not null;
 call protect_table('patient', privileges => 'select, insert, update');

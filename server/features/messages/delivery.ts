@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Message } from '../../../src/models/messages/message';
 import type { ReadMarker, ThreadUnread } from '../../../src/models/messages/thread';
 import { SYSTEM } from '../../db/actor';
+import { statement } from '../../db/statement';
 import { texts } from '../../db/values';
 import type { Platform } from '../../platform';
 import { oneAtATime } from '../../realtime/oneAtATime';
@@ -21,29 +22,35 @@ interface Rows {
   messages: Map<string, Message>;
 }
 
+const MEMBERS = statement<{ thread_ids: string[] }, Member>(
+  ({ thread_ids }) => sql`
+    select thread_id, user_id, last_read_seq, last_read_at, unread_count, unread_urgent
+    from thread_member where thread_id = any(${texts(thread_ids)}::uuid[])`,
+);
+
+// The limit keeps this a look-up by key whatever the planner believes about the table.
+const MESSAGES = statement<{ practice_ids: string[]; ids: string[] }, Message>(
+  ({ practice_ids, ids }) => sql`
+    select found.* from unnest(${texts(practice_ids)}::uuid[], ${texts(ids)}::uuid[]) as wanted(practice_id, id),
+      lateral (select * from message where practice_id = wanted.practice_id and id = wanted.id limit 1) found`,
+);
+
 async function load({ database }: Platform, batch: Heard[]): Promise<Rows> {
   const named = batch.filter((news) => 'id' in news);
   const [memberRows, messageRows] = await database.withActor(SYSTEM, (tx) =>
     tx.finish(
       Promise.all([
-        sql<Member>`
-          select thread_id, user_id, last_read_seq, last_read_at, unread_count, unread_urgent
-          from thread_member where thread_id = any(${texts(batch.map(({ thread_id }) => thread_id))}::uuid[])`.execute(
-          tx.db,
-        ),
-        // The limit keeps this a look-up by key whatever the planner believes about the table.
-        sql<Message>`
-          select found.* from unnest(
-            ${texts(named.map(({ practice_id }) => practice_id))}::uuid[], ${texts(named.map(({ id }) => id))}::uuid[]
-          ) as wanted(practice_id, id), lateral (
-            select * from message where practice_id = wanted.practice_id and id = wanted.id limit 1
-          ) found`.execute(tx.db),
+        MEMBERS(tx, { thread_ids: batch.map(({ thread_id }) => thread_id) }),
+        MESSAGES(tx, {
+          practice_ids: named.map(({ practice_id }) => practice_id),
+          ids: named.map(({ id }) => id),
+        }),
       ]),
     ),
   );
   const members = new Map<string, Member[]>(batch.map(({ thread_id }) => [thread_id, []]));
-  for (const member of memberRows.rows) members.get(member.thread_id)?.push(member);
-  return { members, messages: new Map(messageRows.rows.map((row) => [row.thread_id + row.id, row])) };
+  for (const member of memberRows) members.get(member.thread_id)?.push(member);
+  return { members, messages: new Map(messageRows.map((row) => [row.thread_id + row.id, row])) };
 }
 
 /** Emits one piece of news, and returns the members whose counts it may have changed. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, it } from 'vitest';
-import { createThread } from '../../../src/interfaces/contract/messages';
+import { createThread, listUnread } from '../../../src/interfaces/contract/messages';
 import { startTestServer, type Person } from '../../testing/server';
 import { lockThread } from './queries';
 import { store } from './sending';
@@ -36,6 +36,15 @@ it('stores messages that share a commit in order, each as its own sender', async
   expect(new Map(events.map(({ entity_id, actor_id }) => [entity_id, actor_id]))).toEqual(
     new Map(sent.map(({ id, sender_id }) => [id, sender_id])),
   );
+});
+
+it('counts the messages of one commit for everyone but their own senders', async () => {
+  const { staff, provider } = await server.newPractice();
+  const thread_id = await threadOf(staff, provider);
+  await Promise.all([staff, staff, provider, staff, provider].map((who) => say(who, thread_id, 'Hello')));
+
+  expect((await staff.call(listUnread)).items).toMatchObject([{ thread_id, unread_count: 2 }]);
+  expect((await provider.call(listUnread)).items).toMatchObject([{ thread_id, unread_count: 3 }]);
 });
 
 it('refuses a non-member and a deactivated member, and stores the rest of their group once', async () => {

@@ -4,7 +4,7 @@ import type { Message, MessageInput } from '../../../src/models/messages/message
 import { platformActor, type UserActor } from '../../db/actor';
 import type { Database } from '../../db/database';
 import { isDatabaseError } from '../../db/errors';
-import { json } from '../../db/values';
+import { statement } from '../../db/statement';
 import { publish } from '../../realtime/signals';
 import { threadNews } from './news';
 
@@ -21,7 +21,11 @@ interface Waiting {
   reject(error: unknown): void;
 }
 
-/** One round trip. Each message is checked and stored as its own sender. A `patience_ms` of 0 waits for any lock. */
+const SEND = statement<{ messages: string; patience_ms: number }, Message>(
+  ({ messages, patience_ms }) => sql`select * from send_messages(${messages}, ${patience_ms})`,
+);
+
+/** One round trip. Each message is checked as its own sender. A `patience_ms` of 0 waits for any lock. */
 async function commit(
   database: Database,
   practice_id: string,
@@ -29,15 +33,11 @@ async function commit(
   patience_ms: number,
 ): Promise<Message[]> {
   const news = messages.map(({ thread_id, id }) => ({ kind: 'message' as const, thread_id, id }));
-  const [{ rows }] = await database.withActor(platformActor(practice_id), (tx) =>
-    tx.finish(
-      Promise.all([
-        sql<Message>`select * from send_messages(${json(messages)}, ${patience_ms})`.execute(tx.db),
-        publish(tx, threadNews, ...news),
-      ]),
-    ),
+  const given = JSON.stringify(messages.map(({ sender, ...message }) => ({ ...sender, ...message })));
+  const [sent] = await database.withActor(platformActor(practice_id), (tx) =>
+    tx.finish(Promise.all([SEND(tx, { messages: given, patience_ms }), publish(tx, threadNews, ...news)])),
   );
-  return rows;
+  return sent;
 }
 
 async function commitGroup(database: Database, practice_id: string, group: Waiting[]): Promise<void> {

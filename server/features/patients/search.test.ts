@@ -47,7 +47,7 @@ describe('searching', async () => {
     },
   );
 
-  it.each(['garica', 'maria garica', 'mraia garcia', 'garcai 3/4/1961'])(
+  it.each(['garica', 'maria garica', 'mraia garcia', 'mraia garica', 'garcai 3/4/1961'])(
     'case 1: "%s" offers similar spellings',
     async (q) => {
       const { items, approximate } = await search(staff, q);
@@ -99,15 +99,20 @@ describe('searching', async () => {
     '212-555',
     '000987',
     '987',
+    '0123',
+    '555-0123',
+    'smith 987',
+    '#000987, Jo',
   ])('case 4: "%s" finds the same patient', async (q) => {
     expect(await namesFor(q)).toEqual(['Jo Smith']);
   });
 
   it('finds a generated chart number with or without its prefix', async () => {
-    for (const q of ['P-0000003', 'p0000003', '3']) expect(await namesFor(q)).toEqual(['Maria Garcia']);
+    for (const q of ['P-0000003', 'p0000003', '3', 'garcia P-0000003'])
+      expect(await namesFor(q)).toEqual(['Maria Garcia']);
   });
 
-  it.each(['zzyzx', 'garcia 3/7/85', 'maria garcia zzyzx', '%', '_', "'", '0'])(
+  it.each(['zzyzx', 'garcia 3/7/85', 'maria garcia zzyzx', 'garcia 987', '5550', '%', '_', "'", '0'])(
     'finds nobody for "%s"',
     async (q) => {
       expect(await namesFor(q)).toEqual([]);
@@ -115,7 +120,7 @@ describe('searching', async () => {
   );
 
   it("shows nothing of another practice's patients", async () => {
-    for (const q of [undefined, 'garcia', 'garica', '3/7/1985', '000987']) {
+    for (const q of [undefined, 'garcia', 'garica', '3/7/1985', '000987', '0123', 'smith 987']) {
       expect((await search(other_practice_staff, q)).items).toEqual([]);
     }
   });

@@ -10,7 +10,7 @@ import { book, change } from './service';
 export const scheduleFeature: Feature = {
   routes: [
     route(api.listAppointments, async ({ tx, query }) => ({
-      items: await tx.finish(visitsOn(tx, query.date, query.provider_id)),
+      items: await tx.finish(visitsOn(tx, query)),
     })),
 
     route(api.getAppointment, async ({ tx, params }) => found(await visitById(tx, params.id), 'Appointment')),

@@ -9,6 +9,7 @@ import { MAX_WEEKS } from '../../../src/models/schedule/appointmentInput';
 import type { Booking } from '../../../src/models/schedule/timing';
 import type { Tx } from '../../db/database';
 import { JsonList, jsonRow } from '../../db/jsonRows';
+import { statement, type Statement } from '../../db/statement';
 
 export const APPOINTMENT_COLUMNS = appointment.keyof().options;
 const MAX_VISITS_A_DAY = 5000;
@@ -19,29 +20,37 @@ const LISTED = sql.raw(`
     join (select id, full_name as provider_name from app_user) provider on provider.id = a.provider_id,
     lateral (select ${patientIdentity.keyof().options.join(', ')} from patient where id = a.patient_id offset 0) patient`);
 
-async function listedAsJson(tx: Tx, rest: RawBuilder<unknown>): Promise<JsonList<ListedAppointment>> {
-  return new JsonList((await sql<{ json: string }>`${LISTED} ${rest}`.execute(tx.db)).rows);
-}
-
 async function listed(tx: Tx, rest: RawBuilder<unknown>): Promise<ListedAppointment[]> {
-  return (await listedAsJson(tx, rest)).toJSON();
+  const { rows } = await sql<{ json: string }>`${LISTED} ${rest}`.execute(tx.db);
+  return new JsonList<ListedAppointment>(rows).toJSON();
 }
 
 /** The moment at which the practice's day begins, `days` after a date or after today. */
-function dayStart(date: string | undefined, days: number): RawBuilder<string> {
+function dayStart(date: string | RawBuilder<unknown> | null, days: number): RawBuilder<string> {
   return sql`(
-    select (coalesce(${date ?? null}::date, (now() at time zone timezone)::date) + ${days}::int)::timestamp
+    select (coalesce(${date}::date, (now() at time zone timezone)::date) + ${sql.lit(days)})::timestamp
       at time zone timezone
     from practice)`;
 }
 
-export function visitsOn(tx: Tx, date?: string, provider_id?: string): Promise<JsonList<ListedAppointment>> {
-  return listedAsJson(
-    tx,
-    sql`where a.starts_at >= ${dayStart(date, 0)} and a.starts_at < ${dayStart(date, 1)}
-      ${provider_id ? sql`and a.provider_id = ${provider_id}` : sql``}
+interface Day {
+  date?: string;
+  provider_id?: string;
+}
+
+function dayOf(whose: 'provider' | 'practice'): Statement<Day, { json: string }> {
+  return statement(
+    ({ date, provider_id }) => sql`
+      ${LISTED} where a.starts_at >= ${dayStart(date, 0)} and a.starts_at < ${dayStart(date, 1)}
+      ${whose === 'provider' ? sql`and a.provider_id = ${provider_id}` : sql``}
       order by a.starts_at, a.id limit ${sql.lit(MAX_VISITS_A_DAY)}`,
   );
+}
+
+const [PROVIDER_DAY, PRACTICE_DAY] = [dayOf('provider'), dayOf('practice')];
+
+export async function visitsOn(tx: Tx, day: Day): Promise<JsonList<ListedAppointment>> {
+  return new JsonList(await (day.provider_id ? PROVIDER_DAY : PRACTICE_DAY)(tx, day));
 }
 
 export async function visitById(tx: Tx, id: string): Promise<ListedAppointment | undefined> {
@@ -58,7 +67,7 @@ export async function visitsOfPatient(tx: Tx, patient_id: string): Promise<Patie
     listed(
       tx,
       sql`where a.patient_id = (select current_chart(${patient_id})) and a.status in ('scheduled', 'checked_in')
-        and a.starts_at >= ${dayStart(undefined, 0)} order by a.starts_at limit ${sql.lit(MAX_WEEKS)}`,
+        and a.starts_at >= ${dayStart(null, 0)} order by a.starts_at limit ${sql.lit(MAX_WEEKS)}`,
     ),
   ]);
   return { last, items };

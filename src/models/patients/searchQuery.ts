@@ -13,6 +13,10 @@ export interface SearchQuery {
   chart_numbers: string[];
   /** The start of a number in international form. */
   phone: string | null;
+  /** The last four or seven digits of a number. */
+  phone_end: string | null;
+  /** A chart number beside a name, both of which must match. */
+  named_chart: { words: string[]; chart_numbers: string[] } | null;
 }
 
 const MAX_WORDS = 5;
@@ -56,23 +60,52 @@ function phoneStart(text: string): string | null {
   return number.startsWith('+') || digits.startsWith('1') ? `+${digits}` : `+1${digits}`;
 }
 
+function phoneEnd(text: string): string | null {
+  return /^(\d{3}[\s.-]?)?\d{4}$/.test(text) ? text.replace(/\D/g, '') : null;
+}
+
+function chartNumbersOf(text: string): string[] {
+  return /^\d+$/.test(text) ? [text, generatedChartNumber(text)] : [text];
+}
+
+function namedChart(text: string): SearchQuery['named_chart'] {
+  const tokens = text.split(/[\s,]+/);
+  const place = tokens.findLastIndex((token) => /\d/.test(token));
+  const name = tokens.toSpliced(place, 1).join(' ');
+  if (place < 0 || !/\p{L}/u.test(name)) return null;
+  return {
+    words: foldWords(name).slice(0, MAX_WORDS),
+    chart_numbers: chartNumbersOf((tokens[place] as string).replace(/^#/, '')),
+  };
+}
+
 export function readSearch(typed: string, today: string): SearchQuery {
   const text = typed.trim();
-  const { birth_dates, rest } = splitDate(text.replace(LABELS, ' ').trim(), today);
+  const unlabelled = text.replace(LABELS, ' ').trim();
+  const { birth_dates, rest } = splitDate(unlabelled, today);
   return {
     words: foldWords(rest).slice(0, MAX_WORDS),
     birth_dates,
-    chart_numbers: /^\d+$/.test(text) ? [text, generatedChartNumber(text)] : [text],
+    chart_numbers: chartNumbersOf(text),
     phone: phoneStart(text),
+    phone_end: phoneEnd(text),
+    named_chart: namedChart(unlabelled),
   };
 }
 
 /** A plainer search, over patients that are already loaded, for when the server cannot be asked. */
 export function matchesLoaded(patient: Patient, query: SearchQuery): boolean {
-  const { words, birth_dates, chart_numbers, phone } = query;
-  if (chart_numbers.some((number) => foldName(number) === foldName(patient.chart_number))) return true;
-  if (phone && patient.phone?.startsWith(phone)) return true;
+  const { words, birth_dates, chart_numbers, phone, phone_end, named_chart } = query;
   const own = [patient.first_name, patient.last_name].flatMap((name) => [foldName(name), ...foldWords(name)]);
+  const hasWords = (wanted: string[]): boolean =>
+    wanted.every((word) => own.some((name) => name.startsWith(word)));
+  const hasNumber = (wanted: string[]): boolean =>
+    wanted.some((number) => foldName(number) === foldName(patient.chart_number));
+
+  if (hasNumber(chart_numbers)) return true;
+  if (named_chart && hasNumber(named_chart.chart_numbers) && hasWords(named_chart.words)) return true;
+  if (phone && patient.phone?.startsWith(phone)) return true;
+  if (phone_end && patient.phone?.endsWith(phone_end)) return true;
   const dated = birth_dates.length > 0 ? birth_dates.includes(patient.date_of_birth) : words.length > 0;
-  return dated && words.every((word) => own.some((name) => name.startsWith(word)));
+  return dated && hasWords(words);
 }
