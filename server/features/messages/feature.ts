@@ -11,7 +11,8 @@ import { addToThread, removeFromThread, startThread } from './members';
 import { erase, pageOfMessages, send } from './messages';
 import { threadNews } from './news';
 import { selectUnread } from './queries';
-import { matchThreads, pageOfThreads, readThread, readUpTo } from './threads';
+import { matchThreads } from './search';
+import { pageOfThreads, readThread, readUpTo } from './threads';
 
 export const messagesFeature: Feature = {
   routes: [

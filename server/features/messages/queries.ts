@@ -3,6 +3,7 @@ import { found } from '../../../src/models/common/errors';
 import type { Message } from '../../../src/models/messages/message';
 import type { Thread, ThreadMember, ThreadUnread } from '../../../src/models/messages/thread';
 import type { UserTx } from '../../db/database';
+import { texts } from '../../db/values';
 import type { ThreadRow } from './tables';
 
 /** Locks a thread until commit. Whatever takes a number or changes a count does this first. */
@@ -41,7 +42,7 @@ export async function selectOneEach(
   choice = sql`select * from messages_before(wanted.id, ${AFTER_EVERY_SEQ}, 1)`,
 ): Promise<Map<string, Message>> {
   const { rows } = await sql<Message>`
-    select chosen.* from unnest(${thread_ids}::uuid[]) as wanted(id), lateral (${choice}) chosen`.execute(
+    select chosen.* from unnest(${texts(thread_ids)}::uuid[]) as wanted(id), lateral (${choice}) chosen`.execute(
     tx.db,
   );
   return new Map(rows.map((message) => [message.thread_id, message]));

@@ -2,23 +2,14 @@ import { sql } from 'kysely';
 import type { ParsedInputOf, ReplyOf } from '../../../src/interfaces/contract/endpoint';
 import type { listThreads } from '../../../src/interfaces/contract/messages';
 import { found } from '../../../src/models/common/errors';
-import type { Thread, ThreadMatch, ThreadUnread } from '../../../src/models/messages/thread';
+import type { Thread, ThreadUnread } from '../../../src/models/messages/thread';
 import type { Tx, UserTx } from '../../db/database';
 import { NOW } from '../../db/values';
 import { announce } from '../../realtime/announce';
 import { publish } from '../../realtime/signals';
 import { threadNews } from './news';
-import {
-  findThread,
-  lockThread,
-  NEWEST_FIRST,
-  recount,
-  selectOneEach,
-  selectThreads,
-  UNREAD_COLUMNS,
-} from './queries';
+import { findThread, lockThread, NEWEST_FIRST, recount, selectThreads, UNREAD_COLUMNS } from './queries';
 
-const MAX_MATCHES = 50;
 const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 
 export async function readThread(tx: UserTx, id: string): Promise<Thread> {
@@ -41,26 +32,6 @@ export async function pageOfThreads(
     patient_id ? undefined : NEWEST_FIRST,
   );
   return { items: threads.slice(0, limit), has_more: threads.length > limit };
-}
-
-/** Finds threads that have every word in one message, or in their subject and names taken together. */
-export async function matchThreads(tx: UserTx, words: string): Promise<ThreadMatch[]> {
-  const patterns = words.split(/\s+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-  const inBody = sql`body ilike all(${patterns}::text[])`;
-  const inNames = sql`concat_ws(' ', t.subject,
-    (select first_name || ' ' || last_name from patient where id = t.patient_id),
-    (select string_agg((select full_name from app_user where id = m.user_id), ' ') from thread_member m
-      where m.thread_id = t.id and m.user_id <> me.user_id)) ilike all(${patterns}::text[])`;
-  // Asked this way, only the caller's own messages are scanned, thread by thread.
-  const inMessages = sql`(select seq from message where thread_id = t.id and ${inBody} order by seq desc limit 1) is not null`;
-
-  const threads = await selectThreads(tx, sql`(${inNames} or ${inMessages})`, MAX_MATCHES, NEWEST_FIRST);
-  const matches = await selectOneEach(
-    tx,
-    threads.map(({ id }) => id),
-    sql`select * from message where thread_id = wanted.id and ${inBody} order by seq desc limit 1`,
-  );
-  return threads.map((thread) => ({ thread, match: matches.get(thread.id) ?? null }));
 }
 
 export async function readUpTo(tx: UserTx, thread_id: string, seq: number): Promise<ThreadUnread> {
