@@ -33,7 +33,10 @@ test('acceptance check 9, case 27: a message reaches the other browser, counts a
   demo,
 }) => {
   const thread = await startThread(await apiAs('staff'), [demo.accounts.provider2.id]);
-  const [a, b] = [await openAs('staff', thread.path), await openAs('provider2', '/messages')];
+  const [a, b] = [
+    await openAs('staff', thread.path),
+    await openAs('provider2', '/messages', { separateBrowser: true }),
+  ];
   const badge = b.locator('ion-tab-button', { hasText: 'Messages' });
   await expect(threadRow(b, thread.subject)).toContainText('No messages yet');
   await expect(badge).not.toContainText('unread');
@@ -59,7 +62,10 @@ test('acceptance check 9, case 27: a message reaches the other browser, counts a
 test('acceptance check 10: a message sent 20 minutes ago cannot be deleted, and a new one can, for both people', async ({
   openAs,
 }) => {
-  const [a, b] = [await openAs('staff', '/messages'), await openAs('provider', '/messages')];
+  const [a, b] = [
+    await openAs('staff', '/messages'),
+    await openAs('provider', '/messages', { separateBrowser: true }),
+  ];
   // The server's clock decides, so a phone that runs behind is not offered it either.
   await a.clock.setSystemTime(Date.now() - 30 * 60_000);
   await threadRow(a, 'the repeat was normal').click();

@@ -1,6 +1,7 @@
 import {
   test as base,
   expect,
+  type Browser,
   type BrowserContext,
   type BrowserContextOptions,
   type Page,
@@ -18,13 +19,18 @@ export const DESKTOP: BrowserContextOptions = {
   hasTouch: false,
 };
 
+interface OpenOptions extends BrowserContextOptions {
+  /** Starts a second Chromium for it. Otherwise it gets its own cookies and storage in the first. */
+  separateBrowser?: boolean;
+}
+
 interface Fixtures {
   /** Set with `test.use`. */
   demoOptions: DemoOptions;
   /** This spec file's own practice. Its tests share it, and run in order. */
   demo: Demo;
-  /** Opens the app in a browser of its own, signed in. It spends no one-time code. */
-  openAs: (account: AccountKey, path?: string, options?: BrowserContextOptions) => Promise<Page>;
+  /** Opens the app, signed in. It spends no one-time code. */
+  openAs: (account: AccountKey, path?: string, options?: OpenOptions) => Promise<Page>;
   apiAs: (account: AccountKey) => Promise<Api>;
   /** A code that has not been used. Once the current ones are spent, it waits for the next. */
   codeFor: (account: AccountKey) => Promise<string>;
@@ -63,12 +69,13 @@ export const test = base.extend<Fixtures, { running: RunningDemo }>({
 
   baseURL: ({ demo }, provide) => provide(demo.url),
 
-  openAs: async ({ browser, demo }, provide) => {
-    const contexts: BrowserContext[] = [];
+  openAs: async ({ browser, launchOptions, demo }, provide) => {
+    const opened: (Browser | BrowserContext)[] = [];
     const crashes: Error[] = [];
-    await provide(async (account, path = '/schedule', options = {}) => {
-      const context = await browser.newContext({ baseURL: demo.url, ...options });
-      contexts.push(context);
+    await provide(async (account, path = '/schedule', { separateBrowser, ...options } = {}) => {
+      const host = separateBrowser ? await browser.browserType().launch(launchOptions) : browser;
+      const context = await host.newContext({ baseURL: demo.url, ...options });
+      opened.push(separateBrowser ? host : context);
       const page = await context.newPage();
       page.on('pageerror', (error) => crashes.push(error));
       await expect(
@@ -77,7 +84,7 @@ export const test = base.extend<Fixtures, { running: RunningDemo }>({
       await page.goto(path);
       return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(opened.map((each) => each.close()));
     expect(crashes, 'uncaught errors in the page').toEqual([]);
   },
 

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { test, type Locator, type Page, type WebSocketRoute } from '@playwright/test';
-import { createThread, sendMessage } from '../../src/interfaces/contract/messages';
+import { createThread, listMessages, sendMessage } from '../../src/interfaces/contract/messages';
 import type { Message } from '../../src/models/messages/message';
 import type { Api } from './api';
 import { screen } from './screens';
@@ -23,6 +23,11 @@ export async function startThread(api: Api, member_ids: string[], patient_id?: s
     say: (body, urgent) => api(sendMessage, { params: { id }, body: { body, urgent } }),
   };
 }
+
+export const bodiesOn = async (api: Api, id: string): Promise<string[]> =>
+  (await api(listMessages, { params: { id }, query: {} })).items.map(({ body }) => body);
+
+export const BANNER = /Offline, showing data from \d\d:\d\d/;
 
 export const composer = (page: Page): Locator =>
   screen(page).getByRole('textbox', { name: 'Message', exact: true });

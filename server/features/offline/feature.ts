@@ -1,11 +1,19 @@
-import { fetchChartsAhead, reportCachedViews } from '../../../src/interfaces/contract/offline';
+import * as api from '../../../src/interfaces/contract/offline';
 import type { Feature } from '../../http/feature';
-import { route } from '../../http/route';
-import { auditCachedViews, chartsAhead } from './service';
+import { manualRoute, route } from '../../http/route';
+import { chartsAhead } from './chartsAhead';
+import { auditCachedViews, auditSealedViews, sealFor } from './views';
 
 export const offlineFeature: Feature = {
   routes: [
-    route(fetchChartsAhead, async ({ tx, body }) => ({ items: await chartsAhead(tx, body.patient_ids) })),
-    route(reportCachedViews, ({ tx, body }) => auditCachedViews(tx, body.views)),
+    route(api.fetchChartsAhead, async ({ tx, body }) => ({ items: await chartsAhead(tx, body.patient_ids) })),
+    route(api.reportCachedViews, ({ tx, body }) =>
+      auditCachedViews(
+        tx,
+        body.views.map((view) => ({ ...view, user_id: tx.user_id })),
+      ),
+    ),
+    manualRoute(api.getViewSeal, ({ platform, actor }) => Promise.resolve(sealFor(platform.keys, actor))),
+    manualRoute(api.reportSealedViews, ({ platform, body }) => auditSealedViews(platform, body.views)),
   ],
 };

@@ -1,8 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, it } from 'vitest';
-import { fetchChartsAhead, reportCachedViews } from '../../../src/interfaces/contract/offline';
+import {
+  fetchChartsAhead,
+  getViewSeal,
+  reportCachedViews,
+  reportSealedViews,
+} from '../../../src/interfaces/contract/offline';
 import { createAppointment } from '../../../src/interfaces/contract/schedule';
 import { addDays, dateIn, instantAt } from '../../../src/models/common/calendar';
+import { sealView } from '../../../src/models/offline/sealedView';
 import { addTestPatient } from '../../testing/patients';
 import { startTestServer, type Person } from '../../testing/server';
 
@@ -10,6 +16,14 @@ const server = await startTestServer();
 afterAll(server.close);
 
 const addPatient = async (by: Person): Promise<string> => (await addTestPatient(by)).id;
+const viewed_at = '2027-01-04T15:00:00.000Z';
+const viewOf = (id: string) => ({
+  id: randomUUID(),
+  entity: 'patient' as const,
+  entity_id: id,
+  patient_id: id,
+  viewed_at,
+});
 const eventsBy = (person: Person) =>
   person.transact((tx) =>
     tx.db.selectFrom('audit_event').selectAll().where('actor_id', '=', person.id).execute(),
@@ -41,18 +55,29 @@ it("fetches ahead only today's and tomorrow's patients, and not as views", async
 it("audits a view from the cache once, and only of the practice's own patients", async () => {
   const { staff, provider, other_practice_staff } = await server.newPractice();
   const [own, foreign] = [await addPatient(staff), await addPatient(other_practice_staff)];
-  const viewed_at = '2027-01-04T15:00:00.000Z';
-  const views = [own, foreign].map((id) => ({
-    id: randomUUID(),
-    entity: 'patient' as const,
-    entity_id: id,
-    patient_id: id,
-    viewed_at,
-  }));
+  const views = [own, foreign].map(viewOf);
 
   await provider.call(reportCachedViews, { body: { views } });
   await provider.call(reportCachedViews, { body: { views } });
   expect(await eventsBy(provider)).toMatchObject([
     { action: 'view', patient_id: own, detail: { from_cache: true, viewed_at } },
   ]);
+});
+
+it('audits a sealed view under its viewer, whoever hands it in, and drops a forged one', async () => {
+  const { staff, provider, admin, other_practice_staff } = await server.newPractice();
+  const patient_id = await addPatient(staff);
+  const seal = await provider.call(getViewSeal, {});
+  const sealed = sealView(seal, viewOf(patient_id));
+  expect(JSON.stringify(sealed)).not.toContain(patient_id);
+  const forged = sealView({ ...seal, owner: { ...seal.owner, user_id: admin.id } }, viewOf(patient_id));
+  const unknownKey = { ...sealed, owner: { ...seal.owner, key_id: 'gone' } };
+  const views = [forged, unknownKey, { ...sealed, box: 'not hex' }, sealed];
+
+  await other_practice_staff.call(reportSealedViews, { body: { views } });
+  await staff.call(reportSealedViews, { body: { views } });
+  expect(await eventsBy(provider)).toMatchObject([
+    { action: 'view', patient_id, detail: { from_cache: true, viewed_at } },
+  ]);
+  expect(await eventsBy(admin)).toEqual([]);
 });

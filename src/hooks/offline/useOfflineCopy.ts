@@ -6,9 +6,10 @@ import { useOnline } from '../core/useOnline';
 import { inForeground } from '../core/usePageVisible';
 import { useStore } from '../core/useStore';
 import { useViewer } from '../core/useViewer';
-import { startReportingViews, unreportedViews, watchCachedViews } from './cachedViews';
+import { watchCachedViews } from './cachedViews';
 import { startFetchingAhead } from './fetchAhead';
 import { startStoredCache } from './storedCache';
+import { startReportingViews, unreportedViews } from './unreportedViews';
 
 /** Keeps on this device what its user would need with no connection, and accounts for its use. */
 export function useOfflineCopy(locked: boolean): void {
@@ -16,12 +17,11 @@ export function useOfflineCopy(locked: boolean): void {
   const { today } = useClock();
   const foreground = useStore(inForeground);
   const connected = useOnline() && !locked;
-  const reportable = Object.keys(useStore(unreportedViews)).length > 0 && connected;
 
   useEffect(() => startStoredCache(id), [id]);
   useEffect(() => keepStored(unreportedViews, cachedViewsKey(id)), [id]);
   useEffect(watchCachedViews, []);
-  useEffect(() => (reportable ? startReportingViews() : undefined), [reportable]);
+  useEffect(() => (connected ? startReportingViews(id) : undefined), [connected, id]);
   useEffect(
     () => (connected && foreground ? startFetchingAhead({ id, role }, today) : undefined),
     [connected, foreground, id, role, today],

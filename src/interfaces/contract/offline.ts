@@ -3,6 +3,7 @@ import { chart } from '../../models/chart/chart';
 import { id, listOf } from '../../models/common/fields';
 import { cachedView, MAX_VIEWS_PER_REPORT } from '../../models/offline/cachedView';
 import { CHARTS_PER_FETCH } from '../../models/offline/fetchAhead';
+import { sealedView, viewSeal } from '../../models/offline/sealedView';
 import { endpoint } from './endpoint';
 
 export const fetchChartsAhead = endpoint({
@@ -23,4 +24,22 @@ export const reportCachedViews = endpoint({
   summary: "Audit the views that a device's own copy served",
   access: 'member',
   body: z.object({ views: z.array(cachedView).min(1).max(MAX_VIEWS_PER_REPORT) }),
+});
+
+export const getViewSeal = endpoint({
+  method: 'GET',
+  path: '/offline/seal',
+  topic: 'audit',
+  summary: "The caller's key for sealing the views that a browser stores until it reconnects",
+  access: 'member',
+  reply: viewSeal,
+});
+
+export const reportSealedViews = endpoint({
+  method: 'POST',
+  path: '/offline/sealed-views',
+  topic: 'audit',
+  summary: 'Audit the views that a browser stored, each as a view by the person who sealed it',
+  access: 'member',
+  body: z.object({ views: z.array(sealedView).min(1).max(MAX_VIEWS_PER_REPORT) }),
 });

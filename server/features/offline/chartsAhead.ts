@@ -1,8 +1,6 @@
 import { sql } from 'kysely';
 import type { Chart } from '../../../src/models/chart/chart';
-import type { CachedView } from '../../../src/models/offline/cachedView';
 import type { UserTx } from '../../db/database';
-import { json } from '../../db/values';
 import { audit } from '../audit/record';
 import { readChart } from '../chart/service';
 
@@ -22,15 +20,4 @@ export async function chartsAhead(tx: UserTx, wanted: string[]): Promise<Chart[]
     audit(tx, { entity: 'offline_copy', entity_id: null, action: 'fetch_ahead', detail: { patient_ids } }),
   ]);
   return charts;
-}
-
-/** A view of a patient this practice lacks is dropped, not refused: a refusal would hold up the rest for good. */
-export async function auditCachedViews(tx: UserTx, views: CachedView[]): Promise<void> {
-  await sql`
-    insert into audit_event (id, practice_id, actor_id, entity, entity_id, patient_id, action, detail)
-    select seen.id, ${tx.practice_id}, ${tx.user_id}, seen.entity, seen.entity_id, seen.patient_id, 'view',
-      jsonb_build_object('from_cache', true, 'viewed_at', seen.viewed_at)
-    from jsonb_to_recordset(${json(views)}) as seen(id uuid, entity text, entity_id uuid, patient_id uuid, viewed_at text)
-    where exists (select from patient where patient.id = seen.patient_id)
-    on conflict do nothing`.execute(tx.db);
 }
