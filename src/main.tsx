@@ -1,4 +1,5 @@
 import './hooks/core/zodConfig';
+import './hooks/core/headStart';
 import './theme.css';
 import { setupIonicReact } from '@ionic/react';
 import { createRoot } from 'react-dom/client';
@@ -7,7 +8,8 @@ import { startApp } from './hooks/core/startApp';
 import { StartFailure } from './pages/shell/StartFailure';
 
 // The shell keeps fields above the keyboard and handles Android's back button, so that the lock can hold it.
-setupIonicReact({ inputShims: false, hardwareBackButton: false });
+// The tabs show a press themselves; Ionic's ripple would draw frames while the next screen waits.
+setupIonicReact({ inputShims: false, hardwareBackButton: false, rippleEffect: false });
 
 const root = createRoot(document.getElementById('root') as HTMLElement);
 startApp().then(

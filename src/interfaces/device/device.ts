@@ -12,10 +12,15 @@ function keepCodeOffline(): void {
     navigator.serviceWorker.register('/sw.js').catch(device.crashReports.record);
 }
 
+/** A phone's bridge defines this before the app starts. */
+export function onPhone(): boolean {
+  return 'Capacitor' in window;
+}
+
 /** Runs once, before anything renders. */
 export async function startDevice(): Promise<void> {
-  // A phone's bridge defines this before the app starts. A browser is spared Capacitor's code altogether.
-  if ('Capacitor' in window) device = await (await import('./native/nativeDevice')).openNativeDevice();
+  // A browser is spared Capacitor's code altogether.
+  if (onPhone()) device = await (await import('./native/nativeDevice')).openNativeDevice();
   else if (import.meta.env.PROD) setTimeout(keepCodeOffline, AFTER_FIRST_SCREEN_MS);
   await device.privacyScreen.enable();
 }

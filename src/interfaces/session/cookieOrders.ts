@@ -7,6 +7,10 @@ const NOTE = 'unsent';
 
 let sending: Promise<void> = Promise.resolve();
 
+export function hasOrder(): boolean {
+  return localStorage.getItem(NOTE) !== null;
+}
+
 export function cancelOrder(): void {
   localStorage.removeItem(NOTE);
 }

@@ -3,10 +3,11 @@ import { lockedView, type Account, type SignedIn } from '../../models/signin/acc
 import { accountOf, noticeFor } from '../../models/signin/session';
 import { call } from '../api/client';
 import { renewToken, setTokenSource } from '../api/tokenSource';
-import { logout, refresh, resume } from '../contract/signin';
+import { logout, refresh } from '../contract/signin';
 import { device } from '../device/device';
 import { holdsCachedViews } from '../offline/cachedViewsKey';
 import { cancelOrder, order, sendOrder } from './cookieOrders';
+import { askAboutCookie } from './headStart';
 import { renewAheadOfExpiry } from './renewAhead';
 import { clientKind, currentToken, dispatch, inBrowser, sessionState } from './state';
 import { onTabNews, tellOtherTabs } from './tabs';
@@ -144,7 +145,7 @@ function refused(error: AppError): void {
 export async function resumeBrowser(): Promise<void> {
   try {
     await sendOrder();
-    const found = await call(resume);
+    const found = await askAboutCookie();
     currentToken.set(found.status === 'open' ? found.access_token : null);
     if (found.status === 'open') dispatch({ type: 'opened', account: found.account });
     else if (found.status === 'locked')
