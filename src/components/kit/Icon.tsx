@@ -1,13 +1,16 @@
 import { memo, type ReactNode } from 'react';
+import { remembered } from '../../models/common/remembered';
 import { classes } from './classes';
 
+const drawingOf = remembered((icon: string) =>
+  document.createRange().createContextualFragment(icon.slice(icon.indexOf('<svg'))),
+);
+
 /**
- * A decoration from `ionicons/icons`. The words beside it carry the meaning. It is drawn in place, because an
- * `ion-icon` in every row brings a shadow tree, an observer and a second render with it.
+ * A decoration from `ionicons/icons`. The words beside it carry the meaning. It is parsed once and copied into
+ * place, because an `ion-icon` in every row brings a shadow tree, an observer and a second render with it.
  */
 export const Icon = memo(function Icon({ icon, className }: { icon: string; className?: string }): ReactNode {
-  const svg = icon.slice(icon.indexOf('<svg'));
-  return (
-    <i className={classes('icon', className)} aria-hidden="true" dangerouslySetInnerHTML={{ __html: svg }} />
-  );
+  const draw = (holder: HTMLElement | null): void => holder?.replaceChildren(drawingOf(icon).cloneNode(true));
+  return <i ref={draw} className={classes('icon', className)} aria-hidden="true" />;
 });

@@ -1,10 +1,11 @@
 import { IonContent, IonRefresher, IonRefresherContent } from '@ionic/react';
 import { add, arrowBack, chevronBack, cloudOfflineOutline, settingsOutline } from 'ionicons/icons';
-import { use, useEffect, useRef, type ReactNode, type Ref } from 'react';
+import { use, useDeferredValue, useEffect, useRef, type ReactNode, type Ref } from 'react';
 import { IconButton } from './Button';
 import { classes } from './classes';
-import { FrameContext, OnTopContext } from './frame';
+import { FrameContext, OnTopContext, type Frame } from './frame';
 import { Icon } from './Icon';
+import { Later } from './Later';
 import './page.css';
 
 interface PageProps {
@@ -27,6 +28,36 @@ interface PageProps {
   children: ReactNode;
 }
 
+/** Tells a screen reader that the screen changed, unless a field on it has taken the focus. */
+function Title({ takesFocus, children }: { takesFocus: boolean; children: string }): ReactNode {
+  const heading = useRef<HTMLHeadingElement>(null);
+  // Focusing forces a layout, so it follows the first frame.
+  const onTop = useDeferredValue(use(OnTopContext), false);
+  useEffect(() => {
+    const holder = heading.current?.closest('.page');
+    if (onTop && takesFocus && !holder?.contains(document.activeElement))
+      heading.current?.focus({ preventScroll: true });
+  }, [onTop, takesFocus]);
+  return (
+    <h1 ref={heading} tabIndex={-1}>
+      {children}
+    </h1>
+  );
+}
+
+function Refresher({ refresh }: Pick<Frame, 'refresh'>): ReactNode {
+  return (
+    <Later>
+      <IonRefresher
+        slot="fixed"
+        onIonRefresh={({ detail }) => void refresh().finally(() => detail.complete())}
+      >
+        <IonRefresherContent />
+      </IonRefresher>
+    </Later>
+  );
+}
+
 /** Every screen's frame: header, offline banner, scrolling content and footer. */
 export function Page({
   title,
@@ -38,17 +69,7 @@ export function Page({
   ...page
 }: PageProps): ReactNode {
   const frame = use(FrameContext);
-  const onTop = use(OnTopContext);
   const back = page.onBack ?? frame.back;
-  const isList = frame.beside !== undefined;
-  const heading = useRef<HTMLHeadingElement>(null);
-
-  useEffect(() => {
-    // Tells a screen reader that the screen changed, unless a field on it has taken the focus.
-    const holder = heading.current?.closest('.page');
-    if (onTop && !isList && !holder?.contains(document.activeElement))
-      heading.current?.focus({ preventScroll: true });
-  }, [onTop, isList]);
 
   return (
     <div className={classes('ion-page page', page.className)}>
@@ -61,9 +82,7 @@ export function Page({
           />
         )}
         <div className="page-titles">
-          <h1 ref={heading} tabIndex={-1}>
-            {title}
-          </h1>
+          <Title takesFocus={frame.beside === undefined}>{title}</Title>
           {subtitle && <p>{subtitle}</p>}
         </div>
         {actions}
@@ -79,14 +98,7 @@ export function Page({
       )}
       {pinned && <div className="page-pinned">{pinned}</div>}
       <IonContent ref={page.contentRef} role="none">
-        {refreshable && (
-          <IonRefresher
-            slot="fixed"
-            onIonRefresh={({ detail }) => void frame.refresh().finally(() => detail.complete())}
-          >
-            <IonRefresherContent />
-          </IonRefresher>
-        )}
+        {refreshable && <Refresher refresh={frame.refresh} />}
         <div className={classes('page-body', page.add && 'page-body-under-add')}>{page.children}</div>
         {page.add && <IconButton slot="fixed" className="add-button" icon={add} {...page.add} />}
       </IonContent>

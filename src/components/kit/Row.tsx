@@ -1,4 +1,3 @@
-import { chevronForward } from 'ionicons/icons';
 import { startTransition, use, useEffect, useState, type ReactNode } from 'react';
 import { classes } from './classes';
 import { FrameContext } from './frame';
@@ -9,10 +8,17 @@ import './lists.css';
 const SCREENFUL = 14;
 const REST_AFTER_MS = 200;
 
-/** A long list first draws only the rows that fit on a phone, so that its screen opens as fast as any. */
-export function List({ label, children }: { label?: string; children: ReactNode }): ReactNode {
+interface ListProps {
+  label?: string;
+  /** How many of its rows can be in view as a phone's screen opens, where that is known to be fewer. */
+  inView?: number;
+  children: ReactNode;
+}
+
+/** A long list first draws only the rows that fit on a phone, so that its length does not slow its screen. */
+export function List({ label, inView = SCREENFUL, children }: ListProps): ReactNode {
   const rows = Array.isArray(children) ? (children as ReactNode[]) : [];
-  const [partial, setPartial] = useState(rows.length > SCREENFUL);
+  const [partial, setPartial] = useState(rows.length > inView);
   useEffect(() => {
     if (!partial) return;
     const timer = setTimeout(() => startTransition(() => setPartial(false)), REST_AFTER_MS);
@@ -20,7 +26,7 @@ export function List({ label, children }: { label?: string; children: ReactNode 
   }, [partial]);
   return (
     <ul className="list" aria-label={label}>
-      {partial && rows.length > SCREENFUL ? rows.slice(0, SCREENFUL) : children}
+      {partial && rows.length > inView ? rows.slice(0, inView) : children}
     </ul>
   );
 }
@@ -63,7 +69,7 @@ export function Row({ title, detail, lead, icon, end, action, to, onClick, ...ro
         </div>
         {end && <div className="row-end">{end}</div>}
       </div>
-      {to !== undefined && !end && !action && <Icon icon={chevronForward} className="row-chevron" />}
+      {to !== undefined && !end && !action && <i className="row-chevron" />}
     </>
   );
   const tappable = { className: 'row-body', onClick, 'aria-current': selected || undefined };

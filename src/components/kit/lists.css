@@ -95,10 +95,15 @@
   color: var(--accent);
   font-size: 22px;
 }
+/* Two borders cost a long list less than a drawing in every row. */
 .row-chevron {
-  margin-inline-end: -4px;
-  color: var(--line-strong);
-  font-size: 18px;
+  width: 9px;
+  height: 9px;
+  margin-inline: 1px 4px;
+  border: solid var(--line-strong);
+  border-width: 2px 2px 0 0;
+  border-radius: 1px;
+  rotate: 45deg;
 }
 .row-main {
   display: flex;

@@ -1,7 +1,7 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
-import { call } from '../../interfaces/api/client';
 import type { Endpoint, InputOf, ReplyOf } from '../../interfaces/contract/endpoint';
 import { queryKeyOf } from './queryClient';
+import { readAfterPaint } from './useApiQuery';
 import { usePageVisible } from './usePageVisible';
 
 type Listing<E extends Endpoint> = ReplyOf<E> extends { items: (infer Item)[] } ? Item : never;
@@ -24,7 +24,7 @@ export function useApiPages<E extends Endpoint>(
     queryKey: [...queryKeyOf(endpoint, input), 'pages'],
     queryFn: ({ pageParam, signal }) => {
       const query = { ...(input as { query?: object }).query, ...pageParam };
-      return call(endpoint, { ...input, query }, { signal });
+      return readAfterPaint(endpoint, { ...input, query }, signal);
     },
     initialPageParam: {},
     getNextPageParam: next,

@@ -8,12 +8,13 @@ import {
 } from '@tanstack/react-query';
 import { call } from '../../interfaces/api/client';
 import type { Endpoint, InputOf, ReplyOf } from '../../interfaces/contract/endpoint';
+import { afterPaint } from './afterPaint';
 import { queryKeyOf } from './queryClient';
 import { usePageVisible } from './usePageVisible';
 
 export interface ApiQueryOptions<Reply> extends Pick<
   UseQueryOptions<Reply>,
-  'staleTime' | 'gcTime' | 'refetchInterval' | 'meta'
+  'staleTime' | 'gcTime' | 'refetchOnMount' | 'refetchInterval' | 'meta'
 > {
   enabled?: boolean;
   /** Shows the last reply while the next input loads. For searches; never for one patient's data. */
@@ -26,6 +27,16 @@ export interface ApiQueryOptions<Reply> extends Pick<
  */
 export const ALONGSIDE = { staleTime: 3_000 };
 
+/** A screen is drawn from the cache before it asks: starting its calls costs as much as drawing it. */
+export async function readAfterPaint<E extends Endpoint>(
+  endpoint: E,
+  input: InputOf<E>,
+  signal: AbortSignal,
+): Promise<ReplyOf<E>> {
+  await afterPaint();
+  return call(endpoint, input, { signal });
+}
+
 /** The key and fetcher of a call, for fetching ahead. */
 export function apiQuery<E extends Endpoint>(
   endpoint: E,
@@ -33,7 +44,7 @@ export function apiQuery<E extends Endpoint>(
 ): UseQueryOptions<ReplyOf<E>> {
   return queryOptions<ReplyOf<E>>({
     queryKey: queryKeyOf(endpoint, input ?? { skipped: true }),
-    queryFn: input === null ? skipToken : ({ signal }) => call(endpoint, input, { signal }),
+    queryFn: input === null ? skipToken : ({ signal }) => readAfterPaint(endpoint, input, signal),
   });
 }
 

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { dateIn, type Moment } from '../../models/common/calendar';
 import { formatDate, formatDateTime, formatTime } from '../../models/common/formats';
+import { remembered } from '../../models/common/remembered';
 import { useNow } from './useNow';
 import { useViewer } from './useViewer';
 
@@ -14,12 +15,15 @@ export interface Clock {
   dateTime: (at: Moment) => string;
 }
 
+/** Asking builds a formatter, so it is asked again only when the device's offset changes. */
+const deviceZoneAt = remembered((_offset: number) => Intl.DateTimeFormat().resolvedOptions().timeZone);
+
 /** Formats moments in the practice's time zone, naming it when the device's differs. */
 export function useClock(): Clock {
   const timeZone = useViewer().practice.timezone;
   const today = dateIn(useNow(), timeZone);
   return useMemo(() => {
-    const deviceZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+    const deviceZone = deviceZoneAt(new Date().getTimezoneOffset());
     return {
       timeZone,
       deviceZone,

@@ -1,4 +1,4 @@
-import { chevronForward, sunnyOutline } from 'ionicons/icons';
+import { sunnyOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { Chip } from '../../components/kit/Chip';
 import { Icon } from '../../components/kit/Icon';
@@ -16,7 +16,7 @@ export function ReadyLink(): ReactNode {
       <span className="ready-link-title">Ready for tomorrow</span>{' '}
       {count === 0 && <span className="quiet">Nothing to fix</span>}
       {!!count && <Chip tone="caution">{formatNumber(count)} to fix</Chip>}
-      <Icon icon={chevronForward} className="row-chevron" />
+      <i className="row-chevron" />
     </Link>
   );
 }

@@ -7,6 +7,8 @@ import { drafts, outbox } from '../../hooks/messages/stores';
 import { useReader } from '../../hooks/messages/useThreads';
 import { byActivity, type Thread } from '../../models/messages/thread';
 
+const IN_VIEW = 10;
+
 export function ThreadList({ threads, untagged }: { threads: Thread[]; untagged?: boolean }): ReactNode {
   const reader = useReader();
   const now = useNow();
@@ -21,7 +23,7 @@ export function ThreadList({ threads, untagged }: { threads: Thread[]; untagged?
   }
 
   return (
-    <List label="Conversations">
+    <List label="Conversations" inView={IN_VIEW}>
       {byActivity(threads).map((thread) => (
         <ThreadRow key={thread.id} {...{ thread, reader, now, untagged }} unsent={unsentIn(thread)} />
       ))}

@@ -1,7 +1,8 @@
 import { callOutline, eyeOutline, gitMergeOutline } from 'ionicons/icons';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Fact, Facts } from '../../components/kit/Facts';
 import { Icon } from '../../components/kit/Icon';
+import { Later } from '../../components/kit/Later';
 import { List, Row } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
 import { useClock } from '../../hooks/core/useClock';
@@ -69,33 +70,33 @@ export function PatientInfo({
   const { patient, merged_chart_numbers } = chart;
   const clock = useClock();
   const { me } = useViewer();
-  // The top of the chart answers the tap, and the rest follows as the screen slides in.
-  const whole = useDeferredValue(true, false);
-  if (!whole) return <Demographics patient={patient} />;
   return (
     <>
       <Demographics patient={patient} />
-      <Renewals patientId={patient.id} />
-      <PatientVisits patientId={patient.id} />
-      <AtAGlance chart={chart} onShow={onShow} />
-      <PatientPrescriptions patientId={patient.id} />
-      <PatientThreads patientId={patient.id} />
-      <PatientPharmacy patientId={patient.id} />
-      <Section title="Record">
-        <Facts>
-          <Fact label="Added">{clock.date(patient.created_at)}</Fact>
-          <Fact label="Source">{patient.source ?? 'Entered here'}</Fact>
-          {merged_chart_numbers.length > 0 && (
-            <Fact label="Merged charts">{merged_chart_numbers.join(', ')}</Fact>
+      <Later>
+        {' '}
+        <Renewals patientId={patient.id} />
+        <PatientVisits patientId={patient.id} />
+        <AtAGlance chart={chart} onShow={onShow} />
+        <PatientPrescriptions patientId={patient.id} />
+        <PatientThreads patientId={patient.id} />
+        <PatientPharmacy patientId={patient.id} />
+        <Section title="Record">
+          <Facts>
+            <Fact label="Added">{clock.date(patient.created_at)}</Fact>
+            <Fact label="Source">{patient.source ?? 'Entered here'}</Fact>
+            {merged_chart_numbers.length > 0 && (
+              <Fact label="Merged charts">{merged_chart_numbers.join(', ')}</Fact>
+            )}
+          </Facts>
+          {me.is_admin && (
+            <List>
+              <Row icon={eyeOutline} title="Who opened this chart" to={`audit?patient=${patient.id}`} />
+              <Row icon={gitMergeOutline} title="Merge a duplicate" to={`patient/${patient.id}/merge`} />
+            </List>
           )}
-        </Facts>
-        {me.is_admin && (
-          <List>
-            <Row icon={eyeOutline} title="Who opened this chart" to={`audit?patient=${patient.id}`} />
-            <Row icon={gitMergeOutline} title="Merge a duplicate" to={`patient/${patient.id}/merge`} />
-          </List>
-        )}
-      </Section>
+        </Section>
+      </Later>
     </>
   );
 }

@@ -2,6 +2,7 @@ import { createOutline } from 'ionicons/icons';
 import { useRef, useState, type ReactNode } from 'react';
 import { useParams } from 'react-router-dom';
 import { Button, IconButton } from '../../components/kit/Button';
+import { Later } from '../../components/kit/Later';
 import { Segments } from '../../components/kit/Segments';
 import { useViewer } from '../../hooks/core/useViewer';
 import type { ItemKind } from '../../models/chart/clinicalItem';
@@ -67,7 +68,9 @@ export function PatientPage(): ReactNode {
   return (
     <>
       <ChartPage title="Chart" View={PatientDetail} />
-      <FetchSections id={id} />
+      <Later>
+        <FetchSections id={id} />
+      </Later>
     </>
   );
 }

@@ -17,6 +17,8 @@ import {
   type PatientList,
 } from '../../models/patients/patient';
 
+const IN_VIEW = 11;
+
 export function PatientSearchBox(props: Omit<ComponentProps<typeof SearchBox>, 'label'>): ReactNode {
   return <SearchBox label="Search patients" placeholder="Name, birth date, chart or phone" {...props} />;
 }
@@ -39,10 +41,10 @@ export function PatientResults({ typed, onPick }: PatientResultsProps): ReactNod
   const { today } = useClock();
   const { me } = useViewer();
 
-  const group = (title: ReactNode, patients: ListedPatient[]): ReactNode =>
+  const group = (title: ReactNode, patients: ListedPatient[], above = 0): ReactNode =>
     patients.length > 0 && (
       <Section title={title}>
-        <List>
+        <List inView={Math.max(0, IN_VIEW - above)}>
           {patients.map((patient) => (
             <PatientRow key={patient.id} {...{ patient, today, onPick }} />
           ))}
@@ -80,7 +82,7 @@ export function PatientResults({ typed, onPick }: PatientResultsProps): ReactNod
         ) : (
           <>
             {group('Recent', list.items.slice(0, list.recent))}
-            {group('A to Z', list.items.slice(list.recent))}
+            {group('A to Z', list.items.slice(list.recent), list.recent)}
             <LoadMore query={rest} />
           </>
         )

@@ -1,6 +1,6 @@
-import { IonRouterOutlet, IonTabBar, IonTabButton, IonTabs, isPlatform } from '@ionic/react';
-import { useLayoutEffect, useMemo, type MouseEvent, type ReactNode } from 'react';
-import { matchPath, Navigate, Route, useLocation } from 'react-router-dom';
+import { IonRouterOutlet, IonTabBar, IonTabButton, IonTabs, isPlatform, NavContext } from '@ionic/react';
+import { use, useLayoutEffect, useMemo, type MouseEvent, type ReactNode } from 'react';
+import { matchPath, Navigate, Route } from 'react-router-dom';
 import { classes } from '../../components/kit/classes';
 import { Icon } from '../../components/kit/Icon';
 import { haptic } from '../../hooks/core/deviceActions';
@@ -12,6 +12,7 @@ import { useWide } from '../../hooks/core/useWide';
 import { hasAccess } from '../../models/accounts/access';
 import { ListPanes } from './ListPanes';
 import { Screen } from './Screen';
+import { slideIn } from './slideIn';
 import { HOME, SETTINGS, tabRootOf, TABS } from './tabs';
 
 const calm = matchMedia('(prefers-reduced-motion: reduce)');
@@ -27,11 +28,17 @@ function guardTabReset(event: MouseEvent): void {
   whenFreeToLeave(() => button.click(), inThisTab);
 }
 
+/** `matchPath` compiles its pattern at every call, so it is asked last. */
+function matches(pattern: string, pathname: string): boolean {
+  return pathname.startsWith(pattern.replace(/:.*/, '')) && matchPath(pattern, pathname) !== null;
+}
+
 export function HomeTabs(): ReactNode {
   const { role, is_admin } = useViewer().me;
   const screens = useScreens();
   const wide = useWide();
-  const { pathname } = useLocation();
+  // Ionic hears of a move one render after the router does, and the outlet goes by Ionic.
+  const pathname = use(NavContext).routeInfo?.pathname ?? HOME;
   const unsaved = useStore(unsavedForms).some(({ path }) => path === pathname);
   const root = tabRootOf(pathname);
   useLayoutEffect(() => shownPath.set(pathname), [pathname]);
@@ -58,19 +65,21 @@ export function HomeTabs(): ReactNode {
       ),
     [screens, tabs],
   );
-  const known = routes.some(({ key }) => matchPath(key ?? '', pathname));
+  // The outlet ranks all its routes at each move, and needs only the one that it is about to show.
+  const matching = routes.filter(({ key }) => matches(key ?? '', pathname));
   const fallback = root !== pathname && tabs.some((tab) => tab.root === root) ? root : HOME;
 
   return (
     <div className={classes('home', wide && 'home-wide')} onClickCapture={guardTabReset}>
-      {!known && pathname !== HOME && <Navigate to={fallback} replace />}
+      {matching.length === 0 && pathname !== HOME && <Navigate to={fallback} replace />}
       <IonTabs>
         {wide && <ListPanes />}
         <IonRouterOutlet
           animated={!wide && !calm.matches}
+          animation={slideIn}
           swipeGesture={isPlatform('ios') && !unsaved && !wide}
         >
-          {routes}
+          {matching}
         </IonRouterOutlet>
         <IonTabBar slot="bottom">
           {tabs.map(({ Badge, ...tab }) => (

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { Route, Routes, useLocation } from 'react-router-dom';
+import { useLocation } from 'react-router-dom';
 import { useScreens } from '../../hooks/core/useScreens';
+import { ScreenAddress } from './ScreenAddress';
 import { renderScreen } from './screenCode';
 import { ScreenFrame } from './ScreenFrame';
 import { tabRootOf } from './tabs';
@@ -20,9 +21,9 @@ export function ListPanes(): ReactNode {
     .map((route) => (
       <div key={route.path} className="list-pane" hidden={route.path !== root}>
         <ScreenFrame pathname={route.path} active={route.path === root} beside={pathname + search}>
-          <Routes location={{ pathname: route.path, search: searches[route.path] }}>
-            <Route path={route.path} element={renderScreen(route)} />
-          </Routes>
+          <ScreenAddress pattern={route.path} pathname={route.path} search={searches[route.path] ?? ''}>
+            {renderScreen(route)}
+          </ScreenAddress>
         </ScreenFrame>
       </div>
     ));

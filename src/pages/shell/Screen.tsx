@@ -1,9 +1,10 @@
 import { IonPage, NavContext } from '@ionic/react';
 import { use, useMemo, useState, type ReactNode } from 'react';
-import { generatePath, Route, Routes, useParams } from 'react-router-dom';
+import { generatePath, useParams } from 'react-router-dom';
 import { EmptyState } from '../../components/kit/States';
 import { useWide } from '../../hooks/core/useWide';
 import type { ScreenRoute } from '../../models/common/screens';
+import { ScreenAddress } from './ScreenAddress';
 import { renderScreen } from './screenCode';
 import { ScreenFrame } from './ScreenFrame';
 import type { Tab } from './tabs';
@@ -43,14 +44,9 @@ export function Screen({ route, pattern, tab }: ScreenProps): ReactNode {
   const pathname = generatePath(pattern, useParams());
   const { key, search, active } = useVisit(pathname, tab !== undefined);
   const wide = useWide();
-  // A covered screen keeps its own query string, not that of the screen above it.
   const content = useMemo(
-    () => (
-      <Routes location={{ pathname, search }}>
-        <Route path="*" element={renderScreen(route)} />
-      </Routes>
-    ),
-    [route, pathname, search],
+    () => <ScreenAddress {...{ pattern, pathname, search }}>{renderScreen(route)}</ScreenAddress>,
+    [route, pattern, pathname, search],
   );
 
   return (

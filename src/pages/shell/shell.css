@@ -31,6 +31,21 @@ body::after {
   }
 }
 
+/*
+ * Ionic blocks taps during a slide with `pointer-events: none`. Inherited, that restyles every element of both
+ * screens twice, so it stops here and a clear sheet takes the taps.
+ */
+.home ion-router-outlet > .ion-page > * {
+  pointer-events: auto;
+}
+.home ion-router-outlet > .ion-page[style*='pointer-events']::after {
+  content: '';
+  position: absolute;
+  z-index: 1;
+  inset: 0;
+  pointer-events: auto;
+}
+
 .home ion-tab-bar {
   --background: var(--surface);
   --border: 1px solid var(--line);
