@@ -6,11 +6,16 @@ import {
   getTimeline,
   listComparisons,
   listSupplyGaps,
+  openWaitingRequest,
   previewVisitGaps,
   setGapDismissed,
 } from '../../../src/interfaces/contract/insights';
 import { mergePatients, updatePatient } from '../../../src/interfaces/contract/patients';
-import { cancelPrescription, confirmCancellation } from '../../../src/interfaces/contract/prescriptions';
+import {
+  cancelPrescription,
+  confirmCancellation,
+  withdrawPrescription,
+} from '../../../src/interfaces/contract/prescriptions';
 import { changeAppointment, createAppointment } from '../../../src/interfaces/contract/schedule';
 import { addDays, instantAt } from '../../../src/models/common/calendar';
 import { supplyOf } from '../../../src/models/drugs/supply';
@@ -18,6 +23,7 @@ import { GAPS_PAGE } from '../../../src/models/insights/views';
 import { isLive, prescriptionStatus } from '../../../src/models/prescriptions/status';
 import { CONCERTA, OXYCODONE } from '../../testing/histories';
 import { addTestPatient } from '../../testing/patients';
+import { addTestRequest } from '../../testing/prescriptions';
 import { type Prescribing, startPrescribing } from '../../testing/requests';
 import type { Caller } from '../../testing/caller';
 import { startTestServer } from '../../testing/server';
@@ -167,4 +173,26 @@ test('a provider’s queue is compared with the last prescriptions, and the time
   ).toEqual([[id, '20 → 30 mg, 9 days early, new pharmacy, seen 3 weeks ago']]);
   const { rows } = await it.provider.call(getTimeline, { params: { id: it.patient.id } });
   expect(rows).toMatchObject([{ overlaps: [{ start: it.day(0), end: it.day(9) }] }]);
+});
+
+test('a request opens with its review only for its prescriber while it waits, and only that is a view', async () => {
+  const practice = await server.newPractice();
+  const { staff, provider, provider2 } = practice;
+  const { id, patient_id } = await addTestRequest(practice);
+  const open = async (caller: Caller) => (await caller.call(openWaitingRequest, { params: { id } })).waiting;
+  const views = () =>
+    staff.transact((tx) =>
+      tx.db.selectFrom('audit_event').select('patient_id').where('action', '=', 'view').execute(),
+    );
+
+  expect(await open(provider2)).toBeNull();
+  expect(await views()).toEqual([]);
+  expect(await open(provider)).toMatchObject({
+    review: { items: [{ prescription: { id } }] },
+    comparisons: [{ prescription_id: id }],
+    timeline: await provider.call(getTimeline, { params: { id: patient_id } }),
+  });
+  await staff.call(withdrawPrescription, { params: { id }, body: {} });
+  expect(await open(provider)).toBeNull();
+  expect(await views()).toEqual([{ patient_id }, { patient_id }, { patient_id }]);
 });

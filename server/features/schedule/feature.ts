@@ -1,10 +1,9 @@
 import * as api from '../../../src/interfaces/contract/schedule';
 import { found } from '../../../src/models/common/errors';
-import { FREE_TIME_DAYS, freeTimes, overlaps, weeklyStarts } from '../../../src/models/schedule/timing';
-import { practiceTimeZone } from '../../db/practiceClock';
 import type { Feature } from '../../http/feature';
 import { route } from '../../http/route';
-import { bookingsOf, visitById, visitsNear, visitsOfPatient, visitsOn } from './queries';
+import { freeTimesOf, overlapsOf, readVisitToEdit } from './advice';
+import { visitById, visitsOfPatient, visitsOn } from './queries';
 import { book, change } from './service';
 
 export const scheduleFeature: Feature = {
@@ -21,23 +20,10 @@ export const scheduleFeature: Feature = {
 
     route(api.getPatientVisits, ({ tx, params }) => tx.finish(visitsOfPatient(tx, params.id))),
 
-    route(api.listOverlaps, async ({ tx, query }) => {
-      const { duration_min, except } = query;
-      const starts = weeklyStarts(query.starts_at, query.weeks, await practiceTimeZone(tx));
-      const near = await visitsNear(tx, starts, query);
-      return {
-        items: near.filter(
-          (visit) =>
-            visit.id !== except && starts.some((starts_at) => overlaps({ starts_at, duration_min }, visit)),
-        ),
-      };
-    }),
+    route(api.getVisitToEdit, ({ tx, params }) => readVisitToEdit(tx, params.id)),
 
-    route(api.listFreeTimes, async ({ tx, query }) => {
-      const [booked, timeZone] = await tx.finish(
-        Promise.all([bookingsOf(tx, query.provider_id, query.from, FREE_TIME_DAYS), practiceTimeZone(tx)]),
-      );
-      return { items: freeTimes({ ...query, booked, timeZone, now: Date.now() }) };
-    }),
+    route(api.listOverlaps, async ({ tx, query }) => ({ items: await overlapsOf(tx, query) })),
+
+    route(api.listFreeTimes, async ({ tx, query }) => ({ items: await tx.finish(freeTimesOf(tx, query)) })),
   ],
 };

@@ -1,6 +1,6 @@
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import * as api from '../../../src/interfaces/contract/schedule';
-import { addTestPatient } from '../../testing/patients';
+import { addTestItem, addTestPatient } from '../../testing/patients';
 import { startTestServer } from '../../testing/server';
 
 const server = await startTestServer();
@@ -139,4 +139,24 @@ test("a patient's visits are the last one seen and those to come", async () => {
     last: { id: seen.id },
     items: [{ id: next.id }],
   });
+});
+
+test('a visit to edit comes with its allergies and advice, and counts as a view', async () => {
+  const { book, staff, patient, provider } = await clinic();
+  await addTestItem(staff, patient, { kind: 'allergy', title: 'Penicillin' });
+  const visit = await book('2099-02-02T23:30:00-05:00');
+  const overlapping = await book('2099-02-02T23:45:00-05:00');
+
+  const form = await staff.call(api.getVisitToEdit, { params: { id: visit.id } });
+  const search = { provider_id: provider.id, from: '2099-02-02', duration_min: 30 };
+  expect(form).toMatchObject({
+    ...visit,
+    allergies: [{ title: 'Penicillin' }],
+    overlaps: [{ id: overlapping.id }],
+    free_times: { from: search.from, ...(await staff.call(api.listFreeTimes, { query: search })) },
+  });
+  const views = await staff.transact((tx) =>
+    tx.db.selectFrom('audit_event').select('patient_id').where('action', '=', 'view').execute(),
+  );
+  expect(views).toEqual([{ patient_id: patient.id }]);
 });

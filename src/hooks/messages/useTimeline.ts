@@ -52,11 +52,13 @@ async function catchUp(id: string, signal: AbortSignal): Promise<Timeline> {
   return held.cursor < after ? catchUp(id, signal) : withChanges(held, changes);
 }
 
-export function useTimeline(id: string): UseQueryResult<Timeline> {
+/** The screen asks as it opens, before the thread is known. Its list of messages then `follows` that answer. */
+export function useTimeline(id: string, { follows = false } = {}): UseQueryResult<Timeline> {
   const query = useQuery({
     queryKey: timelineKey(id),
     queryFn: ({ signal }) => catchUp(id, signal),
     enabled: usePageVisible(),
+    refetchOnMount: !follows,
     // A restarting database answers 503 for a moment, and no later event may come to prompt another try.
     retry: (failures, { code, status }) => (code === 'offline' || status >= 500) && failures < RETRIES,
     retryDelay: (failures) => 250 * 2 ** failures,
@@ -99,8 +101,12 @@ export function useOlderMessages(id: string): UseMutationResult<void, AppError, 
 }
 
 /** The messages around one that a search found, however old it is. */
-export function useExcerpt(id: string, seq: number): UseQueryResult<MessagePage> {
-  return useApiQuery(listMessages, { params: { id }, query: { before: seq + EXCERPT_REACH } }, { gcTime: 0 });
+export function useExcerpt(id: string, seq: number, { follows = false } = {}): UseQueryResult<MessagePage> {
+  return useApiQuery(
+    listMessages,
+    { params: { id }, query: { before: seq + EXCERPT_REACH } },
+    { gcTime: 0, refetchOnMount: !follows },
+  );
 }
 
 /** Marks others' messages read while the end of the thread is in front of someone. Offline, that waits. */

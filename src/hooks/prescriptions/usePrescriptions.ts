@@ -34,7 +34,17 @@ export function useTracking(id: string): UseQueryResult<Tracking> {
 
 /** Never served from an earlier visit: a signer must see the chart as it is now. */
 export function useReview(id: string): UseQueryResult<Review> {
-  return useApiQuery(reviewPrescription, { params: { id } }, { staleTime: 0, gcTime: 0 });
+  return useApiQuery(
+    reviewPrescription,
+    { params: { id } },
+    {
+      staleTime: 0,
+      gcTime: 0,
+      // `useReviewAhead` may have fetched it for this very visit.
+      refetchOnMount: ({ state }) =>
+        state.isInvalidated || Date.now() - state.dataUpdatedAt > ALONGSIDE.staleTime,
+    },
+  );
 }
 
 export function useSignatureChecks(id: string): UseQueryResult<ReplyOf<typeof verifySignatures>> {

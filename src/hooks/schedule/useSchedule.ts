@@ -1,11 +1,12 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { InputOf } from '../../interfaces/contract/endpoint';
 import * as api from '../../interfaces/contract/schedule';
 import { addDays } from '../../models/common/calendar';
-import type { ListedAppointment, PatientVisits } from '../../models/schedule/appointment';
-import { queryClient } from '../core/queryClient';
-import { ALONGSIDE, apiQuery, useApiQuery } from '../core/useApiQuery';
+import type { ListedAppointment, PatientVisits, VisitToEdit } from '../../models/schedule/appointment';
+import { queryClient, queryKeyOf } from '../core/queryClient';
+import { ALONGSIDE, apiQuery, readAfterPaint, useApiQuery } from '../core/useApiQuery';
+import { usePageVisible } from '../core/usePageVisible';
 import { useStore } from '../core/useStore';
 import { unconfirmed } from './unconfirmed';
 
@@ -28,9 +29,25 @@ export function useNeighbouringDays(date: string): void {
   }, [date]);
 }
 
+/** The form's first questions about free times and overlaps come answered with the visit. */
+async function fetchVisitToEdit(id: string, signal: AbortSignal): Promise<VisitToEdit> {
+  const visit = await readAfterPaint(api.getVisitToEdit, { params: { id } }, signal);
+  const { provider_id, patient_id, starts_at, duration_min, free_times } = visit;
+  const search = { provider_id, duration_min, from: free_times.from };
+  const booking = { provider_id, patient_id, starts_at, duration_min, weeks: 1, except: id };
+  queryClient.setQueryData(queryKeyOf(api.listFreeTimes, { query: search }), { items: free_times.items });
+  queryClient.setQueryData(queryKeyOf(api.listOverlaps, { query: booking }), { items: visit.overlaps });
+  return visit;
+}
+
 /** Never from the cache, since a form starts from it. */
-export function useAppointment(id: string): UseQueryResult<ListedAppointment> {
-  return useApiQuery(api.getAppointment, { params: { id } }, { gcTime: 0 });
+export function useVisitToEdit(id: string): UseQueryResult<VisitToEdit> {
+  return useQuery({
+    queryKey: queryKeyOf(api.getVisitToEdit, { params: { id } }),
+    queryFn: ({ signal }) => fetchVisitToEdit(id, signal),
+    enabled: usePageVisible(),
+    gcTime: 0,
+  });
 }
 
 export function usePatientVisits(id: string): UseQueryResult<PatientVisits> {
@@ -40,7 +57,7 @@ export function usePatientVisits(id: string): UseQueryResult<PatientVisits> {
 /** Both of these wait until the form holds enough to ask. */
 export function useOverlaps(query: Partial<InputOf<typeof api.listOverlaps>['query']>): Visits {
   const parsed = api.listOverlaps.query.safeParse(query);
-  return useApiQuery(api.listOverlaps, parsed.success ? { query: parsed.data } : null);
+  return useApiQuery(api.listOverlaps, parsed.success ? { query: parsed.data } : null, ALONGSIDE);
 }
 
 export function useFreeTimes(
@@ -48,6 +65,7 @@ export function useFreeTimes(
 ): UseQueryResult<{ items: string[] }> {
   const parsed = api.listFreeTimes.query.safeParse(query);
   return useApiQuery(api.listFreeTimes, parsed.success ? { query: parsed.data } : null, {
+    ...ALONGSIDE,
     keepPrevious: true,
   });
 }

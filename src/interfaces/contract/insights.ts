@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { byId, id, listOf, plainDate } from '../../models/common/fields';
 import { comparison, gapPage, supplyGap, timeline, visitChange } from '../../models/insights/views';
 import { prescription } from '../../models/prescriptions/prescription';
+import { review } from '../../models/prescriptions/views';
 import { endpoint } from './endpoint';
 
 export const listComparisons = endpoint({
@@ -23,6 +24,17 @@ export const getTimeline = endpoint({
   access: 'member',
   params: byId,
   reply: timeline,
+});
+
+export const openWaitingRequest = endpoint({
+  method: 'GET',
+  path: '/prescriptions/:id/opening',
+  topic: 'prescriptions',
+  summary:
+    'If the request waits for the caller’s signature, its review with the comparisons and timeline; audited',
+  access: 'provider',
+  params: byId,
+  reply: z.object({ waiting: z.object({ review, comparisons: z.array(comparison), timeline }).nullable() }),
 });
 
 export const listSupplyGaps = endpoint({

@@ -1,6 +1,11 @@
 import * as z from 'zod';
 import { byId, id, instant, listOf, plainDate } from '../../models/common/fields';
-import { appointment, listedAppointment, patientVisits } from '../../models/schedule/appointment';
+import {
+  appointment,
+  listedAppointment,
+  patientVisits,
+  visitToEdit,
+} from '../../models/schedule/appointment';
 import { appointmentChange, duration, newAppointment, weeks } from '../../models/schedule/appointmentInput';
 import { endpoint } from './endpoint';
 
@@ -23,6 +28,17 @@ export const getAppointment = endpoint({
   summary: 'One visit',
   params: byId,
   reply: listedAppointment,
+});
+
+export const getVisitToEdit = endpoint({
+  ...schedule,
+  method: 'GET',
+  path: '/appointments/:id/form',
+  // Of this reply, an open form follows only the allergies.
+  topic: 'patients',
+  summary: "One visit with its patient's allergies, its overlaps and the next free times; audited",
+  params: byId,
+  reply: visitToEdit,
 });
 
 export const createAppointment = endpoint({

@@ -6,7 +6,7 @@ import { clinicalItem, itemKind } from './clinicalItem';
 /** How many items of one kind come with a chart, or in one further page. */
 export const ITEM_PAGE = 200;
 
-const allergyStatus = {
+export const allergyStatus = {
   allergy_state: allergyState,
   allergies: z.array(clinicalItem),
   allergy_statement: clinicalItem.nullable(),

@@ -1,6 +1,7 @@
 import * as z from 'zod';
+import { allergyStatus } from '../chart/chart';
 import { MINUTE_MS } from '../common/durations';
-import { id, instant } from '../common/fields';
+import { id, instant, plainDate } from '../common/fields';
 import { formatCount } from '../common/formats';
 import { patientIdentity } from '../patients/patient';
 
@@ -37,6 +38,14 @@ export type Appointment = z.infer<typeof appointment>;
 /** An appointment with the names that a list shows. */
 export const listedAppointment = appointment.extend({ patient: patientIdentity, provider_name: z.string() });
 export type ListedAppointment = z.infer<typeof listedAppointment>;
+
+/** A visit with all that its form opens with: the patient's allergies, and the advice on its present time. */
+export const visitToEdit = listedAppointment.extend({
+  ...allergyStatus,
+  free_times: z.object({ from: plainDate, items: z.array(instant) }),
+  overlaps: z.array(listedAppointment),
+});
+export type VisitToEdit = z.infer<typeof visitToEdit>;
 
 export const patientVisits = z.object({
   /** The latest visit that took place. */

@@ -141,7 +141,7 @@ function Messages({
 }
 
 export function Conversation({ thread }: { thread: Thread }): ReactNode {
-  const query = useTimeline(thread.id);
+  const query = useTimeline(thread.id, { follows: true });
   const { id } = useReader();
   // Fixed on opening, so that the "New messages" line stays while they are being read.
   const [readUpTo] = useState(() =>

@@ -8,7 +8,7 @@ import { MessageList } from './MessageList';
 /** A search hit among its neighbours. Looking at it marks nothing read. */
 export function Excerpt({ thread, seq }: { thread: Thread; seq: number }): ReactNode {
   return (
-    <QueryView query={useExcerpt(thread.id, seq)} what="the messages">
+    <QueryView query={useExcerpt(thread.id, seq, { follows: true })} what="the messages">
       {({ items }) => (
         <ChatScroller startAt={seq}>
           <MessageList thread={thread} messages={items} foundSeq={seq} />

@@ -17,6 +17,7 @@ import { participantsOf } from '../../models/messages/wording';
 import { bannerName } from '../../models/patients/names';
 import { Conversation } from './Conversation';
 import { Excerpt } from './Excerpt';
+import { FetchMessages } from './FetchMessages';
 import { MembersSheet } from './MembersSheet';
 
 function ThreadComposer({ id }: { id: string }): ReactNode {
@@ -46,52 +47,59 @@ export function ThreadPage(): ReactNode {
   const [showingMembers, setShowingMembers] = useState(false);
   const shutOut = query.error?.status === 404 || query.error?.status === 400;
   const thread = shutOut ? undefined : query.data;
+  const fetching = !shutOut && <FetchMessages id={id} foundAt={foundAt} />;
 
   if (!thread) {
     return (
-      <Page title="Conversation">
-        {shutOut ? (
-          <EmptyState
-            icon={peopleOutline}
-            title="You are not in this conversation."
-            hint="Only its members can read it. One of them can add you."
-          />
-        ) : (
-          <QueryView query={query} what="the conversation">
-            {() => null}
-          </QueryView>
-        )}
-      </Page>
+      <>
+        {fetching}
+        <Page title="Conversation">
+          {shutOut ? (
+            <EmptyState
+              icon={peopleOutline}
+              title="You are not in this conversation."
+              hint="Only its members can read it. One of them can add you."
+            />
+          ) : (
+            <QueryView query={query} what="the conversation">
+              {() => null}
+            </QueryView>
+          )}
+        </Page>
+      </>
     );
   }
 
   return (
-    <Page
-      title={participantsOf(thread, me.id)}
-      subtitle={thread.subject}
-      refreshable={false}
-      actions={
-        <IconButton
-          icon={peopleOutline}
-          label="People in this conversation"
-          onClick={() => setShowingMembers(true)}
-        />
-      }
-      pinned={thread.patient && <PatientTag patient={thread.patient} />}
-      footer={
-        foundAt ? (
-          <Button onClick={() => setSearch({}, { replace: true })}>Go to the latest messages</Button>
+    <>
+      {fetching}
+      <Page
+        title={participantsOf(thread, me.id)}
+        subtitle={thread.subject}
+        refreshable={false}
+        actions={
+          <IconButton
+            icon={peopleOutline}
+            label="People in this conversation"
+            onClick={() => setShowingMembers(true)}
+          />
+        }
+        pinned={thread.patient && <PatientTag patient={thread.patient} />}
+        footer={
+          foundAt ? (
+            <Button onClick={() => setSearch({}, { replace: true })}>Go to the latest messages</Button>
+          ) : (
+            <ThreadComposer id={id} />
+          )
+        }
+      >
+        {foundAt ? (
+          <Excerpt key={foundAt} thread={thread} seq={foundAt} />
         ) : (
-          <ThreadComposer id={id} />
-        )
-      }
-    >
-      {foundAt ? (
-        <Excerpt key={foundAt} thread={thread} seq={foundAt} />
-      ) : (
-        <Conversation key={id} thread={thread} />
-      )}
-      {showingMembers && <MembersSheet thread={thread} onClose={() => setShowingMembers(false)} />}
-    </Page>
+          <Conversation key={id} thread={thread} />
+        )}
+        {showingMembers && <MembersSheet thread={thread} onClose={() => setShowingMembers(false)} />}
+      </Page>
+    </>
   );
 }

@@ -4,6 +4,7 @@ import { Page } from '../../components/kit/Page';
 import { QueryView } from '../../components/kit/QueryView';
 import { useViewer } from '../../hooks/core/useViewer';
 import { useApprovalQueue, useTracking } from '../../hooks/prescriptions/usePrescriptions';
+import { useReviewAhead } from '../../hooks/prescriptions/useReviewAhead';
 import { AppError } from '../../models/common/errors';
 import { ReviewScreen } from './review/ReviewScreen';
 import { TrackerScreen } from './TrackerScreen';
@@ -18,6 +19,7 @@ export function RequestPage(): ReactNode {
   // A request in the viewer's queue starts its review without waiting to hear where it stands.
   const queued = useApprovalQueue(false).data?.items.find((waiting) => waiting.id === id);
   const request = tracking.isLoading ? queued : tracking.data?.prescription;
+  const reviewComing = useReviewAhead(id, me.role === 'provider' && !request && !tracking.isFetched);
   const toSign = request?.status === 'pending' && request.provider_id === me.id;
   if (toSign && (visit === 'opened' || visit === 'done') && !tracking.isFetching) setVisit('reviewing');
 
@@ -36,13 +38,13 @@ export function RequestPage(): ReactNode {
   };
 
   // The first of several approvals ends the pending state, but the screen must stay for the rest.
-  if (request && (toSign || visit === 'acting')) {
-    return <ReviewScreen request={request} act={act} />;
-  }
-  if (tracking.data) return <TrackerScreen query={tracking} tracking={tracking.data} visit={visit} />;
+  const reviewing = request && (toSign || visit === 'acting');
+  if (reviewing && !reviewComing) return <ReviewScreen request={request} act={act} />;
+  if (tracking.data && !reviewing)
+    return <TrackerScreen query={tracking} tracking={tracking.data} visit={visit} />;
   return (
     <Page title="Prescription">
-      <QueryView query={tracking} what="the prescription">
+      <QueryView query={{ ...tracking, data: undefined }} what="the prescription">
         {() => null}
       </QueryView>
     </Page>

@@ -11,8 +11,8 @@ import { useAppForm } from '../../hooks/core/useAppForm';
 import { useClock } from '../../hooks/core/useClock';
 import { useNavigation } from '../../hooks/core/useNavigation';
 import { confirmSupplyGaps } from '../../hooks/insights/confirmSupplyGaps';
-import { useChart } from '../../hooks/patients/useChart';
 import { useProviders } from '../../hooks/schedule/useProviders';
+import type { AllergyStatus } from '../../models/chart/allergies';
 import { clockIn, dateIn, instantAt } from '../../models/common/calendar';
 import type { PatientIdentity } from '../../models/patients/patient';
 import type { ListedAppointment } from '../../models/schedule/appointment';
@@ -35,17 +35,23 @@ const start = appointmentForm.pick({ date: true, time: true });
 interface AppointmentFormProps {
   /** The visit being moved or edited. */
   visit?: ListedAppointment;
+  /** Those of that visit's patient. */
+  allergies?: AllergyStatus;
   patient?: PatientIdentity;
   given: Partial<AppointmentFormValues>;
   save: (details: NewAppointment) => Promise<void>;
 }
 
-export function AppointmentForm({ visit, given, save, ...props }: AppointmentFormProps): ReactNode {
+export function AppointmentForm({
+  visit,
+  allergies,
+  given,
+  save,
+  ...props
+}: AppointmentFormProps): ReactNode {
   const { today, timeZone, deviceZone } = useClock();
   const navigation = useNavigation();
   const providers = useProviders();
-  const chart = useChart(visit?.patient_id);
-  const allergies = chart.data ?? (chart.fetchStatus === 'fetching' ? undefined : null);
   const typesId = useId();
   const [patient, setPatient] = useState(props.patient ?? null);
   const form = useAppForm({

@@ -3,14 +3,15 @@ import { useParams } from 'react-router-dom';
 import { Page } from '../../components/kit/Page';
 import { QueryView } from '../../components/kit/QueryView';
 import { useClock } from '../../hooks/core/useClock';
-import { useAppointment } from '../../hooks/schedule/useSchedule';
+import { useProviders } from '../../hooks/schedule/useProviders';
+import { useVisitToEdit } from '../../hooks/schedule/useSchedule';
 import { useVisitActions } from '../../hooks/schedule/useVisitActions';
 import { clockIn, dateIn } from '../../models/common/calendar';
 import { differences } from '../../models/schedule/appointmentInput';
-import type { ListedAppointment } from '../../models/schedule/appointment';
+import type { VisitToEdit } from '../../models/schedule/appointment';
 import { AppointmentForm } from './AppointmentForm';
 
-function Editor({ loaded }: { loaded: ListedAppointment }): ReactNode {
+function Editor({ loaded }: { loaded: VisitToEdit }): ReactNode {
   // Only what this person changes is sent, so a colleague's change to another field stands.
   const [visit] = useState(loaded);
   const { timeZone, dateTime } = useClock();
@@ -20,6 +21,7 @@ function Editor({ loaded }: { loaded: ListedAppointment }): ReactNode {
   return (
     <AppointmentForm
       visit={visit}
+      allergies={loaded}
       patient={visit.patient}
       given={{ provider_id, duration_min, type, reason, room, ...start }}
       save={({ id: _id, weeks: _weeks, ...details }) => {
@@ -35,7 +37,9 @@ function Editor({ loaded }: { loaded: ListedAppointment }): ReactNode {
 }
 
 export function EditAppointmentPage(): ReactNode {
-  const query = useAppointment(useParams().id ?? '');
+  // The form's list of providers shares the visit's round trip.
+  useProviders();
+  const query = useVisitToEdit(useParams().id ?? '');
   if (query.data) return <Editor loaded={query.data} />;
   return (
     <Page title="Move or edit">

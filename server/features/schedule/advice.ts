@@ -1,0 +1,53 @@
+import type * as z from 'zod';
+import type * as api from '../../../src/interfaces/contract/schedule';
+import { dateIn } from '../../../src/models/common/calendar';
+import { found } from '../../../src/models/common/errors';
+import type { ListedAppointment, VisitToEdit } from '../../../src/models/schedule/appointment';
+import { FREE_TIME_DAYS, freeTimes, overlaps, weeklyStarts } from '../../../src/models/schedule/timing';
+import type { Tx } from '../../db/database';
+import { practiceTimeZone } from '../../db/practiceClock';
+import { clinicalSummary } from '../chart/service';
+import { auditView } from '../patients/service';
+import { bookingsOf, visitById, visitsNear } from './queries';
+
+type Booking = z.output<typeof api.listOverlaps.query>;
+type Search = z.output<typeof api.listFreeTimes.query>;
+
+export async function overlapsOf(tx: Tx, booking: Booking): Promise<ListedAppointment[]> {
+  const { duration_min, except } = booking;
+  const starts = weeklyStarts(booking.starts_at, booking.weeks, await practiceTimeZone(tx));
+  const near = await visitsNear(tx, starts, booking);
+  return near.filter(
+    (visit) =>
+      visit.id !== except && starts.some((starts_at) => overlaps({ starts_at, duration_min }, visit)),
+  );
+}
+
+export async function freeTimesOf(tx: Tx, search: Search): Promise<string[]> {
+  const [booked, timeZone] = await Promise.all([
+    bookingsOf(tx, search.provider_id, search.from, FREE_TIME_DAYS),
+    practiceTimeZone(tx),
+  ]);
+  return freeTimes({ ...search, booked, timeZone, now: Date.now() });
+}
+
+export async function readVisitToEdit(tx: Tx, id: string): Promise<VisitToEdit> {
+  const [stored, timeZone] = await Promise.all([visitById(tx, id), practiceTimeZone(tx)]);
+  const visit = found(stored, 'Appointment');
+  const { provider_id, patient_id, starts_at, duration_min } = visit;
+  const from = dateIn(starts_at, timeZone);
+  const [{ allergy_state, allergies, allergy_statement }, free, overlapping] = await Promise.all([
+    clinicalSummary(tx, patient_id),
+    freeTimesOf(tx, { provider_id, from, duration_min }),
+    overlapsOf(tx, { provider_id, patient_id, starts_at, duration_min, weeks: 1, except: id }),
+    auditView(tx, patient_id, { part: 'allergy' }),
+  ]);
+  return {
+    ...visit,
+    allergy_state,
+    allergies,
+    allergy_statement,
+    free_times: { from, items: free },
+    overlaps: overlapping,
+  };
+}
