@@ -21,11 +21,25 @@ function unitsIn(measure: DailyUse['measure'], dosing: Dosing): number | null {
     : null;
 }
 
+// No opioid in a combination comes near this in a day, so such a limit is on its partner.
+const PARTNER_LIMIT_MG = 1000;
+
+/** A limit in the units that the quantity counts. */
+function unitsAllowed({ measure, amount }: DailyUse['limits'][number], dosing: Dosing): number | null {
+  const amounts = readStrength(dosing.strength)?.amounts ?? [];
+  if (measure === 'mg' && amounts.length > 1 && amount >= PARTNER_LIMIT_MG)
+    return amount / Math.max(...amounts);
+  const scale = unitsIn(measure, dosing);
+  return scale && amount * scale;
+}
+
 /** The daily use in the units that the quantity counts, or null when the directions do not tell. */
-export function unitsPerDay(dosing: Dosing): Omit<DailyUse, 'measure'> | null {
+export function unitsPerDay(dosing: Dosing): Pick<DailyUse, 'most' | 'least' | 'dose'> | null {
   const use = readDirections(dosing.directions);
   const scale = use && unitsIn(use.measure, dosing);
-  return use && scale ? { most: use.most * scale, least: use.least * scale, dose: use.dose * scale } : null;
+  if (!use || !scale) return null;
+  const most = Math.min(use.most * scale, ...use.limits.map((limit) => unitsAllowed(limit, dosing) ?? 0));
+  return most > 0 ? { most, least: Math.min(use.least * scale, most), dose: use.dose * scale } : null;
 }
 
 // A patch every 72 hours is a third a day, which floating point cannot hold exactly.

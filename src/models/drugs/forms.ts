@@ -17,7 +17,10 @@ const UNIT_WORDS: readonly (readonly [QuantityUnit, RegExp])[] = [
   ['suppository', /\bsuppositor(y|ies)\b/],
   ['each', /\b(spray|rectal gel|auto-?injector|implant)\b/],
   ['gram', /\b(gel|cream)\b/],
-  ['mL', /\b(solution|soln|suspension|susp|syrup|elixir|liquid|concentrate|tincture|injection|ml)\b/],
+  [
+    'mL',
+    /\b(solution|soln?|liq|conc|inj|suspension|susp|syrup|elixir|liquid|concentrate|tincture|injection|ml)\b/,
+  ],
 ];
 
 /** The unit in which a dosage form is counted. */

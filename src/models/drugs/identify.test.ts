@@ -30,6 +30,15 @@ describe('the drug sets the schedule', () => {
     ['zolpidem tartrate CR', 'IV', 'zolpidem'],
     ['Xanax®', 'IV', 'alprazolam'],
     ['promethazine w/ codeine', 'V', 'codeine'],
+    ['promethazine VC with codeine', 'V', 'codeine'],
+    ['Soma Compound with codeine', 'III', 'codeine'],
+    ['Fiorinal #3', 'III', 'codeine'],
+    ['Fioricet w/cod', 'III', 'codeine'],
+    ['BUTALB-APAP-CAFF-COD', 'III', 'codeine'],
+    ['APAP/cod', 'III', 'codeine'],
+    ['hydro/APAP', 'II', 'hydrocodone'],
+    ['D-Amphetamine Salt Combo', 'II', 'amphetamine'],
+    ['Arymo ER', 'II', 'morphine'],
     ['Lomotil', 'V', 'diphenoxylate'],
   ])('%s is schedule %s', (drug_name, schedule, ingredient) => {
     expect(identify({ drug_name })).toMatchObject({ schedule, ingredient, verified: true });
@@ -45,9 +54,26 @@ describe('the drug sets the schedule', () => {
     expect(identify({ drug_name, dosage_form }).schedule).toBe(schedule);
   });
 
-  test('a misspelt name keeps its schedule and is marked unverified', () => {
-    expect(identify({ drug_name: 'Aderall' })).toMatchObject({ schedule: 'II', verified: false });
-  });
+  test.each([
+    ['Aderall', 'II', 'amphetamine'],
+    ['aderol', 'II', 'amphetamine'],
+    ['vivance', 'II', 'lisdexamfetamine'],
+    ['metylphenadate', 'II', 'methylphenidate'],
+    ['Fentynal', 'II', 'fentanyl'],
+    ['Norko', 'II', 'hydrocodone'],
+    ['Zanex', 'IV', 'alprazolam'],
+    ['Atavan', 'IV', 'lorazepam'],
+    ['Vallium', 'IV', 'diazepam'],
+    ['Ambian', 'IV', 'zolpidem'],
+    ['paregoric', 'III', 'paregoric'],
+    ['nandrolone decanoate', 'III', 'nandrolone'],
+    ['chloral hydrate', 'IV', 'chloral hydrate'],
+  ])(
+    '%s, misspelt or not in the picker, is schedule %s and unverified',
+    (drug_name, schedule, ingredient) => {
+      expect(identify({ drug_name })).toMatchObject({ schedule, ingredient, verified: false });
+    },
+  );
 
   test.each([
     ['oxycodoneHCl', ['oxycodone']],
@@ -73,6 +99,11 @@ describe('the drug sets the schedule', () => {
     'methazolamide',
     'oxytocin',
     'Zestril',
+    'Zantac',
+    'Zanaflex',
+    'Narcan',
+    'horse serum',
+    'cod liver oil',
   ])('%s is not taken for a controlled drug', (drug_name) =>
     expect(identify({ drug_name })).toMatchObject({ schedule: null, verified: false }),
   );

@@ -66,6 +66,10 @@ test.each([
   ['hydrocodone/APAP', '6/325', 'tab', '1 tab daily', 6],
   ['Percocet', '10 mg', 'tablet', '1 tablet daily', 15],
   ['Tylenol #3', '300 mg/30 mg', 'tablet', '2 tablets daily', 9],
+  ['morphine', '15 mg', 'immediate release tablet', '1 tab q4h', 90],
+  ['morphine', '10 mg/5 mL', 'sol', '2 teaspoonfuls q6h', 80],
+  ['oxycodone', '30 milligrams', 'tablet', '1 tab tid and hs', 180],
+  ['oxycodone', '5 mg', 'tablet', '1-2 tabs q4h prn. Max Daily Amount: 40 mg', 60],
   ['fentanyl', '25 mcg', 'patch', 'Apply 2 patches every 3 days', 120],
   ['fentanyl', '0.05 MG/HR', 'transdermal system', 'As directed', 120],
 ])('%s %s %s, "%s", is %d', (name, strength, form, directions, expected) => {
@@ -74,6 +78,9 @@ test.each([
 
 test('directions that cannot be read fall back on the quantity and days', () => {
   expect(mme('morphine', '15 mg', 'tablet', 'As directed', { quantity: 90, days_supply: 30 })).toBe(45);
+  const worn = (quantity: number) =>
+    mme('fentanyl', '25 mcg/hour', 'patch', 'As directed', { quantity, days_supply: 30 });
+  expect([10, 15, 20].map(worn)).toEqual([60, 60, 120]);
 });
 
 test('what cannot be worked out gives no number', () => {
@@ -81,4 +88,5 @@ test('what cannot be worked out gives no number', () => {
   expect(mme('morphine', '10 mg', 'oral solution', 'Take 5 mL daily')).toBe('unreadable');
   expect(mme('Norco', '325 mg', 'tablet', '1 daily')).toBe('unreadable');
   expect(mme('morphine', '10 mg/mL', 'injection', 'Inject 1 mL daily')).toBe('no_factor');
+  expect(mme('morphine', '10 mg/mL', 'solution', '1 mL IV daily')).toBe('no_factor');
 });

@@ -19,7 +19,9 @@ const ORAL_FACTORS: Readonly<Record<string, number>> = {
 /** Per mcg an hour. */
 const FENTANYL_PATCH_FACTOR = 2.4;
 
-const NOT_BY_MOUTH = /\b(inject|intraven|iv|im|subcut|supposit|rectal|nasal|epidural)/i;
+const NOT_BY_MOUTH =
+  /\b(?:inj|intra(?:ven|musc|thec|nasal)|subcut|rectal|nasal|epidural|topical|supposit|(?:iv|im|sq|subq|supp|vial)\b)/i;
+const PATCH_DAYS = 3;
 const BULK_PARTNERS = ['acetaminophen', 'aspirin', 'guaifenesin', 'ibuprofen'];
 
 export type OpioidUse = Dosing & { quantity?: number; days_supply?: number };
@@ -48,19 +50,22 @@ export function morphineEquivalents(drug: Drug, use: OpioidUse): MorphineEquival
   const strength = readStrength(use.strength);
   const directed = unitsPerDay(use);
   const unit = use.quantity_unit ?? unitOfForm(use.dosage_form);
+  const dispensed = use.quantity && use.days_supply ? use.quantity / use.days_supply : undefined;
 
   if (drug.ingredient === 'fentanyl' && (unit === 'patch' || strength?.per === 'hour')) {
     // A patch's strength is a rate even when "/hour" is left off, but only if it is given in micrograms.
     const [milligrams] = strength?.amounts ?? [];
     if (!milligrams || milligrams >= 1) return 'unreadable';
-    return milligrams * 1000 * FENTANYL_PATCH_FACTOR * (directed?.dose ?? 1);
+    const worn = directed?.dose ?? Math.max(1, Math.floor((dispensed ?? 0) * PATCH_DAYS));
+    return milligrams * 1000 * FENTANYL_PATCH_FACTOR * worn;
   }
 
   const factor = ORAL_FACTORS[drug.ingredient];
-  if (factor === undefined || NOT_BY_MOUTH.test(use.dosage_form)) return 'no_factor';
+  // A solution's route is in its directions. A tablet's may only mention a nasal spray of naloxone.
+  const route = unit === 'mL' && !/\b(?:mouth|po|oral)/i.test(use.directions) ? use.directions : '';
+  if (factor === undefined || NOT_BY_MOUTH.test(`${use.dosage_form} ${route}`)) return 'no_factor';
   if (strength?.per !== (unit === 'mL' ? 'mL' : 'unit')) return 'unreadable';
   const amount = opioidAmount(drug, use.strength, strength.amounts);
-  const dispensed = use.quantity && use.days_supply ? use.quantity / use.days_supply : undefined;
   const perDay = directed ? Math.min(directed.most, use.quantity ?? Infinity) : dispensed;
   return amount && perDay ? amount * perDay * factor : 'unreadable';
 }

@@ -63,12 +63,34 @@ function isOneSlipFrom(a: string, b: string): boolean {
   return swapped || x.slice(1) === y.slice(1) || x.slice(1) === y || x === y.slice(1);
 }
 
+/** A name as it sounds, so that `Zanex` is `Xanax` and `vivance` is `Vyvanse`. */
+function soundOf(word: string): string {
+  return word
+    .replace(/^x/, 'z')
+    .replace(/ph/g, 'f')
+    .replace(/th/g, 't')
+    .replace(/c(?=[eiy])/g, 's')
+    .replace(/c/g, 'k')
+    .replace(/[aeiouy]+/g, 'a')
+    .replace(/(.)\1+/g, '$1');
+}
+
+const SHORTEST_SOUND = 6;
+// Too short for one slip, but so often written by ear that they are matched by sound.
+const SHORT_BUT_COMMON = ['xanax', 'ativan', 'valium', 'ambien', 'norco', 'lyrica', 'ultram'];
+const bySound = new Map(
+  [...guessable.filter((name) => soundOf(name).length >= SHORTEST_SOUND), ...SHORT_BUT_COMMON].map((name) => [
+    soundOf(name),
+    name,
+  ]),
+);
+
 const SHORTEST_START = 8;
 const RUN_ON = new Set([...SUFFIXES, 'ir', 'hcl', 'hbr', 'sulfate', 'tab', 'tabs', 'cap', 'caps']);
 
 /** The names meant by a word that is misspelt, run into the next (`oxycodoneAPAP`) or cut short (`hydromorph`). */
 function guessNames(word: string): string[] {
-  const misspelt = guessable.find((known) => isOneSlipFrom(word, known));
+  const misspelt = guessable.find((known) => isOneSlipFrom(word, known)) ?? bySound.get(soundOf(word));
   if (misspelt) return [misspelt];
   for (const known of guessable.filter((name) => word.startsWith(name))) {
     const rest = word.slice(known.length);
@@ -78,6 +100,10 @@ function guessNames(word: string): string[] {
   const completed = [...INGREDIENTS.keys()].filter((name) => name.startsWith(word));
   return completed.length === 1 ? completed : [];
 }
+
+// On its own, as in an allergy list, cod is a fish.
+const WITH_COD =
+  /(?<=\b(?:apap|acetaminophen|tylenol|asa|caff|caffeine|fioricet|fiorinal|promethazine|phenergan|guaifenesin))(?:[ /-]|with|w\b)+cod\b(?! liver)/gi;
 
 export interface Named {
   ingredients: string[];
@@ -90,7 +116,7 @@ export interface Named {
 
 /** The drugs that free text names. Salts, strengths and other words are passed over. */
 export function namedIn(text: string): Named {
-  const words = wordsOf(text);
+  const words = wordsOf(text.replace(WITH_COD, ' codeine'));
   const found: Meaning[] = [];
   let guessed = false;
   for (let at = 0; at < words.length;) {

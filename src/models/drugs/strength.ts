@@ -21,6 +21,8 @@ export function readStrength(text: string): Strength | null {
   const plain = text
     .toLowerCase()
     .replace(/[µμ]/g, 'u')
+    .replace(/milligrams?|mgs\b/g, 'mg')
+    .replace(/micrograms?/g, 'mcg')
     .replace(/(\d),(\d{3})/g, '$1$2')
     .trim();
   const [, count = '1', measure] = DENOMINATOR.exec(plain) ?? [];

@@ -1,9 +1,10 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { toast } from '../../hooks/core/toast';
 import { type AppForm, useAppForm } from '../../hooks/core/useAppForm';
 import { useNavigation } from '../../hooks/core/useNavigation';
 import { useViewer } from '../../hooks/core/useViewer';
+import { useDaysSupply } from '../../hooks/requests/useDaysSupply';
 import { useCreateRequest, useEditRequest } from '../../hooks/requests/useRequests';
 import type { User } from '../../models/accounts/user';
 import { daysSupplyOf } from '../../models/drugs/dosing';
@@ -76,27 +77,10 @@ export function useRequestForm({
       navigation.back();
     },
   });
-  const { subscribe, setValue, getValues } = form;
-
-  // The days' supply follows the quantity and directions, until someone gives it another value.
-  useEffect(() => {
-    const workedOut = (): number | null => {
-      const draft = draftOf(getValues(), context);
-      return daysSupplyOf(draft, draft.quantity);
-    };
-    let last = workedOut();
-    return subscribe({
-      name: ['quantity', 'quantity_unit', 'directions', 'strength'],
-      formState: { values: true },
-      callback: ({ values: { days_supply } }) => {
-        const days = workedOut();
-        if (days === null || days === last) return;
-        const following = !days_supply || days_supply === last;
-        last = days;
-        if (following) setValue('days_supply', days, { shouldDirty: true, shouldValidate: true });
-      },
-    });
-  }, [subscribe, setValue, getValues, context]);
+  useDaysSupply(form, (typed) => {
+    const draft = draftOf(typed, context);
+    return daysSupplyOf(draft, draft.quantity);
+  });
 
   const values = useWatch({ control: form.control });
   return {
@@ -108,7 +92,7 @@ export function useRequestForm({
     fill: (given) => {
       const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
       for (const [name, value] of Object.entries(given))
-        setValue(name as keyof RequestValues, value, options);
+        form.setValue(name as keyof RequestValues, value, options);
     },
   };
 }

@@ -25,6 +25,7 @@ export const COUGH_AND_COLD: Product[] = [
   ),
   line('codeine/guaifenesin/pseudoephedrine', 'V', SOLUTION, '10-100-30 mg/5 mL', 'Biotussin', 'Lortuss EX'),
   line('codeine/promethazine', 'V', SOLUTION, '10-6.25 mg/5 mL'),
+  line('codeine/promethazine/phenylephrine', 'V', SOLUTION, '10-6.25-5 mg/5 mL'),
   line('codeine/brompheniramine', 'III', TABLET, '10-4, 20-4 mg', 'BroveX CB'),
   line('codeine/brompheniramine/phenylephrine', 'III', TABLET, '10-4-10, 20-4-10 mg', 'BroveX PBC'),
   line('codeine/brompheniramine/phenylephrine', 'V', SOLUTION, '6.35-1.33-3.33 mg/5 mL', 'M-End PE'),

@@ -52,6 +52,7 @@ export const OPIOIDS: Product[] = [
     'Fioricet with Codeine',
   ),
   line('butalbital/aspirin/caffeine/codeine', 'III', CAPSULE, '50-325-40-30 mg', 'Ascomp'),
+  line('carisoprodol/aspirin/codeine', 'III', TABLET, '200-325-16 mg'),
   line('acetaminophen/caffeine/dihydrocodeine', 'III', CAPSULE, '320.5-30-16 mg', 'Trezix'),
   line(
     'fentanyl',

@@ -5,6 +5,8 @@ import { NumberField, TextAreaField } from '../../../components/kit/FormFields';
 import { useAppForm } from '../../../hooks/core/useAppForm';
 import { useNavigation } from '../../../hooks/core/useNavigation';
 import { useRequestActions } from '../../../hooks/prescriptions/useRequestActions';
+import { useDaysSupply } from '../../../hooks/requests/useDaysSupply';
+import { daysSupplyOf } from '../../../models/drugs/dosing';
 import { unitWord } from '../../../models/drugs/forms';
 import { requestEdit, requestFields } from '../../../models/requests/requestInput';
 import { RequestFormSheet, type SheetProps } from './RequestFormSheet';
@@ -24,6 +26,7 @@ export function EditSheet(sheet: SheetProps): ReactNode {
     save: (body) => edit.mutateAsync({ params: { id }, body }),
     onSaved: sheet.onClose,
   });
+  useDaysSupply(form, (typed) => daysSupplyOf({ ...sheet.prescription, ...typed }, typed.quantity));
 
   async function editInFull(): Promise<void> {
     if (!(await form.mayClose())) return;
