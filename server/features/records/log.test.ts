@@ -1,10 +1,12 @@
 import { parse } from 'csv-parse/sync';
 import { afterAll, expect, test } from 'vitest';
+import { printPrescription } from '../../../src/interfaces/contract/prescriptions';
 import * as api from '../../../src/interfaces/contract/records';
 import type { LogFilter } from '../../../src/models/records/prescriptionLog';
 import { insertSigned } from '../../demo/seed/signedHistory';
 import { ZOLPIDEM } from '../../testing/accounts';
 import { addTestPatient } from '../../testing/patients';
+import { addTestRequest, signTestRequest } from '../../testing/prescriptions';
 import { startTestServer, type TestPractice } from '../../testing/server';
 import { archiveMonthlyLogs } from './archive';
 
@@ -57,6 +59,16 @@ test('a log holds the prescriber’s own period, sorted by date, patient or drug
   expect(
     (await provider.attempt(api.getPrescriptionLog, { query: { from: MARCH.to, to: MARCH.from } })).status,
   ).toBe(400);
+});
+
+test('one that went on paper says so, and not that it was never sent', async () => {
+  const practice = await server.newPractice();
+  const signed = await signTestRequest(practice.provider, await addTestRequest(practice));
+  await practice.staff.call(printPrescription, { params: signed });
+  const query = { from: signed.issue_date ?? '', to: signed.issue_date ?? '' };
+  expect(rowsOf(await practice.provider.call(api.exportPrescriptionLog, { query }))).toMatchObject([
+    { Status: 'Printed for a hand signature' },
+  ]);
 });
 
 test('only the prescriber and administrators can read a log or its archive', async () => {

@@ -52,8 +52,9 @@ export async function readLog(
     select s.id, s.prescription_id, s.version, s.signed_at, c ->> 'issue_date' as issue_date,
       c -> 'patient' as patient, c -> 'medication' as medication,
       c #>> '{prescriber,dea_number}' as dea_number, c #>> '{pharmacy,name}' as pharmacy_name,
-      case when r.version = s.version then r.status else 'replaced' end as status,
-      r.version = s.version and r.simulated as simulated, total
+      case when r.version <> s.version then 'replaced'
+        when r.printed_at is not null and r.status <> 'cancelled' then 'printed' else r.status end as status,
+      r.version = s.version and r.simulated and r.printed_at is null as simulated, total
     from s join prescription_request r on r.id = s.prescription_id, ${parsed}
     order by ${ordered}`.execute(tx.db);
   return { items: rows.map(({ total: _total, ...entry }) => entry), total: rows[0]?.total ?? 0 };

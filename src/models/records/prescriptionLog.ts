@@ -15,7 +15,7 @@ export const logEntry = signedContent
     dea_number: z.string().nullable(),
     pharmacy_name: z.string(),
     /** `replaced`: sending failed, and the request was reopened for a new signature. */
-    status: z.enum([...prescriptionStatus.options, 'replaced']),
+    status: z.enum([...prescriptionStatus.options, 'printed', 'replaced']),
     simulated: z.boolean(),
   });
 export type LogEntry = z.infer<typeof logEntry>;
@@ -29,6 +29,7 @@ export const LOG_STATUSES: Record<LogEntry['status'], string> = {
   failed: 'Failed',
   cancel_requested: 'Cancel requested',
   cancelled: 'Cancelled',
+  printed: 'Printed for a hand signature',
   replaced: 'Failed and reopened',
 };
 
