@@ -1,92 +1,177 @@
-import type { Page } from '@playwright/test';
-import { addRegistration } from '../src/interfaces/contract/credentials';
-import { addPracticeDrug } from '../src/interfaces/contract/drugs';
-import { trackPrescription } from '../src/interfaces/contract/prescriptions';
-import { LEGAL_STATEMENT } from '../src/models/prescriptions/signedContent';
-import { expect, test } from './support/fixtures';
-import { addPatient, field } from './support/patients';
-import { addRequest } from './support/requests';
-import { capture, expectAccessible, screen } from './support/screens';
-import { action, confirmWithPassword, progress } from './support/signing';
+import type { Locator, Page } from '@playwright/test';
+import { getPrescription } from '../src/interfaces/contract/prescriptions';
+import { CONFIRMATION, LEGAL_STATEMENT } from '../src/models/prescriptions/signedContent';
+import { expect } from './support/fixtures';
+import { field } from './support/patients';
+import { reviewOf, test } from './support/prescribing';
+import { capture, expectAccessible, screen, sidewaysOverflow } from './support/screens';
+import { action, progress } from './support/signing';
 
-/** Chromium shows no keyboard, so this leaves the page the room that a phone's would. */
-async function approveAllAndOpenKeyboard(page: Page, count: number): Promise<void> {
+const LORAZEPAM = {
+  drug_name: 'Lorazepam',
+  strength: '1 mg',
+  directions: 'Take 1 tablet by mouth twice daily as needed for anxiety',
+};
+const ZOLPIDEM = { drug_name: 'Zolpidem', strength: '5 mg', directions: 'Take 1 tablet by mouth at bedtime' };
+const LONG = `Take 1 tablet by mouth every morning. ${'Swallow it whole with water, and call us if you feel unwell. '.repeat(7)}`;
+
+const statement = (page: Page): Locator => screen(page).getByText(LEGAL_STATEMENT);
+const password = (page: Page): Locator => page.getByLabel('Password', { exact: true });
+
+async function approveAll(page: Page, count: number): Promise<void> {
   const marks = page.getByRole('checkbox', { name: 'Ready to sign' });
   await expect(marks).toHaveCount(count);
   for (const mark of await marks.all()) await mark.check();
   await action(page, `Approve ${count} of ${count}`).click();
-  await page.evaluate(() => document.documentElement.classList.add('keyboard-open'));
-  await page.setViewportSize({ width: 390, height: 490 });
-  await field(page, 'One-time code').evaluate((input) => input.scrollIntoView({ block: 'nearest' }));
-  await field(page, 'One-time code').focus();
 }
 
-test('a whole series and the legal statement stay in sight above the keyboard', async ({
+/** Chromium shows no keyboard, so this leaves the page the room that a phone's would. */
+async function openKeyboard(page: Page): Promise<void> {
+  await field(page, 'One-time code').focus();
+  await page.evaluate(() => document.documentElement.classList.add('keyboard-open'));
+  await page.setViewportSize({ width: 390, height: 500 });
+}
+
+/** The words being signed that nothing covers or clips now, and how many there are in all. */
+function wordsInSight(page: Page): Promise<{ shown: number[]; count: number }> {
+  return page.getByRole('region', { name: 'What you are signing' }).evaluate((region) => {
+    const walker = document.createTreeWalker(region, NodeFilter.SHOW_TEXT);
+    const words: boolean[] = [];
+    for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+      for (const { 0: word, index } of node.textContent?.matchAll(/[^\s-]+/g) ?? []) {
+        const range = new Range();
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        const { left, top, bottom } = range.getBoundingClientRect();
+        words.push(
+          [top + 2, bottom - 2].every((y) => region.contains(document.elementFromPoint(left + 1, y))),
+        );
+      }
+    }
+    return { shown: words.flatMap((shown, index) => (shown ? [index] : [])), count: words.length };
+  });
+}
+
+async function expectEverythingInSight(page: Page): Promise<void> {
+  for (const part of [
+    statement(page),
+    password(page),
+    field(page, 'One-time code'),
+    action(page, CONFIRMATION),
+  ])
+    await expect(part).toBeInViewport({ ratio: 1 });
+  const { shown, count } = await wordsInSight(page);
+  expect(shown).toHaveLength(count);
+}
+
+/** Waits out two frames: one to report a scroll, and one to draw what follows from it. */
+function drawn(page: Page): Promise<void> {
+  return page.evaluate(
+    () =>
+      new Promise<void>((done) => requestAnimationFrame(() => requestAnimationFrame(() => setTimeout(done)))),
+  );
+}
+
+/** Pages on by keyboard until the confirmation is offered, and returns the words shown on the way. */
+async function pageThrough(page: Page, fixed: Locator[] = []): Promise<number[]> {
+  const seen: number[] = [];
+  for (;;) {
+    await drawn(page);
+    seen.push(...(await wordsInSight(page)).shown);
+    for (const part of fixed) await expect(part).toBeInViewport({ ratio: 1 });
+    if (await action(page, CONFIRMATION).isVisible()) return seen;
+    await action(page, /^Show the/).press('Enter');
+  }
+}
+
+test('a usual group fits whole with the statement and the prompt, also above the keyboard', async ({
   openAs,
-  apiAs,
-  demo,
+  desk,
 }) => {
-  const staff = await apiAs('staff');
-  const patient = await addPatient(staff, { last_name: 'Sight' });
-  const first = await addRequest(staff, demo, patient, { series_count: 3 });
-  const page = await openAs('provider', `/approvals/request/${first.id}`);
-  await approveAllAndOpenKeyboard(page, 3);
-
+  const patient = await desk.patient('Sight');
+  const first = await desk.request(patient, { series_count: 3 });
+  await desk.request(patient, LORAZEPAM);
+  const page = await openAs('provider', reviewOf(first));
+  await approveAll(page, 4);
+  await capture(page, 'sign-two');
+  await openKeyboard(page);
   await capture(page, 'sign-keyboard');
-  for (const text of ['Adderall', '3 prescriptions, each', /^Take 1/, / · .* · /, /DEA F/, LEGAL_STATEMENT])
-    await expect(screen(page).getByText(text)).toBeInViewport({ ratio: 1 });
-  await expect(field(page, 'One-time code')).toBeInViewport({ ratio: 1 });
+  await expectEverythingInSight(page);
+  await expect(screen(page).getByText(/ · .* · /)).toBeVisible();
   await expectAccessible(page);
+
+  await page.setViewportSize({ width: 390, height: 844 });
+  await desk.request(patient, ZOLPIDEM);
+  await page.reload();
+  await approveAll(page, 5);
+  await capture(page, 'sign-three');
+  await expectEverythingInSight(page);
 });
 
-test('several drugs stay named while the code is typed', async ({ openAs, apiAs, demo }) => {
-  const staff = await apiAs('staff');
-  const patient = await addPatient(staff, { last_name: 'Several' });
-  const first = await addRequest(staff, demo, patient);
-  await addRequest(staff, demo, patient, { drug_name: 'Lorazepam', strength: '1 mg' });
-  const page = await openAs('provider', `/approvals/request/${first.id}`);
-  await approveAllAndOpenKeyboard(page, 2);
-  for (const text of ['Signing Adderall 20 mg; Lorazepam 1 mg', LEGAL_STATEMENT])
-    await expect(screen(page).getByText(text)).toBeInViewport({ ratio: 1 });
-});
-
-test('a drug made stricter is changed in one tap, and signed under the chosen DEA number', async ({
+test('a long group scrolls under a fixed statement, and is not signed until all of it was shown', async ({
   openAs,
-  apiAs,
   codeFor,
   demo,
+  desk,
 }) => {
-  const [staff, admin] = [await apiAs('staff'), await apiAs('admin')];
-  const { provider } = demo.accounts;
-  const patient = await addPatient(staff, { last_name: 'Stricter' });
-  const request = await addRequest(staff, demo, patient, {
-    drug_name: 'Zolpidem',
-    schedule: 'IV',
-    refills: 2,
-  });
-  await admin(addPracticeDrug, { body: { name: 'Zolpidem', schedule: 'II' } });
-  await admin(addRegistration, {
-    params: provider,
-    body: { dea_number: 'FL1234563', state: 'NH', expires_on: '2099-01-01' },
-  });
-
-  const page = await openAs('provider', `/approvals/request/${request.id}`);
-  await expect(screen(page).getByText('Zolpidem is now schedule II')).toBeVisible();
-  await expect(action(page, 'Approve')).toBeDisabled();
-  await action(page, 'Change to schedule II, with no refills').click();
-  await action(page, 'Approve').click();
-
-  const code = await codeFor('provider');
-  await confirmWithPassword(page, provider, code);
-  await expect(page.getByText('Choose the registration to sign under')).toBeInViewport();
-  await capture(page, 'sign-choose-dea');
-  await page.getByRole('radio', { name: 'FL1234563 (NH)' }).check();
-  await expect(screen(page).getByText('DEA FL1234563', { exact: true })).toBeVisible();
+  const patient = await desk.patient('Many');
+  const first = await desk.request(patient, { directions: LONG });
+  for (const drug of [LORAZEPAM, ZOLPIDEM, { drug_name: 'Modafinil', strength: '100 mg' }])
+    await desk.request(patient, { ...drug, directions: LONG });
+  const page = await openAs('provider', reviewOf(first), { colorScheme: 'dark' });
+  await approveAll(page, 4);
+  await expect(action(page, 'Show the rest')).toBeVisible();
+  await capture(page, 'sign-many-dark');
   await expectAccessible(page);
-  await confirmWithPassword(page, provider, code);
+
+  // Jumping to the end skips the middle, and Enter in the code then pages instead of signing.
+  await openKeyboard(page);
+  await screen(page)
+    .locator('ion-content')
+    .evaluate((content: HTMLIonContentElement) => content.scrollToBottom(0));
+  await password(page).fill(demo.accounts.provider.password);
+  await field(page, 'One-time code').fill(await codeFor('provider'));
+  await page.keyboard.press('Enter');
+  await expect(action(page, 'Show the rest')).toBeFocused();
+  await capture(page, 'sign-many-keyboard-dark');
+  expect((await desk.staff(getPrescription, { params: first })).status).toBe('pending');
+
+  await pageThrough(page, [statement(page), field(page, 'One-time code')]);
+  await page.keyboard.press('Enter');
   await expect(progress(page)).toContainText('Signed');
-  expect((await staff(trackPrescription, { params: request })).signed).toMatchObject({
-    prescriber: { dea_number: 'FL1234563' },
-    medication: { schedule: 'II', refills: 0 },
-  });
+});
+
+test('at 320 px and twice the text size, every word is shown and the statement is whole at confirming', async ({
+  openAs,
+  codeFor,
+  demo,
+  desk,
+}) => {
+  const patient = await desk.patient('Large');
+  const first = await desk.request(patient, { directions: LONG });
+  await desk.request(patient, LORAZEPAM);
+  const page = await openAs('provider', reviewOf(first), { viewport: { width: 320, height: 640 } });
+  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  await expect(action(page, 'Edit').first()).toBeAttached();
+  expect(await sidewaysOverflow(page)).toEqual([]);
+  await approveAll(page, 2);
+  await expect(action(page, 'Show the rest')).toBeVisible();
+  await capture(page, 'sign-large');
+  expect(await sidewaysOverflow(page)).toEqual([]);
+  expect(new Set(await pageThrough(page)).size).toBe((await wordsInSight(page)).count);
+
+  // Confirming with no factors leads back to them, which takes the statement off the screen.
+  await action(page, CONFIRMATION).click();
+  await expect(password(page)).toBeFocused();
+  await page.keyboard.type(demo.accounts.provider.password);
+  await field(page, 'One-time code').fill(await codeFor('provider'));
+  await expect(action(page, 'Show the legal statement')).toBeVisible();
+  await capture(page, 'sign-large-factors');
+  await expectAccessible(page);
+  await page.keyboard.press('Enter');
+  await expect(action(page, CONFIRMATION)).toBeFocused();
+  await capture(page, 'sign-large-confirm');
+  await expect(statement(page)).toBeInViewport({ ratio: 0.99 });
+  await page.keyboard.press('Enter');
+  await expect(progress(page)).toContainText('Signed');
 });

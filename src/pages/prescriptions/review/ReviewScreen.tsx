@@ -22,7 +22,7 @@ import { Blockers } from './Blockers';
 import { ChartFacts } from './ChartFacts';
 import { ItemSection } from './ItemSection';
 import { PdmpSection } from './PdmpSection';
-import { SigningTerms } from './SigningTerms';
+import { LegalStatement, SigningTerms } from './SigningTerms';
 import { SignStep } from './SignStep';
 import '../signing.css';
 
@@ -137,6 +137,7 @@ export function ReviewScreen({ request, act }: ReviewScreenProps): ReactNode {
             <PdmpSection review={loaded} />
             <Section padded title="Signing">
               <SigningTerms review={loaded} />
+              <LegalStatement />
             </Section>
           </>
         )}

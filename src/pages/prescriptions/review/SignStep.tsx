@@ -1,10 +1,10 @@
-import { type FormEvent, type ReactNode, useEffect, useId, useRef, useState } from 'react';
+import { type FormEvent, type ReactNode, useEffect, useEffectEvent, useId, useRef, useState } from 'react';
 import { Button } from '../../../components/kit/Button';
 import { Callout } from '../../../components/kit/Callout';
+import { classes } from '../../../components/kit/classes';
 import { Field } from '../../../components/kit/Field';
 import { Page } from '../../../components/kit/Page';
 import { Choices } from '../../../components/kit/Segments';
-import { MedicationLine } from '../../../components/prescriptions/MedicationLine';
 import { explain, toast, toastError } from '../../../hooks/core/toast';
 import { useSigning } from '../../../hooks/prescriptions/useSigning';
 import type { SecondFactor } from '../../../hooks/signin/useSecondFactor';
@@ -17,8 +17,10 @@ import { CONFIRMATION } from '../../../models/prescriptions/signedContent';
 import type { Review } from '../../../models/prescriptions/views';
 import { SecondFactorFields } from '../../signin/SecondFactorFields';
 import type { Act } from '../visit';
-import { LastEdit } from './LastEdit';
-import { SigningTerms } from './SigningTerms';
+import { SignedItem } from './SignedItem';
+import { LegalStatement, SigningTerms } from './SigningTerms';
+import { useSight, type Wanting } from './useSight';
+import './signStep.css';
 
 const CONNECTION_NOTES: Record<PharmacyConnection, string | undefined> = {
   none: 'To print: there is no pharmacy connection',
@@ -26,28 +28,10 @@ const CONNECTION_NOTES: Record<PharmacyConnection, string | undefined> = {
   live: undefined,
 };
 
-/** One prescription, or the identical months of a series said once, so that all of it fits beside the prompt. */
-function SignedItem({ months }: { months: [ReadyItem, ...ReadyItem[]] }): ReactNode {
-  const [{ prescription, pharmacy }, ...later] = months;
-  const edited = months
-    .map((month) => month.prescription)
-    .filter(({ last_change, provider_id }) => last_change?.by !== provider_id);
-  return (
-    <div className="sign-item">
-      {edited.map((month) => (
-        <LastEdit key={month.id} prescription={month} />
-      ))}
-      <MedicationLine
-        prescription={prescription}
-        laterFills={later.flatMap((month) => month.prescription.earliest_fill_date ?? [])}
-      />
-      <p className="quiet">
-        To {pharmacy.name}
-        {prescription.pharmacy_note && `, with the note: ${prescription.pharmacy_note}`}
-      </p>
-    </div>
-  );
-}
+const SHOW_MORE: Record<Wanting, string> = {
+  prescriptions: 'Show the rest',
+  statement: 'Show the legal statement',
+};
 
 interface SignStepProps {
   ready: ReadyItem[];
@@ -61,7 +45,10 @@ interface SignStepProps {
   onBack: () => void;
 }
 
-/** The two-factor prompt, on one screen with what is being signed and the legal statement. */
+/**
+ * The two-factor prompt, on one screen with what is being signed and the legal statement. Where they
+ * cannot all fit, the main button pages through them, and confirms only with the statement in sight.
+ */
 export function SignStep({
   ready,
   review,
@@ -80,17 +67,36 @@ export function SignStep({
   const [refusal, setRefusal] = useState<{ message: string; field?: boolean }>();
   const { sign, holdsProof } = useSigning(ready, factor, deaNumber);
   const drugs = groupMonths(ready, ({ prescription }) => prescription);
+  const pharmacies = new Set(ready.map(({ pharmacy }) => pharmacy.name));
+  const [onlyPharmacy] = pharmacies.size === 1 ? pharmacies : [];
   const formId = useId();
   const form = useRef<HTMLFormElement>(null);
 
+  const content = useRef<HTMLIonContentElement>(null);
+  const mainButton = useRef<HTMLButtonElement>(null);
+  const { docked, wanting, showMore } = useSight(content, form);
+  const [stops, setStops] = useState(0);
+
+  // A keyboard must not open over prescriptions that have yet to be read.
+  const offerCode = useEffectEvent(() => {
+    if (!wanting) form.current?.querySelector<HTMLElement>('.second-factor input:not([hidden])')?.focus();
+  });
   const passed = factor.biometric?.state === 'passed';
   useEffect(() => {
-    if (passed) form.current?.querySelector<HTMLElement>('.second-factor input:not([hidden])')?.focus();
+    if (passed) offerCode();
   }, [passed]);
+
+  useEffect(() => {
+    const fault =
+      stops > 0 ? form.current?.querySelector('.field-error')?.closest('.second-factor-part') : null;
+    fault?.querySelector<HTMLElement>('button, input:not([hidden])')?.focus();
+  }, [stops]);
 
   async function submit(event: FormEvent): Promise<void> {
     event.preventDefault();
     if (sending) return;
+    // Leaving the field closes a phone's keyboard, and lets Enter go on paging.
+    if (showMore()) return mainButton.current?.focus();
     if (!deaNumber) {
       form.current?.querySelector<HTMLElement>('[type="radio"]')?.focus();
       return setRefusal({ message: 'Choose the registration to sign under', field: true });
@@ -102,6 +108,7 @@ export function SignStep({
         toast(`${formatCount(ready.length, 'prescription')} signed`);
         return onSigned();
       }
+      setStops(stops + 1);
     } catch (error) {
       // After a conflict this step gives way to the refreshed request, and its own message would go with it.
       if (error instanceof AppError && error.status === 409) toastError(error);
@@ -118,64 +125,59 @@ export function SignStep({
       className="sign-step"
       refreshable={false}
       onBack={onBack}
-      pinned={
-        <>
-          {banner}
-          {drugs.length > 1 && (
-            <p className="sign-names">
-              Signing{' '}
-              {drugs
-                .map(([{ prescription }]) => `${prescription.drug_name} ${prescription.strength}`)
-                .join('; ')}
-            </p>
-          )}
-        </>
-      }
+      pinned={banner}
+      contentRef={content}
       footer={
         <>
           {refusal && !refusal.field && <Callout alert tone="danger" title={refusal.message} />}
           <Button
-            kind="primary"
+            ref={mainButton}
+            kind={wanting ? 'secondary' : 'primary'}
             type="submit"
             form={formId}
             needsConnection
             busy={sending}
             disabled={factor.blocked}
           >
-            {CONFIRMATION}
+            <span className={classes(wanting && 'sign-withheld')}>{CONFIRMATION}</span>
+            {wanting && <span>{SHOW_MORE[wanting]}</span>}
           </Button>
         </>
       }
     >
       <form id={formId} ref={form} className="sign-sheet" noValidate onSubmit={(event) => void submit(event)}>
-        {drugs.map((months) => (
-          <SignedItem key={months[0].prescription.id} months={months} />
-        ))}
-        {dea_numbers.length > 1 && (
-          <Field label="Sign under" error={refusal?.field && !deaNumber ? refusal.message : undefined}>
-            {() => (
-              <Choices
-                label="DEA registration"
-                options={dea_numbers.map(({ dea_number, state }) => ({
-                  value: dea_number,
-                  label: `${dea_number} (${state})`,
-                }))}
-                value={deaNumber}
-                disabled={holdsProof}
-                onChange={setDeaNumber}
-              />
-            )}
-          </Field>
-        )}
-        <SigningTerms review={review} deaNumber={deaNumber} />
-
-        {holdsProof ? (
-          <Callout tone="accent" title="Your identity is confirmed">
-            Confirm again to finish signing.
-          </Callout>
-        ) : (
-          <SecondFactorFields factor={factor} />
-        )}
+        <section className="sign-content" aria-label="What you are signing" tabIndex={0}>
+          {drugs.map((months) => (
+            <SignedItem key={months[0].prescription.id} months={months} namesPharmacy={!onlyPharmacy} />
+          ))}
+          <SigningTerms review={review} deaNumber={deaNumber} pharmacy={onlyPharmacy} />
+        </section>
+        <div className={classes('sign-prompt', docked && 'sign-prompt-docked')}>
+          {dea_numbers.length > 1 && (
+            <Field label="Sign under" error={refusal?.field && !deaNumber ? refusal.message : undefined}>
+              {() => (
+                <Choices
+                  label="DEA registration"
+                  options={dea_numbers.map(({ dea_number, state }) => ({
+                    value: dea_number,
+                    label: `${dea_number} (${state})`,
+                  }))}
+                  value={deaNumber}
+                  disabled={holdsProof}
+                  onChange={setDeaNumber}
+                />
+              )}
+            </Field>
+          )}
+          {holdsProof ? (
+            <Callout tone="accent" title="Your identity is confirmed">
+              Confirm again to finish signing.
+            </Callout>
+          ) : (
+            <SecondFactorFields factor={factor} />
+          )}
+          <LegalStatement />
+        </div>
       </form>
     </Page>
   );

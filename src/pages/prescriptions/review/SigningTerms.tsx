@@ -5,26 +5,44 @@ import { fullName } from '../../../models/patients/names';
 import { LEGAL_STATEMENT } from '../../../models/prescriptions/signedContent';
 import type { Review } from '../../../models/prescriptions/views';
 
-/** The rest of what 21 CFR 1311.120(b)(9) puts before a signer. `deaNumber` is the one chosen from several. */
-export function SigningTerms({ review, deaNumber }: { review: Review; deaNumber?: string }): ReactNode {
+interface SigningTermsProps {
+  review: Review;
+  /** The one chosen from several. */
+  deaNumber?: string;
+  pharmacy?: string;
+}
+
+/** The rest of what 21 CFR 1311.120(b)(9) puts before a signer. */
+export function SigningTerms({ review, deaNumber, pharmacy }: SigningTermsProps): ReactNode {
   const { summary, prescriber, issue_date, dea_numbers } = review;
   const registrations = deaNumber ?? dea_numbers.map(({ dea_number }) => dea_number).join(' or ');
   return (
-    <>
-      <dl className="signing-terms">
-        <dt>Issue date</dt>
-        <dd>{formatDate(issue_date)}</dd>
-        <dt>Patient</dt>
+    <dl className="signing-terms">
+      <div>
+        <dt>Issue date</dt> <dd>{formatDate(issue_date)}</dd>
+      </div>
+      {pharmacy && (
+        <div>
+          <dt>Pharmacy</dt> <dd>{pharmacy}</dd>
+        </div>
+      )}
+      <div>
+        <dt>Patient</dt>{' '}
         <dd>
           {fullName(summary.patient)}, {formatAddress(summary.patient) ?? 'address not recorded'}
         </dd>
-        <dt>Prescriber</dt>
+      </div>
+      <div>
+        <dt>Prescriber</dt>{' '}
         <dd>
           {prescriber.full_name}, <span className="nowrap">DEA {registrations || 'not recorded'}</span>,{' '}
           {formatAddress(prescriber)}
         </dd>
-      </dl>
-      <p className="legal-statement">{LEGAL_STATEMENT}</p>
-    </>
+      </div>
+    </dl>
   );
+}
+
+export function LegalStatement(): ReactNode {
+  return <p className="legal-statement">{LEGAL_STATEMENT}</p>;
 }

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { MedicationLine } from '../../../components/prescriptions/MedicationLine';
+import type { ReadyItem } from '../../../models/prescriptions/readyMark';
+import { LastEdit } from './LastEdit';
+
+interface SignedItemProps {
+  months: [ReadyItem, ...ReadyItem[]];
+  /** False when the whole group goes to one pharmacy, which is then named once. */
+  namesPharmacy: boolean;
+}
+
+/** One prescription, or the identical months of a series said once, so that all of it fits beside the prompt. */
+export function SignedItem({ months, namesPharmacy }: SignedItemProps): ReactNode {
+  const [{ prescription, pharmacy }, ...later] = months;
+  const edited = months
+    .map((month) => month.prescription)
+    .filter(({ last_change, provider_id }) => last_change?.by !== provider_id);
+  return (
+    <div className="sign-item">
+      {edited.map((month) => (
+        <LastEdit key={month.id} prescription={month} />
+      ))}
+      <MedicationLine
+        prescription={prescription}
+        laterFills={later.flatMap((month) => month.prescription.earliest_fill_date ?? [])}
+      />{' '}
+      {namesPharmacy && <p className="quiet">To {pharmacy.name}</p>}
+      {prescription.pharmacy_note && <p>Note to the pharmacy: {prescription.pharmacy_note}</p>}
+    </div>
+  );
+}

@@ -1,0 +1,213 @@
+/* One dense sheet, so that the prescriptions, the prompt and the statement fit a phone together. */
+.page.sign-step {
+  container-type: size;
+}
+.home:not(.home-wide):has(.sign-step:not(.ion-page-hidden, .ion-page-hidden *)) ion-tab-bar {
+  display: none;
+}
+.home:not(.home-wide) .sign-step {
+  --page-safe-bottom: var(--safe-bottom);
+}
+.page.sign-step ion-content {
+  --background: var(--surface);
+}
+.sign-step .patient-banner {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 2px var(--space-2);
+  padding-block: 6px;
+}
+.sign-step .banner-allergies {
+  margin: 0;
+  padding-block: 1px;
+}
+.sign-step .banner-facts {
+  order: 1;
+}
+.sign-step .page-body {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  padding-bottom: 0;
+}
+.sign-step .callout {
+  margin: 0;
+}
+.sign-step .page-footer {
+  padding-top: 2px;
+  border-top: 0;
+}
+.sign-step .page-footer > .callout {
+  flex-basis: 100%;
+}
+.sign-step .page-footer > .button {
+  display: grid;
+  column-gap: 0;
+  padding-inline: var(--space-2);
+  font-size: min(0.90625rem, 6.4vw);
+}
+/* The button keeps one size whatever it says: a change would move the statement in and out of sight. */
+.sign-step .page-footer > .button > span {
+  grid-area: 1 / 2;
+}
+.sign-step .page-footer > .button > .spinner {
+  grid-area: 1 / 1;
+  margin-inline-end: var(--space-1);
+}
+.sign-withheld {
+  visibility: hidden;
+}
+
+.sign-sheet {
+  --sheet-inset: 0px;
+  --sign-gap: var(--space-2);
+  display: flex;
+  flex-direction: column;
+  justify-content: space-between;
+  font-size: var(--text-small);
+  line-height: 1.3;
+}
+.sign-content,
+.sign-prompt {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: var(--sign-gap);
+  padding: var(--sign-gap) var(--gutter);
+  outline-offset: -2px;
+}
+.sign-sheet .signing-terms {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0 var(--space-3);
+  font-size: var(--text-caption);
+}
+.sign-sheet .signing-terms > div,
+.sign-sheet .signing-terms :is(dt, dd) {
+  display: inline;
+}
+
+.sign-prompt {
+  border-top: 1px solid var(--line-strong);
+  background: var(--surface);
+}
+.sign-prompt-docked {
+  position: sticky;
+  bottom: 0;
+}
+.sign-prompt .input {
+  scroll-margin-block: 0;
+}
+
+/* A prescription runs on as text, and wraps between its attributes. */
+.sign-item {
+  padding-bottom: var(--sign-gap);
+  border-bottom: 1px solid var(--line);
+}
+.sign-item > .callout {
+  margin-bottom: var(--space-1);
+}
+.sign-item :is(.medication, .medication dl, .medication dt, .medication dd) {
+  display: inline;
+  font-size: inherit;
+}
+.sign-item .medication-heading {
+  row-gap: 0;
+}
+.sign-item .medication-heading .drug-name {
+  font-size: var(--text-body);
+}
+.sign-item .medication-heading .chip {
+  padding-block: 0;
+}
+.sign-item .medication dl > div,
+.sign-item > .quiet {
+  display: inline-block;
+}
+.sign-item .medication dl > div:not(:last-child) {
+  margin-inline-end: var(--space-2);
+}
+.sign-item .medication dl {
+  margin-inline-end: var(--space-1);
+}
+.sign-item .medication dt {
+  margin-inline-end: var(--space-1);
+}
+
+@container page (min-width: 40rem) and (min-height: 40rem) {
+  .sign-sheet {
+    --sign-gap: var(--space-3);
+  }
+  .sign-step .page-footer {
+    padding-inline-end: calc(max(var(--space-5), (100cqw - var(--measure)) / 2) + var(--gutter));
+  }
+  .sign-step .page-footer > .button {
+    padding-inline: var(--space-5);
+  }
+}
+
+/* Above an open keyboard, on small phones and with large text, the frame gives way to what is signed. */
+@container page (max-height: 42rem) {
+  .sign-step > * {
+    --gutter: var(--space-3);
+  }
+  .sign-step .page-header {
+    min-height: calc(var(--target) + var(--safe-top));
+  }
+  .sign-step .page-titles {
+    padding-block: 0;
+  }
+  .sign-step .page-titles h1 {
+    font-size: min(var(--text-body), 22px);
+  }
+  .sign-step .page-titles p {
+    font-size: min(var(--text-caption), 4.6vw);
+  }
+  .sign-step .patient-banner {
+    --text-small: min(0.75rem, 4.6vw);
+    row-gap: 0;
+    padding-block: 2px;
+    line-height: 1.25;
+  }
+  .sign-step .banner-name h2 {
+    font-size: min(1rem, 6.4vw);
+  }
+  .sign-sheet {
+    --text-body: 0.875rem;
+    --text-small: 0.75rem;
+    --text-caption: 0.75rem;
+    --sign-gap: 3px;
+    line-height: 1.2;
+  }
+  .sign-sheet .legal-statement {
+    padding-inline-start: 6px;
+    line-height: 1.15;
+  }
+  .sign-sheet :is(.field, .second-factor-part) {
+    gap: 0;
+  }
+  .sign-sheet .input,
+  .sign-step .page-footer > .button {
+    min-height: var(--target);
+    padding-block: 0;
+  }
+  /* A phone zooms in on a field with smaller text. */
+  .sign-sheet .second-factor .input {
+    font-size: 1rem;
+  }
+  .sign-sheet .second-factor-part > :is(.button, .callout):first-child {
+    min-height: var(--target);
+    padding-block: var(--space-1);
+  }
+  /* WCAG's least target size, for the side actions alone. */
+  .sign-sheet .second-factor :is(.demo-hint, .button-quiet) {
+    min-height: 24px;
+    padding-block: 0;
+  }
+  /* The demo's own code takes the countdown's line until a code is refused. */
+  .sign-sheet .field:not(:has(.field-error)) + .demo-hint:has(.button) + .field-hint {
+    display: none;
+  }
+  .sign-step .page-footer {
+    padding-bottom: calc(var(--space-1) + var(--page-safe-bottom));
+  }
+}
