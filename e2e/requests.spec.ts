@@ -1,24 +1,13 @@
 import type { Page } from '@playwright/test';
 import { createClinicalItem, endClinicalItem } from '../src/interfaces/contract/chart';
-import { listPharmacies, setPatientPharmacy } from '../src/interfaces/contract/pharmacies';
 import { listPrescriptions } from '../src/interfaces/contract/prescriptions';
 import { editRequest } from '../src/interfaces/contract/requests';
-import type { NewPatient } from '../src/models/patients/patientInput';
 import type { Api } from './support/api';
-import { DESKTOP, expect, test } from './support/fixtures';
-import { addPatient, field } from './support/patients';
-import { addRequest, day, signAndSend } from './support/requests';
+import { DESKTOP, expect } from './support/fixtures';
+import { field } from './support/patients';
+import { test } from './support/prescribing';
+import { day } from './support/requests';
 import { capture, expectAccessible, screen } from './support/screens';
-
-async function patientWithPharmacy(staff: Api, fields: Partial<NewPatient>) {
-  const patient = await addPatient(staff, fields);
-  const [pharmacy] = (await staff(listPharmacies)).items;
-  await staff(setPatientPharmacy, {
-    params: { id: patient.id },
-    body: { pharmacy_id: pharmacy?.id ?? null },
-  });
-  return patient;
-}
 
 const formFor = ({ id }: { id: string }) => `/patients/prescribe?patient=${id}`;
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
@@ -40,11 +29,10 @@ async function pick(page: Page, typed: string, product: RegExp, strength: string
 
 test('acceptance check 4: a schedule II request with 2 refills is blocked', async ({
   openAs,
-  apiAs,
   demo,
+  desk,
 }) => {
-  const staff = await apiAs('staff');
-  const patient = await patientWithPharmacy(staff, { last_name: 'Refill' });
+  const patient = await desk.patientWithPharmacy('Refill');
   const page = await openAs('staff', `/patients/patient/${patient.id}`);
   await page.getByRole('link', { name: 'Request prescription' }).click();
   await expect(page.getByRole('list', { name: 'Favourites' })).toBeVisible();
@@ -61,7 +49,7 @@ test('acceptance check 4: a schedule II request with 2 refills is blocked', asyn
   await button(page, 'Send request').click();
   await expect(page.getByRole('alert')).toContainText('Schedule II allows no refills');
   await expect(page.getByRole('alert')).toContainText('Choose a prescriber');
-  expect(await storedFor(staff, patient)).toEqual([]);
+  expect(await storedFor(desk.staff, patient)).toEqual([]);
   await expectAccessible(page);
   await capture(page, 'request-errors');
 
@@ -69,7 +57,7 @@ test('acceptance check 4: a schedule II request with 2 refills is blocked', asyn
   await page.getByRole('combobox', { name: 'Prescriber' }).selectOption(demo.accounts.provider.id);
   await button(page, 'Send request').click();
   await expect(page.getByText(/^Sent to .* to sign$/)).toBeVisible();
-  expect(await storedFor(staff, patient)).toMatchObject([
+  expect(await storedFor(desk.staff, patient)).toMatchObject([
     { drug_name: 'Adderall', strength: '20 mg', schedule: 'II', status: 'pending' },
   ]);
 });
@@ -77,16 +65,12 @@ test('acceptance check 4: a schedule II request with 2 refills is blocked', asyn
 test('case 19: a renewal takes two taps from the chart, no typing, and copies the current 20 mg', async ({
   openAs,
   apiAs,
-  codeFor,
-  demo,
+  desk,
 }) => {
-  const [staff, provider] = [await apiAs('staff'), await apiAs('provider')];
-  const patient = await addPatient(staff, { last_name: 'Renewal' });
-  const requests = [
-    await addRequest(staff, demo, patient),
-    await addRequest(staff, demo, patient, { strength: '10 mg' }),
-  ];
-  const [current, stopped] = await signAndSend(provider, demo, await codeFor('provider'), requests);
+  const provider = await apiAs('provider');
+  const patient = await desk.patient('Renewal');
+  const requests = [await desk.request(patient), await desk.request(patient, { strength: '10 mg' })];
+  const [current, stopped] = await desk.send(...requests);
   await provider(endClinicalItem, {
     params: { id: stopped?.medication_id ?? '' },
     body: { reason: 'stopped' },
@@ -109,7 +93,7 @@ test('case 19: a renewal takes two taps from the chart, no typing, and copies th
   await expect(page.getByRole('link', { name: 'Requested' })).toBeVisible();
 
   expect(await page.evaluate('[window.taps, window.keys]')).toEqual([2, 0]);
-  const pending = (await storedFor(staff, patient)).filter(({ status }) => status === 'pending');
+  const pending = (await storedFor(desk.staff, patient)).filter(({ status }) => status === 'pending');
   expect(pending).toMatchObject([
     {
       strength: '20 mg',
@@ -123,15 +107,14 @@ test('case 19: a renewal takes two taps from the chart, no typing, and copies th
 
 test('case 16: Xanax for a patient allergic to alprazolam warns staff, then the signer', async ({
   openAs,
-  apiAs,
   demo,
+  desk,
 }) => {
-  const staff = await apiAs('staff');
-  const patient = await patientWithPharmacy(staff, { last_name: 'Allergic' });
-  await staff(createClinicalItem, {
+  const patient = await desk.patientWithPharmacy('Allergic');
+  await desk.staff(createClinicalItem, {
     body: { patient_id: patient.id, kind: 'allergy', title: 'alprazolam', detail: 'Swelling' },
   });
-  await staff(createClinicalItem, {
+  await desk.staff(createClinicalItem, {
     body: { patient_id: patient.id, kind: 'medication', title: 'Oxycodone 5 MG Oral Tablet' },
   });
   const page = await openAs('staff', formFor(patient), { colorScheme: 'dark' });
@@ -148,7 +131,7 @@ test('case 16: Xanax for a patient allergic to alprazolam warns staff, then the 
   await button(page, 'Send request').click();
   await expect(page.getByText(/^Sent to /)).toBeVisible();
 
-  const [request] = await storedFor(staff, patient);
+  const [request] = await storedFor(desk.staff, patient);
   const signer = await openAs('provider', `/approvals/request/${request?.id}`);
   await expect(checks(signer)).toContainText('Allergy: alprazolam');
   await expect(field(signer, 'Reason to sign despite “Allergy: alprazolam”')).toBeVisible();
@@ -156,11 +139,10 @@ test('case 16: Xanax for a patient allergic to alprazolam warns staff, then the 
 
 test('an allergy is recorded without leaving the form, and is checked at once', async ({
   openAs,
-  apiAs,
   demo,
+  desk,
 }) => {
-  const staff = await apiAs('staff');
-  const patient = await patientWithPharmacy(staff, { last_name: 'Unasked' });
+  const patient = await desk.patientWithPharmacy('Unasked');
   const page = await openAs('staff', formFor(patient));
   await pick(page, 'xanax', /^Xanax tablet/, '0.5 mg');
   await page.getByRole('combobox', { name: 'Prescriber' }).selectOption(demo.accounts.provider.id);
@@ -172,34 +154,31 @@ test('an allergy is recorded without leaving the form, and is checked at once', 
   await expect(checks(page)).toContainText('Allergy: Diazepam');
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(field(page, 'Quantity')).toHaveValue('30');
-  expect(await storedFor(staff, patient)).toEqual([]);
+  expect(await storedFor(desk.staff, patient)).toEqual([]);
 });
 
 test('case 20: a provider writes Concerta 54 mg as 3 × 30 days and goes straight to signing', async ({
   openAs,
-  apiAs,
-  codeFor,
-  demo,
+  desk,
 }) => {
-  const staff = await apiAs('staff');
-  const patient = await patientWithPharmacy(staff, { last_name: 'Series' });
+  const patient = await desk.patientWithPharmacy('Series');
   const page = await openAs('provider', formFor(patient), DESKTOP);
   await pick(page, 'concerta', /^Concerta/, '54 mg');
   await page.getByRole('radio', { name: '3 × 30 days' }).check();
   await capture(page, 'request-series-desktop');
   await button(page, 'Review and sign').click();
   await expect(page.getByRole('group', { name: /^Request \d/ })).toHaveCount(3);
-  const series = await storedFor(staff, patient);
-  const sent = await signAndSend(await apiAs('provider'), demo, await codeFor('provider'), series);
+  const series = await storedFor(desk.staff, patient);
+  const sent = await desk.send(...series);
   const dates = sent.map(({ earliest_fill_date }) => earliest_fill_date);
   expect(dates.sort()).toEqual([day(0), day(30), day(60)]);
 });
 
 test('case 23: the form names a missing address, and keeps what was typed while it is added', async ({
   openAs,
-  apiAs,
+  desk,
 }) => {
-  const patient = await addPatient(await apiAs('staff'), { last_name: 'Nowhere', address_line: null });
+  const patient = await desk.patient('Nowhere', { address_line: null });
   const page = await openAs('staff', formFor(patient));
   await page
     .getByRole('list', { name: 'Favourites' })
@@ -217,11 +196,10 @@ test('case 23: the form names a missing address, and keeps what was typed while 
 test('an edit that someone else has overtaken is refused, and can start again from theirs', async ({
   openAs,
   apiAs,
-  demo,
+  desk,
 }) => {
-  const staff = await apiAs('staff');
-  const patient = await addPatient(staff, { last_name: 'Edited' });
-  const { id } = await addRequest(staff, demo, patient);
+  const patient = await desk.patient('Edited');
+  const { id } = await desk.request(patient);
   const page = await openAs('staff', `${formFor(patient)}&edit=${id}`);
   await field(page, 'Quantity').fill('15');
   await expect(field(page, 'Days’ supply')).toHaveValue('15');
@@ -236,16 +214,16 @@ test('an edit that someone else has overtaken is refused, and can start again fr
   await field(page, 'Quantity').fill('15');
   await button(page, 'Save changes').click();
   await expect(page.getByText('Request updated')).toBeVisible();
-  expect(await storedFor(staff, patient)).toMatchObject([
+  expect(await storedFor(desk.staff, patient)).toMatchObject([
     { version: 3, strength: '10 mg', quantity: 15, days_supply: 15 },
   ]);
 });
 
 test('an unlisted drug is unverified until an administrator adds it, and can become a favourite', async ({
   openAs,
-  apiAs,
+  desk,
 }) => {
-  const patient = await addPatient(await apiAs('staff'), { last_name: 'Unlisted' });
+  const patient = await desk.patient('Unlisted');
   const page = await openAs('staff', formFor(patient));
   await field(page, 'Drug name').fill('gabapentin');
   await expect(checks(page)).toContainText('Unverified drug');
@@ -268,8 +246,8 @@ test('an unlisted drug is unverified until an administrator adds it, and can bec
   await capture(admin, 'drugs-list');
 });
 
-test('the form fits 320 px with text at 200%', async ({ openAs, apiAs }) => {
-  const patient = await addPatient(await apiAs('staff'), { last_name: 'Large' });
+test('the form fits 320 px with text at 200%', async ({ openAs, desk }) => {
+  const patient = await desk.patient('Large');
   const page = await openAs('staff', formFor(patient), { viewport: { width: 320, height: 640 } });
   await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
   await pick(page, 'concerta', /^Concerta/, '54 mg');

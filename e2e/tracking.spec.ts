@@ -2,13 +2,12 @@ import type { Locator, Page } from '@playwright/test';
 import * as contract from '../src/interfaces/contract/prescriptions';
 import { createAppointment } from '../src/interfaces/contract/schedule';
 import { formatTime } from '../src/models/common/formats';
-import { DESKTOP, expect, test } from './support/fixtures';
-import { addPatient } from './support/patients';
-import { addRequest, signAndSend, ZONE } from './support/requests';
+import { DESKTOP, expect } from './support/fixtures';
+import { reviewOf, test, trackerOf } from './support/prescribing';
+import { ZONE } from './support/requests';
 import { capture, expectAccessible, screen } from './support/screens';
 import { action, behave, confirmWithPassword, progress, simulatorUrl } from './support/signing';
 
-const trackerOf = ({ id }: { id: string }): string => `/patients/request/${id}`;
 const inSheet = (page: Page, name: string | RegExp): Locator =>
   page.getByRole('dialog').last().getByRole('button', { name });
 const problems = (page: Page): Locator => screen(page).getByRole('list', { name: 'Needs attention' });
@@ -16,13 +15,10 @@ const unlisted = (pharmacy_name: string) => ({ pharmacy_id: null, pharmacy_name 
 
 test('where is my prescription: the chart says who it waits for, then that the pharmacy has it', async ({
   openAs,
-  apiAs,
-  codeFor,
-  demo,
+  desk,
 }) => {
-  const staff = await apiAs('staff');
-  const patient = await addPatient(staff, { last_name: 'Caller' });
-  const request = await addRequest(staff, demo, patient);
+  const patient = await desk.patient('Caller');
+  const request = await desk.request(patient);
   const start = Math.floor(Date.now() / 60_000) * 60_000 - 60_000;
   const visit = {
     patient_id: patient.id,
@@ -30,7 +26,7 @@ test('where is my prescription: the chart says who it waits for, then that the p
     type: 'Procedure',
     duration_min: 240,
   };
-  await staff(createAppointment, { body: { ...visit, starts_at: new Date(start).toISOString() } });
+  await desk.staff(createAppointment, { body: { ...visit, starts_at: new Date(start).toISOString() } });
 
   const page = await openAs('staff', `/patients/patient/${patient.id}`);
   const waiting = `Waiting for Hannah Lee, who is in a visit until ${formatTime(start + 240 * 60_000, ZONE)}`;
@@ -39,70 +35,58 @@ test('where is my prescription: the chart says who it waits for, then that the p
   await expectAccessible(page);
   await capture(page, 'tracker-pending');
 
-  const [sent] = await signAndSend(await apiAs('provider'), demo, await codeFor('provider'), [request]);
+  const [sent] = await desk.send(request);
   await expect(progress(page)).toContainText(`Signed ${formatTime(sent?.approved_at ?? '', ZONE)}`);
   await expect(progress(page)).toContainText(
     `Simulated pharmacy accepted ${formatTime(sent?.transmitted_at ?? '', ZONE)}`,
   );
 });
 
-test('a cancellation reaches the pharmacy, whose page shows both messages', async ({
-  openAs,
-  apiAs,
-  codeFor,
-  demo,
-}) => {
-  const staff = await apiAs('staff');
-  const request = await addRequest(staff, demo, await addPatient(staff, { last_name: 'Cancelled' }));
-  await signAndSend(await apiAs('provider'), demo, await codeFor('provider'), [request]);
+test('a cancellation reaches the pharmacy, whose page shows both messages', async ({ openAs, desk }) => {
+  const request = await desk.request('Cancelled');
+  await desk.send(request);
   const page = await openAs('staff', trackerOf(request));
   await action(page, 'Cancel prescription').click();
   await inSheet(page, 'Therapy changed').click();
   await inSheet(page, 'Cancel prescription').click();
   await expect(screen(page).getByText('Cancelled (simulated)')).toBeVisible();
-  expect(await staff(contract.getPrescription, { params: request })).toMatchObject({
+  expect(await desk.staff(contract.getPrescription, { params: request })).toMatchObject({
     status: 'cancelled',
     cancel_reason: 'Therapy changed',
   });
 
-  await page.goto(await simulatorUrl(staff));
+  await page.goto(await simulatorUrl(desk.staff));
   await expect(
     page.getByRole('article').filter({ hasText: 'Ana Cancelled' }).getByRole('heading'),
   ).toHaveText(['CancelRx: Cancelled', 'NewRx: Accepted']);
   await capture(page, 'simulator');
 });
 
-test('withdrawing the first month of a series takes the later ones with it', async ({
-  openAs,
-  apiAs,
-  demo,
-}) => {
-  const staff = await apiAs('staff');
-  const patient = await addPatient(staff, { last_name: 'Stopped' });
-  const page = await openAs('staff', trackerOf(await addRequest(staff, demo, patient, { series_count: 3 })));
+test('withdrawing the first month of a series takes the later ones with it', async ({ openAs, desk }) => {
+  const patient = await desk.patient('Stopped');
+  const page = await openAs('staff', trackerOf(await desk.request(patient, { series_count: 3 })));
   await action(page, 'Withdraw').click();
   await expect(page.getByLabel('Also end the 2 later prescriptions in this series')).toBeChecked();
   await inSheet(page, 'No longer needed').click();
   await inSheet(page, 'Withdraw').click();
   await expect(progress(page)).toContainText('Withdrawn');
-  const { items } = await staff(contract.listPrescriptions, { query: { patient_id: patient.id } });
+  const { items } = await desk.staff(contract.listPrescriptions, { query: { patient_id: patient.id } });
   expect(items.map(({ status }) => status)).toEqual(Array(3).fill('withdrawn'));
 });
 
 test('case 22: a late Error is seen by signer and requester until it is resubmitted', async ({
   openAs,
-  apiAs,
   codeFor,
   demo,
+  desk,
 }) => {
-  const staff = await apiAs('staff');
-  await behave(staff, 'late_error', 'Closed Drugs');
-  const patient = await addPatient(staff, { last_name: 'Stranded' });
-  const request = await addRequest(staff, demo, patient, {
+  await behave(desk.staff, 'late_error', 'Closed Drugs');
+  const patient = await desk.patient('Stranded');
+  const request = await desk.request(patient, {
     ...unlisted('Closed Drugs'),
     provider_id: demo.accounts.provider2.id,
   });
-  const signer = await openAs('provider2', `/approvals/request/${request.id}`);
+  const signer = await openAs('provider2', reviewOf(request));
   await action(signer, 'Approve').click();
   await confirmWithPassword(signer, demo.accounts.provider2, await codeFor('provider2'));
   const reason = 'The pharmacy has closed and cannot be reached.';
@@ -118,7 +102,7 @@ test('case 22: a late Error is seen by signer and requester until it is resubmit
   await capture(page, 'requests');
   await row.getByRole('button', { name: 'Resubmit' }).click();
   await expect(row).toHaveCount(0);
-  expect(await staff(contract.getPrescription, { params: request })).toMatchObject({
+  expect(await desk.staff(contract.getPrescription, { params: request })).toMatchObject({
     status: 'pending',
     version: 2,
   });
@@ -127,7 +111,7 @@ test('case 22: a late Error is seen by signer and requester until it is resubmit
 
 test('a failed prescription is printed for a hand signature, and can then never be sent', async ({
   openAs,
-  apiAs,
+  desk,
 }) => {
   const page = await openAs('staff', '/patients/requests', DESKTOP);
   await capture(page, 'requests-desktop');
@@ -149,9 +133,9 @@ test('a failed prescription is printed for a hand signature, and can then never 
   await expect(progress(page)).toContainText('Printed for a hand signature');
   await expect(action(page, 'Resubmit')).toHaveCount(0);
   const params = { id: page.url().split('/').at(-1) ?? '' };
-  await expect(
-    (await apiAs('staff'))(contract.resubmitPrescription, { params, body: {} }),
-  ).rejects.toMatchObject({ status: 409 });
+  await expect(desk.staff(contract.resubmitPrescription, { params, body: {} })).rejects.toMatchObject({
+    status: 409,
+  });
 
   await page.setContent(await printed);
   for (const text of [
@@ -167,18 +151,17 @@ test('a failed prescription is printed for a hand signature, and can then never 
 
 test('an unknown outcome offers neither paper nor a second signature, and settles when the pharmacy answers', async ({
   openAs,
-  apiAs,
   codeFor,
   demo,
+  desk,
 }) => {
-  const staff = await apiAs('staff');
-  await behave(staff, 'stall', 'Silent Drugs');
-  const patient = await addPatient(staff, { last_name: 'Unanswered' });
-  const request = await addRequest(staff, demo, patient, {
+  await behave(desk.staff, 'stall', 'Silent Drugs');
+  const patient = await desk.patient('Unanswered');
+  const request = await desk.request(patient, {
     ...unlisted('Silent Drugs'),
     provider_id: demo.accounts.provider2.id,
   });
-  const page = await openAs('provider2', `/approvals/request/${request.id}`);
+  const page = await openAs('provider2', reviewOf(request));
   await action(page, 'Approve').click();
   await confirmWithPassword(page, demo.accounts.provider2, await codeFor('provider2'));
   await expect(progress(page)).toContainText('Not known whether Silent Drugs has it');
@@ -187,24 +170,23 @@ test('an unknown outcome offers neither paper nor a second signature, and settle
     'Cancel prescription',
   ]);
   await capture(page, 'tracker-unknown');
-  await behave(staff, 'accept', 'Silent Drugs');
+  await behave(desk.staff, 'accept', 'Silent Drugs');
   await expect(progress(page)).toContainText('Simulated pharmacy accepted');
 });
 
 test('out of stock is one action: it cancels, drafts every month again, warns, and marks the pharmacy', async ({
   openAs,
   apiAs,
-  codeFor,
-  demo,
+  desk,
 }) => {
-  const [staff, provider] = [await apiAs('staff'), await apiAs('provider')];
-  const patient = await addPatient(staff, { last_name: 'Shortage' });
-  const first = await addRequest(staff, demo, patient, { series_count: 2 });
+  const provider = await apiAs('provider');
+  const patient = await desk.patient('Shortage');
+  const first = await desk.request(patient, { series_count: 2 });
   const months = (await provider(contract.reviewPrescription, { params: first })).items.map(
     ({ prescription }) => prescription,
   );
-  await signAndSend(provider, demo, await codeFor('provider'), months);
-  await behave(staff, 'unavailable', first.pharmacy_name);
+  await desk.send(...months);
+  await behave(desk.staff, 'unavailable', first.pharmacy_name);
 
   const page = await openAs('staff', trackerOf(first));
   await action(page, 'Out of stock').click();
@@ -217,9 +199,9 @@ test('out of stock is one action: it cancels, drafts every month again, warns, a
   await expect(screen(page).getByText('The first pharmacy has not confirmed')).toBeVisible();
   await capture(page, 'two-copies');
 
-  await behave(staff, 'accept', first.pharmacy_name);
+  await behave(desk.staff, 'accept', first.pharmacy_name);
   await expect(screen(page).getByText('Two copies may be live')).toHaveCount(0, { timeout: 30_000 });
-  const { items } = await staff(contract.listPrescriptions, { query: { patient_id: patient.id } });
+  const { items } = await desk.staff(contract.listPrescriptions, { query: { patient_id: patient.id } });
   expect(items.map(({ status }) => status).sort()).toEqual(['cancelled', 'cancelled', 'pending', 'pending']);
   expect(items.flatMap(({ replaces_id }) => replaces_id ?? []).sort()).toEqual(
     months.map(({ id }) => id).sort(),
@@ -236,9 +218,8 @@ test('out of stock is one action: it cancels, drafts every month again, warns, a
   await capture(page, 'out-of-stock-picker');
 });
 
-test('staff reassign a request, then withdraw it', async ({ openAs, apiAs, demo }) => {
-  const staff = await apiAs('staff');
-  const request = await addRequest(staff, demo, await addPatient(staff, { last_name: 'Handed' }));
+test('staff reassign a request, then withdraw it', async ({ openAs, demo, desk }) => {
+  const request = await desk.request('Handed');
   const page = await openAs('staff', trackerOf(request));
   await action(page, 'Reassign').click();
   await page.getByRole('radio', { name: 'Daniel Okafor' }).check();
@@ -248,7 +229,7 @@ test('staff reassign a request, then withdraw it', async ({ openAs, apiAs, demo 
   await inSheet(page, 'No longer needed').click();
   await inSheet(page, 'Withdraw').click();
   await expect(progress(page)).toContainText('Withdrawn');
-  expect(await staff(contract.getPrescription, { params: request })).toMatchObject({
+  expect(await desk.staff(contract.getPrescription, { params: request })).toMatchObject({
     status: 'withdrawn',
     provider_id: demo.accounts.provider2.id,
   });

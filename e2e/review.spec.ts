@@ -1,0 +1,172 @@
+import { addRegistration } from '../src/interfaces/contract/credentials';
+import { addPracticeDrug } from '../src/interfaces/contract/drugs';
+import { updatePatient } from '../src/interfaces/contract/patients';
+import * as contract from '../src/interfaces/contract/prescriptions';
+import { editRequest } from '../src/interfaces/contract/requests';
+import { CONFIRMATION, LEGAL_STATEMENT } from '../src/models/prescriptions/signedContent';
+import { expect } from './support/fixtures';
+import { banner, field } from './support/patients';
+import { reviewOf, test } from './support/prescribing';
+import { capture, expectAccessible, screen } from './support/screens';
+import { action, confirmWithPassword, progress, queueRow } from './support/signing';
+
+test('case 21: a change by staff during signing stops it, and is shown', async ({ openAs, desk }) => {
+  const request = await desk.request('Changed');
+  const page = await openAs('provider', reviewOf(request));
+  await action(page, 'Approve').click();
+  await expect(action(page, CONFIRMATION)).toBeVisible();
+  await desk.staff(editRequest, { params: request, body: { version: 1, quantity: 28 } });
+
+  await expect(page.getByText('This request changed while you were reviewing it')).toBeVisible();
+  await expect(page.getByText('Quantity: 30 → 28')).toBeVisible();
+  await expect(action(page, CONFIRMATION)).toHaveCount(0);
+  await capture(page, 'review-changed');
+
+  await desk.staff(contract.withdrawPrescription, { params: request, body: {} });
+  await expect(page.getByText('This request was already handled')).toBeVisible();
+  await expect(progress(page)).toContainText('Withdrawn');
+});
+
+test('with no live updates, the server’s refusal says that the request was already handled', async ({
+  openAs,
+  demo,
+  desk,
+}) => {
+  const request = await desk.request('Overtaken');
+  const page = await openAs('provider');
+  await page.routeWebSocket(/socket\.io/, () => undefined);
+  await page.route(/socket\.io/, () => undefined);
+  await page.goto(reviewOf(request));
+  await action(page, 'Approve').click();
+  await desk.staff(contract.withdrawPrescription, { params: request, body: {} });
+  await confirmWithPassword(page, demo.accounts.provider, '000000');
+  await expect(screen(page).getByText('This request was already handled')).toBeVisible();
+  await expect(progress(page)).toContainText('Withdrawn');
+});
+
+test('the signer edits, gives a reason for a serious warning, and signs despite a dropped connection', async ({
+  openAs,
+  codeFor,
+  demo,
+  desk,
+}) => {
+  const page = await openAs('provider', '/approvals', { colorScheme: 'dark' });
+  await queueRow(page, 'Lindqvist').click();
+  await action(page, 'Edit').click();
+  await field(page, 'Quantity').fill('4');
+  await field(page, 'Days’ supply').fill('2');
+  await capture(page, 'edit-dark');
+  await page.getByRole('button', { name: 'Save changes' }).click();
+  await expect(page.getByText('Quantity: 10 → 4')).toBeVisible();
+
+  await action(page, 'Approve').click();
+  await expect(field(page, 'Reason to sign despite “Allergy: Alprazolam”')).toBeFocused();
+  await expectAccessible(page);
+  await capture(page, 'review-allergy-dark');
+  await page.keyboard.type('Rechallenged in clinic without reaction');
+  await action(page, 'Approve').click();
+  for (const part of [
+    screen(page).getByText('Xanax', { exact: true }),
+    screen(page).getByText(LEGAL_STATEMENT),
+    field(page, 'One-time code'),
+  ]) {
+    await expect(part).toBeInViewport({ ratio: 1 });
+  }
+  await expectAccessible(page);
+  await capture(page, 'sign-dark');
+  await page.route('**/approve', (route) => route.abort(), { times: 1 });
+  await confirmWithPassword(page, demo.accounts.provider, await codeFor('provider'));
+  await expect(page.getByText('Your identity is confirmed')).toBeVisible();
+  await action(page, CONFIRMATION).click();
+
+  await expect(progress(page)).toContainText('Simulated pharmacy accepted');
+  const params = { id: page.url().split('/').at(-1) ?? '' };
+  expect((await desk.staff(contract.trackPrescription, { params })).signed).toMatchObject({
+    medication: { quantity: 4, days_supply: 2 },
+    overrides: [{ reason: 'Rechallenged in clinic without reaction' }],
+  });
+});
+
+test('case 13: a pending request for a deceased patient is flagged, and cannot be signed', async ({
+  openAs,
+  desk,
+}) => {
+  const patient = await desk.patient('Late');
+  await desk.request(patient);
+  await desk.staff(updatePatient, { params: patient, body: { version: 1, deceased: true } });
+  const page = await openAs('provider', '/approvals');
+  await expect(queueRow(page, 'Late, Ana')).toContainText('Deceased');
+  await queueRow(page, 'Late, Ana').click();
+  await expect(page.getByText('This patient is recorded as deceased')).toBeVisible();
+  await expect(action(page, 'Approve')).toBeDisabled();
+});
+
+test('case 23: signing needs the address, which the signer can add on the spot', async ({ openAs }) => {
+  const page = await openAs('provider', '/approvals');
+  await queueRow(page, 'Van der Berg').click();
+  await expect(page.getByText('Missing: street, city, state, ZIP code')).toBeVisible();
+  await expect(action(page, 'Approve')).toBeDisabled();
+  await page.getByRole('link', { name: 'Add the address' }).click();
+  await page.getByRole('textbox', { name: /^Street/ }).fill('4 Pier Rd');
+  await page.getByRole('textbox', { name: /^City/ }).fill('Salem');
+  await page.getByRole('combobox', { name: /^State/ }).selectOption('MA');
+  await page.getByRole('textbox', { name: /^ZIP/ }).fill('01970');
+  await action(page, /^Save/).click();
+  await expect(action(page, 'Approve')).toBeEnabled();
+});
+
+test('allergies that fail to load block signing', async ({ openAs, desk }) => {
+  const request = await desk.request('Unloaded');
+  const page = await openAs('provider');
+  await page.route('**/review', (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal', message: 'Try again' } }),
+  );
+  await page.goto(reviewOf(request));
+  await expect(banner(page)).toContainText('Allergies unavailable');
+  await expect(action(page, 'Approve')).toBeDisabled();
+  await page.unroute('**/review');
+  await action(page, 'Retry').click();
+  await expect(action(page, 'Approve')).toBeEnabled();
+});
+
+test('a drug made stricter is changed in one tap, and signed under the chosen DEA number', async ({
+  openAs,
+  apiAs,
+  codeFor,
+  demo,
+  desk,
+}) => {
+  const admin = await apiAs('admin');
+  const { provider } = demo.accounts;
+  const patient = await desk.patient('Stricter');
+  const request = await desk.request(patient, {
+    drug_name: 'Zolpidem',
+    schedule: 'IV',
+    refills: 2,
+  });
+  await admin(addPracticeDrug, { body: { name: 'Zolpidem', schedule: 'II' } });
+  await admin(addRegistration, {
+    params: provider,
+    body: { dea_number: 'FL1234563', state: 'NH', expires_on: '2099-01-01' },
+  });
+
+  const page = await openAs('provider', reviewOf(request));
+  await expect(screen(page).getByText('Zolpidem is now schedule II')).toBeVisible();
+  await expect(action(page, 'Approve')).toBeDisabled();
+  await action(page, 'Change to schedule II, with no refills').click();
+  await action(page, 'Approve').click();
+
+  const code = await codeFor('provider');
+  await confirmWithPassword(page, provider, code);
+  await expect(page.getByText('Choose the registration to sign under')).toBeInViewport();
+  await capture(page, 'sign-choose-dea');
+  await page.getByRole('radio', { name: 'FL1234563 (NH)' }).check();
+  await expect(screen(page).getByText('DEA FL1234563', { exact: true })).toBeVisible();
+  await expectAccessible(page);
+  await confirmWithPassword(page, provider, code);
+  await expect(progress(page)).toContainText('Signed');
+  expect((await desk.staff(contract.trackPrescription, { params: request })).signed).toMatchObject({
+    prescriber: { dea_number: 'FL1234563' },
+    medication: { schedule: 'II', refills: 0 },
+  });
+});
