@@ -18,7 +18,9 @@ export interface Rig {
   environment: Record<string, string>;
   folder: string;
   url: string;
-  standIns: Pick<StandIns, 'pharmacy'>;
+  standIns: Pick<StandIns, 'pharmacy' | 'fhirSource'>;
+  /** The existing system, through its link. Only discovery and kick-off go that way: it names its other addresses itself. */
+  sourceUrl: string;
   front: FaultyLink;
   gateways: FaultyLink[];
   /** How often the server ended without being killed. */
@@ -44,19 +46,23 @@ export async function startRig(teardown: Teardown): Promise<Rig> {
   );
 
   const gateways: FaultyLink[] = [];
-  for (const name of ['NPPES_URL', 'SMTP_URL', 'FCM_URL', 'APNS_URL', 'PHARMACY_URL']) {
-    const url = new URL(settings[name] ?? '');
+  async function throughLink(address = ''): Promise<string> {
+    const url = new URL(address);
     const { port } = url;
     const link = await startFaultyLink(() => loopback(port));
     teardown.add(() => link.close());
     gateways.push(link);
     url.port = String(link.port);
-    settings[name] = url.href;
+    return url.href;
   }
+  for (const name of ['NPPES_URL', 'SMTP_URL', 'FCM_URL', 'FCM_TOKEN_URL', 'APNS_URL', 'PHARMACY_URL'])
+    settings[name] = await throughLink(settings[name]);
+  const sourceUrl = await throughLink(standIns.fhirSource.url);
   const environment = {
     ...settings,
     DATA_DIR: folder,
     DATABASE_URL: postgres.url,
+    ALLOWED_PRIVATE_NETWORKS: '127.0.0.0/8',
     REQUESTS_PER_MINUTE: '1000000',
     PHARMACY_TIMEOUT_MS: '1000',
     PHARMACY_RETRY_MS: '200',
@@ -85,6 +91,7 @@ export async function startRig(teardown: Teardown): Promise<Rig> {
     environment,
     folder,
     standIns,
+    sourceUrl,
     gateways,
     front,
     url: `http://127.0.0.1:${front.port}`,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { createClinicalItem } from '../../src/interfaces/contract/chart';
+import { createClinicalItem, endClinicalItem } from '../../src/interfaces/contract/chart';
 import { lookUpNpi } from '../../src/interfaces/contract/credentials';
 import type { Endpoint, InputOf } from '../../src/interfaces/contract/endpoint';
 import { createThread, sendMessage } from '../../src/interfaces/contract/messages';
@@ -8,6 +8,7 @@ import { createPatient } from '../../src/interfaces/contract/patients';
 import { approvePrescription, stepUp } from '../../src/interfaces/contract/prescriptions';
 import { createRequest } from '../../src/interfaces/contract/requests';
 import { createAppointment } from '../../src/interfaces/contract/schedule';
+import { startSync, testSync } from '../../src/interfaces/contract/sync';
 import { inviteUser } from '../../src/interfaces/contract/users';
 import type { AccountKey, SamplePractice } from '../demo/seed/context';
 import type { Attempt, Caller } from './caller';
@@ -79,9 +80,11 @@ export async function workUntil(
       type: 'Follow-up',
     };
     await store('appointment', (id) => persist(staff, createAppointment, { body: { ...visit, id } }));
-    await store('clinical_item', (id) =>
+    const item = await store('clinical_item', (id) =>
       persist(staff, createClinicalItem, { body: { id, patient_id, kind: 'allergy', title: 'Latex' } }),
     );
+    await persist(staff, endClinicalItem, { params: { id: item }, body: { reason: 'entered_in_error' } });
+    (acknowledged.retracted ??= []).push(item);
   }
 
   async function chat(): Promise<void> {
@@ -134,8 +137,14 @@ export async function workUntil(
     await sleep(500);
   }
 
+  async function pull(): Promise<void> {
+    await persist(admin, startSync, { body: { full: true } });
+    await persist(admin, testSync, {});
+    await sleep(500);
+  }
+
   await Promise.all(
-    [frontDesk, frontDesk, chat, chat, prescribe, administer].map(async (task) => {
+    [frontDesk, frontDesk, chat, chat, prescribe, administer, pull].map(async (task) => {
       while (!signal.aborted) await task().then(() => sleep(30));
     }),
   );
