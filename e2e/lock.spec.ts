@@ -69,6 +69,7 @@ test('idleness, and then the maximum age, cover an open dialog and keep its half
   await expect(lockScreen(page)).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
   await pinField(page).fill(PIN);
+  await expect(page.getByRole('dialog')).toBeVisible();
   await expect(page.getByLabel('New password')).toHaveValue('half a password');
 
   // The server's clock cannot be moved from here, so its refusal is played once.

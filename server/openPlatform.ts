@@ -1,12 +1,14 @@
+import { statSync } from 'node:fs';
 import type { DestinationStream } from 'pino';
 import { withStoredCredentials } from './credentials/store';
 import { createDatabase } from './db/database';
 import type { Engine } from './db/engine';
+import { isDatabaseError } from './db/errors';
 import { migrate } from './db/migrate';
 import { openPostgres } from './db/postgresEngine';
 import { FEATURES } from './featureList';
 import { startJobs } from './jobs/jobs';
-import { openKeyring } from './keys/openKeyring';
+import { keyFileOf, openKeyring } from './keys/openKeyring';
 import { createLog } from './log';
 import { OperatorError } from './operatorError';
 import type { Platform } from './platform';
@@ -28,10 +30,26 @@ export interface OpenPlatform {
   close: () => Promise<void>;
 }
 
+/** Root could not start that user's PostgreSQL, and would leave files that the server cannot read. */
+function refuseRootOnAnothersInstallation(settings: Settings): void {
+  const path = keyFileOf(settings);
+  const owner = process.getuid?.() === 0 && statSync(path, { throwIfNoEntry: false })?.uid;
+  if (!owner) return;
+  throw new OperatorError(`${path} belongs to another user. Run this as that user: sudo -u '#${owner}' …`);
+}
+
+export function explainPrivileges(error: unknown): never {
+  if (!isDatabaseError(error) || error.code !== '42501') throw error;
+  throw new OperatorError(
+    `The database refused (${error.message}). The user in DATABASE_URL must own the database, and have CREATEROLE or be a member of practice_app and practice_system.`,
+  );
+}
+
 /** `DATABASE_URL`, or else the private PostgreSQL. */
 export async function connect(settings: Settings, teardown: Teardown): Promise<Engine> {
   let url = settings.DATABASE_URL;
   if (!url) {
+    refuseRootOnAnothersInstallation(settings);
     const { startPrivatePostgres } = await import('./db/private/privatePostgres');
     const postgres = await startPrivatePostgres(settings.DATA_DIR, settings.POSTGRES_BIN);
     teardown.add(() => postgres.stop());
@@ -54,7 +72,7 @@ export function openPlatform(settings: Settings, options: PlatformOptions = {}):
     const log = createLog(settings.LOG_LEVEL, options.logTo);
     const engine = options.engine ?? (await connect(settings, teardown));
     teardown.add(() => engine.close());
-    await migrate(engine);
+    await migrate(engine).catch(explainPrivileges);
 
     const keys = await openKeyring(engine, settings);
 

@@ -9,7 +9,7 @@ import { verifyArchive } from '../features/prescriptions/archive';
 import { readKeyFile } from '../keys/keyFile';
 import { Keyring } from '../keys/keyring';
 import { keyFileOf } from '../keys/openKeyring';
-import { connect, openPlatform } from '../openPlatform';
+import { connect, explainPrivileges, openPlatform } from '../openPlatform';
 import { OperatorError } from '../operatorError';
 import type { Settings } from '../settings';
 import { Teardown } from '../teardown';
@@ -38,7 +38,7 @@ async function loadBackup(engine: Engine, keys: Keyring, path: string, binSettin
     },
   );
 
-  await createRoles(engine);
+  await createRoles(engine).catch(explainPrivileges);
   const tool = runTool('pg_restore', engine.url ?? '', ['--single-transaction', '--no-owner'], binSetting);
   // When pg_restore fails, its own complaint says more than the broken pipe.
   await Promise.all([tool.finished, readSealed(keys, path, tool.stdin).catch(() => undefined)]);

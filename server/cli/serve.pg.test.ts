@@ -2,6 +2,7 @@ import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 import { runCommand, startServe } from '../testing/command';
 import { createTestDatabase } from '../testing/testDatabase';
@@ -55,6 +56,22 @@ test('a busy port gets one line', async () => {
     code: 1,
     output: `Port ${PORT} is already in use. Stop what is using it, or choose another port.\n`,
   });
+});
+
+test('a database user without the rights is told which it needs, in JSON if doctor is asked for that', async () => {
+  const url = new URL(await createTestDatabase());
+  const owner = new pg.Client(url.href);
+  await owner.connect();
+  await owner.query(`revoke create on database ${url.pathname.slice(1)} from current_user`);
+  await owner.end();
+  const { code, output } = await runCommand(['doctor', '--json'], {
+    DATA_DIR: folder(),
+    DATABASE_URL: url.href,
+  });
+  expect(code).toBe(1);
+  expect(JSON.parse(output).checks).toEqual([
+    { name: 'Start', state: 'failed', detail: expect.stringContaining('must own the database') },
+  ]);
 });
 
 test.each([

@@ -1,5 +1,17 @@
 import { Command } from 'commander';
-import { STATE_LABELS } from '../../../src/models/operations/check';
+import { STATE_LABELS, type SystemStatus } from '../../../src/models/operations/check';
+import { OperatorError } from '../../operatorError';
+import { VERSION } from '../../packageFiles';
+
+/** What stops the server from starting is a finding too, so that a script still gets its JSON. */
+function notStarting(error: unknown): SystemStatus {
+  if (!(error instanceof OperatorError)) throw error;
+  return {
+    version: VERSION,
+    checks: [{ name: 'Start', state: 'failed', detail: error.message }],
+    stuck_jobs: [],
+  };
+}
 
 export const doctorCommand = new Command('doctor')
   .description('check the installation and say how to mend it; exits 1 if a check fails')
@@ -9,7 +21,7 @@ export const doctorCommand = new Command('doctor')
       import('../withPlatform'),
       import('../../features/operations/status'),
     ]);
-    const status = await withPlatform(systemStatusOf);
+    const status = await withPlatform(systemStatusOf).catch(notStarting);
     const lines = status.checks.map(
       ({ name, state, detail, remedy }) =>
         `${name.padEnd(17)}${STATE_LABELS[state].padEnd(17)}${detail}${remedy ? `\n${' '.repeat(34)}${remedy}` : ''}`,

@@ -11,11 +11,17 @@ export const restoreCommand = new Command('restore')
     const { events, signatures, faults } = await restore(readSettings(process.env), file);
     const { withPlatform } = await import('../withPlatform');
     const { auditOperator } = await import('../auditOperator');
-    await withPlatform((platform) => auditOperator(platform, 'restore'));
+    const { readCredentials } = await import('../../credentials/store');
+    const credentials = await withPlatform(async (platform) => {
+      await auditOperator(platform, 'restore');
+      return (await readCredentials(platform)).map(({ name }) => name).join(', ');
+    });
 
     const verdict = faults.length ? 'Restored, but it does NOT verify.' : 'Restored and verified.';
     process.stdout.write(
       [`${verdict} Sealed audit events: ${events}. Signatures: ${signatures}.`, ...faults, ''].join('\n'),
     );
+    if (credentials)
+      process.stdout.write(`It holds ${credentials}. If this is a trial, remove them before you serve it.\n`);
     if (faults.length) process.exitCode = 1;
   });

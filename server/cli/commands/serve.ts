@@ -2,7 +2,7 @@ import { Command } from 'commander';
 import { untilSignal } from '../untilSignal';
 
 export const serveCommand = new Command('serve')
-  .description('run the server for a real practice; settings come from the environment')
+  .description('run the server for a real practice')
   .action(async () => {
     const stopped = untilSignal();
     const [{ readSettings }, { startServer }, { isLoopback }] = await Promise.all([

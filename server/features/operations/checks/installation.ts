@@ -1,10 +1,12 @@
 import { X509Certificate } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { stat, statfs } from 'node:fs/promises';
+import { dirname } from 'node:path';
 import { sql } from 'kysely';
 import { DAY_MS, HOUR_MS } from '../../../../src/models/common/durations';
 import { formatCount } from '../../../../src/models/common/formats';
 import type { Finding } from '../../../../src/models/operations/check';
-import { listBackups } from '../../../backup/backup';
+import { backupDirOf, listBackups } from '../../../backup/backup';
 import { backsUpDaily } from '../../../backup/dailyBackup';
 import { SYSTEM } from '../../../db/actor';
 import { readCertificate } from '../../../http/certificate';
@@ -80,9 +82,17 @@ export function checkBackups({ settings }: Platform, now = Date.now()): Finding 
   };
 }
 
+/** A folder is made only when it is first written to, so this takes the disk that it would be on. */
+async function freeBytes(folder: string): Promise<number> {
+  if (!existsSync(folder)) return freeBytes(dirname(folder));
+  const { bavail, bsize } = await statfs(folder);
+  return bavail * bsize;
+}
+
 export async function checkDisk({ settings }: Platform): Promise<Finding> {
-  const { bavail, bsize } = await statfs(settings.DATA_DIR);
-  const detail = `${((bavail * bsize) / 1e9).toFixed(1)} GB free`;
-  if (bavail * bsize > LOW_DISK_BYTES) return { state: 'ok', detail };
+  const [data, backups] = await Promise.all([freeBytes(settings.DATA_DIR), freeBytes(backupDirOf(settings))]);
+  const gigabytes = (bytes: number): string => `${(bytes / 1e9).toFixed(1)} GB`;
+  const detail = `${gigabytes(data)} free for ${settings.DATA_DIR}, and ${gigabytes(backups)} for backups`;
+  if (Math.min(data, backups) > LOW_DISK_BYTES) return { state: 'ok', detail };
   return { state: 'warning', detail, remedy: 'Free some space, or move BACKUP_DIR to another disk.' };
 }
