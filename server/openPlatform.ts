@@ -1,4 +1,5 @@
 import { statSync } from 'node:fs';
+import { join } from 'node:path';
 import type { DestinationStream } from 'pino';
 import { withStoredCredentials } from './credentials/store';
 import { createDatabase } from './db/database';
@@ -8,7 +9,7 @@ import { migrate } from './db/migrate';
 import { openPostgres } from './db/postgresEngine';
 import { FEATURES } from './featureList';
 import { startJobs } from './jobs/jobs';
-import { keyFileOf, openKeyring } from './keys/openKeyring';
+import { openKeyring } from './keys/openKeyring';
 import { createLog } from './log';
 import { OperatorError } from './operatorError';
 import type { Platform } from './platform';
@@ -31,8 +32,8 @@ export interface OpenPlatform {
 }
 
 /** Root could not start that user's PostgreSQL, and would leave files that the server cannot read. */
-function refuseRootOnAnothersInstallation(settings: Settings): void {
-  const path = keyFileOf(settings);
+function refuseRootOnAnothersInstallation({ DATA_DIR }: Settings): void {
+  const path = join(DATA_DIR, 'keys.json');
   const owner = process.getuid?.() === 0 && statSync(path, { throwIfNoEntry: false })?.uid;
   if (!owner) return;
   throw new OperatorError(`${path} belongs to another user. Run this as that user: sudo -u '#${owner}' …`);
