@@ -1,14 +1,16 @@
 import { useState, type ReactNode } from 'react';
-import type { User } from '../../models/accounts/user';
+import { isActiveProvider, type User } from '../../models/accounts/user';
 import { formatCount } from '../../models/common/formats';
 import type { PractitionerMatch, ProviderChoices } from '../../models/imports/importRun';
 import { Button } from '../kit/Button';
+import { Callout } from '../kit/Callout';
 import { Field } from '../kit/Field';
 import { Section } from '../kit/Section';
 
 interface ProviderMatchesProps {
   practitioners: PractitionerMatch[];
-  providers: User[];
+  /** Undefined until they have loaded. */
+  colleagues: User[] | undefined;
   value: ProviderChoices;
   onChange: (choices: ProviderChoices) => void;
 }
@@ -19,12 +21,28 @@ const SHOWN_AT_FIRST = 5;
 /** Whose schedule each of the source's practitioners' visits go to. */
 export function ProviderMatches({
   practitioners,
-  providers,
+  colleagues,
   value,
   onChange,
 }: ProviderMatchesProps): ReactNode {
   const [all, setAll] = useState(false);
-  if (practitioners.length === 0) return null;
+  if (practitioners.length === 0 || !colleagues) return null;
+  const providers = colleagues.filter(isActiveProvider);
+  if (providers.length === 0)
+    return (
+      <Callout
+        tone="caution"
+        title="Appointments need a provider, and this practice has none yet"
+        action={
+          <Button small to="/settings/users">
+            Invite providers
+          </Button>
+        }
+      >
+        Everything else can come in now. Once your providers are added, import or sync again to bring in the
+        appointments.
+      </Callout>
+    );
   const isOwn = ({ matched_by }: PractitionerMatch): boolean =>
     matched_by !== null && matched_by !== 'default';
   const unmatched = practitioners.filter((practitioner) => !isOwn(practitioner));
@@ -44,7 +62,7 @@ export function ProviderMatches({
       {unmatched.length > 0 && (
         <Field
           label="Visits with no matching provider"
-          hint={`${formatCount(unmatched.length, 'practitioner')} in the source matched nobody here.`}
+          hint={`${formatCount(unmatched.length, 'provider')} in the source matched nobody here.`}
         >
           {(control) => (
             <select
@@ -82,7 +100,7 @@ export function ProviderMatches({
       })}
       {!all && practitioners.length > SHOWN_AT_FIRST && (
         <Button kind="quiet" onClick={() => setAll(true)}>
-          Show all {practitioners.length} practitioners
+          Show all {practitioners.length} providers
         </Button>
       )}
     </Section>

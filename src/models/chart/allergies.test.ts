@@ -24,6 +24,7 @@ describe('allergy statements', () => {
     ['No known active allergies, documented as of this encounter', 'all'],
     ['No known drug, food or environmental allergies', 'drug'],
     ['No known allergies to medications', 'drug'],
+    ['No known medical allergies', 'drug'],
     ['NKDA/NKFA', 'drug'],
     ['NKDA, verified 3/4/2021', 'drug'],
     ['No food or latex allergies', 'other'],

@@ -34,7 +34,7 @@ const CODED_STATEMENTS = new Map<string, AllergyStatement>([
 ]);
 
 const ON_FILE = '(?:recorded|documented|entered|listed|on (?:file|record))';
-const DRUG = '(?:drug|medication|medicine|med)s?';
+const DRUG = '(?:drug|medication|medicine|medical|med)s?';
 const NARROW = '(?:foods?|environmental|latex|seasonal)';
 const KIND = `(?:${DRUG}|${NARROW})`;
 const SUBJECT = '(?:(?:the |this )?(?:patient|pt) )?';

@@ -16,7 +16,7 @@ export const FIELD_LABELS = {
   postal_code: 'ZIP code',
   insurance_payer: 'Insurance payer',
   insurance_member_id: 'Member ID',
-  deceased: 'Deceased',
+  deceased: 'Living or deceased',
   deceased_on: 'Date of death',
   allergies: 'List of allergies',
   reactions: 'Allergy reactions',

@@ -39,7 +39,7 @@ export function FileChooser({
           </Button>
         )
       }
-      note="FHIR R4 (JSON or NDJSON), C-CDA, CSV or Excel, or a zip of these. You see a preview before anything changes."
+      note="Use what your existing system exports: spreadsheets (CSV or Excel), chart summaries (C-CDA), FHIR R4, or a zip of these. A patient list needs names and birth dates, and other lists need a chart number in each row. You see a preview before anything changes."
     >
       {files.length > 0 && (
         <List label="Chosen files">

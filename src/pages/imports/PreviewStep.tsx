@@ -3,7 +3,7 @@ import { ProviderMatches } from '../../components/imports/ProviderMatches';
 import { Button } from '../../components/kit/Button';
 import { Callout } from '../../components/kit/Callout';
 import { Page } from '../../components/kit/Page';
-import { useProviders } from '../../hooks/schedule/useProviders';
+import { useColleagues } from '../../hooks/accounts/useColleagues';
 import { formatCount } from '../../models/common/formats';
 import {
   totalOf,
@@ -33,7 +33,7 @@ export function PreviewStep({
   onProviders,
   onImport,
 }: PreviewStepProps): ReactNode {
-  const providers = useProviders();
+  const colleagues = useColleagues().data?.items;
   const [matches, setMatches] = useState<ProviderChoices>();
   const total = totalOf(report.counts);
   const arriving = total.new + total.changed + total.held;
@@ -74,7 +74,7 @@ export function PreviewStep({
       {!gone && (
         <ProviderMatches
           practitioners={report.practitioners}
-          providers={providers}
+          colleagues={colleagues}
           value={matches ?? run.choices}
           onChange={setMatches}
         />

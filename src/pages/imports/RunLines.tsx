@@ -25,9 +25,9 @@ const ORDER: LineOutcome[] = ['skipped', 'held', 'notice', 'changed', 'new', 'un
 const FEW = 5;
 
 const MEANINGS: Partial<Record<LineOutcome, string>> = {
-  skipped: 'These go on no chart. To bring one in, correct the file and import it again.',
+  skipped: 'These go on no chart. Put the cause right and bring them in again: nothing is added twice.',
   held: 'These may belong to a patient who has a chart here. They wait until an administrator decides.',
-  notice: 'These records are imported, with something assumed or left out.',
+  notice: 'These records are not skipped, but have something assumed or left out.',
 };
 
 function Lines({ id, outcome, cause }: { id: string; outcome: LineOutcome; cause?: number }): ReactNode {

@@ -11,7 +11,7 @@ import { Section } from '../../components/kit/Section';
 import { EmptyState } from '../../components/kit/States';
 import { useClock } from '../../hooks/core/useClock';
 import { useSync, useSyncActions } from '../../hooks/imports/useSync';
-import { useProviders } from '../../hooks/schedule/useProviders';
+import { useColleagues } from '../../hooks/accounts/useColleagues';
 import { isBusy, totalOf, type ProviderChoices } from '../../models/imports/importRun';
 import type { SyncConnection } from '../../models/imports/sync';
 import { HeldCallout } from './HeldCallout';
@@ -21,7 +21,7 @@ import { SyncDetails } from './SyncDetails';
 
 function Connected({ connection }: { connection: SyncConnection }): ReactNode {
   const { save, start } = useSyncActions();
-  const providers = useProviders();
+  const colleagues = useColleagues().data?.items;
   const clock = useClock();
   const [matches, setMatches] = useState<ProviderChoices>();
   const { settings, last_run: run, last_success_at, last_error, last_error_at } = connection;
@@ -84,7 +84,7 @@ function Connected({ connection }: { connection: SyncConnection }): ReactNode {
       {report && (
         <ProviderMatches
           practitioners={report.practitioners}
-          providers={providers}
+          colleagues={colleagues}
           value={matches ?? settings}
           onChange={setMatches}
         />

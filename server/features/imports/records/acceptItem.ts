@@ -64,6 +64,11 @@ function settleAllergy(fields: ItemFields, notices: string[]): string | null {
     if (worded === 'no-information') return NO_INFORMATION;
     const scope = statement === 'all' || worded === 'other' ? (worded ?? statement) : statement;
     Object.assign(fields, { title: isName(title) ? title : STATEMENTS[scope], asserts_none: scope });
+  } else if (/^(no|not|none|denies|nk[dm]?a)\b/i.test(title)) {
+    if (!detail && /^(no known \w+ allergy|not allergic to \w+)\.?$/i.test(title)) return NOT_ALLERGIC;
+    notices.push(
+      'It starts as a denial but may name an allergy, so it is kept as one. Confirm it with the patient',
+    );
   }
   return null;
 }

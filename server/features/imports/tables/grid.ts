@@ -30,17 +30,23 @@ function optionsFor(delimiter: string): Options {
   };
 }
 
-/** The separator that gives the most column names, or failing any the most columns. */
-function separatorOf(head: string): string {
-  const scores = SEPARATORS.map((separator) => {
-    const rows = parseAll(head, { ...optionsFor(separator), to: HEADER_ROWS, skip_records_with_error: true });
-    return Math.max(0, ...rows.map((row) => countHeadings(row) * 1000 + Math.min(row.length, 999)));
-  });
-  return SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ',';
+/** The separator that gives the most column names, or failing any the most columns, with their number. */
+function shapeOf(head: string): { separator: string; width: number } {
+  const shapes = SEPARATORS.flatMap((separator) =>
+    parseAll(head, { ...optionsFor(separator), to: HEADER_ROWS, skip_records_with_error: true }).map(
+      (row) => ({
+        separator,
+        width: row.length,
+        score: countHeadings(row) * 1000 + Math.min(row.length, 999),
+      }),
+    ),
+  );
+  return shapes.sort((a, b) => b.score - a.score)[0] ?? { separator: ',', width: 1 };
 }
 
 function explain(error: CsvError): Unreadable {
-  const row = Number(error.records) + 1;
+  // The count includes the ruler.
+  const row = Number(error.records);
   return new Unreadable(
     error.code === 'CSV_MAX_RECORD_SIZE'
       ? `Row ${row} is longer than the limit of ${formatBytes(IMPORT_LIMITS.csvRowBytes)}, or has a quote that is never closed`
@@ -49,9 +55,14 @@ function explain(error: CsvError): Unreadable {
 }
 
 export async function csvGrid(file: SourceFile): Promise<Grid> {
-  const options = optionsFor(separatorOf(textDecoder()(await readHead(file, HEAD_BYTES), true)));
+  const { separator, width } = shapeOf(textDecoder()(await readHead(file, HEAD_BYTES), true));
+  // The parser builds an error for every row that is not as wide as the first, which under a title is
+  // every row and most of its work. So it is first given an empty row of the right width.
+  const ruler = `${Array<string>(width).fill('""').join(separator)}\n`;
+  const options = { ...optionsFor(separator), from: 2 };
   async function* text(): AsyncGenerator<string> {
     const decode = textDecoder();
+    yield ruler;
     for await (const chunk of await file.open()) yield decode(chunk as Buffer, true);
     yield decode();
   }

@@ -18,6 +18,15 @@ test.each([
   });
 });
 
+test('a denial of one substance is no allergy, and a doubtful denial is kept and pointed out', async () => {
+  const list = 'MRN,Allergen\n1,Not allergic to peanuts\n1,None except codeine';
+  expect(await readFiles({ ROSTER, list })).toMatchObject({
+    patients: [{ allergies: ['None except codeine'] }],
+    skipped: [{ where: 'list, row 2' }],
+    notices: [{ where: 'list, row 3' }],
+  });
+});
+
 test('an inactive patient keeps their allergy, its reaction and their address', async () => {
   const list =
     'MRN,Name,DOB,ZIP,Status,Allergy,Reaction\n1,Ana Rivera,1961-03-24,02134,Inactive,Codeine,Hives';
