@@ -9,6 +9,9 @@ import type { Platform } from './platform';
 import type { Settings } from './settings';
 import { Teardown } from './teardown';
 
+// Leaves time for the jobs and the database within the minute that deploy/ allows a stop.
+export const DRAIN_MS = 20_000;
+
 export interface ServerOptions extends PlatformOptions {
   /** Runs before the server listens, and returns routes to add. Only the demo and tests pass it. */
   prepare?: (platform: Platform) => Promise<readonly Route[]>;
@@ -32,6 +35,16 @@ async function listen(http: FastifyInstance, { HOST, PORT }: Settings): Promise<
   return (http.server.address() as AddressInfo).port;
 }
 
+/** `close` alone drops only the connections that are idle at that moment, and waits on the rest without end. */
+async function drain(http: FastifyInstance): Promise<void> {
+  const sweep = setInterval(() => http.server.closeIdleConnections(), 100);
+  const deadline = setTimeout(() => http.server.closeAllConnections(), DRAIN_MS);
+  await http.close().finally(() => {
+    clearInterval(sweep);
+    clearTimeout(deadline);
+  });
+}
+
 export function startServer(settings: Settings, options: ServerOptions = {}): Promise<RunningServer> {
   return Teardown.guard(async (teardown) => {
     const { platform, engine, close } = await openPlatform(settings, options);
@@ -46,7 +59,7 @@ export function startServer(settings: Settings, options: ServerOptions = {}): Pr
     ];
     const http = await createHttpServer(platform, routes);
     platform.sockets.io.attach(http.server);
-    teardown.add(() => http.close());
+    teardown.add(() => drain(http));
     // Closing the transport, unlike disconnecting, makes clients come back by themselves.
     teardown.add(() => platform.sockets.io.engine.close());
 

@@ -22,6 +22,8 @@ export const restoreCommand = new Command('restore')
       [`${verdict} Sealed audit events: ${events}. Signatures: ${signatures}.`, ...faults, ''].join('\n'),
     );
     if (credentials)
-      process.stdout.write(`It holds ${credentials}. If this is a trial, remove them before you serve it.\n`);
+      process.stdout.write(
+        `It holds ${credentials}. Before you serve a trial copy, run "credential remove".\n`,
+      );
     if (faults.length) process.exitCode = 1;
   });
