@@ -1,4 +1,5 @@
 import { ALLERGIES_NOT_RECORDED } from '../../chart/allergies';
+import type { DrugClass } from '../drugClass';
 import { namedIn, wordsOf } from '../names';
 import { ALLERGIES_NOT_RECORDED_KEY, type Warning } from '../warning';
 import type { SafetyContext, Subject } from './subject';
@@ -23,6 +24,9 @@ function isUnderstood(text: string): boolean {
     .every((part) => namesDrug(part) || UNRELATED.test(wordsOf(part).join(' ')));
 }
 
+// Lomotil adds nothing to a morphine total, but to an allergy it is an opioid like any other.
+const familyOf = (name: DrugClass): DrugClass => (name === 'opioid antidiarrheal' ? 'opioid' : name);
+
 function match({ drug, draft }: Subject, allergy: Allergy): Warning | 'clear' | 'unknown' {
   // "Drug allergy" may name its drug only in the detail; otherwise the detail is the reaction.
   const understood = isUnderstood(allergy.title);
@@ -30,7 +34,7 @@ function match({ drug, draft }: Subject, allergy: Allergy): Warning | 'clear' | 
     understood ? allergy.title : `${allergy.title}; ${allergy.detail?.slice(0, MAX_DETAIL) ?? ''}`,
   );
   const ingredient = named.ingredients.find((name) => drug.ingredients.includes(name));
-  const family = named.classes.find((name) => drug.classes.includes(name));
+  const family = named.classes.map(familyOf).find((name) => drug.classes.map(familyOf).includes(name));
   const [firstWord = ''] = wordsOf(draft.drug_name);
   const sameName =
     drug.ingredients.length === 0 && firstWord.length > 3 && wordsOf(allergy.title).includes(firstWord);

@@ -35,6 +35,8 @@ describe('allergies', () => {
     ['one of several', 'Penicillin, morphine', OXYCODONE],
     ['a partner ingredient', 'Tylenol', { ...OXYCODONE, drug_name: 'Percocet', strength: '10-325 mg' }],
     ['a partner’s class', 'NSAIDs', { ...OXYCODONE, drug_name: 'Vicoprofen', strength: '7.5-200 mg' }],
+    ['an opioid, with one for diarrhoea', 'morphine', { drug_name: 'Lomotil', strength: '2.5-0.025 mg' }],
+    ['a name spelt by ear', 'Atavan', XANAX],
     ['an unlisted drug, by name', 'Zorblax', { drug_name: 'Zorblax XR' }],
   ])('%s is serious', (_, allergen, drug) => {
     expect(check(drug, allergicTo(allergen))[0]).toBe(`serious: Allergy: ${allergen}`);
