@@ -43,6 +43,10 @@ test('acceptance check 4: a schedule II request with 2 refills is blocked', asyn
   await expect(page.getByRole('radio', { name: 'II', exact: true })).toBeChecked();
   await expect(page.getByRole('radio', { name: 'IV', exact: true })).toBeDisabled();
   await expect(field(page, 'Days’ supply')).toHaveValue('30');
+  await field(page, 'Directions').fill('1 tab daily for a week, then 2');
+  await expect(field(page, 'Days’ supply')).toHaveValue('');
+  await field(page, 'Directions').fill('1 tab bid and at noon');
+  await expect(field(page, 'Days’ supply')).toHaveValue('10');
 
   // The prescriber is still unchosen: one fault must not hide the other.
   await field(page, 'Refills').fill('2');

@@ -5,7 +5,7 @@ import * as contract from '../src/interfaces/contract/prescriptions';
 import { CONFIRMATION, LEGAL_STATEMENT } from '../src/models/prescriptions/signedContent';
 import { DESKTOP, expect } from './support/fixtures';
 import { banner, field } from './support/patients';
-import { reviewOf, test } from './support/prescribing';
+import { reviewOf, test, trackerOf } from './support/prescribing';
 import { capture, expectAccessible, openTab, screen } from './support/screens';
 import { action, progress, queueRow, turnOnBiometrics } from './support/signing';
 
@@ -38,6 +38,23 @@ test('acceptance check 5: the badge shows 1 and the detail lists the patient’s
   await expect(progress(page)).toContainText('Needs a visit first');
   await expect(approvalsTab(page)).not.toHaveAccessibleName(/pending/);
   expect((await desk.staff(contract.getPrescription, { params: request })).status).toBe('rejected');
+
+  // The requester corrects it without typing it again, which also deals with the rejection.
+  const requester = await openAs('staff', trackerOf(request));
+  await requester.getByRole('link', { name: 'Change and request again' }).click();
+  await field(requester, 'Quantity').fill('14');
+  await expect(screen(requester).getByText('Needs a visit first')).toBeAttached();
+  await requester.getByRole('combobox', { name: 'Prescriber' }).selectOption(demo.accounts.provider.id);
+  await capture(requester, 'request-again');
+  await action(requester, 'Send request').click();
+  await expect
+    .poll(
+      async () => (await desk.staff(contract.listPrescriptions, { query: { patient_id: patient.id } })).items,
+    )
+    .toMatchObject([
+      { status: 'pending', drug_name: 'Adderall', quantity: 14, days_supply: 14 },
+      { status: 'rejected', needs_attention: false },
+    ]);
 });
 
 test('acceptance check 6: without a verified NPI, Approve is disabled', async ({ openAs }) => {
@@ -180,5 +197,6 @@ test('a series is marked ready and signed with one code, by keyboard alone', asy
 
   await expect(screen(page).getByText('Transmitted (simulated)')).toHaveCount(3);
   await expect(page.getByText('Nothing to sign.')).toBeVisible();
+  await expect(action(page, 'Done')).toBeFocused();
   await capture(page, 'signed-series-desktop');
 });

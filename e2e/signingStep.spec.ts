@@ -5,7 +5,7 @@ import { expect } from './support/fixtures';
 import { field } from './support/patients';
 import { reviewOf, test } from './support/prescribing';
 import { capture, expectAccessible, screen, sidewaysOverflow } from './support/screens';
-import { action, progress } from './support/signing';
+import { action, approveAll, progress } from './support/signing';
 
 const LORAZEPAM = {
   drug_name: 'Lorazepam',
@@ -18,11 +18,16 @@ const LONG = `Take 1 tablet by mouth every morning. ${'Swallow it whole with wat
 const statement = (page: Page): Locator => screen(page).getByText(LEGAL_STATEMENT);
 const password = (page: Page): Locator => page.getByLabel('Password', { exact: true });
 
-async function approveAll(page: Page, count: number): Promise<void> {
-  const marks = page.getByRole('checkbox', { name: 'Ready to sign' });
-  await expect(marks).toHaveCount(count);
-  for (const mark of await marks.all()) await mark.check();
-  await action(page, `Approve ${count} of ${count}`).click();
+/** What fits depends on the typeface, so it is judged in Android's. */
+async function setInRoboto(page: Page): Promise<void> {
+  const installed = await page.evaluate(() =>
+    new FontFace('probe', 'local(Roboto)').load().then(
+      () => true,
+      () => false,
+    ),
+  );
+  test.skip(!installed, 'The Roboto typeface is not installed');
+  await page.addStyleTag({ content: ':root { --font: Roboto !important }' });
 }
 
 /** Chromium shows no keyboard, so this leaves the page the room that a phone's would. */
@@ -92,8 +97,9 @@ test('a usual group fits whole with the statement and the prompt, also above the
   const first = await desk.request(patient, { series_count: 3 });
   await desk.request(patient, LORAZEPAM);
   const page = await openAs('provider', reviewOf(first));
+  await setInRoboto(page);
   await approveAll(page, 4);
-  await capture(page, 'sign-two');
+  await expect(password(page)).toBeFocused();
   await openKeyboard(page);
   await capture(page, 'sign-keyboard');
   await expectEverythingInSight(page);
@@ -103,6 +109,7 @@ test('a usual group fits whole with the statement and the prompt, also above the
   await page.setViewportSize({ width: 390, height: 844 });
   await desk.request(patient, ZOLPIDEM);
   await page.reload();
+  await setInRoboto(page);
   await approveAll(page, 5);
   await capture(page, 'sign-three');
   await expectEverythingInSight(page);
@@ -151,6 +158,7 @@ test('at 320 px and twice the text size, every word is shown and the statement i
   const first = await desk.request(patient, { directions: LONG });
   await desk.request(patient, LORAZEPAM);
   const page = await openAs('provider', reviewOf(first), { viewport: { width: 320, height: 640 } });
+  await setInRoboto(page);
   await page.addStyleTag({ content: 'html { font-size: 200% }' });
   await expect(action(page, 'Edit').first()).toBeAttached();
   expect(await sidewaysOverflow(page)).toEqual([]);

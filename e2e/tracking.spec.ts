@@ -6,7 +6,7 @@ import { DESKTOP, expect } from './support/fixtures';
 import { reviewOf, test, trackerOf } from './support/prescribing';
 import { ZONE } from './support/requests';
 import { capture, expectAccessible, screen } from './support/screens';
-import { action, behave, confirmWithPassword, progress, simulatorUrl } from './support/signing';
+import { action, approveAll, behave, confirmWithPassword, progress, simulatorUrl } from './support/signing';
 
 const inSheet = (page: Page, name: string | RegExp): Locator =>
   page.getByRole('dialog').last().getByRole('button', { name });
@@ -81,15 +81,16 @@ test('case 22: a late Error is seen by signer and requester until it is resubmit
   desk,
 }) => {
   await behave(desk.staff, 'late_error', 'Closed Drugs');
-  const patient = await desk.patient('Stranded');
-  const request = await desk.request(patient, {
-    ...unlisted('Closed Drugs'),
-    provider_id: demo.accounts.provider2.id,
-  });
-  const signer = await openAs('provider2', reviewOf(request));
-  await action(signer, 'Approve').click();
+  const [patient, provider_id] = [await desk.patient('Stranded'), demo.accounts.provider2.id];
+  const arrives = await desk.request(patient, { drug_name: 'Modafinil', strength: '100 mg', provider_id });
+  const request = await desk.request(patient, { ...unlisted('Closed Drugs'), provider_id });
+  const signer = await openAs('provider2', reviewOf(arrives));
+  await approveAll(signer, 2);
   await confirmWithPassword(signer, demo.accounts.provider2, await codeFor('provider2'));
   const reason = 'The pharmacy has closed and cannot be reached.';
+  await expect(problems(signer)).toContainText(reason);
+  await capture(signer, 'tracker-group-failed');
+  await problems(signer).getByRole('link').click();
   await expect(progress(signer)).toContainText(reason);
   await expectAccessible(signer);
   await capture(signer, 'tracker-failed');

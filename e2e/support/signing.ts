@@ -50,3 +50,11 @@ export async function behave(api: Api, behaviour: Behaviour, pharmacy: string): 
     body: new URLSearchParams({ behaviour, pharmacy }),
   });
 }
+
+/** Marks each of a patient's waiting requests ready, and goes on to the signing step. */
+export async function approveAll(page: Page, count: number): Promise<void> {
+  const marks = page.getByRole('checkbox', { name: 'Ready to sign' });
+  await expect(marks).toHaveCount(count);
+  for (const mark of await marks.all()) await mark.check();
+  await action(page, `Approve ${count} of ${count}`).click();
+}

@@ -28,8 +28,8 @@ export function useRequests(query: InputOf<typeof listPrescriptions>['query']): 
   return useApiPages(listPrescriptions, { query }, ({ next }) => (next ? { after: next } : null), ALONGSIDE);
 }
 
-export function useTracking(id: string): UseQueryResult<Tracking> {
-  return useApiQuery(trackPrescription, { params: { id } }, { staleTime: 0 });
+export function useTracking(id: string | null): UseQueryResult<Tracking> {
+  return useApiQuery(trackPrescription, { params: { id: id ?? '' } }, { staleTime: 0, enabled: id !== null });
 }
 
 /** Never served from an earlier visit: a signer must see the chart as it is now. */

@@ -66,3 +66,9 @@ export function isAllowed(action: Action, request: Owned, user: Person): boolean
 export function actionsFor(request: Facts & Owned, user: Person): Action[] {
   return ACTIONS.filter((action) => isPossible(action, request) && isAllowed(action, request, user));
 }
+
+/** Whether to offer a new request that starts from this one, which never reached a pharmacy. */
+export function mayRequestAgain(request: Facts & Owned, user: Person): boolean {
+  const ended = request.status === 'rejected' || request.status === 'withdrawn';
+  return ended && (user.role === 'staff' || user.id === request.requested_by);
+}

@@ -6,6 +6,7 @@ import { safetyChecker } from '../drugs/safety/checks';
 import type { Draft } from '../drugs/safety/subject';
 import { fillDates, laterOf } from '../drugs/supply';
 import { type Warning, worstFirst } from '../drugs/warning';
+import type { Prescription } from '../prescriptions/prescription';
 import { type RequestInput, requestFields, requestInput } from './requestInput';
 import { requestProblems, scheduleFor } from './requestRules';
 import type { PrescribingContext, Renewal } from './views';
@@ -85,6 +86,17 @@ export function findRenewal(renewals: readonly Renewal[], id: string): Renewal |
     renewals.find((renewal) => renewal.id === id) ??
     renewals.find(({ supersedes }) => supersedes.includes(id))
   );
+}
+
+/** A request's choices for a new one, less the dates that have passed. */
+export function copyOf(request: Prescription, today: string): Typed {
+  const ahead = (date: string | null): string | null => (date && date > today ? date : null);
+  return {
+    ...requestFields.parse(request),
+    renews_id: request.renews_id,
+    earliest_fill_date: ahead(request.earliest_fill_date),
+    needed_by: ahead(request.needed_by),
+  };
 }
 
 /** A provider writes for themselves, and staff for the patient's last prescriber. The usual pharmacy outranks the last one. */

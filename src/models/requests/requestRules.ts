@@ -1,6 +1,6 @@
 import { addMonths, daysBetween } from '../common/calendar';
 import type { FieldErrors } from '../common/errors';
-import { formatDate } from '../common/formats';
+import { formatCount, formatDate } from '../common/formats';
 import type { PastPrescription } from '../drugs/history';
 import { doseKey, type Drug, identify, type PracticeList } from '../drugs/identify';
 import { type DrugSchedule, isStricter } from '../drugs/schedule';
@@ -39,11 +39,11 @@ export function scheduleFor(drug: Drug, entered: DrugSchedule | undefined): Drug
  * 21 CFR 1306.12(b): prescriptions written ahead may total 90 days. The last days of one that is
  * already running do not count, so the next series can be signed before the last one ends.
  */
-function exceedsCap(
+function capProblem(
   request: RuledRequest,
   drug: Drug,
   { today, history, practice_drugs }: RuleContext,
-): boolean {
+): string | undefined {
   const { days_supply, series_count = 1, earliest_fill_date } = request;
   const dose = doseKey(drug, request.strength);
   const courses = coursesOf(history, today, practice_drugs).filter(
@@ -55,13 +55,16 @@ function exceedsCap(
       id !== request.replaces_id,
   );
   const ahead = courses.filter(({ start }) => start > today);
-  if (series_count === 1 && ahead.length === 0 && (earliest_fill_date ?? today) <= today) return false;
+  if (series_count === 1 && ahead.length === 0 && (earliest_fill_date ?? today) <= today) return undefined;
 
   const openSeries = new Set(ahead.flatMap(({ prescription }) => prescription.series_id ?? []));
   const outstanding = courses
     .filter(({ start, prescription }) => start >= today || openSeries.has(prescription.series_id ?? ''))
     .reduce((days, { start, end }) => days + daysBetween(laterOf(start, today), end), 0);
-  return outstanding + series_count * days_supply > MAX_DAYS_SUPPLY;
+  if (outstanding + series_count * days_supply <= MAX_DAYS_SUPPLY) return undefined;
+  return outstanding === 0
+    ? SERIES_TOO_LONG
+    : `${SERIES_TOO_LONG}, and this dose already has ${formatCount(outstanding, 'day')} prescribed or requested`;
 }
 
 /** What makes a request invalid beyond the range of each field. The form and the server both apply it. */
@@ -80,8 +83,9 @@ export function requestProblems(request: RuledRequest, context: RuleContext): Fi
   if (!schedule) problems.schedule = 'Choose a schedule';
   else if (schedule !== 'II' && series_count > 1) {
     problems.series_count = 'Only schedule II is written as a series; use refills';
-  } else if (schedule === 'II' && exceedsCap(request, drug, context)) {
-    problems[series_count > 1 ? 'series_count' : 'days_supply'] = SERIES_TOO_LONG;
+  } else if (schedule === 'II') {
+    const overCap = capProblem(request, drug, context);
+    if (overCap) problems[series_count > 1 ? 'series_count' : 'days_supply'] = overCap;
   }
 
   const latestFill = addMonths(context.today, 6);

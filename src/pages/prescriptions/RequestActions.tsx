@@ -5,7 +5,7 @@ import { confirm } from '../../hooks/core/confirm';
 import { toast } from '../../hooks/core/toast';
 import { useViewer } from '../../hooks/core/useViewer';
 import { usePrinting, useRequestActions } from '../../hooks/prescriptions/useRequestActions';
-import { actionsFor } from '../../models/prescriptions/actions';
+import { actionsFor, mayRequestAgain } from '../../models/prescriptions/actions';
 import type { ListedPrescription } from '../../models/prescriptions/views';
 import { ResubmitButton } from './ResubmitButton';
 import { RequestSheet, type SheetAction } from './sheets/RequestSheet';
@@ -43,7 +43,8 @@ const SHEET_BUTTONS: [SheetAction, string][] = [
 /** Whatever the viewer can do with a request as it stands. */
 export function RequestActions({ prescription }: { prescription: ListedPrescription }): ReactNode {
   const { id, patient, replaced_by_id } = prescription;
-  const can = new Set(actionsFor(prescription, useViewer().me));
+  const { me } = useViewer();
+  const can = new Set(actionsFor(prescription, me));
   if (replaced_by_id) can.delete('out_of_stock');
   const { resend, markHandled } = useRequestActions();
   const [sheet, setSheet] = useState<SheetAction | null>(null);
@@ -62,6 +63,11 @@ export function RequestActions({ prescription }: { prescription: ListedPrescript
       {can.has('edit') && (
         <Button small to={`prescribe?patient=${patient.id}&edit=${id}`}>
           Edit
+        </Button>
+      )}
+      {mayRequestAgain(prescription, me) && (
+        <Button small to={`prescribe?patient=${patient.id}&copy=${id}`}>
+          Change and request again
         </Button>
       )}
       {can.has('resubmit') && <ResubmitButton small kind="primary" prescription={prescription} />}

@@ -15,7 +15,7 @@ export function ResubmitButton({
   const send = (provider_id?: string): Promise<void> =>
     resubmit
       .mutateAsync({ params: { id: prescription.id }, body: { provider_id } })
-      .then(() => toast('Resubmitted for a new signature'));
+      .then(() => toast('Resubmitted. It can be edited until it is signed.'));
   const refused = (error: { fields?: { provider_id?: string } }): void =>
     error.fields?.provider_id ? setChoosing(true) : toastError(error);
 

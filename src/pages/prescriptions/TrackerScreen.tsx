@@ -25,7 +25,7 @@ import { SignatureSection } from './SignatureSection';
 import type { Visit } from './visit';
 
 /** After one request, straight on to the next. */
-function NextRequest({ after }: { after: ListedPrescription }): ReactNode {
+function NextRequest({ after, focused }: { after: ListedPrescription; focused: boolean }): ReactNode {
   const { replace, back } = useNavigation();
   const queue = useApprovalQueue();
   const waiting = queue.data?.items.filter(({ id }) => id !== after.id) ?? [];
@@ -33,11 +33,26 @@ function NextRequest({ after }: { after: ListedPrescription }): ReactNode {
   return (
     <Button
       kind={after.needs_attention && after.status !== 'rejected' ? 'secondary' : 'primary'}
+      autoFocus={focused}
       busy={queue.isFetching && !queue.data}
       onClick={() => (next ? replace(`request/${next.id}`) : back())}
     >
       {next ? `Next request (${waiting.length} waiting)` : 'Done'}
     </Button>
+  );
+}
+
+function Related({ title, items }: { title: string; items: ListedPrescription[] }): ReactNode {
+  const clock = useTrackerClock();
+  if (items.length === 0) return null;
+  return (
+    <Section title={title}>
+      <List label={title}>
+        {items.map((other) => (
+          <RequestRow key={other.id} prescription={other} clock={clock} />
+        ))}
+      </List>
+    </Section>
   );
 }
 
@@ -61,13 +76,15 @@ export function TrackerScreen({ query, tracking, visit }: TrackerScreenProps): R
         </Button>
       }
       pinned={<PatientBanner patient={summary.patient} allergies={summary} today={today} />}
-      footer={visit !== 'opened' && <NextRequest after={prescription} />}
+      footer={visit !== 'opened' && <NextRequest after={prescription} focused={visit === 'done'} />}
     >
       <QueryView query={query} what="the prescription">
         {() => (
           <>
             {visit === 'reviewing' && <Callout alert tone="caution" title={ALREADY_HANDLED} />}
             <TwoCopiesWarning prescription={prescription} />
+            {/* A signer must not move on from one success while another of the group has failed. */}
+            <Related title="Needs attention" items={related.filter((other) => other.needs_attention)} />
             <Section title="Where it is" action={<StatusChip prescription={prescription} />}>
               <p className="tracker-drug">
                 <DrugName drug={prescription} />
@@ -83,15 +100,7 @@ export function TrackerScreen({ query, tracking, visit }: TrackerScreenProps): R
                 <RequestFacts prescription={prescription} pharmacy={pharmacy} />
               </Facts>
             </Section>
-            {related.length > 0 && (
-              <Section title="With this one">
-                <List label="With this one">
-                  {related.map((other) => (
-                    <RequestRow key={other.id} prescription={other} clock={clock} />
-                  ))}
-                </List>
-              </Section>
-            )}
+            <Related title="With this one" items={related.filter((other) => !other.needs_attention)} />
             {signed && <SignatureSection signed={signed} />}
           </>
         )}

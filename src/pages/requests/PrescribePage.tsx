@@ -9,17 +9,20 @@ import { useViewer } from '../../hooks/core/useViewer';
 import { useFavourites } from '../../hooks/drugs/useDrugLists';
 import { usePatientPharmacy, usePharmacies } from '../../hooks/pharmacies/usePharmacies';
 import { useStockReports } from '../../hooks/prescriptions/useOutOfStockNotes';
+import { useTracking } from '../../hooks/prescriptions/usePrescriptions';
 import { usePrescribingContext } from '../../hooks/requests/useRequests';
 import { isActiveProvider } from '../../models/accounts/user';
 import { ALREADY_HANDLED } from '../../models/prescriptions/status';
 import { PatientPicker } from '../patients/PatientPicker';
 import { RequestForm } from './RequestForm';
 
-/** `prescribe?patient=`, with `renew=` a prescription to copy or `edit=` a pending request to change. */
+/** `prescribe?patient=`, with `renew=` a prescription, `copy=` an ended request or `edit=` a pending one. */
 export function PrescribePage(): ReactNode {
   const [search, setSearch] = useSearchParams();
   const patientId = search.get('patient');
   const editId = search.get('edit');
+  const copyId = search.get('copy');
+  const copied = useTracking(copyId);
   const { role } = useViewer().me;
   const context = usePrescribingContext(patientId);
   const colleagues = useColleagues();
@@ -56,6 +59,12 @@ export function PrescribePage(): ReactNode {
         {() => null}
       </QueryView>,
     );
+  if (copyId && !copied.data)
+    return plain(
+      <QueryView query={copied} what="the earlier request">
+        {() => null}
+      </QueryView>,
+    );
   if (editId && !editing)
     return plain(<EmptyState title={ALREADY_HANDLED} hint="Only a pending request can be edited." />);
 
@@ -67,6 +76,9 @@ export function PrescribePage(): ReactNode {
       prescribers={colleagues.data.items.filter(isActiveProvider)}
       renewId={search.get('renew')}
       editing={editing}
+      copying={
+        copied.data?.summary.patient.id === context.data.patient.id ? copied.data.prescription : undefined
+      }
       onStartOver={() => setAttempt(attempt + 1)}
     />
   );

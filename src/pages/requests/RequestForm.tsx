@@ -102,6 +102,11 @@ export function RequestForm({ title, renewId, onStartOver, ...options }: Request
             }
           />
         )}
+        {options.copying?.reject_reason && (
+          <Callout tone="caution" title="Why it was rejected">
+            {options.copying.reject_reason}
+          </Callout>
+        )}
         {renewId && renewal?.id !== renewId && (
           <Callout title={renewal ? 'This is the latest prescription' : 'That prescription is not current'}>
             {renewal

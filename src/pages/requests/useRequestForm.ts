@@ -4,12 +4,15 @@ import { toast } from '../../hooks/core/toast';
 import { type AppForm, useAppForm } from '../../hooks/core/useAppForm';
 import { useNavigation } from '../../hooks/core/useNavigation';
 import { useViewer } from '../../hooks/core/useViewer';
+import { useRequestActions } from '../../hooks/prescriptions/useRequestActions';
 import { useDaysSupply } from '../../hooks/requests/useDaysSupply';
 import { useCreateRequest, useEditRequest } from '../../hooks/requests/useRequests';
 import type { User } from '../../models/accounts/user';
 import { daysSupplyOf } from '../../models/drugs/dosing';
 import type { PastPrescription } from '../../models/drugs/history';
+import type { Prescription } from '../../models/prescriptions/prescription';
 import {
+  copyOf,
   draftOf,
   type FormDraft,
   requestFormSchema,
@@ -24,6 +27,8 @@ export interface RequestFormOptions {
   prescribers: User[];
   renewal?: Renewal;
   editing?: PastPrescription;
+  /** A rejected or withdrawn request to start from. */
+  copying?: Prescription;
 }
 
 /** What each part of the form works with. */
@@ -43,20 +48,23 @@ export function useRequestForm({
   prescribers,
   renewal,
   editing,
+  copying,
 }: RequestFormOptions): RequestFormState {
   const { me } = useViewer();
   const navigation = useNavigation();
   const create = useCreateRequest();
   const edit = useEditRequest();
+  const { markHandled } = useRequestActions();
   const [opened] = useState(editing);
   const [defaultValues] = useState(() =>
     editing
       ? { ...requestFields.parse(editing), patient_id: editing.patient_id }
       : startingValues(
-          context,
+          // A copy keeps its own pharmacy.
+          copying ? { ...context, default_pharmacy: null } : context,
           prescribers.map(({ id }) => id),
           me.id,
-          renewal?.values,
+          copying ? copyOf(copying, context.today) : renewal?.values,
         ),
   );
 
@@ -71,6 +79,7 @@ export function useRequestForm({
           })
         : create.mutateAsync({ body: { ...request, id } }),
     onSaved: ({ id, provider_id }) => {
+      if (copying?.needs_attention) markHandled.mutate({ params: { id: copying.id } });
       if (!opened && provider_id === me.id) return navigation.replace(`request/${id}`);
       const signer = prescribers.find((user) => user.id === provider_id)?.full_name ?? 'the prescriber';
       toast(opened ? 'Request updated' : `Sent to ${signer} to sign`);

@@ -74,22 +74,25 @@ export function SignStep({
 
   const content = useRef<HTMLIonContentElement>(null);
   const mainButton = useRef<HTMLButtonElement>(null);
-  const { docked, wanting, showMore } = useSight(content, form);
+  const { docked, measured, wanting, showMore } = useSight(content, form);
   const [stops, setStops] = useState(0);
 
   // A keyboard must not open over prescriptions that have yet to be read.
-  const offerCode = useEffectEvent(() => {
+  const startTyping = useEffectEvent(() => {
     if (!wanting) form.current?.querySelector<HTMLElement>('.second-factor input:not([hidden])')?.focus();
   });
-  const passed = factor.biometric?.state === 'passed';
+  const onlyTypingLeft = measured && (!factor.biometric || factor.biometric.state === 'passed');
   useEffect(() => {
-    if (passed) offerCode();
-  }, [passed]);
+    if (onlyTypingLeft) startTyping();
+  }, [onlyTypingLeft]);
 
   useEffect(() => {
     const fault =
       stops > 0 ? form.current?.querySelector('.field-error')?.closest('.second-factor-part') : null;
-    fault?.querySelector<HTMLElement>('button, input:not([hidden])')?.focus();
+    const control = fault?.querySelector<HTMLElement>('button, input:not([hidden])');
+    control?.focus();
+    // The next code then replaces a spent one.
+    if (control instanceof HTMLInputElement) control.select();
   }, [stops]);
 
   async function submit(event: FormEvent): Promise<void> {

@@ -103,6 +103,9 @@
   padding-bottom: var(--sign-gap);
   border-bottom: 1px solid var(--line);
 }
+.sign-item:first-child:has(+ .signing-terms) {
+  font-size: var(--text-body);
+}
 .sign-item > .callout {
   margin-bottom: var(--space-1);
 }

@@ -14,6 +14,8 @@ export type Wanting = 'prescriptions' | 'statement';
 interface Sight {
   /** There is room to hold the prompt and the statement still while the prescriptions scroll. */
   docked: boolean;
+  /** False until the step has been laid out and looked at. */
+  measured: boolean;
   wanting: Wanting | undefined;
   /** Scrolls to what is wanting. False when nothing is. */
   showMore: () => boolean;
@@ -54,7 +56,7 @@ export function useSight(
   sheet: RefObject<HTMLElement | null>,
 ): Sight {
   const [scroller, setScroller] = useState<HTMLElement>();
-  const [docked, setDocked] = useState(true);
+  const [docked, setDocked] = useState<boolean>();
   const [wanting, setWanting] = useState<Wanting>();
   const seen = useRef(new WeakMap<Element, Seen>());
 
@@ -86,5 +88,5 @@ export function useSight(
     return !now || now.next !== undefined;
   }
 
-  return { docked, wanting, showMore };
+  return { docked: docked ?? true, measured: docked !== undefined, wanting, showMore };
 }
