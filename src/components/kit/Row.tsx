@@ -1,4 +1,4 @@
-import { startTransition, use, useEffect, useState, type ReactNode } from 'react';
+import { startTransition, use, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { classes } from './classes';
 import { FrameContext } from './frame';
 import { Icon } from './Icon';
@@ -10,15 +10,16 @@ const REST_AFTER_MS = 200;
 
 interface ListProps {
   label?: string;
-  /** How many of its rows can be in view as a phone's screen opens, where that is known to be fewer. */
-  inView?: number;
+  /** For a tab's list: the rows of its first frame. The rest of the screenful follows in the next. */
+  first?: number;
   children: ReactNode;
 }
 
 /** A long list first draws only the rows that fit on a phone, so that its length does not slow its screen. */
-export function List({ label, inView = SCREENFUL, children }: ListProps): ReactNode {
+export function List({ label, first, children }: ListProps): ReactNode {
   const rows = Array.isArray(children) ? (children as ReactNode[]) : [];
-  const [partial, setPartial] = useState(rows.length > inView);
+  const drawn = useDeferredValue(SCREENFUL, first);
+  const [partial, setPartial] = useState(rows.length > drawn);
   useEffect(() => {
     if (!partial) return;
     const timer = setTimeout(() => startTransition(() => setPartial(false)), REST_AFTER_MS);
@@ -26,7 +27,7 @@ export function List({ label, inView = SCREENFUL, children }: ListProps): ReactN
   }, [partial]);
   return (
     <ul className="list" aria-label={label}>
-      {partial && rows.length > inView ? rows.slice(0, inView) : children}
+      {partial && rows.length > drawn ? rows.slice(0, drawn) : children}
     </ul>
   );
 }

@@ -7,7 +7,7 @@ import { drafts, outbox } from '../../hooks/messages/stores';
 import { useReader } from '../../hooks/messages/useThreads';
 import { byActivity, type Thread } from '../../models/messages/thread';
 
-const IN_VIEW = 10;
+const FIRST_ROWS = 6;
 
 export function ThreadList({ threads, untagged }: { threads: Thread[]; untagged?: boolean }): ReactNode {
   const reader = useReader();
@@ -23,7 +23,7 @@ export function ThreadList({ threads, untagged }: { threads: Thread[]; untagged?
   }
 
   return (
-    <List label="Conversations" inView={IN_VIEW}>
+    <List label="Conversations" first={FIRST_ROWS}>
       {byActivity(threads).map((thread) => (
         <ThreadRow key={thread.id} {...{ thread, reader, now, untagged }} unsent={unsentIn(thread)} />
       ))}

@@ -1,5 +1,6 @@
 import { peopleOutline, searchOutline } from 'ionicons/icons';
 import type { ComponentProps, ReactNode } from 'react';
+import { Button } from '../../components/kit/Button';
 import { LoadMore, QueryView } from '../../components/kit/QueryView';
 import { List } from '../../components/kit/Row';
 import { SearchBox } from '../../components/kit/SearchBox';
@@ -17,7 +18,7 @@ import {
   type PatientList,
 } from '../../models/patients/patient';
 
-const IN_VIEW = 11;
+const FIRST_ROWS = 8;
 
 export function PatientSearchBox(props: Omit<ComponentProps<typeof SearchBox>, 'label'>): ReactNode {
   return <SearchBox label="Search patients" placeholder="Name, birth date, chart or phone" {...props} />;
@@ -30,6 +31,20 @@ function summaryOf({ items, more, approximate }: PatientList, loadedOnly: boolea
   return approximate ? 'No exact match. Similar names:' : formatCount(items.length, 'match', 'matches');
 }
 
+/** In a picker, leaving for the import would drop the form. */
+function NoPatients({ importable }: { importable: boolean }): ReactNode {
+  const { role, is_admin } = useViewer().me;
+  const adding = role === 'staff' ? 'Add one, or' : 'Staff can add patients, or';
+  const importing = is_admin
+    ? 'bring in your charts from another system.'
+    : 'an administrator can import your charts.';
+  return (
+    <EmptyState icon={peopleOutline} title="No patients yet." hint={`${adding} ${importing}`}>
+      {is_admin && importable && <Button to="/settings/import">Import patients</Button>}
+    </EmptyState>
+  );
+}
+
 interface PatientResultsProps {
   typed: string;
   /** Without it, a row opens the chart. */
@@ -39,12 +54,11 @@ interface PatientResultsProps {
 export function PatientResults({ typed, onPick }: PatientResultsProps): ReactNode {
   const { q, query, rest, loadedOnly } = usePatientSearch(typed);
   const { today } = useClock();
-  const { me } = useViewer();
 
   const group = (title: ReactNode, patients: ListedPatient[], above = 0): ReactNode =>
     patients.length > 0 && (
       <Section title={title}>
-        <List inView={Math.max(0, IN_VIEW - above)}>
+        <List first={Math.max(0, FIRST_ROWS - above)}>
           {patients.map((patient) => (
             <PatientRow key={patient.id} {...{ patient, today, onPick }} />
           ))}
@@ -63,15 +77,7 @@ export function PatientResults({ typed, onPick }: PatientResultsProps): ReactNod
       }
     />
   ) : (
-    <EmptyState
-      icon={peopleOutline}
-      title="No patients yet."
-      hint={
-        me.role === 'staff'
-          ? 'Add one, or have an administrator import your charts in Settings.'
-          : 'Staff can add patients, and an administrator can import your charts.'
-      }
-    />
+    <NoPatients importable={!onPick} />
   );
 
   return (

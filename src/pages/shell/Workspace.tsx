@@ -1,6 +1,6 @@
 import { NavContext } from '@ionic/react';
 import { IonReactRouter } from '@ionic/react-router';
-import { use, useEffect, useMemo, type ReactNode } from 'react';
+import { use, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { OnTopContext } from '../../components/kit/frame';
 import { leaveApp, useBackButton } from '../../hooks/core/useBackButton';
 import { NavigationContext, type Navigation } from '../../hooks/core/useNavigation';
@@ -17,6 +17,17 @@ import { preloadInTurn } from './screenCode';
 import { tabRootOf } from './tabs';
 
 const PRELOAD_AFTER_MS = 500;
+
+/**
+ * Ionic renders twice for each move, and hands out a new context both times, though the first changes nothing
+ * in it. Its functions never change.
+ */
+function SteadyNavContext({ children }: { children: ReactNode }): ReactNode {
+  const current = use(NavContext);
+  const [steady, setSteady] = useState(current);
+  if (steady.routeInfo !== current.routeInfo) setSteady(current);
+  return <NavContext value={steady}>{children}</NavContext>;
+}
 
 /** Navigation for what belongs to no screen, such as a tapped notification. */
 function AppNavigation({ children }: { children: ReactNode }): ReactNode {
@@ -64,10 +75,12 @@ export function Workspace({ me, practice, locked }: Viewer & { locked: boolean }
             <main className="workspace" hidden={locked}>
               {/* Another account or role has other tabs, and must not inherit this one's screens. */}
               <IonReactRouter key={`${me.id} ${role} ${is_admin}`}>
-                <AppNavigation>
-                  <LiveUpdates locked={locked} />
-                  <HomeTabs />
-                </AppNavigation>
+                <SteadyNavContext>
+                  <AppNavigation>
+                    <LiveUpdates locked={locked} />
+                    <HomeTabs />
+                  </AppNavigation>
+                </SteadyNavContext>
               </IonReactRouter>
             </main>
           </OnTopContext>
