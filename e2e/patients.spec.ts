@@ -126,14 +126,14 @@ test('case 9: a likely duplicate is offered, and a twin can still be saved', asy
 test('case 28: saving again after a lost reply makes one patient', async ({ openAs, apiAs }) => {
   const page = await openAs('staff', '/patients/new-patient');
   await fillIdentity(page, 'Ignatius', 'Once', '07/04/1976');
-  await page.route(
-    `**/api${createPatient.path}`,
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  let lost = false;
+  await page.route(`**/api${createPatient.path}`, async (route) => {
+    // The list of patients is fetched ahead from the same address.
+    if (lost || route.request().method() !== 'POST') return route.continue();
+    lost = true;
+    await route.fetch();
+    await route.abort();
+  });
   const save = page.getByRole('button', { name: 'Save patient' });
   await save.click();
   await expect(page.getByRole('alert').getByText('Needs a connection')).toBeVisible();
