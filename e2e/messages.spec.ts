@@ -1,6 +1,6 @@
 import { getThread, listUnread, sendMessage } from '../src/interfaces/contract/messages';
-import { DESKTOP, expect, test } from './support/fixtures';
-import { bubbles, composer, send, sendButton, startThread, threadRow } from './support/messages';
+import { DESKTOP, expect } from './support/fixtures';
+import { bubbles, composer, send, sendButton, test, threadRow } from './support/messages';
 import { capture, expectAccessible, openTab, screen } from './support/screens';
 
 test('the list, a thread and the people picker are accessible, light and dark, phone and desktop', async ({
@@ -29,10 +29,9 @@ test('a new practice has no conversations', async ({ openAs }) => {
 
 test('acceptance check 9, case 27: a message reaches the other browser, counts as unread, and is then seen to be read', async ({
   openAs,
-  apiAs,
-  demo,
+  threadWith,
 }) => {
-  const thread = await startThread(await apiAs('staff'), [demo.accounts.provider2.id]);
+  const thread = await threadWith('provider2');
   const [a, b] = [
     await openAs('staff', thread.path),
     await openAs('provider2', '/messages', { separateBrowser: true }),
@@ -91,10 +90,9 @@ test('acceptance check 10: a message sent 20 minutes ago cannot be deleted, and 
 
 test('an empty or overlong message is refused, and the draft stays, also after leaving', async ({
   openAs,
-  apiAs,
-  demo,
+  threadWith,
 }) => {
-  const thread = await startThread(await apiAs('staff'), [demo.accounts.provider.id]);
+  const thread = await threadWith('provider');
   const page = await openAs('staff', thread.path);
   await sendButton(page).click();
   await expect(screen(page).getByRole('alert')).toHaveText('Type a message first');
@@ -144,10 +142,9 @@ test('choosing one colleague again reopens the conversation with them', async ({
 
 test('someone who is added sees the thread at once, and loses it when removed', async ({
   openAs,
-  apiAs,
-  demo,
+  threadWith,
 }) => {
-  const thread = await startThread(await apiAs('staff'), [demo.accounts.provider.id]);
+  const thread = await threadWith('provider');
   await thread.say('Said before she joined');
   const [a, b] = [await openAs('staff', thread.path), await openAs('admin', '/messages')];
   await expect(threadRow(b, 'Whole practice')).toBeVisible();
@@ -175,9 +172,9 @@ test('someone who is added sees the thread at once, and loses it when removed', 
 test('an urgent message interrupts any screen, and a covered thread is not marked read', async ({
   openAs,
   apiAs,
-  demo,
+  threadWith,
 }) => {
-  const thread = await startThread(await apiAs('staff'), [demo.accounts.provider2.id]);
+  const thread = await threadWith('provider2');
   const [a, b] = [await openAs('staff', thread.path), await openAs('provider2', thread.path)];
   await expect(screen(b)).toContainText('No messages yet.');
   await openTab(b, 'Schedule');
@@ -200,10 +197,10 @@ test('an urgent message interrupts any screen, and a covered thread is not marke
 test('older messages load on scrolling, a new one does not move the reader, and search finds an old one', async ({
   openAs,
   apiAs,
-  demo,
+  threadWith,
 }) => {
   const api = await apiAs('staff');
-  const thread = await startThread(api, [demo.accounts.provider.id]);
+  const thread = await threadWith('provider');
   for (let n = 1; n <= 130; n += 1)
     await thread.say(n === 40 ? 'The spirometer needs calibrating' : `Line ${n}`);
   const page = await openAs('staff', thread.path);
@@ -236,10 +233,9 @@ test('older messages load on scrolling, a new one does not move the reader, and 
 
 test('a long unread run opens at its first message, and Enter sends at a desk', async ({
   openAs,
-  apiAs,
-  demo,
+  threadWith,
 }) => {
-  const thread = await startThread(await apiAs('staff'), [demo.accounts.admin.id]);
+  const thread = await threadWith('admin');
   for (let n = 1; n <= 40; n += 1) await thread.say(`Line ${n}`);
   const page = await openAs('admin', '/messages', DESKTOP);
   await threadRow(page, thread.subject).click();

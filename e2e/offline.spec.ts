@@ -4,17 +4,8 @@ import { createAppointment } from '../src/interfaces/contract/schedule';
 import { addDays, dateIn, instantAt } from '../src/models/common/calendar';
 import { createPatient } from '../src/interfaces/contract/patients';
 import type { Api } from './support/api';
-import { expect, test } from './support/fixtures';
-import {
-  BANNER,
-  bodiesOn,
-  bubbles,
-  composer,
-  send,
-  sendButton,
-  startThread,
-  threadRow,
-} from './support/messages';
+import { expect } from './support/fixtures';
+import { BANNER, bubbles, composer, send, sendButton, test, threadRow } from './support/messages';
 import { capture, expectAccessible, openTab, screen } from './support/screens';
 
 const ZONE = 'America/New_York';
@@ -52,9 +43,10 @@ test('acceptance check 11: in airplane mode the schedule stays under the banner,
   openAs,
   apiAs,
   demo,
+  threadWith,
 }) => {
   const api = await apiAs('staff');
-  const thread = await startThread(api, [demo.accounts.provider.id]);
+  const thread = await threadWith('provider');
   await thread.say('Before the basement');
   const patient_id = await bookNewPatient(api, demo.accounts.provider.id, 'Airplane', 0);
   const b = await openAs('staff', thread.path, { separateBrowser: true });
@@ -86,7 +78,7 @@ test('acceptance check 11: in airplane mode the schedule stays under the banner,
   await expect(bubbles(a)).toHaveText(['Before the basement', 'Sent meanwhile']);
   await expect(screen(a)).not.toContainText('Offline');
   await expect(composer(a)).toHaveValue('Typed with no signal');
-  expect(await bodiesOn(api, thread.id)).not.toContain('Typed with no signal');
+  expect(await thread.stored()).not.toContain('Typed with no signal');
   await sendButton(a).click();
   await expect(bubbles(b).last()).toHaveText('Typed with no signal');
 });

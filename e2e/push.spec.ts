@@ -2,7 +2,7 @@ import { listDevices } from '../src/interfaces/contract/push';
 import { test } from './native/phone';
 import { button, PIN, setPin, signInAsProvider, title } from './native/steps';
 import { expect } from './support/fixtures';
-import { bubbles, composer, startThread, threadRow } from './support/messages';
+import { bubbles, composer, test, threadRow } from './support/messages';
 import { capture, expectAccessible, openTab, screen } from './support/screens';
 
 test.use({ platform: 'ios', firebase: true });
@@ -11,11 +11,11 @@ test('case 27: the sender is told that no alert went only while the phone has no
   phone,
   openAs,
   apiAs,
-  demo,
+  threadWith,
 }) => {
   const { page } = phone;
   const devices = async () => (await (await apiAs('provider'))(listDevices)).items;
-  const thread = await startThread(await apiAs('staff'), [demo.accounts.provider.id]);
+  const thread = await threadWith('provider');
   const receipt = screen(await openAs('staff', thread.path)).getByRole('log');
   await signInAsProvider(phone);
   await openTab(page, 'Messages');
@@ -44,11 +44,10 @@ test('case 27: the sender is told that no alert went only while the phone has no
 test('a notification tapped while locked opens its thread after unlocking, and nothing is read before', async ({
   phone,
   openAs,
-  apiAs,
-  demo,
+  threadWith,
 }) => {
   const { page, bridge, hardware } = phone;
-  const thread = await startThread(await apiAs('staff'), [demo.accounts.provider.id]);
+  const thread = await threadWith('provider');
   const receipt = screen(await openAs('staff', thread.path)).getByRole('log');
   await signInAsProvider(phone);
   await button(phone, 'Settings').click();

@@ -1,24 +1,13 @@
 import { deleteMessage } from '../src/interfaces/contract/messages';
-import { expect, test } from './support/fixtures';
-import {
-  BANNER,
-  bodiesOn,
-  bubbles,
-  composer,
-  send,
-  sendButton,
-  startThread,
-  tapSocket,
-  threadRow,
-} from './support/messages';
+import { expect } from './support/fixtures';
+import { BANNER, bubbles, composer, send, sendButton, tapSocket, test, threadRow } from './support/messages';
 import { capture, screen } from './support/screens';
 
 test('case 26: after a dropped socket and an expired token, three messages appear once and in order', async ({
   openAs,
-  apiAs,
-  demo,
+  threadWith,
 }) => {
-  const thread = await startThread(await apiAs('staff'), [demo.accounts.provider.id]);
+  const thread = await threadWith('provider');
   await thread.say('Before');
   const [a, b] = [await openAs('staff', thread.path), await openAs('provider', thread.path)];
   const line = await tapSocket(b);
@@ -41,10 +30,9 @@ test('case 26: after a dropped socket and an expired token, three messages appea
 
 test('an event that is lost on a live socket is fetched when the next one shows the gap', async ({
   openAs,
-  apiAs,
-  demo,
+  threadWith,
 }) => {
-  const thread = await startThread(await apiAs('staff'), [demo.accounts.provider.id]);
+  const thread = await threadWith('provider');
   const page = await openAs('provider', thread.path);
   const line = await tapSocket(page);
   await thread.say('One');
@@ -57,11 +45,9 @@ test('an event that is lost on a live socket is fetched when the next one shows 
 
 test('case 28: a double tap and a lost acknowledgement each leave one message', async ({
   openAs,
-  apiAs,
-  demo,
+  threadWith,
 }) => {
-  const api = await apiAs('staff');
-  const thread = await startThread(api, [demo.accounts.provider.id]);
+  const thread = await threadWith('provider');
   const page = await openAs('staff', thread.path);
   const line = await tapSocket(page);
   await composer(page).fill('Tapped twice');
@@ -71,7 +57,7 @@ test('case 28: a double tap and a lost acknowledgement each leave one message', 
 
   line.passes = (_frame, direction) => direction === 'up';
   await send(page, 'Reply lost');
-  await expect.poll(() => bodiesOn(api, thread.id)).toContain('Reply lost');
+  await expect.poll(thread.stored).toContain('Reply lost');
   await page.route('**/api/**', (route) => route.abort());
   await line.cut();
   await expect(screen(page)).toContainText('Not sent');
@@ -80,16 +66,14 @@ test('case 28: a double tap and a lost acknowledgement each leave one message', 
   await page.unrouteAll();
   await expect(screen(page)).not.toContainText('Not sent');
   await expect(bubbles(page)).toHaveText(['Tapped twice', 'Reply lost']);
-  expect(await bodiesOn(api, thread.id)).toEqual(['Tapped twice', 'Reply lost']);
+  expect(await thread.stored()).toEqual(['Tapped twice', 'Reply lost']);
 });
 
 test('case 29: with Wi-Fi up and the server silent, a send times out, is kept, and goes only when asked', async ({
   openAs,
-  apiAs,
-  demo,
+  threadWith,
 }) => {
-  const api = await apiAs('staff');
-  const thread = await startThread(api, [demo.accounts.provider.id]);
+  const thread = await threadWith('provider');
   const page = await openAs('staff', thread.path);
   const line = await tapSocket(page);
   await expect(screen(page)).toContainText('No messages yet.');
@@ -107,9 +91,9 @@ test('case 29: with Wi-Fi up and the server silent, a send times out, is kept, a
   await expect.poll(() => line.handshakes).toBe(2);
   await thread.say('Proof that the line is back');
   await expect(bubbles(page)).toHaveText(['Proof that the line is back', 'Into the void']);
-  expect(await bodiesOn(api, thread.id)).toEqual(['Proof that the line is back']);
+  expect(await thread.stored()).toEqual(['Proof that the line is back']);
   await page.getByRole('button', { name: 'Send again' }).click();
-  await expect.poll(() => bodiesOn(api, thread.id)).toEqual(['Proof that the line is back', 'Into the void']);
+  await expect.poll(thread.stored).toEqual(['Proof that the line is back', 'Into the void']);
   await expect(bubbles(page)).toHaveCount(2);
 });
 
@@ -132,10 +116,10 @@ test('case 29: a form that cannot reach the server says "Needs a connection" and
 test('text that was deleted while a device was away leaves its copy too, without the thread being opened', async ({
   openAs,
   apiAs,
-  demo,
+  threadWith,
 }) => {
   const api = await apiAs('staff');
-  const thread = await startThread(api, [demo.accounts.provider.id]);
+  const thread = await threadWith('provider');
   const { id } = await thread.say('Sent in error');
   const page = await openAs('provider', '/messages');
   await threadRow(page, thread.subject).click();

@@ -5,8 +5,8 @@ import { createRequest } from '../src/interfaces/contract/requests';
 import { createAppointment } from '../src/interfaces/contract/schedule';
 import { LORAZEPAM } from '../server/testing/mixedLoad';
 import { SOMEONE } from '../server/testing/patients';
-import { expect, test } from './support/fixtures';
-import { bubbles, composer, send, startThread } from './support/messages';
+import { expect } from './support/fixtures';
+import { bubbles, composer, send, test } from './support/messages';
 import { banner } from './support/patients';
 import { openTab } from './support/screens';
 import { button, enterPassword } from './support/signin';
@@ -33,6 +33,7 @@ test("after a working day, neither the browser's storage nor the server's log ho
   apiAs,
   codeFor,
   demo,
+  threadWith,
 }) => {
   const { provider } = demo.accounts;
   const desk = await apiAs('staff');
@@ -48,7 +49,7 @@ test("after a working day, neither the browser's storage nor the server's log ho
   await desk(createAppointment, { body: { ...visit, patient_id, provider_id: provider.id } });
   await desk(createClinicalItem, { body: { patient_id, kind: 'allergy', title: 'Kiwifruit' } });
   await desk(createRequest, { body: { ...LORAZEPAM, patient_id, provider_id: provider.id } });
-  const thread = await startThread(desk, [provider.id], patient_id);
+  const thread = await threadWith('provider', patient_id);
 
   const tokens = new Set<string>();
   page.on('request', (request) =>

@@ -1,31 +1,42 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { test, type Locator, type Page, type WebSocketRoute } from '@playwright/test';
+import type { Locator, Page, WebSocketRoute } from '@playwright/test';
 import { createThread, listMessages, sendMessage } from '../../src/interfaces/contract/messages';
 import type { Message } from '../../src/models/messages/message';
-import type { Api } from './api';
+import type { AccountKey } from './demo';
+import { test as base } from './fixtures';
 import { screen } from './screens';
 
 export interface TestThread {
   id: string;
   path: string;
   subject: string;
+  /** Sends as `staff`. */
   say: (body: string, urgent?: boolean) => Promise<Message>;
+  /** The texts that the server holds. */
+  stored: () => Promise<string[]>;
 }
 
-/** A thread of the running test's own, started by `api`'s user, who also speaks through `say`. */
-export async function startThread(api: Api, member_ids: string[], patient_id?: string): Promise<TestThread> {
-  const subject = `Thread ${test.info().line}`;
-  const { id } = await api(createThread, { body: { member_ids, subject, patient_id } });
-  return {
-    id,
-    subject,
-    path: `/messages/thread/${id}`,
-    say: (body, urgent) => api(sendMessage, { params: { id }, body: { body, urgent } }),
-  };
-}
-
-export const bodiesOn = async (api: Api, id: string): Promise<string[]> =>
-  (await api(listMessages, { params: { id }, query: {} })).items.map(({ body }) => body);
+/** `threadWith` starts a thread of the running test's own, between `staff` and one colleague. */
+export const test = base.extend<{
+  threadWith: (colleague: AccountKey, patient_id?: string) => Promise<TestThread>;
+}>({
+  threadWith: ({ apiAs, demo }, provide, { line }) =>
+    provide(async (colleague, patient_id) => {
+      const api = await apiAs('staff');
+      const subject = `Thread ${line}`;
+      const { id } = await api(createThread, {
+        body: { member_ids: [demo.accounts[colleague].id], subject, patient_id },
+      });
+      const params = { id };
+      return {
+        id,
+        subject,
+        path: `/messages/thread/${id}`,
+        say: (body, urgent) => api(sendMessage, { params, body: { body, urgent } }),
+        stored: async () => (await api(listMessages, { params, query: {} })).items.map(({ body }) => body),
+      };
+    }),
+});
 
 export const BANNER = /Offline, showing data from \d\d:\d\d/;
 
