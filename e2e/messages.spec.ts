@@ -1,6 +1,6 @@
 import { getThread, listUnread, sendMessage } from '../src/interfaces/contract/messages';
-import { DESKTOP, expect } from './support/fixtures';
-import { bubbles, composer, send, sendButton, test, threadRow } from './support/messages';
+import { DESKTOP, expect, test } from './support/fixtures';
+import { bubbles, composer, send, sendButton, threadRow } from './support/messages';
 import { capture, expectAccessible, openTab, screen } from './support/screens';
 
 test('the list, a thread and the people picker are accessible, light and dark, phone and desktop', async ({

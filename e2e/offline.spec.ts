@@ -4,8 +4,8 @@ import { createAppointment } from '../src/interfaces/contract/schedule';
 import { addDays, dateIn, instantAt } from '../src/models/common/calendar';
 import { createPatient } from '../src/interfaces/contract/patients';
 import type { Api } from './support/api';
-import { expect } from './support/fixtures';
-import { BANNER, bubbles, composer, send, sendButton, test, threadRow } from './support/messages';
+import { expect, test } from './support/fixtures';
+import { BANNER, bubbles, composer, send, sendButton, threadRow } from './support/messages';
 import { capture, expectAccessible, openTab, screen } from './support/screens';
 
 const ZONE = 'America/New_York';

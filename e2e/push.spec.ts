@@ -2,7 +2,7 @@ import { listDevices } from '../src/interfaces/contract/push';
 import { test } from './native/phone';
 import { button, PIN, setPin, signInAsProvider, title } from './native/steps';
 import { expect } from './support/fixtures';
-import { bubbles, composer, test, threadRow } from './support/messages';
+import { bubbles, composer, threadRow } from './support/messages';
 import { capture, expectAccessible, openTab, screen } from './support/screens';
 
 test.use({ platform: 'ios', firebase: true });

@@ -1,6 +1,6 @@
 import { deleteMessage } from '../src/interfaces/contract/messages';
-import { expect } from './support/fixtures';
-import { BANNER, bubbles, composer, send, sendButton, tapSocket, test, threadRow } from './support/messages';
+import { expect, test } from './support/fixtures';
+import { BANNER, bubbles, composer, send, sendButton, tapSocket, threadRow } from './support/messages';
 import { capture, screen } from './support/screens';
 
 test('case 26: after a dropped socket and an expired token, three messages appear once and in order', async ({

@@ -10,6 +10,7 @@ import { getDemoCode, signInToDemo } from '../../src/interfaces/contract/demo';
 import { addressOf } from '../../src/interfaces/contract/endpoint';
 import { apiAs, apiFor, type Api } from './api';
 import { startDemo, type AccountKey, type Demo, type DemoOptions } from './demo';
+import { startThread, type TestThread } from './messages';
 
 export { expect };
 
@@ -32,6 +33,8 @@ interface Fixtures {
   /** Opens the app, signed in. It spends no one-time code. */
   openAs: (account: AccountKey, path?: string, options?: OpenOptions) => Promise<Page>;
   apiAs: (account: AccountKey) => Promise<Api>;
+  /** A thread of the running test's own, which `staff` starts with one colleague. */
+  threadWith: (colleague: AccountKey, patient_id?: string) => Promise<TestThread>;
   /** A code that has not been used. Once the current ones are spent, it waits for the next. */
   codeFor: (account: AccountKey) => Promise<string>;
 }
@@ -89,6 +92,15 @@ export const test = base.extend<Fixtures, { running: RunningDemo }>({
   },
 
   apiAs: ({ demo }, provide) => provide((account) => apiAs(demo, account)),
+
+  threadWith: ({ demo }, provide, { line }) =>
+    provide(async (colleague, patient_id) =>
+      startThread(await apiAs(demo, 'staff'), {
+        member_ids: [demo.accounts[colleague].id],
+        subject: `Thread ${line}`,
+        patient_id,
+      }),
+    ),
 
   codeFor: ({ demo }, provide) =>
     provide(async (account) => {

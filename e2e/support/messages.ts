@@ -1,42 +1,34 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Locator, Page, WebSocketRoute } from '@playwright/test';
+import { expect, type Locator, type Page, type WebSocketRoute } from '@playwright/test';
 import { createThread, listMessages, sendMessage } from '../../src/interfaces/contract/messages';
 import type { Message } from '../../src/models/messages/message';
-import type { AccountKey } from './demo';
-import { test as base } from './fixtures';
+import type { Api } from './api';
 import { screen } from './screens';
 
 export interface TestThread {
   id: string;
   path: string;
   subject: string;
-  /** Sends as `staff`. */
+  /** Sends as its starter. */
   say: (body: string, urgent?: boolean) => Promise<Message>;
   /** The texts that the server holds. */
   stored: () => Promise<string[]>;
 }
 
-/** `threadWith` starts a thread of the running test's own, between `staff` and one colleague. */
-export const test = base.extend<{
-  threadWith: (colleague: AccountKey, patient_id?: string) => Promise<TestThread>;
-}>({
-  threadWith: ({ apiAs, demo }, provide, { line }) =>
-    provide(async (colleague, patient_id) => {
-      const api = await apiAs('staff');
-      const subject = `Thread ${line}`;
-      const { id } = await api(createThread, {
-        body: { member_ids: [demo.accounts[colleague].id], subject, patient_id },
-      });
-      const params = { id };
-      return {
-        id,
-        subject,
-        path: `/messages/thread/${id}`,
-        say: (body, urgent) => api(sendMessage, { params, body: { body, urgent } }),
-        stored: async () => (await api(listMessages, { params, query: {} })).items.map(({ body }) => body),
-      };
-    }),
-});
+export async function startThread(
+  api: Api,
+  body: { member_ids: string[]; subject: string; patient_id?: string },
+): Promise<TestThread> {
+  const { id } = await api(createThread, { body });
+  const params = { id };
+  return {
+    id,
+    subject: body.subject,
+    path: `/messages/thread/${id}`,
+    say: (text, urgent) => api(sendMessage, { params, body: { body: text, urgent } }),
+    stored: async () => (await api(listMessages, { params, query: {} })).items.map((message) => message.body),
+  };
+}
 
 export const BANNER = /Offline, showing data from \d\d:\d\d/;
 
@@ -92,6 +84,6 @@ export async function tapSocket(page: Page): Promise<SocketLine> {
     });
   });
   await page.reload();
-  await test.expect.poll(() => line.handshakes).toBe(1);
+  await expect.poll(() => line.handshakes).toBe(1);
   return line;
 }
