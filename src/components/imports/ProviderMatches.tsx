@@ -39,8 +39,8 @@ export function ProviderMatches({
           </Button>
         }
       >
-        Everything else can come in now. Once your providers are added, import or sync again to bring in the
-        appointments.
+        Everything else can come in now. Once your providers are added, import the files again, or have the
+        sync pull everything again.
       </Callout>
     );
   const isOwn = ({ matched_by }: PractitionerMatch): boolean =>

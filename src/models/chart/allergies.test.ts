@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { allergyStatusOf, describeAllergies, readAllergyStatement } from './allergies';
 
@@ -40,6 +41,25 @@ describe('allergy statements', () => {
     ['Unknown antibiotic', null],
   ])('reads "%s" as %s', (text, statement) => {
     expect(readAllergyStatement(text)).toBe(statement);
+  });
+
+  it('never takes text that names an allergy for a statement', () => {
+    const denial = fc.constantFrom('NKDA', 'None', 'No known allergies', 'Denies drug allergies', 'Unknown');
+    const allergy = fc.constantFrom(
+      'codeine',
+      'latex',
+      'food allergies',
+      'seasonal',
+      'allergy to drugs',
+      'Tylenol 3',
+    );
+    const link = fc.constantFrom(', ', ' but ', ' / ', '. ', ' except ');
+    fc.assert(
+      fc.property(fc.shuffledSubarray([0, 1], { minLength: 2 }), denial, allergy, link, (order, ...parts) => {
+        expect(readAllergyStatement(order.map((index) => parts[index]).join(parts[2]))).toBeNull();
+      }),
+      { seed: 7, numRuns: 1000 },
+    );
   });
 
   it('knows the SNOMED codes', () => {

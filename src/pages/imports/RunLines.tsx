@@ -1,8 +1,7 @@
-import { chevronForward, downloadOutline } from 'ionicons/icons';
+import { downloadOutline } from 'ionicons/icons';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/kit/Button';
 import { Chip } from '../../components/kit/Chip';
-import { Icon } from '../../components/kit/Icon';
 import { LoadMore, QueryView } from '../../components/kit/QueryView';
 import { List, Row } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
@@ -27,7 +26,7 @@ const FEW = 5;
 const MEANINGS: Partial<Record<LineOutcome, string>> = {
   skipped: 'These go on no chart. Put the cause right and bring them in again: nothing is added twice.',
   held: 'These may belong to a patient who has a chart here. They wait until an administrator decides.',
-  notice: 'These records are not skipped, but have something assumed or left out.',
+  notice: 'Something in each of these was assumed or left out. The rest of the record is kept.',
 };
 
 function Lines({ id, outcome, cause }: { id: string; outcome: LineOutcome; cause?: number }): ReactNode {
@@ -67,7 +66,7 @@ function Causes({ id, causes }: { id: string; causes: ImportCause[] }): ReactNod
             className="import-line"
             title={`${RECORD_LABELS[cause.type]} · ${formatNumber(cause.count)}`}
             detail={cause.reason}
-            end={<Icon icon={chevronForward} className="row-chevron" />}
+            end={<i className="row-chevron" />}
             onClick={() => setOpen(cause)}
           />
         ))}
