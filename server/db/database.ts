@@ -64,11 +64,8 @@ async function runAs<A extends Actor, T>(
 
   const identity = identityOf(actor);
   const opening = query('select begin_actor($1, $2, $3, $4, $5)', identity);
-  let db: Kysely<Tables> | undefined;
   const tx = {
-    get db() {
-      return (db ??= queryBuilder(query));
-    },
+    db: queryBuilder(query),
     query,
     actor,
     practice_id: identity[0],

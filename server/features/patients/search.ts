@@ -84,10 +84,11 @@ function asMisspelt({ words, birth_dates }: SearchQuery): Attempt[] {
 }
 
 function wantedOf(query: SearchQuery, probes: Probe[]): Wanted {
+  const { words, birth_dates, chart_numbers, phone, phone_end, named_chart } = query;
   return {
-    ...query,
-    numbered_words: query.named_chart?.words ?? [],
-    numbered_charts: query.named_chart?.chart_numbers ?? [],
+    words, birth_dates, chart_numbers, phone, phone_end,
+    numbered_words: named_chart?.words ?? [],
+    numbered_charts: named_chart?.chart_numbers ?? [],
     probe_words: probes.map(({ word }) => word),
     probe_initials: probes.map(({ initial }) => initial),
     probe_others: probes.map(({ other_word }) => other_word),
