@@ -26,7 +26,7 @@ type StoredChart = Omit<Chart, 'clinical_items'> & { clinical_items: JsonList<Cl
 export async function readStoredChart(tx: Tx, patient_id: string): Promise<StoredChart> {
   const [{ merged_chart_numbers, ...patient }, rows] = await Promise.all([
     readChartHolder(tx, patient_id),
-    firstItems(tx, patient_id),
+    firstItems(tx, { patient_id }),
   ]);
   const ofKind = (wanted: ItemKind): ItemRow[] => rows.filter(({ kind }) => kind === wanted);
   const allergyRows = ofKind('allergy');

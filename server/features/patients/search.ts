@@ -86,7 +86,11 @@ function asMisspelt({ words, birth_dates }: SearchQuery): Attempt[] {
 function wantedOf(query: SearchQuery, probes: Probe[]): Wanted {
   const { words, birth_dates, chart_numbers, phone, phone_end, named_chart } = query;
   return {
-    words, birth_dates, chart_numbers, phone, phone_end,
+    words,
+    birth_dates,
+    chart_numbers,
+    phone,
+    phone_end,
     numbered_words: named_chart?.words ?? [],
     numbered_charts: named_chart?.chart_numbers ?? [],
     probe_words: probes.map(({ word }) => word),

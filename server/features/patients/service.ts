@@ -3,6 +3,7 @@ import { found } from '../../../src/models/common/errors';
 import type { ListedPatient, Patient } from '../../../src/models/patients/patient';
 import type { PatientDetails } from '../../../src/models/patients/patientEntry';
 import type { Tx } from '../../db/database';
+import { statement } from '../../db/statement';
 import { json } from '../../db/values';
 import { audit } from '../audit/record';
 import { allocateChartNumbers } from './chartNumbers';
@@ -31,15 +32,18 @@ export function auditView(tx: Tx, id: string, detail?: { part: string }): Promis
 
 export type ChartHolder = ListedPatient & { merged_chart_numbers: string[] };
 
-/** Like requirePatient, but the 404 comes from the database and so undoes the rest of the round trip. */
-export async function readChartHolder(tx: Tx, id: string): Promise<ChartHolder> {
-  const { rows } = await sql<ChartHolder>`
+const CHART_HOLDER = statement<{ id: string }, ChartHolder>(
+  ({ id }) => sql`
     select holder.* from current_chart(${id}) chart, lateral (
       select ${LISTED_PATIENT},
         array(select chart_number from patient merged where merged.merged_into = patient.id) as merged_chart_numbers
       from patient where patient.id = chart offset 0
-    ) holder`.execute(tx.db);
-  return found(rows[0], 'Patient');
+    ) holder`,
+);
+
+/** Like requirePatient, but the 404 comes from the database and so undoes the rest of the round trip. */
+export async function readChartHolder(tx: Tx, id: string): Promise<ChartHolder> {
+  return found((await CHART_HOLDER(tx, { id }))[0], 'Patient');
 }
 
 /** Stores checked patients, numbers their charts and makes them findable. One whose id is taken is left out. */
