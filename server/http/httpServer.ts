@@ -23,6 +23,11 @@ import type { Route } from './route';
 import { securityHeaders } from './securityHeaders';
 import { serveApp } from './serveApp';
 
+/** Takes the place of Fastify's own schema compilers, which would otherwise be loaded and never used. */
+function noCompiler(): never {
+  throw new Error('Schemas belong in the contract, not on a Fastify route');
+}
+
 function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = toAppError(error);
   if (refusal.status >= 500) request.log.error({ err: error, req: request }, 'request failed');
@@ -77,6 +82,7 @@ export async function createHttpServer(
     trustProxy: settings.TLS_PROXY,
     exposeHeadRoutes: false,
     frameworkErrors: sendError,
+    schemaController: { compilersFactory: { buildValidator: noCompiler, buildSerializer: noCompiler } },
   }) as unknown as FastifyInstance;
 
   if (certificate) followRenewals(server.server as Server, platform, certificate);

@@ -1,5 +1,5 @@
 -- "Ready for tomorrow" reads the allergies of a whole day's patients, without the rest of their charts.
-create index on clinical_item (practice_id, patient_id) where kind = 'allergy';
+create index on clinical_item (practice_id, patient_id) include (active, asserts_none) where kind = 'allergy';
 
 -- An administrator put the set-up checklist away.
 create table checklist_dismissal (
