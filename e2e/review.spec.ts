@@ -118,13 +118,14 @@ test('case 23: signing needs the address, which the signer can add on the spot',
 test('allergies that fail to load block signing', async ({ openAs, desk }) => {
   const request = await desk.request('Unloaded');
   const page = await openAs('provider');
-  await page.route('**/review', (route) =>
+  const chart = /\/(review|opening)$/;
+  await page.route(chart, (route) =>
     route.fulfill({ status: 500, json: { code: 'internal', message: 'Try again' } }),
   );
   await page.goto(reviewOf(request));
   await expect(banner(page)).toContainText('Allergies unavailable');
   await expect(action(page, 'Approve')).toBeDisabled();
-  await page.unroute('**/review');
+  await page.unroute(chart);
   await action(page, 'Retry').click();
   await expect(action(page, 'Approve')).toBeEnabled();
 });
