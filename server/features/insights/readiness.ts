@@ -39,13 +39,15 @@ async function nextClinicDay(tx: UserTx, { today, timezone }: PracticeClock): Pr
  */
 async function expectedPatients(tx: UserTx, day: string, timezone: string): Promise<ExpectedPatient[]> {
   const [opens, closes] = [day, addDays(day, 1)].map((date) => instantAt(date, '00:00', timezone));
-  // `offset 0` keeps this to index probes for each patient, whatever the planner estimates.
+  // `offset 0` keeps this to index probes for each patient, whatever the planner estimates. The times are
+  // subqueries, or it would plan each call anew.
   const { rows } = await sql<ExpectedPatient>`
     select expected.starts_at, to_json(p) as patient, (select coalesce(json_agg(entry), '[]') from ${ALLERGIES}) as allergies
     from (
       select patient_id, min(starts_at) as starts_at from (
         (select patient_id, starts_at from appointment
-          where status = 'scheduled' and starts_at >= ${opens} and starts_at < ${closes} ${inViewersCare(tx)}
+          where status = 'scheduled' ${inViewersCare(tx)}
+            and starts_at >= (select ${opens}::timestamptz) and starts_at < (select ${closes}::timestamptz)
           order by starts_at limit ${sql.lit(MAX_VISITS)})
         union all
         (select patient_id, null from prescription_request where status = 'pending' ${inViewersCare(tx)}
