@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import writeWorkbook, { type SheetData } from 'write-excel-file/node';
-import { readFiles } from '../../../testing/imports';
+import { readFiles, zipOf } from '../../../testing/imports';
 import { splitName } from '../records/text';
 import { readDate } from './dates';
 
@@ -94,6 +94,14 @@ describe('files as people save them give the clean file’s result', () => {
 });
 
 describe('what cannot be read gets its cause', () => {
+  test('a workbook with too many large parts', async () => {
+    const parts = Array.from({ length: 31 }, (_, n) => [`xl/media/${n}.png`, Buffer.alloc(600_000)]);
+    const content = await zipOf({ 'xl/workbook.xml': '<workbook/>', ...Object.fromEntries(parts) });
+    expect((await readFiles({ 'list.xlsx': content })).refused_files[0]?.reason).toMatch(
+      /more than 30 large/,
+    );
+  });
+
   test('an ambiguous date order, until it is chosen', async () => {
     const files = { 'list.csv': dated('3/4/1961', '11/12/1980') };
     const { patients, skipped } = await readFiles(files);

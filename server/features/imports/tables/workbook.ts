@@ -1,5 +1,6 @@
-import readWorkbook from 'read-excel-file/node';
-import { IMPORT_LIMITS } from '../../../../src/models/imports/limits';
+// Its `node` entry unzips without the directory that is checked here, and never ends on some damaged files.
+import readWorkbook from 'read-excel-file/universal';
+import { IMPORT_LIMITS, MB } from '../../../../src/models/imports/limits';
 import { decodeText } from '../files/decode';
 import { memoryFile, readWhole, type SourceFile } from '../files/sourceFile';
 import { all, attribute, parseXml, type Element } from '../files/xml';
@@ -70,12 +71,19 @@ async function restoreZeros(parts: Parts, sheets: Map<string, string[][]>): Prom
 
 /** The library fills in every cell of a sheet's extent, however few are written. */
 const MAX_CELLS = 10_000_000;
+const MAX_LARGE_PARTS = 30;
 
-async function checkExtent(parts: Parts): Promise<void> {
-  for (const name of parts.keys()) {
-    if (!/\.(xml|rels)$/.test(name)) continue;
+async function checkExtent(entries: SourceFile[]): Promise<void> {
+  // The library unzips each large part in a thread of its own, all at once.
+  if (entries.filter(({ size }) => size >= MB / 2).length > MAX_LARGE_PARTS)
+    throw new Unreadable(
+      `It has more than ${MAX_LARGE_PARTS} large sheets or pictures. Save its sheets as CSV UTF-8`,
+    );
+  for (const part of entries) {
     // Reading a part to its end also proves that it is no larger than the zip declares.
-    const xml = await partText(parts, name);
+    const bytes = await readWhole(part, workbookBytes, 'a workbook');
+    if (!/\.(xml|rels)$/.test(part.name)) continue;
+    const xml = decodeText(bytes);
     let [rows, width] = [0, 0];
     for (const [, letters = '', row] of xml.matchAll(/<(?:\w+:)?(?:c|row) (?:[^<>]* )?r="([A-Z]*)(\d+)"/g)) {
       rows = Math.max(rows, Number(row));
@@ -90,7 +98,7 @@ export async function workbookGrids(file: SourceFile): Promise<Grid[]> {
   const bytes = await readWhole(file, workbookBytes, 'a workbook');
   const entries = await zipEntries(memoryFile(file.name, bytes), workbookBytes);
   const parts: Parts = new Map(entries.map((entry) => [entry.name, entry]));
-  await checkExtent(parts);
+  await checkExtent(entries);
   const read = await readWorkbook(bytes).catch(() => {
     throw new Unreadable('The workbook is damaged. Open it, and save it again');
   });
