@@ -15,6 +15,13 @@
   margin-inline: auto;
   padding: var(--space-2) var(--space-3) var(--space-3);
 }
+/* Loading older messages moves all the others. Contained, each moves as one piece, however many there are. */
+@supports (overflow-clip-margin: 8px) {
+  .chat-content > [data-seq] {
+    contain: content;
+    overflow-clip-margin: 8px;
+  }
+}
 .chat-older {
   display: grid;
   place-items: center;
