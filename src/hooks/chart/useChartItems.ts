@@ -6,7 +6,7 @@ import { mentions, searchWords } from '../../models/chart/itemText';
 import { useApiPages } from '../core/useApiPages';
 import { useDebounced } from '../core/useDebounced';
 
-const ROWS_AT_A_TIME = 40;
+const ROWS_AT_A_TIME = 25;
 
 export interface ChartItems {
   items: ClinicalItem[];
