@@ -171,7 +171,7 @@ test('a long list of notes is drawn a part at a time, and search reaches the old
   const page = await openAs('provider', `/patients/patient/${id}`);
   const rows = screen(page).getByRole('listitem');
   await openTab(page, 'Notes');
-  for (const count of [40, 80, 120, 160, 200]) {
+  for (let count = 25; count <= 200; count += 25) {
     await expect(rows).toHaveCount(count);
     await press(page, 'Show older');
   }

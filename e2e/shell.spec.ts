@@ -111,12 +111,16 @@ test('a failed save focuses a summary that leads to each field', async ({ openAs
 test('a list that fails offers Retry, and one already loaded stays while offline', async ({ openAs }) => {
   const page = await openAs('staff');
   const failure = { status: 500, json: { code: 'internal', message: 'The server had a problem' } };
-  await page.route(/\/api\/patients(\?|$)/, (route) => route.fulfill(failure));
+  // It fails until Retry is pressed, or fetching ahead could load the list first.
+  await page.route(/\/api\/patients(\?|$)/, async (route) =>
+    (await page.evaluate(() => 'retried' in window)) ? route.continue() : route.fulfill(failure),
+  );
   await openTab(page, 'Patients');
   await expect(screen(page).getByRole('alert')).toContainText('The server had a problem');
-  await page.unrouteAll();
+  await page.evaluate(() => addEventListener('click', () => Object.assign(window, { retried: true }), true));
   await button(page, 'Retry').click();
   await expect(patientRows(page).first()).toBeVisible();
+  await page.unrouteAll({ behavior: 'wait' });
 
   await page.context().setOffline(true);
   await expect(screen(page).getByText(/^Offline, showing data from \d\d:\d\d$/)).toBeVisible();
