@@ -7,7 +7,7 @@ import type { Platform } from '../../../platform';
 
 // One-time codes last 30 seconds, so they fail long before the DEA's five minutes are reached.
 const MAX_DRIFT_SECONDS = 15;
-const remedy = 'Turn on time synchronisation on the server and the database host: timedatectl set-ntp true';
+const remedy = 'Turn on time synchronization on the server and the database host: timedatectl set-ntp true';
 
 export async function checkClock({ database }: Platform): Promise<Finding> {
   const drift = await database.withActor(SYSTEM, clockDrift);
@@ -18,12 +18,12 @@ export async function checkClock({ database }: Platform): Promise<Finding> {
   const asked = promisify(execFile)('timedatectl', ['show', '--property=NTPSynchronized', '--value'], {
     timeout: 2000,
   });
-  const synchronised = await asked.then(
+  const synchronized = await asked.then(
     ({ stdout }) => stdout.trim() === 'yes',
     () => undefined,
   );
-  if (synchronised) return { state: 'ok', detail: 'Synchronised, and in step with the database' };
+  if (synchronized) return { state: 'ok', detail: 'Synchronized, and in step with the database' };
   const doubt =
-    synchronised === false ? 'it is not synchronised' : 'the system does not say whether it is synchronised';
+    synchronized === false ? 'it is not synchronized' : 'the system does not say whether it is synchronized';
   return { state: 'warning', detail: `In step with the database, but ${doubt}`, remedy };
 }
