@@ -8,10 +8,8 @@ import { store } from './sending';
 const server = await startTestServer();
 afterAll(server.close);
 
-// Ids with one ending share a lane.
 async function threadOf(starter: Person, other: Person): Promise<string> {
-  const id = randomUUID().replace(/.$/, '0');
-  return (await starter.call(createThread, { body: { id, member_ids: [other.id] } })).id;
+  return (await starter.call(createThread, { body: { member_ids: [other.id] } })).id;
 }
 
 const say = ({ actor }: Person, thread_id: string, body: string) =>

@@ -9,7 +9,6 @@ import { publish } from '../../realtime/signals';
 import { threadNews } from './news';
 
 const MAX_GROUP = 32;
-const LANES = 2;
 /** Well under PostgreSQL's deadlock timeout, so that a group always gives way first. */
 const GROUP_PATIENCE_MS = 100;
 
@@ -57,27 +56,26 @@ async function commitGroup(database: Database, practice_id: string, group: Waiti
   }
 }
 
-const lanesOf = new WeakMap<Database, Map<string, Waiting[]>>();
+const queuesOf = new WeakMap<Database, Map<string, Waiting[]>>();
 
 /**
  * Stores a message durably. PostgreSQL commits transactions that NOTIFY strictly one after another,
- * each with its own flush, so the messages that arrive during one commit share the next.
+ * each with its own flush, so a practice's messages that arrive during one commit share the next.
  */
 export function store(database: Database, message: Outgoing): Promise<Message> {
   const { practice_id } = message.sender;
-  const lanes = lanesOf.get(database) ?? new Map<string, Waiting[]>();
-  lanesOf.set(database, lanes);
-  const name = `${practice_id}/${parseInt(message.thread_id.slice(-1), 16) % LANES}`;
+  const queues = queuesOf.get(database) ?? new Map<string, Waiting[]>();
+  queuesOf.set(database, queues);
 
-  async function drain(lane: Waiting[]): Promise<void> {
-    lanes.set(name, lane);
-    while (lane.length > 0) await commitGroup(database, practice_id, lane.splice(0, MAX_GROUP));
-    lanes.delete(name);
+  async function drain(queue: Waiting[]): Promise<void> {
+    queues.set(practice_id, queue);
+    while (queue.length > 0) await commitGroup(database, practice_id, queue.splice(0, MAX_GROUP));
+    queues.delete(practice_id);
   }
 
   return new Promise((resolve, reject) => {
     const waiting = { message, resolve, reject };
-    const busy = lanes.get(name);
+    const busy = queues.get(practice_id);
     if (busy) busy.push(waiting);
     else void drain([waiting]);
   });
