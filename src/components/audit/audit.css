@@ -40,6 +40,14 @@
   font-size: var(--text-small);
 }
 
+@container page (max-width: 16rem) {
+  .event .row-body {
+    flex-direction: column;
+    align-items: stretch;
+    gap: 0;
+  }
+}
+
 .event-value {
   overflow-wrap: anywhere;
 }

@@ -73,7 +73,12 @@ function OpenSheet({ title, onClose, form, pinned, footer, tall, alert, children
           {!alert && <IconButton icon={close} label="Close" onClick={() => void dismiss()} />}
         </div>
         {pinned && <div className="page-pinned">{pinned}</div>}
-        {children && <div className="sheet-body">{children}</div>}
+        {children && (
+          // A body with nothing to focus could not be scrolled by keyboard. Forms and pickers always have something.
+          <div className="sheet-body" tabIndex={form || tall ? undefined : 0}>
+            {children}
+          </div>
+        )}
         {footer && <div className="page-footer">{footer}</div>}
       </div>
     </dialog>

@@ -152,6 +152,19 @@
   gap: 4px;
   padding: 4px var(--gutter) 4px 0;
 }
+/* Large text on a phone leaves no room for a button beside it. */
+@container page (max-width: 16rem) {
+  .row:has(> .row-action > .button) {
+    flex-wrap: wrap;
+    > .row-body {
+      flex-basis: 100%;
+    }
+    > .row-action {
+      max-width: 100%;
+      margin-inline-start: auto;
+    }
+  }
+}
 
 .facts {
   display: grid;

@@ -54,6 +54,7 @@
   flex: 1 1 auto;
   overflow-y: auto;
   overscroll-behavior: contain;
+  outline-offset: -2px;
 }
 .sheet-body:last-child {
   padding-bottom: calc(var(--space-2) + var(--safe-bottom));

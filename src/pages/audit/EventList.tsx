@@ -23,6 +23,7 @@ export function EventList({ events }: { events: AuditEntry[] }): ReactNode {
         {events.map((event) => (
           <Row
             key={event.id}
+            className="event"
             lead={
               <time className="event-time" dateTime={event.at}>
                 {clock.time(event.at)}

@@ -13,9 +13,11 @@ export function ReadyLink(): ReactNode {
   return (
     <Link to="ready" className="ready-link">
       <Icon icon={sunnyOutline} />
-      <span className="ready-link-title">Ready for tomorrow</span>{' '}
-      {count === 0 && <span className="quiet">Nothing to fix</span>}
-      {!!count && <Chip tone="caution">{formatNumber(count)} to fix</Chip>}
+      <span className="ready-link-text">
+        <span className="ready-link-title">Ready for tomorrow</span>{' '}
+        {count === 0 && <span className="quiet">Nothing to fix</span>}
+        {!!count && <Chip tone="caution">{formatNumber(count)} to fix</Chip>}
+      </span>
       <i className="row-chevron" />
     </Link>
   );

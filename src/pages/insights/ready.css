@@ -20,8 +20,16 @@
 .ready-link:active {
   background-image: linear-gradient(var(--pressed) 0 0);
 }
-.ready-link-title {
+.ready-link-text {
+  display: flex;
   flex: 1;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 0 var(--space-2);
+  padding-block: var(--space-1);
+}
+.ready-link-title {
   font-weight: 600;
 }
 
