@@ -97,9 +97,16 @@ test('case 12: vitals keep their values and units through an edit, and an implau
   const page = await openAs('staff', `/patients/patient/${id}`);
   await openTab(page, 'Vitals');
   await press(page, 'Record vitals');
-  await field(page, 'Systolic').fill('128');
-  await field(page, 'Diastolic').fill('82');
-  await field(page, 'Weight').fill('154');
+  await field(page, 'Systolic').focus();
+  await page.keyboard.type('128/82');
+  await field(page, 'Weight').fill('70 kg');
+  await field(page, 'Pulse').fill('fast');
+  await press(page, 'Save');
+  await expect(page.locator('.error-summary li')).toHaveText([
+    'Pulse: Enter a number',
+    'Weight: Enter a number',
+  ]);
+  await field(page, 'Weight').fill('154 lbs');
   await field(page, 'Pulse').fill('220');
   await expectAccessible(page);
   await capture(page, 'chart-record-vitals');

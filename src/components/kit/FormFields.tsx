@@ -1,8 +1,9 @@
 import { eyeOffOutline, eyeOutline } from 'ionicons/icons';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { numberFrom } from '../../models/common/typedNumber';
 import { IconButton } from './Button';
-import { DateInput } from './DateInput';
+import { DateInput, type DateInputProps } from './DateInput';
 import { Checkbox, Field, type Labelling } from './Field';
 import { Choices, type Option } from './Segments';
 
@@ -81,17 +82,12 @@ export function TextAreaField<V extends FieldValues, P>(props: Bound<V, P> & Nat
   );
 }
 
-function numberFrom(typed: string): number | null {
-  if (typed.trim() === '') return null;
-  // A comma is taken only as a thousands mark: "1,5" must not become a quantity of 15.
-  return /^-?(\d+|\d{1,3}(,\d{3})+)?(\.\d*)?$/.test(typed.trim()) ? Number(typed.replaceAll(',', '')) : NaN;
-}
-
 /** Holds a number, null when it is blank, or NaN for text that the schema must refuse. */
 export function NumberField<V extends FieldValues, P>({
   unit,
+  read = numberFrom,
   ...props
-}: Bound<V, P> & Native<'input'> & { unit?: string }): ReactNode {
+}: Bound<V, P> & Native<'input'> & { unit?: string; read?: typeof numberFrom }): ReactNode {
   const { frame, value, set, input } = useBinding(props);
   const [typed, setTyped] = useState('');
   const held = typeof value === 'number' ? value : null;
@@ -104,10 +100,10 @@ export function NumberField<V extends FieldValues, P>({
             autoComplete="off"
             {...control}
             {...input}
-            value={Object.is(numberFrom(typed), held) ? typed : String(held ?? '')}
+            value={Object.is(read(typed), held) ? typed : String(held ?? '')}
             onChange={({ target }) => {
               setTyped(target.value);
-              set(numberFrom(target.value));
+              set(read(target.value));
             }}
           />
           {unit && <span className="input-unit">{unit}</span>}
@@ -118,7 +114,9 @@ export function NumberField<V extends FieldValues, P>({
 }
 
 /** Holds `YYYY-MM-DD`. When blank it holds null if `optional`, and otherwise empty text. */
-export function DateField<V extends FieldValues, P>(props: Bound<V, P> & Native<'input'>): ReactNode {
+export function DateField<V extends FieldValues, P>(
+  props: Bound<V, P> & Native<'input'> & Pick<DateInputProps, 'latest'>,
+): ReactNode {
   const { frame, value, set, input } = useBinding(props);
   const blank = props.optional ? null : '';
   return (

@@ -34,3 +34,8 @@ export function checkedContent(item: NewClinicalItem, now: number): CheckedConte
 export function sameContent(a: CheckedContent, b: CheckedContent): boolean {
   return CONTENT.every((field) => a[field] === b[field]);
 }
+
+export function isOnChart(title: string, items: readonly Pick<ClinicalItem, 'title'>[]): boolean {
+  const typed = title.trim().toLowerCase();
+  return items.some((item) => item.title.toLowerCase() === typed);
+}

@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+export const INVALID_DATE = 'Enter a real date as MM/DD/YYYY';
+
 export const id = z.guid('Not a valid id').toLowerCase();
 export const byId = z.object({ id });
 
@@ -11,7 +13,7 @@ export const instant = z.iso
   .refine(inRange, 'Check the year');
 
 /** A calendar day, `YYYY-MM-DD`. It never passes through a time zone. */
-export const plainDate = z.iso.date('Not a real date').refine(inRange, 'Check the year');
+export const plainDate = z.iso.date(INVALID_DATE).refine(inRange, 'Check the year');
 
 // PostgreSQL cannot store NUL, and half a surrogate pair would not come back as it was sent.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;

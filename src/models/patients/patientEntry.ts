@@ -1,15 +1,15 @@
 import * as z from 'zod';
-import { requiredText, text } from '../common/fields';
+import { INVALID_DATE, requiredText, text } from '../common/fields';
+import { parseTypedDate } from '../common/typedDate';
 import { DETAIL_FIELDS, type DetailField } from './patient';
 import { patientInput } from './patientInput';
 import { INVALID_PHONE, parsePhone } from './phone';
-import { parseTypedDate } from './typedDate';
 
 function pastDate(label: string, today: string): z.ZodType<string, string> {
   return requiredText(label, 40).transform((typed, context) => {
     const date = parseTypedDate(typed, today);
     if (date && date <= today) return date;
-    const message = date ? `${label} cannot be in the future` : 'Enter a real date as MM/DD/YYYY';
+    const message = date ? `${label} cannot be in the future` : INVALID_DATE;
     context.addIssue({ code: 'custom', message });
     return z.NEVER;
   });

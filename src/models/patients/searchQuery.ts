@@ -1,8 +1,8 @@
 import { addDays } from '../common/calendar';
+import { parseTypedDate } from '../common/typedDate';
 import { generatedChartNumber } from './chartNumber';
 import { foldName, foldWords } from './names';
 import type { Patient } from './patient';
-import { parseTypedDate } from './typedDate';
 
 /** Everything that the text in the search box could mean. `03071985` is a date and a chart number. */
 export interface SearchQuery {

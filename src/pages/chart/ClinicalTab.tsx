@@ -84,6 +84,7 @@ export function ClinicalTab({ chart, kind }: { chart: Chart; kind: ItemKind }): 
             patient={chart.patient}
             kind={kind}
             old={entry.old}
+            active={current}
             onClose={() => setEntry(undefined)}
           />
         )}

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import type { KeyboardEvent, ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { Callout } from '../../components/kit/Callout';
 import { NumberField, TextAreaField, TextField } from '../../components/kit/FormFields';
 import { FormSheet } from '../../components/kit/FormSheet';
 import { plainOptions } from '../../components/kit/options';
@@ -7,6 +8,8 @@ import { Choices } from '../../components/kit/Segments';
 import { useItemForm, useVitalsForm } from '../../hooks/chart/useEntryForms';
 import { toast } from '../../hooks/core/toast';
 import type { ClinicalItem, ItemKind } from '../../models/chart/clinicalItem';
+import { isOnChart } from '../../models/chart/itemEntry';
+import { vitalFromTyped } from '../../models/chart/typedVital';
 import { VITAL_NAMES, VITALS, type VitalName } from '../../models/chart/vitals';
 import { correctableVital } from '../../models/chart/vitalsForm';
 import { formatDate } from '../../models/common/formats';
@@ -18,6 +21,8 @@ interface EntryProps {
   patient: PatientIdentity;
   /** The item being corrected, if this is not a new one. */
   old?: ClinicalItem;
+  /** The chart's active items of this kind. */
+  active?: ClinicalItem[];
   onClose: () => void;
 }
 
@@ -44,6 +49,7 @@ export function Whose({ patient }: { patient: PatientIdentity }): ReactNode {
 function ItemEntry({ kind, ...props }: EntryProps & { kind: ListedKind }): ReactNode {
   const form = useItemForm(kind, entryOf(props, 'Saved to the chart'));
   const wording = ENTRY[kind];
+  const title = useWatch({ control: form.control, name: 'title' });
   return (
     <FormSheet
       title={`${props.old ? 'Edit' : 'Add'} ${KINDS[kind].noun}`}
@@ -59,6 +65,9 @@ function ItemEntry({ kind, ...props }: EntryProps & { kind: ListedKind }): React
         hint={`For example, ${wording.example}`}
         autoFocus
       />
+      {!props.old && isOnChart(title, props.active ?? []) && (
+        <Callout alert tone="caution" title="This is already on the chart" />
+      )}
       <TextAreaField form={form} name="detail" label={wording.detail} optional rows={2} />
       {kind === 'problem' && (
         <TextField form={form} name="code" label="ICD-10 code" optional autoCapitalize="characters" />
@@ -73,18 +82,27 @@ function ItemEntry({ kind, ...props }: EntryProps & { kind: ListedKind }): React
 function VitalField({ form, name }: { form: ReturnType<typeof useVitalsForm>; name: VitalName }): ReactNode {
   const { title, units } = VITALS[name];
   const { field: unit } = useController({ control: form.control, name: `${name}.unit` });
+  const field = { form, read: (typed: string) => vitalFromTyped(typed, unit.value) };
+
+  function passSlashOn(event: KeyboardEvent): void {
+    if (event.key !== '/') return;
+    event.preventDefault();
+    form.setFocus('blood_pressure.diastolic');
+  }
+
   if (name === 'blood_pressure') {
     return (
       <>
         <NumberField
-          form={form}
+          {...field}
           name="blood_pressure.value"
           label="Systolic"
+          onKeyDown={passSlashOn}
           unit={unit.value}
           inputMode="numeric"
         />
         <NumberField
-          form={form}
+          {...field}
           name="blood_pressure.diastolic"
           label="Diastolic"
           unit={unit.value}
@@ -94,10 +112,10 @@ function VitalField({ form, name }: { form: ReturnType<typeof useVitalsForm>; na
     );
   }
   if (units.length === 1)
-    return <NumberField form={form} name={`${name}.value`} label={title} unit={unit.value} />;
+    return <NumberField {...field} name={`${name}.value`} label={title} unit={unit.value} />;
   return (
     <div className="vital-with-units">
-      <NumberField form={form} name={`${name}.value`} label={title} />
+      <NumberField {...field} name={`${name}.value`} label={title} />
       <Choices
         label={`${title} unit`}
         options={plainOptions(units)}

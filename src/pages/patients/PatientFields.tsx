@@ -10,6 +10,7 @@ import {
 } from '../../components/kit/FormFields';
 import { labelledOptions } from '../../components/kit/options';
 import { Section } from '../../components/kit/Section';
+import { useClock } from '../../hooks/core/useClock';
 import type { PatientForm } from '../../hooks/patients/usePatientForm';
 import { SEX_LABELS } from '../../models/patients/demographics';
 import { PATIENT_LABELS, type PatientField } from '../../models/patients/patientForm';
@@ -26,6 +27,7 @@ interface PatientFieldsProps {
 }
 
 export function PatientFields({ form, existing, children }: PatientFieldsProps): ReactNode {
+  const { today } = useClock();
   const [region, deceased] = useWatch({ control: form.control, name: ['region', 'deceased'] });
   const field = (name: PatientField) => ({ form, name, label: PATIENT_LABELS[name] });
   // An imported address may lie abroad, and saving the form must not lose its region.
@@ -37,7 +39,7 @@ export function PatientFields({ form, existing, children }: PatientFieldsProps):
           <TextField {...field('first_name')} {...NAME} />
           <TextField {...field('last_name')} {...NAME} />
         </FieldRow>
-        <DateField {...field('date_of_birth')} />
+        <DateField {...field('date_of_birth')} latest={today} />
         {children}
         <ChoiceField {...field('sex')} options={labelledOptions(SEX_LABELS)} />
       </Section>
@@ -64,7 +66,7 @@ export function PatientFields({ form, existing, children }: PatientFieldsProps):
         {existing && (
           <CheckboxField {...field('deceased')} hint="Flags visits and requests, and blocks signing" />
         )}
-        {deceased && <DateField {...field('deceased_on')} optional />}
+        {deceased && <DateField {...field('deceased_on')} latest={today} optional />}
       </Section>
     </>
   );

@@ -1,5 +1,5 @@
 import { addDays } from '../../../../src/models/common/calendar';
-import { parseTypedDate, type DateOrder } from '../../../../src/models/patients/typedDate';
+import { parseTypedDate, type DateOrder } from '../../../../src/models/common/typedDate';
 import { parseClock, type Clock } from '../records/moments';
 import { Unreadable } from '../records/record';
 import { quoted } from '../records/text';

@@ -3,7 +3,7 @@ import type { ImportChoices, TableReport } from '../../../../src/models/imports/
 import { IMPORT_LIMITS } from '../../../../src/models/imports/limits';
 import { JOINED_FIELDS, TABLE_KINDS, type Field } from '../../../../src/models/imports/tableKinds';
 import { foldName } from '../../../../src/models/patients/names';
-import type { DateOrder } from '../../../../src/models/patients/typedDate';
+import type { DateOrder } from '../../../../src/models/common/typedDate';
 import { Unreadable } from '../records/record';
 import { tidy } from '../records/text';
 import { orderShownBy } from './dates';

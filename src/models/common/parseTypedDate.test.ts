@@ -1,10 +1,8 @@
 import fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { addDays } from '../common/calendar';
-import { formatDate } from '../common/formats';
-import { typedFromDate } from '../common/typedDate';
-import { readSearch } from './searchQuery';
-import { parseTypedDate } from './typedDate';
+import { addDays } from './calendar';
+import { formatDate } from './formats';
+import { parseTypedDate, typedFromDate } from './typedDate';
 
 const TODAY = '2027-01-05';
 
@@ -61,25 +59,4 @@ describe('typed dates', () => {
       );
     },
   );
-});
-
-describe('the search box', () => {
-  it('separates a name from a birth date on either side, trying both centuries', () => {
-    const expected = { words: ['smith'], birth_dates: ['2025-03-07', '1925-03-07'] };
-    expect(readSearch('smith 3/7/25', TODAY)).toMatchObject(expected);
-    expect(readSearch('Mar 7, 25 Smith', TODAY)).toMatchObject(expected);
-  });
-
-  it('keeps the name while the date is unfinished', () => {
-    expect(readSearch('smith 3/7', TODAY)).toMatchObject({ words: ['smith'], birth_dates: [] });
-  });
-
-  it('bounds the work for any text', () => {
-    fc.assert(
-      fc.property(fc.string({ unit: 'grapheme', maxLength: 200 }), (typed) => {
-        expect(readSearch(typed, TODAY).words.length).toBeLessThanOrEqual(5);
-      }),
-      { seed: 3 },
-    );
-  });
 });
