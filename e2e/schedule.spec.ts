@@ -164,6 +164,18 @@ test('any booked visit is cancelled from the chart, and none is checked in ahead
   expect((await api(listAppointments, { query: { date: addDays(date, 21) } })).items).toMatchObject([
     { patient_id, status: 'cancelled' },
   ]);
+
+  const cancelledDay = async () =>
+    (await api(listAppointments, { query: { date: addDays(date, 21) } })).items;
+  await page.goto(`/schedule/appointment/${(await cancelledDay())[0].id}`);
+  await page.getByLabel('Start').fill('02:30');
+  await expect(page.getByText('This time is at night. Check AM and PM.')).toBeVisible();
+  await page.getByLabel('Start').fill('14:30');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText(/moved to/)).toBeVisible();
+  expect(await cancelledDay()).toMatchObject([{ status: 'scheduled' }]);
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect.poll(cancelledDay).toMatchObject([{ status: 'cancelled' }]);
 });
 
 test('a free time is booked weekly in one go', async ({ openAs, apiAs, demo }) => {
@@ -215,7 +227,9 @@ for (const [timezoneId, shown, year] of [
     await page.getByLabel('Go to date').fill(`${year}-03-12`);
     await page.getByRole('button', { name: 'More for Noor Moved' }).click();
     await page.getByRole('link', { name: 'Move or edit' }).click();
-    await screen(page).getByLabel('Date', { exact: true }).fill(`03/15/${year}`);
+    await screen(page)
+      .getByLabel('Date', { exact: true })
+      .fill(`3/15/${String(year).slice(2)}`);
     await page.getByRole('button', { name: 'Save' }).click();
     await expect(page.getByText(/moved to Mar 15/)).toBeVisible();
     expect((await api(listAppointments, { query: { date: `${year}-03-15` } })).items).toMatchObject([

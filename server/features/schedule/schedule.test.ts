@@ -1,5 +1,6 @@
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import * as api from '../../../src/interfaces/contract/schedule';
+import { DAY_MS } from '../../../src/models/common/durations';
 import { addTestItem, addTestPatient } from '../../testing/patients';
 import { startTestServer } from '../../testing/server';
 
@@ -159,4 +160,21 @@ test('a visit to edit comes with its allergies and advice, and counts as a view'
     tx.db.selectFrom('audit_event').select('patient_id').where('action', '=', 'view').execute(),
   );
   expect(views).toEqual([{ patient_id: patient.id }]);
+});
+
+test.each([
+  ['cancelled', 0, { status: 'scheduled', room: '3' }],
+  ['no_show', 7, { status: 'scheduled', room: null }],
+  ['no_show', -7, { status: 'no_show', room: '3' }],
+  ['checked_in', 0, { status: 'checked_in', room: '3' }],
+  ['checked_in', 7, { status: 'scheduled', room: null, checked_in_at: null }],
+] as const)('a %s visit moved to %i days from now becomes %o', async (status, days, expected) => {
+  const { book, change } = await clinic();
+  const visit = await book('2020-02-03T09:00:00-05:00', { room: '3' });
+  await change(visit, { status });
+  vi.setSystemTime(Date.now());
+  const starts_at = new Date(Date.now() + days * DAY_MS).toISOString();
+
+  expect(await change(visit, { starts_at }).finally(() => vi.useRealTimers())).toMatchObject(expected);
+  expect(await change(visit, { starts_at: visit.starts_at, status, room: '3' })).toMatchObject({ status });
 });

@@ -7,6 +7,7 @@ import {
   type AppointmentChange,
   type NewAppointment,
 } from '../../../src/models/schedule/appointmentInput';
+import { effectOfMove } from '../../../src/models/schedule/day';
 import { weeklyStarts } from '../../../src/models/schedule/timing';
 import type { Tx } from '../../db/database';
 import { practiceTimeZone } from '../../db/practiceClock';
@@ -74,10 +75,12 @@ export async function book(
 
 export async function change(tx: Tx, id: string, wanted: AppointmentChange): Promise<Appointment> {
   const visit = found(await lockVisit(tx, id), 'Appointment');
-  const changes = differences(visit, {
-    ...wanted,
-    starts_at: wanted.starts_at && new Date(wanted.starts_at).toISOString(),
-  });
+  const starts_at = wanted.starts_at && new Date(wanted.starts_at).toISOString();
+  const moved = starts_at && starts_at !== visit.starts_at && !wanted.status;
+  const effect = moved
+    ? effectOfMove(visit.status, starts_at, { now: Date.now(), timeZone: await practiceTimeZone(tx) })
+    : {};
+  const changes = differences(visit, { ...effect, ...wanted, starts_at });
   const fields = Object.keys(changes);
   if (fields.length === 0) return visit;
   if (changes.provider_id) await requireProvider(tx, changes.provider_id);

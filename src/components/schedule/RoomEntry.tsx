@@ -39,6 +39,7 @@ export function RoomEntry({ room, rooms, onSet }: RoomEntryProps): ReactNode {
             <div className="room-typed">
               <input
                 {...control}
+                placeholder={rooms.length > 0 ? 'Another room' : undefined}
                 maxLength={MAX_ROOM_LENGTH}
                 value={value}
                 onChange={({ target }) => setTyped(target.value)}

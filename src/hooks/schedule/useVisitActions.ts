@@ -37,11 +37,13 @@ export function useVisitActions(): VisitActions {
   const create = useApiMutation(createAppointment, { invalidates: ['insights'] });
   const update = useApiMutation(changeAppointment, { invalidates: ['insights'] });
 
-  async function send(id: string, body: AppointmentChange): Promise<void> {
+  async function send(id: string, body: AppointmentChange): Promise<Appointment> {
     const shown = { ...unconfirmed.get()[id], ...body };
     setEntry(unconfirmed, id, shown);
     try {
-      keep(await update.mutateAsync({ params: { id }, body }));
+      const saved = await update.mutateAsync({ params: { id }, body });
+      keep(saved);
+      return saved;
     } finally {
       if (unconfirmed.get()[id] === shown) setEntry(unconfirmed, id);
     }
@@ -49,10 +51,12 @@ export function useVisitActions(): VisitActions {
 
   async function change(visit: ListedAppointment, body: AppointmentChange, done: string): Promise<void> {
     const fields = Object.keys(body) as (keyof AppointmentChange)[];
+    const { status } = await send(visit.id, body);
+    // A move can put a visit back to scheduled, which Undo must take back too.
+    if (body.starts_at && status === 'scheduled' && visit.status !== status) fields.push('status', 'room');
     const before = Object.fromEntries(fields.map((field) => [field, visit[field]]));
-    await send(visit.id, body);
     toast(`${fullName(visit.patient)}: ${done}`, {
-      undo: () => send(visit.id, before).catch((error: unknown) => failed(visit, error)),
+      undo: () => void send(visit.id, before).catch((error: unknown) => failed(visit, error)),
     });
   }
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import type { PatientIdentity } from '../patients/patient';
 import type { AppointmentStatus } from './appointment';
-import { currentVisit, lookAlikes, nextStatuses, roomsOf } from './day';
+import { currentVisit, hasFormerProvider, lookAlikes, nextStatuses, roomsOf } from './day';
 
 const at = (clock: string): string => `2027-01-15T${clock}:00Z`;
 const visit = (clock: string, status: AppointmentStatus) => ({
@@ -41,4 +41,13 @@ test('similar names are flagged, and one patient with two visits is not', () => 
     ['ana', 'Ana', 'Nunez'],
   ].map(([id, first_name, last_name]) => ({ patient: { id, first_name, last_name } as PatientIdentity }));
   expect([...lookAlikes(day)]).toEqual(['jon', 'john']);
+});
+
+test('a provider counts as gone only once the list of providers is known', () => {
+  const lists = [[], [{ id: 'lee' }], [{ id: 'okafor' }]];
+  expect(lists.map((providers) => hasFormerProvider({ provider_id: 'lee' }, providers))).toEqual([
+    false,
+    false,
+    true,
+  ]);
 });

@@ -1,3 +1,4 @@
+import { dateIn } from '../common/calendar';
 import { HOUR_MS } from '../common/durations';
 import { foldName } from '../patients/names';
 import { isOpen, type Appointment, type AppointmentStatus, type ListedAppointment } from './appointment';
@@ -19,6 +20,22 @@ export function nextStatuses(status: AppointmentStatus, isOnLaterDay: boolean): 
   return NEXT_STATUSES[status].filter(
     (next) => !isOnLaterDay || next === 'cancelled' || next === 'scheduled',
   );
+}
+
+/**
+ * What else a move changes. A cancelled or missed visit that is moved to today or later is expected again,
+ * and nobody stays checked in, or in a room, for a visit on a later day.
+ */
+export function effectOfMove(
+  status: AppointmentStatus,
+  starts_at: string,
+  { now, timeZone }: { now: number; timeZone: string },
+): Partial<Pick<Appointment, 'status' | 'room'>> {
+  if (status === 'scheduled') return {};
+  const [day, today] = [dateIn(starts_at, timeZone), dateIn(now, timeZone)];
+  if (day > today) return { status: 'scheduled', room: null };
+  const wasOff = status === 'cancelled' || status === 'no_show';
+  return wasOff && day === today ? { status: 'scheduled' } : {};
 }
 
 /** Where the day's work has come to: the first visit still to be seen, unless it was left open long ago. */
@@ -44,4 +61,12 @@ export function lookAlikes(visits: readonly Pick<ListedAppointment, 'patient'>[]
     idsByName.set(name, (idsByName.get(name) ?? new Set<string>()).add(patient.id));
   }
   return new Set([...idsByName.values()].flatMap((ids) => (ids.size > 1 ? [...ids] : [])));
+}
+
+/** Whether a visit is booked with someone who no longer sees patients. No `providers` means that they are not known yet. */
+export function hasFormerProvider(
+  visit: Pick<Appointment, 'provider_id'>,
+  providers: readonly { id: string }[],
+): boolean {
+  return providers.length > 0 && !providers.some(({ id }) => id === visit.provider_id);
 }

@@ -10,6 +10,11 @@ const STEP_MINUTES = 15;
 const SUGGESTIONS = 8;
 export const FREE_TIME_DAYS = 28;
 
+/** A start so far outside office hours that AM and PM were probably mixed up. */
+export function isAtNight(time: string): boolean {
+  return time < '06:00' || time >= '21:00';
+}
+
 export function endOf({ starts_at, duration_min }: Span): number {
   return Date.parse(starts_at) + duration_min * MINUTE_MS;
 }

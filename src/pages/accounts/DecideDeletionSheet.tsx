@@ -66,7 +66,7 @@ export function DecideDeletionSheet({
         name="note"
         label="Note"
         optional={erasing}
-        hint={`${person.full_name} will see it.`}
+        hint={erasing ? 'It is kept with the request.' : `${person.full_name} will see it.`}
       />
     </FormSheet>
   );

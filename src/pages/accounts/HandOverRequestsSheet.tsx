@@ -59,6 +59,11 @@ export function HandOverRequestsSheet({
             them later.
           </p>
         )}
+        {deactivate && account.role === 'provider' && (
+          <p>
+            Their booked visits stay on the schedule, marked “Needs another provider”, until staff move them.
+          </p>
+        )}
         <SuccessorField form={form} leaving={account} successors={successors} />
       </Form>
     </Sheet>

@@ -22,6 +22,8 @@ import {
   type AppointmentFormValues,
   type NewAppointment,
 } from '../../models/schedule/appointmentInput';
+import { hasFormerProvider } from '../../models/schedule/day';
+import { isAtNight } from '../../models/schedule/timing';
 import { PatientPicker } from '../patients/PatientPicker';
 import { FreeTimes, OverlapWarning } from './TimingAdvice';
 
@@ -77,6 +79,14 @@ export function AppointmentForm({
   const when = start.safeParse(values).data;
   const starts_at = when && instantAt(when.date, when.time, timeZone);
 
+  const providerOptions = providers.map(({ id, full_name }) => ({ value: id, label: full_name }));
+  if (visit && hasFormerProvider(visit, providers)) {
+    providerOptions.unshift({
+      value: visit.provider_id,
+      label: `${visit.provider_name} (no longer a provider)`,
+    });
+  }
+
   function chooseStart(at: string): void {
     form.setValue('date', dateIn(at, timeZone), { shouldDirty: true });
     form.setValue('time', clockIn(at, timeZone), { shouldDirty: true, shouldValidate: true });
@@ -107,7 +117,7 @@ export function AppointmentForm({
             name="provider_id"
             label="Provider"
             hint={providers.length === 0 && 'An administrator invites providers in Settings.'}
-            options={providers.map(({ id, full_name }) => ({ value: id, label: full_name }))}
+            options={providerOptions}
           />
         </Section>
         <Section
@@ -129,6 +139,9 @@ export function AppointmentForm({
             {!visit && <SelectField form={form} name="weeks" label="Repeat" options={REPEATS} />}
           </FieldRow>
           {when && when.date < today && <Callout tone="caution" title="This date is in the past" />}
+          {when && isAtNight(when.time) && (
+            <Callout tone="caution" title="This time is at night. Check AM and PM." />
+          )}
           <OverlapWarning
             booking={{
               provider_id,

@@ -8,10 +8,12 @@ import { VisitStatus } from '../../components/schedule/VisitStatus';
 import { useClock } from '../../hooks/core/useClock';
 import { useNow } from '../../hooks/core/useNow';
 import { useOnline } from '../../hooks/core/useOnline';
+import { useProviders } from '../../hooks/schedule/useProviders';
 import { useVisitActions } from '../../hooks/schedule/useVisitActions';
 import { formatDate } from '../../models/common/formats';
 import { fullName, listName } from '../../models/patients/names';
 import { formatMinutes, formatRoom, isOpen, type ListedAppointment } from '../../models/schedule/appointment';
+import { hasFormerProvider } from '../../models/schedule/day';
 
 interface DayListProps {
   visits: ListedAppointment[];
@@ -28,6 +30,7 @@ function Visits({ visits, isToday, currentId, lookAlikes, namesProvider, onMore 
   const clock = useClock();
   const now = useNow();
   const online = useOnline();
+  const providers = useProviders();
   const { changeAtOnce } = useVisitActions();
   const next = visits.find(({ starts_at }) => Date.parse(starts_at) > now);
   const marker = isToday && <li className="now-marker">Now {clock.time(now)}</li>;
@@ -63,6 +66,9 @@ function Visits({ visits, isToday, currentId, lookAlikes, namesProvider, onMore 
         <div className="visit-chips">
           <VisitStatus visit={visit} now={now} />
           {visit.patient.deceased && <Chip tone="caution">Deceased</Chip>}
+          {isOpen(visit) && hasFormerProvider(visit, providers) && (
+            <Chip tone="caution">Needs another provider</Chip>
+          )}
           {namesProvider && <span className="row-detail">{visit.provider_name}</span>}
         </div>
         {lookAlikes.has(visit.patient_id) && (
