@@ -1,11 +1,11 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Tx } from '../../../db/database';
+import { planOnce } from '../../../db/plans';
 import { json } from '../../../db/values';
 import { allocateChartNumbers } from '../../patients/chartNumbers';
 import { indexPatients } from '../../patients/indexing';
 import type { DependentRecord, PatientRecord } from '../records/record';
 import type { Chart } from './directory';
-import { planOnce } from './plans';
 import { DETAIL_COLUMNS } from './versions';
 
 export type EntryTable = 'clinical_item' | 'appointment';

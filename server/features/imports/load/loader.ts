@@ -5,6 +5,7 @@ import type { RecordType } from '../../../../src/models/imports/importRun';
 import { FIELD_LABELS } from '../../../../src/models/imports/tableKinds';
 import { listName } from '../../../../src/models/patients/names';
 import type { Tx } from '../../../db/database';
+import { planEachStatement } from '../../../db/plans';
 import { json } from '../../../db/values';
 import {
   recordTypeOf,
@@ -20,7 +21,6 @@ import { EntrySorter, KEPT_EDIT, type Entry } from './entries';
 import { lanesOf, lockImports, lockLane, type Lane } from './lanes';
 import { Ledger } from './ledger';
 import { lookUp } from './lookUp';
-import { planEachStatement } from './plans';
 import { isLater, patchFor } from './versions';
 import type { ProviderMatcher } from './providers';
 import { retire } from './removals';

@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import type { Tx } from '../../../db/database';
+import { planEachStatement } from '../../../db/plans';
 import type { RemovalRecord } from '../records/record';
 import type { Changes } from './changes';
 import { KEPT_EDIT, type Entry } from './entries';
 import type { Ledger } from './ledger';
-import { planEachStatement } from './plans';
 
 interface Found {
   id: string;

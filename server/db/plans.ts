@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Tx } from '../../../db/database';
+import type { Tx } from './database';
 
 /** From here on each statement is planned for its own batch, and for the tables as they have grown. */
 export async function planEachStatement(tx: Tx): Promise<void> {
