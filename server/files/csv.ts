@@ -1,5 +1,4 @@
 import { stringify } from 'csv-stringify/sync';
-import type { FastifyReply } from 'fastify';
 
 export type Cell = string | number | boolean | null | undefined;
 
@@ -16,9 +15,4 @@ export function toCsv(rows: readonly (readonly Cell[])[]): string {
 /** The start of a CSV file: the byte-order mark by which Excel knows UTF-8, and the headings. */
 export function csvHeader(headings: readonly string[]): string {
   return `\uFEFF${toCsv([headings])}`;
-}
-
-/** Makes a browser save the reply under this name. */
-export function saveAs(reply: FastifyReply, name: string): void {
-  reply.header('content-disposition', `attachment; filename="${name}"`);
 }

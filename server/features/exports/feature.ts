@@ -1,27 +1,31 @@
 import { Readable } from 'node:stream';
 import type { FastifyReply } from 'fastify';
 import { exportPatient, exportPatientList, exportPractice } from '../../../src/interfaces/contract/exports';
+import type { Tx } from '../../db/database';
+import { practiceClock } from '../../db/practiceClock';
 import type { Feature } from '../../http/feature';
 import { manualRoute, route } from '../../http/route';
+import { saveAs } from '../../http/saveAs';
 import { auditExport, patientBundle, patientListCsv, practiceResources, toNdjson } from './exporting';
 
 // A file's name says nothing of the patient, since it shows in download lists and share sheets.
-function attach(reply: FastifyReply, name: string, extension: string): void {
-  const today = new Date().toISOString().slice(0, 10);
-  reply.header('Content-Disposition', `attachment; filename="${name}-${today}.${extension}"`);
+async function attach(tx: Tx, reply: FastifyReply, name: string, extension: string): Promise<void> {
+  const { today } = await practiceClock(tx);
+  saveAs(reply, `${name}-${today}.${extension}`);
 }
 
 export const exportsFeature: Feature = {
   routes: [
     route(exportPatient, async ({ platform, tx, params, reply }) => {
       const bundle = await patientBundle(platform, tx, params.id);
-      attach(reply, 'chart', 'json');
+      await attach(tx, reply, 'chart', 'json');
       return JSON.stringify(bundle, null, 2);
     }),
 
     manualRoute(exportPractice, async ({ platform, actor, reply }) => {
-      await platform.database.withActor(actor, (tx) => auditExport(tx, 'everything'));
-      attach(reply, 'practice', 'ndjson');
+      await platform.database.withActor(actor, (tx) =>
+        Promise.all([auditExport(tx, 'everything'), attach(tx, reply, 'practice', 'ndjson')]),
+      );
       async function* lines(): AsyncGenerator<string> {
         for await (const resources of practiceResources(platform, actor)) yield toNdjson(resources);
       }
@@ -29,8 +33,9 @@ export const exportsFeature: Feature = {
     }),
 
     manualRoute(exportPatientList, async ({ platform, actor, reply }) => {
-      await platform.database.withActor(actor, (tx) => auditExport(tx, 'patient list'));
-      attach(reply, 'patients', 'csv');
+      await platform.database.withActor(actor, (tx) =>
+        Promise.all([auditExport(tx, 'patient list'), attach(tx, reply, 'patients', 'csv')]),
+      );
       return Readable.from(patientListCsv(platform, actor), { objectMode: false });
     }),
   ],

@@ -25,6 +25,7 @@ import { platformActor } from '../../db/actor';
 import type { Tx } from '../../db/database';
 import type { Feature } from '../../http/feature';
 import { manualRoute, route } from '../../http/route';
+import { saveAs } from '../../http/saveAs';
 import { forEachPractice } from '../../jobs/eachPractice';
 import { defineJob } from '../../jobs/job';
 import { scheduled, worker } from '../../jobs/worker';
@@ -104,7 +105,7 @@ const routes = [
       await readRun(tx, id);
       await audit(tx, { entity: 'import', entity_id: id, action: 'download' });
     });
-    reply.header('Content-Disposition', 'attachment; filename="skipped-rows.csv"');
+    saveAs(reply, 'skipped-rows.csv');
     return Readable.from(skippedCsv(database, actor, id));
   }),
 

@@ -1,9 +1,9 @@
 import * as api from '../../../src/interfaces/contract/records';
 import { LOG_PAGE_SIZE, type LogFilter } from '../../../src/models/records/prescriptionLog';
 import type { UserTx } from '../../db/database';
-import { saveAs } from '../../files/csv';
 import type { Feature } from '../../http/feature';
 import { route } from '../../http/route';
+import { saveAs } from '../../http/saveAs';
 import { forEachPractice } from '../../jobs/eachPractice';
 import { scheduled } from '../../jobs/worker';
 import { audit } from '../audit/record';
