@@ -99,18 +99,15 @@ export async function storedFiles(
     max: 6,
     ignoreFetchAbort: true,
     async fetchMethod(_key, _stale, { context: { file_id, position } }) {
-      // Bytes travel as hex, at twice the size and slow to decode. Without a NUL they can go as text.
+      // Left as bytes, they would travel as hex, which takes twice as long to decode.
       const { rows } = await database.withActor(actor, ({ db }) =>
-        sql<{ text: string | null; bytes: Buffer | null }>`
-          select case when plain then convert_from(bytes, 'LATIN1') end as text, case when not plain then bytes end as bytes
-          from (
-            select bytes, position(decode('00', 'hex') in bytes) = 0 as plain from import_chunk
-            where file_id = ${file_id} and position = ${position} offset 0
-          ) chunk`.execute(db),
+        sql<{ base64: string }>`
+          select encode(bytes, 'base64') as base64 from import_chunk
+          where file_id = ${file_id} and position = ${position}`.execute(db),
       );
       const [chunk] = rows;
       if (!chunk) throw filesGone();
-      return chunk.bytes ?? Buffer.from(chunk.text ?? '', 'latin1');
+      return Buffer.from(chunk.base64, 'base64');
     },
   });
 

@@ -5,6 +5,7 @@ import { MINUTE_MS } from '../../../src/models/common/durations';
 import { AppError } from '../../../src/models/common/errors';
 import type { Settings } from '../../settings';
 import { guardedFetch } from '../guardedFetch';
+import { retryAfterMs } from '../retryAfter';
 
 export interface Transport {
   settings: Settings;
@@ -66,15 +67,13 @@ export function complaintIn(body: unknown): { words: string; transient: boolean;
   };
 }
 
-/** Waits as `Retry-After` asks, in seconds or as a date, or else longer each time. */
+/** Waits as `Retry-After` asks, or else longer each time. */
 export async function pause(
   { signal }: Transport,
   response: Response | undefined,
   round: number,
 ): Promise<void> {
-  const asked = response?.headers.get('retry-after') ?? '';
-  const wanted = /^\d+$/.test(asked) ? Number(asked) * 1000 : Date.parse(asked) - Date.now();
-  const wait = Number.isNaN(wanted) ? Math.min(500 * 2 ** round, MINUTE_MS) : wanted;
+  const wait = retryAfterMs(response?.headers.get('retry-after')) ?? Math.min(500 * 2 ** round, MINUTE_MS);
   await sleep(Math.min(Math.max(wait, 100), LONGEST_WAIT_MS), undefined, { signal });
 }
 

@@ -2,6 +2,7 @@ import { importPKCS8, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import * as z from 'zod';
 import { ALERT_TEXT, type Alert } from '../../../src/models/push/alert';
+import { retryAfterMs } from '../retryAfter';
 import {
   ALERT_LIFETIME_SECONDS,
   backOff,
@@ -58,13 +59,6 @@ function messageOf(token: string, alert: Alert): object {
   };
 }
 
-/** `Retry-After` is seconds or a date. */
-function retryAfter(response: Response): number {
-  const value = response.headers.get('retry-after') ?? '0';
-  const seconds = /^\d+$/.test(value) ? Number(value) : Math.ceil((Date.parse(value) - Date.now()) / 1000);
-  return Math.min(seconds || 0, ALERT_LIFETIME_SECONDS);
-}
-
 async function outcomeOf(response: Response, attempt: number): Promise<PushOutcome> {
   const reply: unknown = await response.json().catch(() => null);
   if (response.ok) return { result: 'accepted' };
@@ -77,7 +71,8 @@ async function outcomeOf(response: Response, attempt: number): Promise<PushOutco
   if (code === 'UNREGISTERED' || code === 'INVALID_ARGUMENT') return { result: 'dead', reason };
   if (response.status !== 429 && response.status < 500) return { result: 'misconfigured', reason };
   const wait = backOff(response.status === 429 ? 60 : 10, attempt);
-  return { result: 'retry', reason, afterSeconds: Math.max(wait, retryAfter(response)) };
+  const asked = Math.ceil((retryAfterMs(response.headers.get('retry-after')) ?? 0) / 1000);
+  return { result: 'retry', reason, afterSeconds: Math.max(wait, Math.min(asked, ALERT_LIFETIME_SECONDS)) };
 }
 
 /** Sends through the FCM HTTP v1 API. */

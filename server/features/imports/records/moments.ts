@@ -1,9 +1,10 @@
 import { LRUCache } from 'lru-cache';
 import * as z from 'zod';
 import { instantAt } from '../../../../src/models/common/calendar';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../../src/models/common/durations';
 import { plainDate } from '../../../../src/models/common/fields';
 
-const WEEK_MS = 7 * 86_400_000;
+const WEEK_MS = 7 * DAY_MS;
 
 // Finding a zone's offset costs more than all the rest of reading a record.
 const weeks = new LRUCache<string, number>({ max: 20_000 });
@@ -41,8 +42,8 @@ const MIDDAY: Clock = { hour: 12, minute: 0, second: 0, offset: null };
 
 export function momentOf(date: string, clock: Clock | null, timeZone: string): string {
   const { hour, minute, second, offset } = clock ?? MIDDAY;
-  const wall = Date.parse(date) + hour * 3_600_000;
-  const start = wall - (offset === null ? zoneOffset(wall, timeZone) : offset * 60_000);
+  const wall = Date.parse(date) + hour * HOUR_MS;
+  const start = wall - (offset === null ? zoneOffset(wall, timeZone) : offset * MINUTE_MS);
   return new Date(start + Math.round((minute * 60 + second) * 1000)).toISOString();
 }
 
