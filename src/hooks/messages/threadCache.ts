@@ -1,7 +1,7 @@
 import { notifyManager, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import type { Endpoint, ReplyOf } from '../../interfaces/contract/endpoint';
 import * as api from '../../interfaces/contract/messages';
-import { setEntry } from '../../models/common/records';
+import { setEntry } from '../../models/common/store';
 import type { Message } from '../../models/messages/message';
 import type { ReadMarker, Thread, ThreadUnread } from '../../models/messages/thread';
 import {

@@ -2,7 +2,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { device } from '../../interfaces/device/device';
 import { keepStored } from '../../interfaces/offline/keepStored';
 import { sendOverSocket, signalTyping } from '../../interfaces/realtime/socket';
-import { setEntry } from '../../models/common/records';
+import { setEntry } from '../../models/common/store';
 import { NO_DRAFT, withRecalled, type Draft, type Outgoing } from '../../models/messages/draft';
 import { lengthOf, MAX_MESSAGE_LENGTH, messageBody } from '../../models/messages/message';
 import { haptic } from '../core/deviceActions';

@@ -3,8 +3,7 @@ import { getViewSeal, reportCachedViews, reportSealedViews } from '../../interfa
 import type { Unsubscribe } from '../../interfaces/device/capabilities';
 import { dropSealedView, keepSealedView, keptSealedViews } from '../../interfaces/offline/sealedViews';
 import { inBrowser } from '../../interfaces/session/state';
-import { setEntry } from '../../models/common/records';
-import { createStore } from '../../models/common/store';
+import { createStore, setEntry } from '../../models/common/store';
 import { MAX_VIEWS_PER_REPORT, type CachedView } from '../../models/offline/cachedView';
 import { sealView, type ViewSeal } from '../../models/offline/sealedView';
 

@@ -2,7 +2,7 @@ import type { ServerEvents } from '../../interfaces/contract/events';
 import { countApprovals, listApprovals } from '../../interfaces/contract/prescriptions';
 import type { Unsubscribe } from '../../interfaces/device/capabilities';
 import { connectSocket } from '../../interfaces/realtime/socket';
-import { setEntry } from '../../models/common/records';
+import { setEntry } from '../../models/common/store';
 import { queryKeyOf } from '../core/queryClient';
 import { typists, urgentReminder } from '../messages/stores';
 import {

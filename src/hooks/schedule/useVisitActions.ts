@@ -1,6 +1,6 @@
 import { changeAppointment, createAppointment, listAppointments } from '../../interfaces/contract/schedule';
 import { AppError } from '../../models/common/errors';
-import { setEntry } from '../../models/common/records';
+import { setEntry } from '../../models/common/store';
 import { fullName } from '../../models/patients/names';
 import type { Appointment, ListedAppointment } from '../../models/schedule/appointment';
 import type { AppointmentChange, NewAppointment } from '../../models/schedule/appointmentInput';

@@ -1,3 +1,4 @@
+import * as base64url from 'jose/base64url';
 import type { Account } from '../../models/signin/account';
 import { UNLOCK_TRIES, wrongUnlock } from '../../models/signin/lock';
 import { device } from '../device/device';
@@ -29,7 +30,7 @@ async function hashPin(pin: string, salt: string): Promise<string> {
   const encoder = new TextEncoder();
   const key = await crypto.subtle.importKey('raw', encoder.encode(pin), 'PBKDF2', false, ['deriveBits']);
   const method = { name: 'PBKDF2', hash: 'SHA-512', salt: encoder.encode(salt), iterations: PBKDF2_ROUNDS };
-  return btoa(String.fromCharCode(...new Uint8Array(await crypto.subtle.deriveBits(method, key, 256))));
+  return base64url.encode(new Uint8Array(await crypto.subtle.deriveBits(method, key, 256)));
 }
 
 export async function hasPin(): Promise<boolean> {

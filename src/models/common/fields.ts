@@ -5,6 +5,9 @@ export const INVALID_DATE = 'Enter a real date as MM/DD/YYYY';
 export const id = z.guid('Not a valid id').toLowerCase();
 export const byId = z.object({ id });
 
+/** The version of a record that its editor or signer saw. */
+export const version = z.int('Version is required').min(1).max(1_000_000);
+
 const inRange = (value: string): boolean => value >= '1850' && value < '2200';
 
 /** A moment, as ISO 8601 with an offset. */

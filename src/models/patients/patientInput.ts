@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { id, optionalText, plainDate, requiredText } from '../common/fields';
+import { id, optionalText, plainDate, requiredText, version } from '../common/fields';
 import { type DetailField, sex } from './patient';
 import { stateCode } from './usStates';
 
@@ -43,6 +43,5 @@ export const patientInput = z.object({
 export const newPatient = patientInput.extend({ id: id.optional() });
 export type NewPatient = z.input<typeof newPatient>;
 
-/** `version` is the one that the editor saw. */
-export const patientChange = patientInput.partial().extend({ version: z.int('Version is required').min(1) });
+export const patientChange = patientInput.partial().extend({ version });
 export type PatientChange = z.input<typeof patientChange>;

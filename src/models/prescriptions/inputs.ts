@@ -1,10 +1,8 @@
 import * as z from 'zod';
-import { id, requiredText } from '../common/fields';
+import { id, requiredText, version } from '../common/fields';
 import { requestFields } from '../requests/requestInput';
 import { twoFactors } from '../signin/factors';
 import { MAX_SIGNED_TOGETHER } from './blockers';
-
-const version = z.int('The version is required').min(1).max(1_000_000);
 
 const reason = requiredText('Reason', 500);
 export const reasonInput = z.object({ reason });

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { id, optionalText, plainDate, requiredText, text } from '../common/fields';
+import { id, optionalText, plainDate, requiredText, text, version } from '../common/fields';
 import { quantityUnit } from '../drugs/forms';
 import { drugSchedule } from '../drugs/schedule';
 import { MESSAGE_LIMITS } from '../prescriptions/limits';
@@ -58,5 +58,5 @@ export const requestInput = requestFields.extend({
 export type RequestInput = z.output<typeof requestInput>;
 
 /** `version` is the one that the editor saw; a stale one is refused. */
-export const requestEdit = requestFields.partial().extend({ version: z.int().min(1).max(1_000_000) });
+export const requestEdit = requestFields.partial().extend({ version });
 export type RequestEdit = z.output<typeof requestEdit>;

@@ -1,6 +1,6 @@
 import { CapacitorSQLite, SQLiteConnection, type SQLiteDBConnection } from '@capacitor-community/sqlite';
+import * as base64url from 'jose/base64url';
 import type { KeyValueStore } from '../capabilities';
-import { toBase64Url } from './base64';
 
 const NAME = 'practice';
 const sqlite = new SQLiteConnection(CapacitorSQLite);
@@ -13,7 +13,7 @@ export async function isNewInstall(): Promise<boolean> {
 /** Gives the database a random key, which the plugin keeps in Keychain or Keystore. */
 export async function replaceDatabaseKey(): Promise<void> {
   if ((await sqlite.isSecretStored()).result) await sqlite.clearEncryptionSecret();
-  await sqlite.setEncryptionSecret(toBase64Url(crypto.getRandomValues(new Uint8Array(32))));
+  await sqlite.setEncryptionSecret(base64url.encode(crypto.getRandomValues(new Uint8Array(32))));
 }
 
 async function tableStore(database: SQLiteDBConnection, table: string): Promise<KeyValueStore> {

@@ -1,7 +1,6 @@
 import { Directory, Filesystem } from '@capacitor/filesystem';
 import { Share, type ShareOptions } from '@capacitor/share';
 import type { Files } from '../capabilities';
-import { blobToBase64 } from './base64';
 
 /** `file_paths.xml` lets Android share this folder and no other. */
 const FOLDER = 'shared';
@@ -29,6 +28,16 @@ async function share(options: ShareOptions): Promise<'shared' | 'cancelled'> {
     if (error instanceof Error && error.message === 'Share canceled') return 'cancelled';
     throw error;
   }
+}
+
+/** The form in which a file's bytes cross the bridge. */
+function blobToBase64(blob: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve((reader.result as string).replace(/^data:.*,/, ''));
+    reader.onerror = () => reject(new Error('The file could not be read', { cause: reader.error }));
+    reader.readAsDataURL(blob);
+  });
 }
 
 async function save(name: string, content: Blob): Promise<void> {

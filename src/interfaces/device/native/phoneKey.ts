@@ -1,5 +1,5 @@
+import * as base64url from 'jose/base64url';
 import type { BiometricResult, Biometrics, KeyValueStore, PhoneKey } from '../capabilities';
-import { toBase64Url } from './base64';
 
 const ITEM = 'signing-key';
 const ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
@@ -25,7 +25,7 @@ export function createPhoneKey(keychain: KeyValueStore, biometrics: Biometrics):
           'verify',
         ]);
         await keychain.set(ITEM, JSON.stringify(await crypto.subtle.exportKey('jwk', privateKey)));
-        return toBase64Url(await crypto.subtle.exportKey('spki', publicKey));
+        return base64url.encode(new Uint8Array(await crypto.subtle.exportKey('spki', publicKey)));
       }),
     sign: (text, reason) =>
       afterPrompt(reason, async () => {
@@ -34,7 +34,8 @@ export function createPhoneKey(keychain: KeyValueStore, biometrics: Biometrics):
         const key = await crypto.subtle.importKey('jwk', JSON.parse(stored) as JsonWebKey, ALGORITHM, false, [
           'sign',
         ]);
-        return toBase64Url(await crypto.subtle.sign(ALGORITHM, key, new TextEncoder().encode(text)));
+        const signature = await crypto.subtle.sign(ALGORITHM, key, new TextEncoder().encode(text));
+        return base64url.encode(new Uint8Array(signature));
       }),
     remove: () => keychain.remove(ITEM),
   };
