@@ -38,13 +38,19 @@ async function selectItems(tx: Tx, rest: RawBuilder<unknown>): Promise<ClinicalI
   return new JsonList<ClinicalItem>(await selectRows(tx, rest)).toJSON();
 }
 
-/** Every allergy, and one more than a page of each other kind, so that the caller can tell if there are more. */
+/**
+ * Every allergy, and one more than a page of each other kind, so that the caller can tell if there are more.
+ * Only the rows' addresses are sorted, and then the chosen ones are read.
+ */
 export const firstItems = statement<{ patient_id: string }, ItemRow>(({ patient_id }) =>
   listOf(
-    sql`select * from (
-      select *, row_number() over (partition by kind order by ${ORDER}) as place
-      from (select ${AGE} as age, * from clinical_item where ${inChart(patient_id)} offset 0) item
-    ) item where place <= ${sql.lit(ITEM_PAGE + 1)} or kind = 'allergy'`,
+    sql`select stored.*, place from (
+      select kind, array_agg(ctid order by ${AGE}, title, id) as addresses
+      from clinical_item where ${inChart(patient_id)} group by kind
+    ) sorted,
+    unnest(case sorted.kind when 'allergy' then addresses else addresses[:${sql.lit(ITEM_PAGE + 1)}] end)
+      with ordinality chosen (address, place),
+    lateral (select * from clinical_item where ctid = address offset 0) stored`,
     sql`kind, place`,
   ),
 );
