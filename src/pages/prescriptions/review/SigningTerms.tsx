@@ -35,8 +35,7 @@ export function SigningTerms({ review, deaNumber, pharmacy }: SigningTermsProps)
       <div>
         <dt>Prescriber</dt>{' '}
         <dd>
-          {prescriber.full_name}, <span className="nowrap">DEA {registrations || 'not recorded'}</span>,{' '}
-          {formatAddress(prescriber)}
+          {prescriber.full_name}, DEA {registrations || 'not recorded'}, {formatAddress(prescriber)}
         </dd>
       </div>
     </dl>
