@@ -162,7 +162,7 @@ test('a drug made stricter is changed in one tap, and signed under the chosen DE
   await expect(page.getByText('Choose the registration to sign under')).toBeInViewport();
   await capture(page, 'sign-choose-dea');
   await page.getByRole('radio', { name: 'FL1234563 (NH)' }).check();
-  await expect(screen(page).getByText('DEA FL1234563', { exact: true })).toBeVisible();
+  await expect(screen(page).getByText(', DEA FL1234563,')).toBeVisible();
   await expectAccessible(page);
   await confirmWithPassword(page, provider, code);
   await expect(progress(page)).toContainText('Signed');
