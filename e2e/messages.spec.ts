@@ -1,7 +1,7 @@
 import { getThread, listUnread, sendMessage } from '../src/interfaces/contract/messages';
 import { DESKTOP, expect, test } from './support/fixtures';
 import { bubbles, composer, send, sendButton, threadRow } from './support/messages';
-import { capture, expectAccessible, openTab, screen } from './support/screens';
+import { capture, expectAccessible, openTab, screen, violationsOn } from './support/screens';
 
 test('the list, a thread and the people picker are accessible, light and dark, phone and desktop', async ({
   openAs,
@@ -150,6 +150,10 @@ test('someone who is added sees the thread at once, and loses it when removed', 
   await expect(threadRow(b, 'Whole practice')).toBeVisible();
 
   await a.getByRole('button', { name: 'People in this conversation' }).click();
+  const size = a.viewportSize();
+  await a.setViewportSize({ width: 320, height: 240 });
+  expect(await violationsOn(a, ['scrollable-region-focusable'])).toEqual([]);
+  await a.setViewportSize(size);
   await a.getByRole('button', { name: 'Add people' }).click();
   await a.getByRole('checkbox', { name: 'Priya Raman' }).check();
   await a.getByRole('button', { name: 'Add to conversation' }).click();

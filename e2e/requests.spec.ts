@@ -35,7 +35,7 @@ test('acceptance check 4: a schedule II request with 2 refills is blocked', asyn
   const patient = await desk.patientWithPharmacy('Refill');
   const page = await openAs('staff', `/patients/patient/${patient.id}`);
   await page.getByRole('link', { name: 'Request prescription' }).click();
-  await expect(page.getByRole('list', { name: 'Favourites' })).toBeVisible();
+  await expect(page.getByRole('list', { name: 'Favorites' })).toBeVisible();
   await capture(page, 'request-empty');
   await field(page, 'Drug name').fill('adder');
   await capture(page, 'request-search');
@@ -185,7 +185,7 @@ test('case 23: the form names a missing address, and keeps what was typed while 
   const patient = await desk.patient('Nowhere', { address_line: null });
   const page = await openAs('staff', formFor(patient));
   await page
-    .getByRole('list', { name: 'Favourites' })
+    .getByRole('list', { name: 'Favorites' })
     .getByRole('button', { name: /^Vyvanse/ })
     .click();
   await expect(screen(page).getByText('This patient’s address is missing')).toBeVisible();
@@ -244,7 +244,7 @@ test('an unlisted drug is unverified until an administrator adds it, and can bec
 
   await pick(page, 'gaba', /^gabapentin capsule/, '300 mg');
   await expect(checks(page)).not.toContainText('Unverified drug');
-  await button(page, 'Save as favourite').click();
+  await button(page, 'Save as favorite').click();
   await expect(button(admin, 'Remove gabapentin 300 mg')).toBeVisible();
   await expectAccessible(admin);
   await capture(admin, 'drugs-list');

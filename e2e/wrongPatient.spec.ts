@@ -35,7 +35,7 @@ test('case 11: patient A’s reply arrives while B’s request is being filled i
   await page.getByRole('link', { name: /Racer, Bea/ }).click();
   await page.getByRole('link', { name: 'Request prescription' }).click();
   await page
-    .getByRole('list', { name: 'Favourites' })
+    .getByRole('list', { name: 'Favorites' })
     .getByRole('button', { name: /Vyvanse/ })
     .click();
 

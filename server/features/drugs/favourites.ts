@@ -18,7 +18,7 @@ export function readFavourites(tx: Tx): Promise<Favourite[]> {
 
 async function changed(tx: Tx, { id, drug_name, strength }: Favourite, action: string): Promise<void> {
   await Promise.all([
-    audit(tx, { entity: 'favourite', entity_id: id, action, detail: { drug_name, strength } }),
+    audit(tx, { entity: 'favorite', entity_id: id, action, detail: { drug_name, strength } }),
     announce(tx, 'drugs'),
   ]);
 }
@@ -29,7 +29,7 @@ export async function createFavourite(tx: Tx, { id, ...content }: FavouriteInput
   const earlier = kept.find((favourite) => isDeepStrictEqual(favourite, { ...favourite, ...content }));
   if (earlier) return earlier;
   if (kept.length >= MAX_FAVOURITES)
-    throw conflict('list_full', 'Remove a favourite to make room for this one');
+    throw conflict('list_full', 'Remove a favorite to make room for this one');
 
   const created = await tx.db
     .insertInto('favourite')
@@ -44,5 +44,5 @@ export async function createFavourite(tx: Tx, { id, ...content }: FavouriteInput
 
 export async function deleteFavourite(tx: Tx, id: string): Promise<void> {
   const removed = await tx.db.deleteFrom('favourite').where('id', '=', id).returningAll().executeTakeFirst();
-  await changed(tx, found(removed, 'Favourite'), 'delete');
+  await changed(tx, found(removed, 'Favorite'), 'delete');
 }

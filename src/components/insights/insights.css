@@ -115,7 +115,6 @@
 }
 
 .gap-born {
-  margin-inline-start: var(--space-1);
   color: var(--ink-soft);
   font-size: var(--text-small);
   font-weight: 400;

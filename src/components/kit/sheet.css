@@ -46,7 +46,8 @@
 }
 .sheet-header h2 {
   flex: 1;
-  font-size: var(--text-large);
+  /* As in a page's header: a long name in large text must leave room for what scrolls. */
+  font-size: min(var(--text-large), 26px);
   font-weight: 600;
   line-height: 1.25;
 }

@@ -30,7 +30,8 @@ export function RequestRow({ prescription, clock, withPatient, action }: Request
       title={
         withPatient ? (
           <>
-            {listName(patient)} <span className="request-born">Born {formatDate(patient.date_of_birth)}</span>
+            {listName(patient)}&ensp;
+            <span className="request-born">Born {formatDate(patient.date_of_birth)}</span>
           </>
         ) : (
           drugDescription(prescription)

@@ -46,7 +46,6 @@
 }
 .request-born {
   display: inline-block;
-  margin-inline-start: var(--space-1);
 }
 .fact-aside {
   display: block;

@@ -21,6 +21,7 @@
   display: flex;
   align-items: center;
   gap: var(--space-2);
+  font-size: min(1em, 24px);
   font-weight: 600;
 }
 .door-titles h1 {

@@ -21,7 +21,7 @@
 
 .entry-patient {
   padding: var(--space-2) var(--gutter);
-  font-size: var(--text-small);
+  font-size: min(var(--text-small), 6.5vw);
 }
 .vital-fields {
   display: grid;

@@ -91,13 +91,13 @@ function Favourites(): ReactNode {
   const restore = useAddFavourite();
   const remove = useRemoveFavourite();
   return (
-    <Section title="Favourites" note="The whole practice shares them.">
+    <Section title="Favorites" note="The whole practice shares them.">
       <QueryView
         compact
         query={useFavourites()}
-        what="the favourites"
+        what="the favorites"
         empty={
-          <p className="padded quiet">Tap “Save as favourite” on a prescription form to keep one here.</p>
+          <p className="padded quiet">Tap “Save as favorite” on a prescription form to keep one here.</p>
         }
       >
         {({ items }) => (
@@ -117,7 +117,7 @@ function Favourites(): ReactNode {
                         { params: { id: favourite.id } },
                         {
                           onSuccess: () =>
-                            toast('Favourite removed', { undo: () => restore.mutate({ body: favourite }) }),
+                            toast('Favorite removed', { undo: () => restore.mutate({ body: favourite }) }),
                         },
                       )
                     }

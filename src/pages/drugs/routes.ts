@@ -8,7 +8,7 @@ export const drugsRoutes: ScreenRoute[] = [
     settings: {
       group: 'Prescribing',
       label: 'Drug list',
-      detail: 'Favourites and the practice’s own drugs',
+      detail: 'Favorites and the practice’s own drugs',
       icon: medkitOutline,
     },
   },

@@ -46,7 +46,7 @@ function GapRow({ gap }: { gap: ListedGap }): ReactNode {
     <Row
       title={
         <>
-          <Link to={`patient/${patient.id}`}>{listName(patient)}</Link>{' '}
+          <Link to={`patient/${patient.id}`}>{listName(patient)}</Link>&ensp;
           <span className="gap-born">Born {formatDate(patient.date_of_birth)}</span>
         </>
       }

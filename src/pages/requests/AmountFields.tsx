@@ -56,10 +56,10 @@ export function AmountFields({
             icon={starOutline}
             busy={addFavourite.isPending}
             onClick={() =>
-              addFavourite.mutate({ body: favourite }, { onSuccess: () => toast('Saved as a favourite') })
+              addFavourite.mutate({ body: favourite }, { onSuccess: () => toast('Saved as a favorite') })
             }
           >
-            Save as favourite
+            Save as favorite
           </Button>
         )
       }

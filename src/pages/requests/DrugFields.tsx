@@ -32,7 +32,7 @@ function QuickStarts({ state: { context, fill } }: { state: RequestFormState }):
   const favourites = useFavourites().data?.items ?? [];
   const starts = [
     { title: 'Renew', items: context.renewals.map(({ values }) => renewedFields.parse(values)) },
-    { title: 'Favourites', items: favourites.map((favourite) => favouriteFields.parse(favourite)) },
+    { title: 'Favorites', items: favourites.map((favourite) => favouriteFields.parse(favourite)) },
   ];
   return starts.map(
     ({ title, items }) =>
