@@ -66,6 +66,11 @@ test('cases 14 and 15: allergies go from not recorded, to none with who asked, t
   await press(page, 'Save');
   await expect(banner(page)).toContainText('Allergy: Codeine');
   await expect(screen(page).getByRole('listitem')).toHaveText([/^CodeineHives/]);
+
+  await press(page, 'Add allergy');
+  await field(page, 'Allergic to').fill('codeine');
+  await expect(page.getByRole('alert')).toHaveText('This is already on the chart');
+  await capture(page, 'chart-allergy-twice');
 });
 
 test('a chart that fails to load says nothing about allergies, and can be retried', async ({
