@@ -42,6 +42,13 @@ it("searches words, subjects and names in one's own threads only", async () => {
   expect(await search(other_practice_staff, 'labs')).toEqual([]);
 });
 
+it('takes a message that is one very long word', async () => {
+  const { staff, provider } = await server.newPractice();
+  const [longest, indexed] = ['é'.repeat(2000), 'é'.repeat(1022)];
+  const { id } = await talk(staff, provider, [longest, indexed]);
+  expect(await search(provider, 'é'.repeat(100))).toEqual([[id, indexed]]);
+});
+
 it('finds the same whether or not the words are too common for the index', async () => {
   const { practice, staff, provider, admin, transact } = await server.newPractice();
   const WORDS = ['refill', 'referral', 'prefer', 'Échelle', 'lab', 'labetalol'];

@@ -9,7 +9,7 @@ const MAX_MATCHES = 50;
 const MAX_NAME_WORDS = 8;
 
 /** Words that more messages have are found sooner by reading the newest threads than through the index. */
-export const MAX_INDEX_HITS = 3_000;
+export const MAX_INDEX_HITS = 2_000;
 
 interface Indexed {
   named: string[];
