@@ -136,6 +136,20 @@
   margin-inline-end: var(--space-1);
 }
 
+/* One prescription on a tall screen has room to be read at ease. */
+@container page (min-height: 48rem) {
+  .sign-content:not(:has(.sign-item + .sign-item)) {
+    --sign-gap: var(--space-3);
+    line-height: 1.5;
+  }
+  .sign-content:not(:has(.sign-item + .sign-item)) .signing-terms {
+    flex-direction: column;
+    row-gap: var(--space-1);
+    font-size: var(--text-small);
+    line-height: 1.35;
+  }
+}
+
 @container page (min-width: 40rem) and (min-height: 40rem) {
   .sign-sheet {
     --sign-gap: var(--space-3);
