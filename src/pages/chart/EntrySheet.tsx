@@ -84,10 +84,11 @@ function VitalField({ form, name }: { form: ReturnType<typeof useVitalsForm>; na
   const { field: unit } = useController({ control: form.control, name: `${name}.unit` });
   const field = { form, read: (typed: string) => vitalFromTyped(typed, unit.value) };
 
-  function passSlashOn(event: KeyboardEvent): void {
+  function passSlashOn(event: KeyboardEvent<HTMLInputElement>): void {
     if (event.key !== '/') return;
     event.preventDefault();
-    form.setFocus('blood_pressure.diastolic');
+    // The form's `setFocus` waits for a timer, and a quick typist's next digit would land in this field.
+    event.currentTarget.form?.querySelector<HTMLElement>('[name="blood_pressure.diastolic"]')?.focus();
   }
 
   if (name === 'blood_pressure') {
