@@ -117,7 +117,7 @@ test.each<[string, string, Allergy, string[] | 'asserts-none' | 'not-recorded']>
     ['Codeine'],
   ],
   [
-    'coded as any substance, and named',
+    'coded generically, and named',
     '',
     { substance: 'code="105590001"><originalText>Kiwi</originalText></code><code' },
     ['Kiwi'],
