@@ -223,7 +223,7 @@ test('an edit that someone else has overtaken is refused, and can start again fr
   ]);
 });
 
-test('an unlisted drug is unverified until an administrator adds it, and can become a favourite', async ({
+test('an unlisted drug is unverified until an administrator adds it, and can become a favorite', async ({
   openAs,
   desk,
 }) => {

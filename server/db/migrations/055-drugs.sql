@@ -15,7 +15,7 @@ create table practice_drug (
 create unique index on practice_drug (practice_id, lower(name));
 call protect_table('practice_drug', privileges => 'select, insert, delete');
 
-create table favourite (
+create table favorite (
   id uuid primary key default gen_random_uuid(),
   practice_id uuid not null references practice,
   drug_name text not null,
@@ -30,4 +30,4 @@ create table favourite (
   created_at timestamptz(3) not null default now(),
   unique (practice_id, id)
 );
-call protect_table('favourite', privileges => 'select, insert, delete');
+call protect_table('favorite', privileges => 'select, insert, delete');

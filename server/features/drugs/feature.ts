@@ -1,14 +1,14 @@
 import {
-  addFavourite,
+  addFavorite,
   addPracticeDrug,
-  listFavourites,
+  listFavorites,
   listPracticeDrugs,
-  removeFavourite,
+  removeFavorite,
   removePracticeDrug,
 } from '../../../src/interfaces/contract/drugs';
 import type { Feature } from '../../http/feature';
 import { route } from '../../http/route';
-import { createFavourite, deleteFavourite, readFavourites } from './favourites';
+import { createFavorite, deleteFavorite, readFavorites } from './favorites';
 import { createPracticeDrug, deletePracticeDrug, readPracticeDrugs } from './practiceDrugs';
 
 export const drugsFeature: Feature = {
@@ -16,8 +16,8 @@ export const drugsFeature: Feature = {
     route(listPracticeDrugs, async ({ tx }) => ({ items: await readPracticeDrugs(tx) })),
     route(addPracticeDrug, ({ tx, body }) => createPracticeDrug(tx, body)),
     route(removePracticeDrug, ({ tx, params }) => deletePracticeDrug(tx, params.id)),
-    route(listFavourites, async ({ tx }) => ({ items: await readFavourites(tx) })),
-    route(addFavourite, ({ tx, body }) => createFavourite(tx, body)),
-    route(removeFavourite, ({ tx, params }) => deleteFavourite(tx, params.id)),
+    route(listFavorites, async ({ tx }) => ({ items: await readFavorites(tx) })),
+    route(addFavorite, ({ tx, body }) => createFavorite(tx, body)),
+    route(removeFavorite, ({ tx, params }) => deleteFavorite(tx, params.id)),
   ],
 };

@@ -1,10 +1,10 @@
 import { afterAll, describe, expect, test } from 'vitest';
 import { endClinicalItem } from '../../../src/interfaces/contract/chart';
 import {
-  addFavourite,
+  addFavorite,
   addPracticeDrug,
-  listFavourites,
-  removeFavourite,
+  listFavorites,
+  removeFavorite,
   removePracticeDrug,
 } from '../../../src/interfaces/contract/drugs';
 import { mergePatients } from '../../../src/interfaces/contract/patients';
@@ -280,11 +280,11 @@ test('case 19: the renewal is of the current 20 mg, and ends when that is stoppe
   expect(await renewals()).toEqual([]);
 });
 
-test('a favourite is kept once, and only within its practice', async () => {
+test('a favorite is kept once, and only within its practice', async () => {
   const it = await startPrescribing(server);
   const body = { ...ADDERALL, schedule: 'II' as const, quantity_unit: 'tablet' as const };
-  const { id } = await it.staff.call(addFavourite, { body });
-  await it.provider.call(addFavourite, { body });
-  expect((await it.other_practice_staff.attempt(removeFavourite, { params: { id } })).status).toBe(404);
-  expect((await it.provider.call(listFavourites)).items).toMatchObject([{ id, ...body }]);
+  const { id } = await it.staff.call(addFavorite, { body });
+  await it.provider.call(addFavorite, { body });
+  expect((await it.other_practice_staff.attempt(removeFavorite, { params: { id } })).status).toBe(404);
+  expect((await it.provider.call(listFavorites)).items).toMatchObject([{ id, ...body }]);
 });

@@ -1,13 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import {
-  addFavourite,
+  addFavorite,
   addPracticeDrug,
-  listFavourites,
+  listFavorites,
   listPracticeDrugs,
-  removeFavourite,
+  removeFavorite,
   removePracticeDrug,
 } from '../../interfaces/contract/drugs';
-import type { Favourite } from '../../models/drugs/favourite';
+import type { Favorite } from '../../models/drugs/favorite';
 import type { PracticeDrug } from '../../models/drugs/practiceDrug';
 import { type ApiMutation, useApiMutation } from '../core/useApiMutation';
 import { ALONGSIDE, useApiQuery } from '../core/useApiQuery';
@@ -24,14 +24,14 @@ export function useRemovePracticeDrug(): ApiMutation<typeof removePracticeDrug> 
   return useApiMutation(removePracticeDrug, { invalidates: ['prescriptions'] });
 }
 
-export function useFavourites(): UseQueryResult<{ items: Favourite[] }> {
-  return useApiQuery(listFavourites, {}, ALONGSIDE);
+export function useFavorites(): UseQueryResult<{ items: Favorite[] }> {
+  return useApiQuery(listFavorites, {}, ALONGSIDE);
 }
 
-export function useAddFavourite(): ApiMutation<typeof addFavourite> {
-  return useApiMutation(addFavourite);
+export function useAddFavorite(): ApiMutation<typeof addFavorite> {
+  return useApiMutation(addFavorite);
 }
 
-export function useRemoveFavourite(): ApiMutation<typeof removeFavourite> {
-  return useApiMutation(removeFavourite);
+export function useRemoveFavorite(): ApiMutation<typeof removeFavorite> {
+  return useApiMutation(removeFavorite);
 }

@@ -1,5 +1,5 @@
 import { byId, listOf } from '../../models/common/fields';
-import { favourite, favouriteInput } from '../../models/drugs/favourite';
+import { favorite, favoriteInput } from '../../models/drugs/favorite';
 import { practiceDrug, practiceDrugInput } from '../../models/drugs/practiceDrug';
 import { endpoint } from './endpoint';
 
@@ -33,32 +33,32 @@ export const removePracticeDrug = endpoint({
   params: byId,
 });
 
-export const listFavourites = endpoint({
+export const listFavorites = endpoint({
   method: 'GET',
-  path: '/favourites',
+  path: '/favorites',
   topic: 'drugs',
-  summary: 'The practice’s favourite prescriptions',
+  summary: 'The practice’s favorite prescriptions',
   access: 'member',
-  reply: listOf(favourite),
+  reply: listOf(favorite),
 });
 
-export const addFavourite = endpoint({
+export const addFavorite = endpoint({
   method: 'POST',
-  path: '/favourites',
+  path: '/favorites',
   topic: 'drugs',
-  summary: 'Keep a drug, its directions and its quantity as a favourite',
+  summary: 'Keep a drug, its directions and its quantity as a favorite',
   access: 'member',
-  body: favouriteInput,
+  body: favoriteInput,
   status: 201,
-  reply: favourite,
+  reply: favorite,
   errors: { 409: 'Its id is taken, or the list is full' },
 });
 
-export const removeFavourite = endpoint({
+export const removeFavorite = endpoint({
   method: 'DELETE',
-  path: '/favourites/:id',
+  path: '/favorites/:id',
   topic: 'drugs',
-  summary: 'Remove a favourite',
+  summary: 'Remove a favorite',
   access: 'member',
   params: byId,
 });

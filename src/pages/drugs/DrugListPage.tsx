@@ -12,11 +12,11 @@ import { toast } from '../../hooks/core/toast';
 import { useOnline } from '../../hooks/core/useOnline';
 import { useViewer } from '../../hooks/core/useViewer';
 import {
-  useAddFavourite,
+  useAddFavorite,
   useAddPracticeDrug,
-  useFavourites,
+  useFavorites,
   usePracticeDrugs,
-  useRemoveFavourite,
+  useRemoveFavorite,
   useRemovePracticeDrug,
 } from '../../hooks/drugs/useDrugLists';
 import { formatDate } from '../../models/common/formats';
@@ -86,15 +86,15 @@ function PracticeDrugs(): ReactNode {
   );
 }
 
-function Favourites(): ReactNode {
+function Favorites(): ReactNode {
   const online = useOnline();
-  const restore = useAddFavourite();
-  const remove = useRemoveFavourite();
+  const restore = useAddFavorite();
+  const remove = useRemoveFavorite();
   return (
     <Section title="Favorites" note="The whole practice shares them.">
       <QueryView
         compact
-        query={useFavourites()}
+        query={useFavorites()}
         what="the favorites"
         empty={
           <p className="padded quiet">Tap “Save as favorite” on a prescription form to keep one here.</p>
@@ -102,22 +102,22 @@ function Favourites(): ReactNode {
       >
         {({ items }) => (
           <List>
-            {items.map((favourite) => (
+            {items.map((favorite) => (
               <Row
-                key={favourite.id}
-                title={<DrugName drug={favourite} />}
-                detail={favourite.directions}
+                key={favorite.id}
+                title={<DrugName drug={favorite} />}
+                detail={favorite.directions}
                 action={
                   <IconButton
                     icon={trashOutline}
-                    label={`Remove ${favourite.drug_name} ${favourite.strength}`}
+                    label={`Remove ${favorite.drug_name} ${favorite.strength}`}
                     disabled={!online}
                     onClick={() =>
                       remove.mutate(
-                        { params: { id: favourite.id } },
+                        { params: { id: favorite.id } },
                         {
                           onSuccess: () =>
-                            toast('Favorite removed', { undo: () => restore.mutate({ body: favourite }) }),
+                            toast('Favorite removed', { undo: () => restore.mutate({ body: favorite }) }),
                         },
                       )
                     }
@@ -154,7 +154,7 @@ export function DrugListPage(): ReactNode {
       ) : (
         <>
           <PracticeDrugs />
-          <Favourites />
+          <Favorites />
         </>
       )}
     </Page>

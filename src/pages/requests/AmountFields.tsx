@@ -12,11 +12,11 @@ import {
 import { List, Row } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
 import { toast } from '../../hooks/core/toast';
-import { useAddFavourite } from '../../hooks/drugs/useDrugLists';
+import { useAddFavorite } from '../../hooks/drugs/useDrugLists';
 import { formatShortDate } from '../../models/common/formats';
 import { commonDirections } from '../../models/drugs/commonDirections';
 import { daysSupplyOf } from '../../models/drugs/dosing';
-import { favouriteInput } from '../../models/drugs/favourite';
+import { favoriteInput } from '../../models/drugs/favorite';
 import { quantityUnit, unitWord } from '../../models/drugs/forms';
 import { identify } from '../../models/drugs/identify';
 import { seriesDates } from '../../models/requests/requestForm';
@@ -32,12 +32,12 @@ export function AmountFields({
   allowSeries: boolean;
 }): ReactNode {
   const { form, values, draft, context, fill } = state;
-  const addFavourite = useAddFavourite();
+  const addFavorite = useAddFavorite();
   const wordings = draft.directions
     ? []
     : commonDirections(identify(draft, context.practice_drugs), draft.dosage_form);
   const workedOut = draft.days_supply === daysSupplyOf(draft, draft.quantity);
-  const { data: favourite } = favouriteInput.safeParse({
+  const { data: favorite } = favoriteInput.safeParse({
     ...draft,
     id: undefined,
     schedule: values.schedule,
@@ -49,14 +49,14 @@ export function AmountFields({
       padded
       title="Directions and amount"
       action={
-        favourite && (
+        favorite && (
           <Button
             small
             kind="quiet"
             icon={starOutline}
-            busy={addFavourite.isPending}
+            busy={addFavorite.isPending}
             onClick={() =>
-              addFavourite.mutate({ body: favourite }, { onSuccess: () => toast('Saved as a favorite') })
+              addFavorite.mutate({ body: favorite }, { onSuccess: () => toast('Saved as a favorite') })
             }
           >
             Save as favorite

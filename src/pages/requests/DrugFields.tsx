@@ -6,8 +6,8 @@ import { List, Row } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
 import { Choices } from '../../components/kit/Segments';
 import { DrugName } from '../../components/prescriptions/MedicationLine';
-import { useFavourites } from '../../hooks/drugs/useDrugLists';
-import { favouriteInput } from '../../models/drugs/favourite';
+import { useFavorites } from '../../hooks/drugs/useDrugLists';
+import { favoriteInput } from '../../models/drugs/favorite';
 import { unitOfForm } from '../../models/drugs/forms';
 import { identify } from '../../models/drugs/identify';
 import { drugSchedule, isStricter } from '../../models/drugs/schedule';
@@ -19,7 +19,7 @@ import type { RequestFormState } from './useRequestForm';
 
 const MAX_SUGGESTIONS = 8;
 
-const favouriteFields = favouriteInput.omit({ id: true });
+const favoriteFields = favoriteInput.omit({ id: true });
 // The prescriber and pharmacy that the form already shows are kept.
 const renewedFields = renewal.shape.values.omit({
   provider_id: true,
@@ -27,12 +27,12 @@ const renewedFields = renewal.shape.values.omit({
   pharmacy_name: true,
 });
 
-/** Whole prescriptions to start from: the patient's own, then the practice's favourites. */
+/** Whole prescriptions to start from: the patient's own, then the practice's favorites. */
 function QuickStarts({ state: { context, fill } }: { state: RequestFormState }): ReactNode {
-  const favourites = useFavourites().data?.items ?? [];
+  const favorites = useFavorites().data?.items ?? [];
   const starts = [
     { title: 'Renew', items: context.renewals.map(({ values }) => renewedFields.parse(values)) },
-    { title: 'Favorites', items: favourites.map((favourite) => favouriteFields.parse(favourite)) },
+    { title: 'Favorites', items: favorites.map((favorite) => favoriteFields.parse(favorite)) },
   ];
   return starts.map(
     ({ title, items }) =>

@@ -6,7 +6,7 @@ import { Section } from '../../components/kit/Section';
 import { EmptyState } from '../../components/kit/States';
 import { useColleagues } from '../../hooks/accounts/useColleagues';
 import { useViewer } from '../../hooks/core/useViewer';
-import { useFavourites } from '../../hooks/drugs/useDrugLists';
+import { useFavorites } from '../../hooks/drugs/useDrugLists';
 import { usePatientPharmacy, usePharmacies } from '../../hooks/pharmacies/usePharmacies';
 import { useStockReports } from '../../hooks/prescriptions/useOutOfStockNotes';
 import { useTracking } from '../../hooks/prescriptions/usePrescriptions';
@@ -27,7 +27,7 @@ export function PrescribePage(): ReactNode {
   const context = usePrescribingContext(patientId);
   const colleagues = useColleagues();
   // The form's lists share the context's round trip.
-  useFavourites();
+  useFavorites();
   usePharmacies();
   usePatientPharmacy(patientId);
   useStockReports();

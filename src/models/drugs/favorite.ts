@@ -3,10 +3,10 @@ import { id, instant } from '../common/fields';
 import { requestFields } from '../requests/requestInput';
 import { quantityUnit } from './forms';
 
-export const MAX_FAVOURITES = 100;
+export const MAX_FAVORITES = 100;
 
 /** A prescription without its patient, which the whole practice can start from. */
-export const favouriteInput = requestFields
+export const favoriteInput = requestFields
   .pick({
     drug_name: true,
     strength: true,
@@ -17,7 +17,7 @@ export const favouriteInput = requestFields
     directions: true,
   })
   .extend({ id: id.optional(), quantity_unit: quantityUnit, refills: z.int().min(0).max(5) });
-export type FavouriteInput = z.output<typeof favouriteInput>;
+export type FavoriteInput = z.output<typeof favoriteInput>;
 
-export const favourite = favouriteInput.extend({ id, practice_id: id, created_at: instant });
-export type Favourite = z.infer<typeof favourite>;
+export const favorite = favoriteInput.extend({ id, practice_id: id, created_at: instant });
+export type Favorite = z.infer<typeof favorite>;

@@ -1,22 +1,22 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import { conflict, found } from '../../../src/models/common/errors';
-import { type Favourite, type FavouriteInput, MAX_FAVOURITES } from '../../../src/models/drugs/favourite';
+import { type Favorite, type FavoriteInput, MAX_FAVORITES } from '../../../src/models/drugs/favorite';
 import type { Tx } from '../../db/database';
 import { idInUse } from '../../db/replay';
 import { announce } from '../../realtime/announce';
 import { audit } from '../audit/record';
 
-export function readFavourites(tx: Tx): Promise<Favourite[]> {
+export function readFavorites(tx: Tx): Promise<Favorite[]> {
   return tx.db
-    .selectFrom('favourite')
+    .selectFrom('favorite')
     .selectAll()
     .orderBy(sql`lower(drug_name)`)
     .orderBy('created_at')
     .execute();
 }
 
-async function changed(tx: Tx, { id, drug_name, strength }: Favourite, action: string): Promise<void> {
+async function changed(tx: Tx, { id, drug_name, strength }: Favorite, action: string): Promise<void> {
   await Promise.all([
     audit(tx, { entity: 'favorite', entity_id: id, action, detail: { drug_name, strength } }),
     announce(tx, 'drugs'),
@@ -24,15 +24,15 @@ async function changed(tx: Tx, { id, drug_name, strength }: Favourite, action: s
 }
 
 /** Keeping the same prescription twice returns the first. */
-export async function createFavourite(tx: Tx, { id, ...content }: FavouriteInput): Promise<Favourite> {
-  const kept = await readFavourites(tx);
-  const earlier = kept.find((favourite) => isDeepStrictEqual(favourite, { ...favourite, ...content }));
+export async function createFavorite(tx: Tx, { id, ...content }: FavoriteInput): Promise<Favorite> {
+  const kept = await readFavorites(tx);
+  const earlier = kept.find((favorite) => isDeepStrictEqual(favorite, { ...favorite, ...content }));
   if (earlier) return earlier;
-  if (kept.length >= MAX_FAVOURITES)
+  if (kept.length >= MAX_FAVORITES)
     throw conflict('list_full', 'Remove a favorite to make room for this one');
 
   const created = await tx.db
-    .insertInto('favourite')
+    .insertInto('favorite')
     .values({ ...content, id, practice_id: tx.practice_id })
     .onConflict((taken) => taken.doNothing())
     .returningAll()
@@ -42,7 +42,7 @@ export async function createFavourite(tx: Tx, { id, ...content }: FavouriteInput
   return created;
 }
 
-export async function deleteFavourite(tx: Tx, id: string): Promise<void> {
-  const removed = await tx.db.deleteFrom('favourite').where('id', '=', id).returningAll().executeTakeFirst();
+export async function deleteFavorite(tx: Tx, id: string): Promise<void> {
+  const removed = await tx.db.deleteFrom('favorite').where('id', '=', id).returningAll().executeTakeFirst();
   await changed(tx, found(removed, 'Favorite'), 'delete');
 }
