@@ -25,16 +25,25 @@ function withNotice(row: DeletionRow): DeletionRequest {
   return { ...row, retention_notice: RETENTION_NOTICE };
 }
 
-export async function readDeletionRequests(tx: UserTx): Promise<DeletionRequest[]> {
-  const rows = await tx.db
+const visibleRequests = (tx: UserTx) =>
+  tx.db
     .selectFrom('deletion_request')
     .selectAll()
-    .$if(!tx.actor.is_admin, (query) => query.where('user_id', '=', tx.user_id))
+    .$if(!tx.actor.is_admin, (query) => query.where('user_id', '=', tx.user_id));
+
+export async function readDeletionRequests(tx: UserTx): Promise<DeletionRequest[]> {
+  const rows = await visibleRequests(tx)
     .orderBy(sql`status <> 'open'`)
     .orderBy('created_at', 'desc')
     .limit(LIST_LIMIT)
     .execute();
   return rows.map(withNotice);
+}
+
+export async function readDeletionRequest(tx: UserTx, id: string): Promise<DeletionRequest> {
+  return withNotice(
+    found(await visibleRequests(tx).where('id', '=', id).executeTakeFirst(), 'Deletion request'),
+  );
 }
 
 /** Nobody has a reason to open the list until there is something on it, so administrators are told. */

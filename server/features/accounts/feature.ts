@@ -1,5 +1,6 @@
 import {
   decideDeletionRequest,
+  getDeletionRequest,
   listDeletionRequests,
   requestDeletion,
 } from '../../../src/interfaces/contract/deletion';
@@ -8,7 +9,7 @@ import { sendMail } from '../../gateways/mail/sendMail';
 import type { Feature } from '../../http/feature';
 import { manualRoute, route } from '../../http/route';
 import { credentialRoutes } from './credentialRoutes';
-import { decideDeletion, openDeletionRequest, readDeletionRequests } from './deletion';
+import { decideDeletion, openDeletionRequest, readDeletionRequest, readDeletionRequests } from './deletion';
 import { updatePractice } from './practice';
 import { readPractice } from './service';
 import { userRoutes } from './userRoutes';
@@ -23,6 +24,7 @@ export const accountsFeature: Feature = {
 
     route(requestDeletion, ({ platform, tx, body }) => openDeletionRequest(platform, tx, body.id)),
     route(listDeletionRequests, async ({ tx }) => ({ items: await readDeletionRequests(tx) })),
+    route(getDeletionRequest, ({ tx, params }) => readDeletionRequest(tx, params.id)),
     manualRoute(decideDeletionRequest, async ({ platform, actor, params, body }) => {
       const { request, answer } = await platform.database.withActor(actor, (tx) =>
         decideDeletion(platform, tx, params.id, body),

@@ -1,7 +1,9 @@
 import { Readable } from 'node:stream';
+import { sql } from 'kysely';
 import * as api from '../../../src/interfaces/contract/audit';
 import { AUDIT_PAGE_SIZE, type AuditFilter } from '../../../src/models/audit/auditEvent';
 import { dateIn } from '../../../src/models/common/calendar';
+import { found } from '../../../src/models/common/errors';
 import type { Tx } from '../../db/database';
 import type { Feature } from '../../http/feature';
 import { manualRoute, route } from '../../http/route';
@@ -33,6 +35,12 @@ export const auditFeature: Feature = {
       await auditReading(tx, 'view', filter);
       const items = entries.slice(0, AUDIT_PAGE_SIZE);
       return { items, next: entries.length > items.length ? (items.at(-1)?.id ?? null) : null };
+    }),
+
+    route(api.getAuditEvent, async ({ tx, params }) => {
+      const entry = found((await readEntries(tx, [sql`id = ${params.id}`], 1))[0], 'Audit event');
+      await auditReading(tx, 'view', { patient_id: entry.patient_id ?? undefined });
+      return entry;
     }),
 
     manualRoute(api.exportAuditEvents, ({ platform, actor, query, reply }) =>

@@ -3,14 +3,16 @@ import {
   createClinicalItems,
   endClinicalItem,
   getChart,
+  getClinicalItem,
   listClinicalItems,
   restoreClinicalItem,
 } from '../../../src/interfaces/contract/chart';
+import { found } from '../../../src/models/common/errors';
 import type { UserTx } from '../../db/database';
 import type { Feature } from '../../http/feature';
 import { route } from '../../http/route';
 import { auditView, readChartHolder } from '../patients/service';
-import { pageOfItems } from './queries';
+import { pageOfItems, readItem } from './queries';
 import { addClinicalItem, readStoredChart, reviveClinicalItem, stopClinicalItem } from './service';
 
 /** The read, its audit event and the commit travel together. */
@@ -32,6 +34,12 @@ export const chartFeature: Feature = {
       const reading = Promise.all([pageOfItems(tx, query), readChartHolder(tx, query.patient_id)]);
       const [page] = await viewed(tx, query.patient_id, reading, { part: query.kind ?? 'items' });
       return page;
+    }),
+
+    route(getClinicalItem, async ({ tx, params }) => {
+      const item = found(await readItem(tx, params.id), 'Item');
+      await tx.finish(auditView(tx, item.patient_id, { part: item.kind }));
+      return item;
     }),
 
     route(createClinicalItem, ({ tx, body }) => addClinicalItem(tx, body)),

@@ -6,9 +6,10 @@ import { statement } from '../../db/statement';
 import { texts } from '../../db/values';
 import type { Platform } from '../../platform';
 import { oneAtATime } from '../../realtime/oneAtATime';
-import { practiceRoom, userRoom } from '../../realtime/rooms';
+import { practiceRoom, threadRoom, userRoom } from '../../realtime/rooms';
 import type { Sockets } from '../../realtime/sockets';
 import { threadNews, type ThreadNews } from './news';
+import { seatMembers } from './rooms';
 
 const BATCH = 500;
 
@@ -57,9 +58,7 @@ async function load({ database }: Platform, batch: Heard[]): Promise<Rows> {
 function emitNews(io: Sockets['io'], news: Heard, rows: Rows): Member[] {
   const { thread_id } = news;
   const members = rows.members.get(thread_id) ?? [];
-  // Socket.IO takes an empty list of rooms to mean everyone.
-  if (members.length === 0) return [];
-  const everyone = io.to(members.map(({ user_id }) => userRoom(user_id)));
+  const everyone = io.to(threadRoom(thread_id));
   if (news.kind === 'started') return members;
 
   if ('id' in news) {
@@ -99,6 +98,7 @@ export function startDelivery(platform: Platform): void {
   async function deliver(batch: Heard[]): Promise<void> {
     try {
       const rows = await load(platform, batch);
+      for (const [thread_id, members] of rows.members) seatMembers(io, thread_id, members);
       const counted = new Set(batch.flatMap((news) => emitNews(io, news, rows)));
       for (const { user_id, thread_id, unread_count, unread_urgent } of counted) {
         io.to(userRoom(user_id)).emit('thread:updated', { thread_id, unread_count, unread_urgent });

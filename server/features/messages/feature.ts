@@ -7,10 +7,11 @@ import { scheduled } from '../../jobs/worker';
 import { publish } from '../../realtime/signals';
 import { dispatchAlerts } from './alerts';
 import { startDelivery } from './delivery';
-import { addToThread, removeFromThread, startThread } from './members';
-import { erase, pageOfMessages, send } from './messages';
+import { addToThread, readMember, removeFromThread, startThread } from './members';
+import { erase, pageOfMessages, readMessage, send } from './messages';
 import { threadNews } from './news';
 import { selectUnread } from './queries';
+import { joinRoomsOnConnection } from './rooms';
 import { matchThreads } from './search';
 import { pageOfThreads, readThread, readUpTo } from './threads';
 
@@ -25,9 +26,11 @@ export const messagesFeature: Feature = {
     transactingRoute(api.sendMessage, ({ platform, actor, params, body }) =>
       send(platform, actor, params.id, body),
     ),
+    route(api.getMessage, ({ tx, params }) => readMessage(tx, params.id)),
     route(api.deleteMessage, ({ tx, params }) => erase(tx, params.id)),
     route(api.markRead, ({ tx, params, body }) => readUpTo(tx, params.id, body.seq)),
     route(api.listMembers, async ({ tx, params }) => ({ items: (await readThread(tx, params.id)).members })),
+    route(api.getMember, ({ tx, params }) => readMember(tx, params.id, params.user_id)),
     route(api.addMembers, ({ tx, params, body }) => addToThread(tx, params.id, body.member_ids)),
     route(api.removeMember, ({ tx, params }) => removeFromThread(tx, params.id, params.user_id)),
   ],
@@ -35,6 +38,7 @@ export const messagesFeature: Feature = {
   workers: [scheduled('message-alerts', '* * * * *', dispatchAlerts)],
 
   start(platform) {
+    joinRoomsOnConnection(platform);
     startDelivery(platform);
     platform.sockets.handle('message:send', async (actor, payload) => {
       const { thread_id, ...input } = validated(sendEvent, payload);

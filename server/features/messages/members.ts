@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { conflict, forbidden, invalid, notFound } from '../../../src/models/common/errors';
+import { conflict, forbidden, found, invalid, notFound } from '../../../src/models/common/errors';
 import {
   canRemoveMember,
   MAX_THREAD_MEMBERS,
   TOO_MANY_MEMBERS,
   type Thread,
   type ThreadInput,
+  type ThreadMember,
 } from '../../../src/models/messages/thread';
 import type { UserTx } from '../../db/database';
 import { publish } from '../../realtime/signals';
@@ -78,6 +79,14 @@ export async function startThread(tx: UserTx, input: ThreadInput): Promise<Threa
     publish(tx, threadNews, { kind: 'started', thread_id: id }),
   ]);
   return thread;
+}
+
+export async function readMember(tx: UserTx, thread_id: string, user_id: string): Promise<ThreadMember> {
+  const members = await selectMembers(tx, [thread_id]);
+  return found(
+    members.find((member) => member.user_id === user_id),
+    'Member',
+  );
 }
 
 /** Writes a change of members into the thread itself, so that everyone sees who can read it. */

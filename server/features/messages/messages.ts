@@ -24,6 +24,25 @@ function findMessage(tx: UserTx, id: string): Promise<Message | undefined> {
   return tx.db.selectFrom('message').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
+/** Reading a thread about a patient counts as a view of that patient's record. */
+async function auditThreadView(tx: UserTx, thread_id: string, patient_id: string | null): Promise<void> {
+  if (patient_id)
+    await tx.finish(audit(tx, { entity: 'thread', entity_id: thread_id, patient_id, action: 'view' }));
+}
+
+export async function readMessage(tx: UserTx, id: string): Promise<Message> {
+  const row = await tx.db
+    .selectFrom('message')
+    .innerJoin('thread', 'thread.id', 'message.thread_id')
+    .selectAll('message')
+    .select('thread.patient_id')
+    .where('message.id', '=', id)
+    .executeTakeFirst();
+  const { patient_id, ...message } = found(row, 'Message');
+  await auditThreadView(tx, message.thread_id, patient_id);
+  return message;
+}
+
 /** Sends a message. A repeat, as after a lost reply, returns the first one and is not delivered again. */
 export async function send(
   platform: Platform,
@@ -110,8 +129,7 @@ export async function pageOfMessages(
     selectPage(tx, thread_id, { ...query, limit: query.limit + 1 }),
   ]);
   const { seq, patient_id, server_time } = found(row, 'Conversation');
-  if (patient_id)
-    await tx.finish(audit(tx, { entity: 'thread', entity_id: thread_id, patient_id, action: 'view' }));
+  await auditThreadView(tx, thread_id, patient_id);
 
   const items = rows.slice(0, query.limit);
   const has_more = rows.length > query.limit;

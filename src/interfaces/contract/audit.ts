@@ -14,6 +14,16 @@ export const listAuditEvents = endpoint({
   reply: listOf(auditEntry).extend({ next: id.nullable() }),
 });
 
+export const getAuditEvent = endpoint({
+  method: 'GET',
+  path: '/audit-events/:id',
+  topic: 'audit',
+  summary: 'One audit event; reading it is audited',
+  access: 'admin',
+  params: byId,
+  reply: auditEntry,
+});
+
 export const exportAuditEvents = endpoint({
   method: 'GET',
   path: '/audit-events/export',

@@ -33,6 +33,16 @@ export const listClinicalItems = endpoint({
   reply: itemPage,
 });
 
+export const getClinicalItem = endpoint({
+  method: 'GET',
+  path: '/clinical-items/:id',
+  topic: 'patients',
+  summary: 'One clinical item, active or ended; audited',
+  access: 'member',
+  params: byId,
+  reply: clinicalItem,
+});
+
 export const createClinicalItem = endpoint({
   method: 'POST',
   path: '/clinical-items',

@@ -24,6 +24,16 @@ export const listDeletionRequests = endpoint({
   reply: listOf(deletionRequest),
 });
 
+export const getDeletionRequest = endpoint({
+  method: 'GET',
+  path: '/deletion-requests/:id',
+  topic: 'accounts',
+  summary: 'One request: anyone’s for an administrator, otherwise one’s own',
+  access: 'member',
+  params: byId,
+  reply: deletionRequest,
+});
+
 export const decideDeletionRequest = endpoint({
   method: 'PATCH',
   path: '/deletion-requests/:id',

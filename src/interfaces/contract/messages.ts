@@ -13,6 +13,7 @@ import { endpoint } from './endpoint';
 
 const common = { topic: 'messages', access: 'member' } as const;
 const seq = z.coerce.number<number>().int().min(0).max(2_000_000_000);
+const byMember = z.object({ id, user_id: id });
 const limit = z.coerce.number<number>().int().min(1).max(500).default(50);
 
 export const listThreads = endpoint({
@@ -88,6 +89,15 @@ export const sendMessage = endpoint({
   errors: { 409: 'The id belongs to a different message' },
 });
 
+export const getMessage = endpoint({
+  ...common,
+  method: 'GET',
+  path: '/messages/:id',
+  summary: "A message in one of the caller's threads; audited when the thread is about a patient",
+  params: byId,
+  reply: message,
+});
+
 export const deleteMessage = endpoint({
   ...common,
   method: 'DELETE',
@@ -117,6 +127,15 @@ export const listMembers = endpoint({
   reply: listOf(threadMember),
 });
 
+export const getMember = endpoint({
+  ...common,
+  method: 'GET',
+  path: '/threads/:id/members/:user_id',
+  summary: 'One member of a thread',
+  params: byMember,
+  reply: threadMember,
+});
+
 export const addMembers = endpoint({
   ...common,
   method: 'POST',
@@ -132,6 +151,6 @@ export const removeMember = endpoint({
   method: 'DELETE',
   path: '/threads/:id/members/:user_id',
   summary: 'Leave a thread, or remove someone as its starter or an administrator in it',
-  params: z.object({ id, user_id: id }),
+  params: byMember,
   errors: { 403: 'The caller may not remove others', 409: 'The last member cannot leave' },
 });
