@@ -1,5 +1,6 @@
 import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
+import { pickBy } from 'es-toolkit';
 import ipaddr from 'ipaddr.js';
 import * as z from 'zod';
 import { isLoopback, serviceUrl } from './gateways/addresses';
@@ -78,7 +79,7 @@ export function checkSetting(name: keyof Settings, value: string): void {
 }
 
 export function readSettings(environment: Environment): Settings {
-  const settings = parse(Object.fromEntries(Object.entries(environment).filter(([, value]) => value)));
+  const settings = parse(pickBy(environment, Boolean));
   if (!settings.TLS_CERT_FILE !== !settings.TLS_KEY_FILE) {
     throw new OperatorError('Set TLS_CERT_FILE and TLS_KEY_FILE together.');
   }

@@ -1,5 +1,6 @@
 import { existsSync, renameSync } from 'node:fs';
 import { Writable } from 'node:stream';
+import { sumBy } from 'es-toolkit';
 import { describeFault } from '../../src/models/audit/incidentReport';
 import type { Engine } from '../db/engine';
 import { createRoles } from '../db/migrate';
@@ -68,7 +69,7 @@ export async function restore(settings: Settings, path: string): Promise<Restore
     const chains = await verifyAuditTrail(platform, []);
     const archive = await verifyArchive(platform);
     return {
-      events: chains.reduce((sum, { events }) => sum + events, 0),
+      events: sumBy(chains, ({ events }) => events),
       signatures: archive.checked,
       faults: [
         ...chains.flatMap(({ faults }) => faults.map(describeFault)),

@@ -1,5 +1,6 @@
 import { appendFile, mkdir, readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { groupBy } from 'es-toolkit';
 import { formatCount } from '../../src/models/common/formats';
 import { platformActor, type PlatformActor } from '../db/actor';
 import {
@@ -11,7 +12,7 @@ import {
 } from '../features/exports/exporting';
 import { OperatorError } from '../operatorError';
 import type { Platform } from '../platform';
-import { choosePractice, withPlatform } from './withPlatform';
+import { choosePractice, withInstallation } from './withPlatform';
 
 export interface ExportOptions {
   patient?: string;
@@ -53,10 +54,8 @@ async function exportEverything(platform: Platform, actor: PlatformActor, folder
   let count = 0;
   for await (const resources of practiceResources(platform, actor)) {
     count += resources.length;
-    for (const type of new Set(resources.map(({ resourceType }) => resourceType))) {
-      const lines = toNdjson(resources.filter(({ resourceType }) => resourceType === type));
-      await appendFile(join(folder, `${type}.ndjson`), lines, { mode: 0o600 });
-    }
+    for (const [type, ofType] of Object.entries(groupBy(resources, ({ resourceType }) => resourceType)))
+      await appendFile(join(folder, `${type}.ndjson`), toNdjson(ofType), { mode: 0o600 });
   }
   return formatCount(count, 'resource');
 }
@@ -65,7 +64,7 @@ export function exportByCommand(
   path: string,
   { patient, patientList, practice }: ExportOptions,
 ): Promise<void> {
-  return withPlatform(async (platform) => {
+  return withInstallation(async (platform) => {
     const actor = platformActor(await choosePractice(platform, practice));
     const written = await (patient
       ? exportChart(platform, actor, patient, path)

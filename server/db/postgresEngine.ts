@@ -1,12 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { noop } from 'es-toolkit';
 import pg from 'pg';
 import type { Engine } from './engine';
 import { PostgresTransaction } from './postgresTransaction';
 
 const RELISTEN_DELAY_MS = 250;
-
-// A broken connection also fails its queries, which is where the fault is reported.
-const ignore = (): void => undefined;
 
 export function openPostgres(url: string, poolSize = 10): Engine {
   const config = {
@@ -22,13 +20,14 @@ export function openPostgres(url: string, poolSize = 10): Engine {
     statement_timeout: 60_000,
     idleTimeoutMillis: 600_000,
   });
-  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  // A broken connection also fails its queries, which is where the fault is reported.
+  pool.on('error', noop).on('connect', (client) => client.on('error', noop));
 
   const listeners = new Set<pg.Client>();
   let closed = false;
 
   const listen: Engine['listen'] = async (channel, onPayload, onResume) => {
-    const client = new pg.Client(config).on('error', ignore);
+    const client = new pg.Client(config).on('error', noop);
     client.on('notification', ({ payload }) => onPayload(payload ?? ''));
     await client.connect();
     await client.query(`listen ${pg.escapeIdentifier(channel)}`);

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type pg from 'pg';
 import type { Connection, Result, TransactionOptions } from './engine';
 import { sendBatch, statementOf, type Outcome, type BoundStatement } from './statementBatch';
@@ -7,8 +8,6 @@ interface Trip {
   commits: boolean;
   outcome: Promise<Outcome>;
 }
-
-const ignore = (): void => undefined;
 
 /**
  * The statements that are started in one turn of the event loop, or while others are under way, share a
@@ -62,7 +61,7 @@ export class PostgresTransaction implements Connection {
       error ? Promise.reject(error) : this.client.query(text),
     );
     this.gathering = undefined;
-    this.previous = done.catch(ignore);
+    this.previous = done.catch(noop);
     await done;
   }
 
@@ -75,7 +74,7 @@ export class PostgresTransaction implements Connection {
       // COMMIT after a failed statement answers ROLLBACK rather than failing.
       if (results.at(-1)?.command === 'ROLLBACK') throw new Error('The transaction was rolled back');
     });
-    this.committing.catch(ignore);
+    this.committing.catch(noop);
   }
 
   async commit(): Promise<void> {

@@ -10,6 +10,11 @@ export function texts(values: readonly string[] | RawBuilder<string[]>): RawBuil
   return sql`(select ${values}::text[])`;
 }
 
+/** For `where(column, '=', anyOf(ids))`. Unlike `in`, it is one parameter, and allows an empty list. */
+export function anyOf(ids: readonly string[]): RawBuilder<string> {
+  return sql`any(${ids}::uuid[])`;
+}
+
 /** The database's clock, which every process shares. */
 export const NOW = sql<string>`now()`;
 

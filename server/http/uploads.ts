@@ -2,18 +2,10 @@ import { Readable } from 'node:stream';
 import type { FastifyInstance } from 'fastify';
 import { AppError } from '../../src/models/common/errors';
 import { formatNumber } from '../../src/models/common/formats';
+import { capped } from '../files/capped';
 
 function tooLarge(maxBytes: number): AppError {
   return new AppError(413, 'too_large', `The limit is ${formatNumber(Math.floor(maxBytes / 1024))} KiB`);
-}
-
-async function* capped(source: AsyncIterable<Buffer>, maxBytes: number): AsyncGenerator<Buffer> {
-  let received = 0;
-  for await (const chunk of source) {
-    received += chunk.length;
-    if (received > maxBytes) throw tooLarge(maxBytes);
-    yield chunk;
-  }
 }
 
 /** Makes `request.body` a stream of the bytes sent, whatever their type, which fails past the limit. */
@@ -21,7 +13,7 @@ export function acceptUploads(scope: FastifyInstance, maxBytes: number): void {
   scope.removeAllContentTypeParsers();
   scope.addContentTypeParser('*', (request, payload, done) => {
     if (Number(request.headers['content-length']) > maxBytes) return done(tooLarge(maxBytes));
-    done(null, Readable.from(capped(payload, maxBytes), { objectMode: false }));
+    done(null, Readable.from(capped(payload, maxBytes, tooLarge(maxBytes)), { objectMode: false }));
   });
   scope.addHook('preHandler', (request, _reply, done) => {
     request.body ??= Readable.from([]);

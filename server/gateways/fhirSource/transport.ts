@@ -1,8 +1,11 @@
+import { json } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { clamp } from 'es-toolkit';
 import type { RequestInit, Response } from 'undici';
 import * as z from 'zod';
 import { MINUTE_MS } from '../../../src/models/common/durations';
 import { AppError } from '../../../src/models/common/errors';
+import { capped } from '../../files/capped';
 import type { Settings } from '../../settings';
 import { guardedFetch } from '../guardedFetch';
 import { retryAfterMs } from '../retryAfter';
@@ -23,19 +26,11 @@ const MAX_REDIRECTS = 5;
 const LONGEST_WAIT_MS = 10 * MINUTE_MS;
 
 /** A reply's JSON, or undefined when it has none. */
-export async function jsonOf(response: Response): Promise<unknown> {
-  const chunks: Uint8Array[] = [];
-  let size = 0;
-  for await (const chunk of (response.body ?? []) as AsyncIterable<Uint8Array>) {
-    if ((size += chunk.length) > MAX_JSON_BYTES)
-      throw sourceFailed('The existing system sent a reply that is too large');
-    chunks.push(chunk);
-  }
-  try {
-    return JSON.parse(new TextDecoder().decode(Buffer.concat(chunks)));
-  } catch {
-    return undefined;
-  }
+export async function jsonOf({ body }: Response): Promise<unknown> {
+  const tooLarge = sourceFailed('The existing system sent a reply that is too large');
+  return json(capped(body ?? [], MAX_JSON_BYTES, tooLarge)).catch((error: unknown) => {
+    if (!(error instanceof SyntaxError)) throw error;
+  });
 }
 
 const complaint = z.object({
@@ -74,7 +69,7 @@ export async function pause(
   round: number,
 ): Promise<void> {
   const wait = retryAfterMs(response?.headers.get('retry-after')) ?? Math.min(500 * 2 ** round, MINUTE_MS);
-  await sleep(Math.min(Math.max(wait, 100), LONGEST_WAIT_MS), undefined, { signal });
+  await sleep(clamp(wait, 100, LONGEST_WAIT_MS), undefined, { signal });
 }
 
 type Request = Omit<RequestInit, 'headers'> & { headers: Record<string, string> };

@@ -37,12 +37,10 @@ export interface WebAuthnKey {
 /** A phone's key: ECDSA P-256, kept in Keychain or Keystore and read only after the biometric prompt. */
 export interface PhoneKey {
   readonly kind: 'phone';
-  exists(): Promise<boolean>;
   /** Replaces the key, and returns its public half as base64url SPKI. */
   create(reason: string): Promise<BiometricResult<string>>;
   /** Signs the UTF-8 text with SHA-256, and returns base64url `r‖s` (IEEE P1363). */
   sign(text: string, reason: string): Promise<BiometricResult<string>>;
-  remove(): Promise<void>;
 }
 
 export interface AppState {
@@ -68,8 +66,6 @@ export interface Push {
   onToken(listener: (token: string) => void): Unsubscribe;
   /** A notification was tapped; `data` is its payload's custom fields. */
   onOpen(listener: (data: Record<string, unknown>) => void): Unsubscribe;
-  /** A notification arrived while the app was open. */
-  onReceive(listener: (data: Record<string, unknown>) => void): Unsubscribe;
 }
 
 export interface CrashReports {

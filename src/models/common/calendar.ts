@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone.js';
 import utc from 'dayjs/plugin/utc.js';
+import { memoize } from 'es-toolkit';
 import { DAY_MS } from './durations';
 import { remembered } from './remembered';
 
@@ -32,15 +33,13 @@ export function weekdayOf(date: string): number {
 }
 
 // dayjs's .tz() builds a formatter on every call and reads the result in the host's zone.
-const wallClocks = new Map<string, Intl.DateTimeFormat>();
+const wallClocks = memoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' }),
+);
 
 function wallClock(at: Moment, timeZone: string): string {
-  let clock = wallClocks.get(timeZone);
-  if (!clock) {
-    clock = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' });
-    wallClocks.set(timeZone, clock);
-  }
-  return clock.format(new Date(at));
+  return wallClocks(timeZone).format(new Date(at));
 }
 
 /** The calendar day on which a moment falls in a time zone. */

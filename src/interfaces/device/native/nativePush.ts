@@ -10,8 +10,6 @@ function permissionOf({ receive }: { receive: PermissionState }): PushPermission
   return receive === 'prompt-with-rationale' ? 'prompt' : receive;
 }
 
-const fieldsOf = ({ data }: { data: unknown }): Record<string, unknown> => ({ ...(data as object) });
-
 export const nativePush: Push = {
   permission: async () => permissionOf(await PushNotifications.checkPermissions()),
   requestPermission: async () => permissionOf(await PushNotifications.requestPermissions()),
@@ -29,13 +27,7 @@ export const nativePush: Push = {
   onOpen: (listener) =>
     subscription(
       PushNotifications.addListener('pushNotificationActionPerformed', ({ notification }) =>
-        listener(fieldsOf(notification)),
-      ),
-    ),
-  onReceive: (listener) =>
-    subscription(
-      PushNotifications.addListener('pushNotificationReceived', (notification) =>
-        listener(fieldsOf(notification)),
+        listener({ ...(notification.data as object) }),
       ),
     ),
 };

@@ -17,7 +17,6 @@ export function createPhoneKey(keychain: KeyValueStore, biometrics: Biometrics):
 
   return {
     kind: 'phone',
-    exists: async () => (await keychain.keys()).includes(ITEM),
     create: (reason) =>
       afterPrompt(reason, async () => {
         const { privateKey, publicKey } = await crypto.subtle.generateKey(ALGORITHM, true, [
@@ -37,6 +36,5 @@ export function createPhoneKey(keychain: KeyValueStore, biometrics: Biometrics):
         const signature = await crypto.subtle.sign(ALGORITHM, key, new TextEncoder().encode(text));
         return base64url.encode(new Uint8Array(signature));
       }),
-    remove: () => keychain.remove(ITEM),
   };
 }

@@ -1,23 +1,20 @@
+import { asyncNoop, noop } from 'es-toolkit';
 import type { CrashReports, Device, Push } from '../capabilities';
 import { listen } from '../listen';
 import { createMemoryStore } from './memoryStore';
 import { webAuthnKey, webBiometrics } from './webAuthn';
 import { webFiles } from './webFiles';
 
-const nothing = (): void => undefined;
-const resolved = async (): Promise<void> => undefined;
-
 export const noPush: Push = {
   permission: async () => 'unavailable',
   requestPermission: async () => 'unavailable',
-  register: resolved,
-  unregister: resolved,
-  onToken: () => nothing,
-  onOpen: () => nothing,
-  onReceive: () => nothing,
+  register: asyncNoop,
+  unregister: asyncNoop,
+  onToken: () => noop,
+  onOpen: () => noop,
 };
 
-export const noCrashReports: CrashReports = { setUser: nothing, record: nothing };
+export const noCrashReports: CrashReports = { setUser: noop, record: noop };
 
 /** The browser. It never uses a plugin's web fallback, since those write to unencrypted storage. */
 export const webDevice: Device = {
@@ -43,8 +40,8 @@ export const webDevice: Device = {
       );
     },
   },
-  haptics: { play: nothing },
+  haptics: { play: noop },
   files: webFiles,
-  backButton: { handle: () => nothing, leaveApp: nothing },
-  serverAddress: { get: () => '', changeable: false, set: resolved },
+  backButton: { handle: () => noop, leaveApp: noop },
+  serverAddress: { get: () => '', changeable: false, set: asyncNoop },
 };
