@@ -17,7 +17,7 @@ const folder = join('server/backup/released', VERSION);
 mkdirSync(folder);
 
 const { platform, accounts, close } = await startDemo({
-  port: '0',
+  port: 0,
   patients: 14,
   import: [],
   postgres: true,

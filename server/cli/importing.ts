@@ -82,10 +82,10 @@ async function providerChoicesOf(
 
 async function load(paths: string[], options: ImportOptions): Promise<void> {
   const given = choicesOf(options);
-  const { choosePractice, withPlatform } = await import('./withPlatform');
+  const { choosePractice, withInstallation } = await import('./withPlatform');
   const { importPaths } = await import('../features/imports/importPaths');
   const { skippedCsv } = await import('../features/imports/lines');
-  await withPlatform(async (platform) => {
+  await withInstallation(async (platform) => {
     const practice_id = await choosePractice(platform, options.practice);
     const choices = { ...given, ...(await providerChoicesOf(platform, practice_id, options)) };
     const report = await importPaths(platform, practice_id, paths, {

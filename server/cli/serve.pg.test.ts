@@ -1,4 +1,4 @@
-import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -73,6 +73,21 @@ test('a database user without the rights is told which it needs, in JSON if doct
     { name: 'Start', state: 'failed', detail: expect.stringContaining('must own the database') },
   ]);
 });
+
+test('with the wrong settings, import and export make no database, and doctor and backup say that theirs is empty', async () => {
+  const DATA_DIR = folder();
+  for (const command of ['import', 'export']) {
+    expect(await runCommand([command, join(DATA_DIR, 'files')], { DATA_DIR })).toEqual({
+      code: 1,
+      output: expect.stringMatching(/^No database was found/),
+    });
+  }
+  expect(readdirSync(DATA_DIR)).toEqual([]);
+
+  const settings = { DATA_DIR, DATABASE_URL: await createTestDatabase() };
+  expect((await runCommand(['doctor'], settings)).output).toMatch(/^Practice +Needs attention/m);
+  expect((await runCommand(['backup'], settings)).output).toContain('It holds no practice.');
+}, 180_000);
 
 test.each([
   [{ PORT: 'eighty' }, /^The setting PORT is wrong: .*\n$/],

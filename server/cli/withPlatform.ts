@@ -27,6 +27,10 @@ export function withInstallation<T>(work: (platform: Platform) => Promise<T>): P
   return withPlatform(work);
 }
 
+/** With the wrong settings a command finds an empty database, where all would seem well. */
+export const IF_NO_PRACTICE =
+  "Start the server and open its set-up link, or else run this as the server's user and with its settings.";
+
 /** The practice that `--practice` names by id or name, or the only one. */
 export async function choosePractice({ database }: Platform, choice?: string): Promise<string> {
   const all = await database.withActor(SYSTEM, (tx) =>
@@ -34,8 +38,7 @@ export async function choosePractice({ database }: Platform, choice?: string): P
   );
   const [match, another] = all.filter(({ id, name }) => !choice || choice === id || choice === name);
   if (match && !another) return match.id;
-  if (!all.length)
-    throw new OperatorError('There is no practice yet. Start the server and open its set-up link.');
+  if (!all.length) throw new OperatorError(`There is no practice here. ${IF_NO_PRACTICE}`);
   throw new OperatorError(
     `Choose one with --practice: ${all.map(({ id, name }) => `${id} (${name})`).join(', ')}.`,
   );

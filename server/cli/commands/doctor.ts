@@ -17,11 +17,22 @@ export const doctorCommand = new Command('doctor')
   .description('check the installation and say how to mend it; exits 1 if a check fails')
   .option('--json', 'print the result as JSON')
   .action(async ({ json }: { json?: boolean }) => {
-    const [{ withPlatform }, { systemStatusOf }] = await Promise.all([
+    const [{ withPlatform, IF_NO_PRACTICE }, { systemStatusOf }] = await Promise.all([
       import('../withPlatform'),
       import('../../features/operations/status'),
     ]);
-    const status = await withPlatform(systemStatusOf).catch(notStarting);
+    const status = await withPlatform(async (platform) => {
+      const found = await systemStatusOf(platform);
+      if ((await platform.database.practiceIds()).length === 0) {
+        found.checks.push({
+          name: 'Practice',
+          state: 'warning',
+          detail: 'This database has none',
+          remedy: IF_NO_PRACTICE,
+        });
+      }
+      return found;
+    }).catch(notStarting);
     const lines = status.checks.map(
       ({ name, state, detail, remedy }) =>
         `${name.padEnd(17)}${STATE_LABELS[state].padEnd(17)}${detail}${remedy ? `\n${' '.repeat(34)}${remedy}` : ''}`,
