@@ -51,18 +51,15 @@ test('case 30: columns are corrected, the preview explains itself, and a second 
       'Patient list\n\nChart;Name;Geboren;ZIP;Allergies\n000123;Youngquist, Max;6/9/00;02134;Codeine\n000124;Never, Was;2/30/1980;02134;',
   };
   const page = await openAs('admin', '/settings/import');
-  const match = async (): Promise<void> => {
-    await choose(page, files);
-    await expect(screen(page).getByText('No column is matched to Date of birth')).toBeVisible(SLOW);
-    await capture(page, 'import-columns');
-    await button(page, 'Change patients.csv').click();
-    await page.getByRole('dialog').getByLabel('Geboren').selectOption('Date of birth');
-    await expectAccessible(page);
-    await capture(page, 'import-column-sheet');
-    await page.getByRole('button', { name: 'Done' }).click();
-    await preview(page);
-  };
-  await match();
+  await choose(page, files);
+  await expect(screen(page).getByText('No column is matched to Date of birth')).toBeVisible(SLOW);
+  await capture(page, 'import-columns');
+  await button(page, 'Change patients.csv').click();
+  await page.getByRole('dialog').getByLabel('Geboren').selectOption('Date of birth');
+  await expectAccessible(page);
+  await capture(page, 'import-column-sheet');
+  await page.getByRole('button', { name: 'Done' }).click();
+  await preview(page);
   await expect(counts(page, 'Patients')).toHaveText(['2', '1', '1']);
   await expect(screen(page).getByText('“2/30/1980” is not a real date')).toBeVisible();
   await expectAccessible(page);
@@ -76,7 +73,9 @@ test('case 30: columns are corrected, the preview explains itself, and a second 
   expect(await downloaded(page, 'Download skipped rows')).toContain('2/30/1980');
 
   await page.goto('/settings/import');
-  await match();
+  await choose(page, files);
+  await expect(screen(page).getByText('→ Date of birth')).toBeVisible(SLOW);
+  await preview(page);
   await expect(button(page, 'Nothing to import')).toBeDisabled();
 
   await page.goto('/patients');
@@ -92,7 +91,14 @@ test('an ambiguous date order is asked for, and a doubtful match is held until i
   openAs,
 }) => {
   const page = await openAs('admin', '/settings/import', { colorScheme: 'dark' });
-  await choose(page, { 'more.csv': 'MRN,Name,DOB,Allergies\nX9,"Youngquist, Max",9/6/2000,Latex' });
+  await choose(page, {
+    'more.csv': [
+      'MRN,Name,DOB,Allergies',
+      'X9,"Youngquist, Max",9/6/2000,Latex',
+      '000123,"Abara, Ife",1/2/1950,',
+      '000123,"Brandt, Ute",3/4/1960,',
+    ].join('\n'),
+  });
   await expect(screen(page).getByText('“9/6/2000” is ambiguous')).toBeVisible(SLOW);
   await button(page, 'Preview').click();
   await page.getByRole('dialog').getByRole('radio', { name: 'Day first' }).check();
@@ -101,6 +107,11 @@ test('an ambiguous date order is asked for, and a doubtful match is held until i
   await run(page);
 
   await screen(page).getByRole('link', { name: 'Review' }).click();
+  await expect(screen(page).getByRole('tab')).toHaveText(['Unrelated 2', 'Same name 1']);
+  await expect(button(page, 'Same patient')).toHaveCount(0);
+  await expectAccessible(page);
+  await button(page, 'Open 2 new charts').click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Open 2 new charts' }).click();
   await expect(screen(page).getByText('Waiting: 1 record, including 1 allergy')).toBeVisible();
   await expectAccessible(page);
   await capture(page, 'import-held-dark');

@@ -1,7 +1,9 @@
 import { Readable } from 'node:stream';
 import {
+  countImportHolds,
   createImport,
   decideImportHold,
+  decideImportHolds,
   discardImport,
   downloadSkipped,
   getImport,
@@ -31,7 +33,7 @@ import { defineJob } from '../../jobs/job';
 import { scheduled, worker } from '../../jobs/worker';
 import type { Platform } from '../../platform';
 import { audit } from '../audit/record';
-import { decideHold, listHolds } from './holds';
+import { countHolds, decideHold, decideHolds, listHolds } from './holds';
 import { linesAfter, skippedCsv } from './lines';
 import { beginAttempt, createRun, readRun, sweepRuns, type Ticket } from './runs';
 import { filesGone, storedFiles, storeFile } from './storedFiles';
@@ -109,13 +111,17 @@ const routes = [
     return Readable.from(skippedCsv(database, actor, id));
   }),
 
-  route(listImportHolds, async ({ tx }) => {
-    const holds = await listHolds(tx);
+  route(listImportHolds, async ({ tx, query }) => {
+    const holds = await listHolds(tx, query.likeness);
     if (holds.total > 0) await audit(tx, { entity: 'import_hold', entity_id: null, action: 'view' });
     return holds;
   }),
 
   route(decideImportHold, ({ tx, params, body }) => decideHold(tx, params.id, body.decision)),
+
+  route(countImportHolds, ({ tx }) => countHolds(tx)),
+
+  route(decideImportHolds, ({ tx, body }) => decideHolds(tx, body)),
 ];
 
 export const importsFeature: Feature = {

@@ -2,8 +2,9 @@ import { afterAll, expect, test } from 'vitest';
 import { decideImportHold, listImportHolds } from '../../../src/interfaces/contract/imports';
 import { listPatients } from '../../../src/interfaces/contract/patients';
 import { listAppointments } from '../../../src/interfaces/contract/schedule';
+import { skippedAllergies } from '../../../src/models/imports/importRun';
 import { sourceAllergy, sourcePatient, sourceProblem } from '../../demo/sourceRecords';
-import { activeTitles, importFiles, ndjson, reasonsOf } from '../../testing/imports';
+import { activeTitles, chartFor, importFiles, ndjson, reasonsOf } from '../../testing/imports';
 import { addTestPatient, openChart } from '../../testing/patients';
 import { startTestServer } from '../../testing/server';
 
@@ -27,7 +28,7 @@ test.each([
     );
     expect((await openChart(staff, typed)).clinical_items).toEqual([]);
 
-    const { items: holds } = await admin.call(listImportHolds, {});
+    const { items: holds } = await admin.call(listImportHolds, { query: {} });
     expect(holds).toMatchObject([{ records: 2, allergies: 1, candidate: { id: typed.id } }]);
     await admin.call(decideImportHold, { params: { id: holds[0]?.id ?? '' }, body: { decision } });
     const { items: patients } = await staff.call(listPatients, { query: {} });
@@ -38,7 +39,7 @@ test.each([
       ['Asthma'],
     ]);
     expect((await importFiles(admin, files)).total).toMatchObject({ read: 2, unchanged: 2 });
-    expect((await admin.call(listImportHolds, {})).total).toBe(0);
+    expect((await admin.call(listImportHolds, { query: {} })).total).toBe(0);
   },
 );
 
@@ -81,4 +82,32 @@ test('practitioners are matched by NPI, by name or by choice, and times are the 
     ['2027-01-16T00:30:00.000Z', provider.id, 'cancelled'],
   ]);
   expect((await importFiles(admin, files)).counts.appointment).toMatchObject({ read: 3, unchanged: 3 });
+});
+
+test('a row whose name is not that of the chart with its number goes on no chart', async () => {
+  const { admin, staff } = await server.newPractice();
+  const run = await importFiles(admin, {
+    'patients.csv': 'MRN,Name,DOB\n7,"Rivera, Ana",1961-03-04',
+    'allergies.csv': [
+      'MRN,Patient Name,Allergen',
+      '7,"RIVERA, ANA M",Codeine',
+      '7,"Rivera, Eva",Latex',
+      '7,Tom Stranger,Morphine',
+    ].join('\n'),
+  });
+  expect(activeTitles(await chartFor(staff, 'rivera'), 'allergy')).toEqual(['Codeine']);
+  expect(await reasonsOf(admin, run, 'skipped')).toEqual([
+    'It names “Rivera, Eva”, but its identifier is that of “Rivera, Ana”',
+    'It names “Stranger, Tom”, but its identifier is that of “Rivera, Ana”',
+  ]);
+});
+
+test('a report’s footer and rows that say "Unknown" are counted, but not as lost allergies', async () => {
+  const { admin } = await server.newPractice();
+  const run = await importFiles(admin, {
+    'patients.csv': 'MRN,Name,DOB\n7,"Rivera, Ana",1961-03-04\nTotal patients,1',
+    'allergies.csv': 'MRN,Allergen\n7,Unknown\n7,Unknown\n8,Latex\n\n"Total records: 1,003"',
+  });
+  expect(run.counts).toMatchObject({ patient: { read: 1 }, allergy: { skipped: 3 }, other: { skipped: 2 } });
+  expect([skippedAllergies(run), run.causes[0]?.count]).toEqual([1, 1]);
 });

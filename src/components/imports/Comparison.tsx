@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { formatDate, NOT_RECORDED } from '../../models/common/formats';
-import type { HeldPerson, ImportHold } from '../../models/imports/importRun';
+import type { HeldPerson, ImportHold } from '../../models/imports/holds';
 import { SEX_LABELS } from '../../models/patients/demographics';
 import { listName } from '../../models/patients/names';
 import { formatPhone } from '../../models/patients/phoneDisplay';

@@ -1,7 +1,9 @@
 import { listIncidentReports } from '../../interfaces/contract/audit';
 import { findingsIn } from '../../models/audit/incidentReport';
+import { formatNumber } from '../../models/common/formats';
 import { useApiQuery } from '../core/useApiQuery';
 import { useViewer } from '../core/useViewer';
+import { useHeldCount } from '../imports/useHolds';
 import { useDeletionRequests } from './useDeletionRequests';
 
 /** What waits for an administrator, in words, by the address of the screen that settles it. */
@@ -11,7 +13,9 @@ export function useWaitingWork(): Record<string, string | false | undefined> {
   const reports = useApiQuery(listIncidentReports, is_admin ? { query: {} } : null).data?.items ?? [];
   const open = deletions.filter(({ status }) => status === 'open').length;
   const unread = reports.filter((report) => !report.reviewed_at && findingsIn(report) > 0).length;
+  const held = useHeldCount();
   return {
+    '/settings/import': held > 0 && `${formatNumber(held)} held`,
     '/settings/deletions': open > 0 && `${open} open`,
     '/settings/incidents': unread > 0 && `${unread} to review`,
   };

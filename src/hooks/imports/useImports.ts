@@ -3,11 +3,9 @@ import { useEffect, useRef, useState } from 'react';
 import { call } from '../../interfaces/api/client';
 import {
   createImport,
-  decideImportHold,
   discardImport,
   downloadSkipped,
   getImport,
-  listImportHolds,
   listImportLines,
   listImports,
   previewImport,
@@ -15,13 +13,7 @@ import {
   uploadImportFile,
 } from '../../interfaces/contract/imports';
 import type { AppError } from '../../models/common/errors';
-import {
-  isBusy,
-  type ImportHold,
-  type ImportLine,
-  type ImportRun,
-  type LineOutcome,
-} from '../../models/imports/importRun';
+import { isBusy, type ImportLine, type ImportRun, type LineOutcome } from '../../models/imports/importRun';
 import { invalidate, queryClient, queryKeyOf } from '../core/queryClient';
 import { toastError } from '../core/toast';
 import { useApiMutation, useDownload, type ApiMutation } from '../core/useApiMutation';
@@ -69,14 +61,6 @@ export function showRun(run: ImportRun): void {
 
 export function useSkippedDownload(): UseMutationResult<void, AppError, { params: { id: string } }> {
   return useDownload(downloadSkipped);
-}
-
-export function useHolds(): UseQueryResult<{ items: ImportHold[]; total: number }> {
-  return useApiQuery(listImportHolds, {}, { staleTime: 0 });
-}
-
-export function useHoldDecision(): ApiMutation<typeof decideImportHold> {
-  return useApiMutation(decideImportHold, { invalidates: ['patients', 'schedule'], timeoutMs: 60_000 });
 }
 
 interface Upload {

@@ -1,15 +1,15 @@
 import * as z from 'zod';
 import { byId, id, listOf } from '../../models/common/fields';
+import { bulkDecision, holdDecision, holdList } from '../../models/imports/holds';
 import {
   fileName,
-  holdDecision,
   importChoices,
   importFile,
-  importHold,
   importLine,
   importRun,
   lineOutcome,
 } from '../../models/imports/importRun';
+import { likeness } from '../../models/imports/likeness';
 import { IMPORT_LIMITS } from '../../models/imports/limits';
 import { endpoint } from './endpoint';
 
@@ -109,8 +109,26 @@ export const listImportHolds = endpoint({
   ...shared,
   method: 'GET',
   path: '/import-holds',
-  summary: 'The 50 oldest doubtful matches that wait for review',
-  reply: listOf(importHold).extend({ total: z.int() }),
+  summary: 'Up to 50 doubtful matches that wait for review, those that are least alike first',
+  query: z.object({ likeness: likeness.optional() }),
+  reply: holdList,
+});
+
+export const countImportHolds = endpoint({
+  ...shared,
+  method: 'GET',
+  path: '/import-holds/count',
+  summary: 'How many doubtful matches wait for review',
+  reply: z.object({ total: z.int() }),
+});
+
+export const decideImportHolds = endpoint({
+  ...shared,
+  method: 'POST',
+  path: '/import-holds/decisions',
+  summary: 'Open new charts for, or discard, the 200 oldest doubtful matches of one kind. Joins no charts',
+  body: bulkDecision,
+  reply: z.object({ decided: z.int(), remaining: z.int() }),
 });
 
 export const decideImportHold = endpoint({

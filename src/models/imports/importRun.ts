@@ -1,6 +1,6 @@
+import { isEqual, sumBy } from 'es-toolkit';
 import * as z from 'zod';
 import { id, instant, requiredText } from '../common/fields';
-import { patientIdentity } from '../patients/patient';
 import { IMPORT_LIMITS } from './limits';
 import { columnProblem, FIELD_LABELS, field, tableKind } from './tableKinds';
 
@@ -111,7 +111,7 @@ export function tableProblem({ kind, columns, date_order, ambiguous_date }: Tabl
   );
 }
 
-const WANTED = ['sex', 'address_line', 'postal_code'] as const;
+const WANTED = ['sex', 'phone', 'address_line', 'postal_code'] as const;
 
 /** What a list of patients would arrive without, though it can be imported as it is. */
 export function tableAdvice({ kind, columns, headings }: TableReport): string[] {
@@ -122,6 +122,16 @@ export function tableAdvice({ kind, columns, headings }: TableReport): string[] 
     ...allergies.map((heading) => `“${heading}” is not imported. If it lists allergies, match it`),
     ...(missing.length > 0 ? [`These charts will have no ${missing.join(', ')}`] : []),
   ];
+}
+
+/** A table with the columns that it had in the latest of some imports, so that a correction is made once. */
+export function withEarlierColumns(table: TableReport, earlier: TableReport[]): TableReport {
+  // Some systems give their lists of allergies and of problems the same headings.
+  const same = earlier.find(
+    ({ name, kind, headings }) =>
+      isEqual(headings, table.headings) && (name === table.name || kind === table.kind),
+  );
+  return same ? { ...table, kind: same.kind, columns: same.columns } : table;
 }
 
 const practitionerMatch = z.object({
@@ -138,7 +148,7 @@ const importCause = z.object({
   id: z.int(),
   outcome: lineOutcome,
   type: recordType,
-  /** The reason without any record's own values. */
+  /** A value that differs from one record to the next is left out. */
   reason: z.string(),
   count: z.int(),
 });
@@ -155,6 +165,20 @@ const importReport = z.object({
   practitioners: z.array(practitionerMatch),
 });
 export type ImportReport = z.infer<typeof importReport>;
+
+export const NOT_ALLERGIC = 'The source says that the patient is not allergic to this';
+export const NO_ALLERGY_INFORMATION =
+  'It gives no information about allergies, which is not the same as none known';
+
+/** Whether the records of a cause stand in a list of allergies without being one, such as "Unknown". */
+export function namesNoAllergy({ reason }: ImportCause): boolean {
+  return reason === NOT_ALLERGIC || reason === NO_ALLERGY_INFORMATION;
+}
+
+/** The skipped entries that may be real allergies. Among a thousand that say "Unknown", they would be missed. */
+export function skippedAllergies({ counts, causes }: ImportReport): number {
+  return (counts.allergy?.skipped ?? 0) - sumBy(causes.filter(namesNoAllergy), ({ count }) => count);
+}
 
 export const importFile = z.object({ id, name: z.string(), size: z.number() });
 
@@ -186,27 +210,3 @@ export const importLine = z.object({
   reason: z.string(),
 });
 export type ImportLine = z.infer<typeof importLine>;
-
-const person = patientIdentity
-  .pick({ first_name: true, last_name: true, date_of_birth: true, sex: true })
-  .extend({
-    chart_number: z.string().nullable(),
-    phone: z.string().nullable(),
-    address_line: z.string().nullable(),
-  });
-export type HeldPerson = z.infer<typeof person>;
-
-export const importHold = z.object({
-  id,
-  source: z.string(),
-  reason: z.string(),
-  incoming: person,
-  candidate: person.extend({ id }),
-  /** How many records wait with the patient, and how many of them are allergies. */
-  records: z.int(),
-  allergies: z.int(),
-});
-export type ImportHold = z.infer<typeof importHold>;
-
-export const holdDecision = z.enum(['same', 'different', 'discard']);
-export type HoldDecision = z.infer<typeof holdDecision>;

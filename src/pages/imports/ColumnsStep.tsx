@@ -5,12 +5,19 @@ import { Fact, Facts } from '../../components/kit/Facts';
 import { Page } from '../../components/kit/Page';
 import { Section } from '../../components/kit/Section';
 import { formatCount } from '../../models/common/formats';
-import { tableAdvice, tableProblem, type TableReport } from '../../models/imports/importRun';
+import {
+  tableAdvice,
+  tableProblem,
+  withEarlierColumns,
+  type TableReport,
+} from '../../models/imports/importRun';
 import { FIELD_LABELS, TABLE_KINDS } from '../../models/imports/tableKinds';
 import { ColumnsSheet } from './ColumnsSheet';
 
 interface ColumnsStepProps {
   found: TableReport[];
+  /** The tables of finished imports, the latest first. */
+  earlier: TableReport[];
   busy: boolean;
   actions: ReactNode;
   onDone: (tables: TableReport[]) => void;
@@ -50,8 +57,9 @@ function TableSummary({ table, onEdit }: { table: TableReport; onEdit: () => voi
 }
 
 /** Shows how each table's columns were matched, and lets them be corrected. */
-export function ColumnsStep({ found, busy, actions, onDone }: ColumnsStepProps): ReactNode {
-  const [tables, setTables] = useState(found);
+export function ColumnsStep({ found, earlier, busy, actions, onDone }: ColumnsStepProps): ReactNode {
+  const [changed, setChanged] = useState<Record<string, TableReport>>({});
+  const tables = found.map((table) => changed[table.name] ?? withEarlierColumns(table, earlier));
   const [editing, setEditing] = useState<string>();
   const edited = tables.find(({ name }) => name === editing);
   const unsettled = tables.find(tableProblem);
@@ -78,7 +86,7 @@ export function ColumnsStep({ found, busy, actions, onDone }: ColumnsStepProps):
       {edited && (
         <ColumnsSheet
           table={edited}
-          onChange={(changed) => setTables(tables.map((table) => (table === edited ? changed : table)))}
+          onChange={(table) => setChanged({ ...changed, [table.name]: table })}
           onClose={() => setEditing(undefined)}
         />
       )}

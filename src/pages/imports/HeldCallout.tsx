@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/kit/Button';
 import { Callout } from '../../components/kit/Callout';
-import { useHolds } from '../../hooks/imports/useImports';
+import { useHeldCount } from '../../hooks/imports/useHolds';
 import { formatCount } from '../../models/common/formats';
 
 export function HeldCallout(): ReactNode {
-  const total = useHolds().data?.total;
+  const total = useHeldCount();
   if (!total) return null;
   return (
     <Callout

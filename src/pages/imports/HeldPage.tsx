@@ -1,91 +1,104 @@
 import { checkmarkDoneOutline } from 'ionicons/icons';
-import type { ReactNode } from 'react';
-import { Comparison } from '../../components/imports/Comparison';
-import { Actions, Button } from '../../components/kit/Button';
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../components/kit/Button';
 import { Page } from '../../components/kit/Page';
 import { QueryView } from '../../components/kit/QueryView';
-import { Section } from '../../components/kit/Section';
+import { Segments } from '../../components/kit/Segments';
 import { EmptyState } from '../../components/kit/States';
 import { confirm } from '../../hooks/core/confirm';
-import { toast } from '../../hooks/core/toast';
-import { useHoldDecision, useHolds } from '../../hooks/imports/useImports';
-import { formatCount } from '../../models/common/formats';
-import type { HoldDecision, ImportHold } from '../../models/imports/importRun';
-import { fullName, listName } from '../../models/patients/names';
+import { toast, toastError } from '../../hooks/core/toast';
+import { useBulkDecision, useHolds } from '../../hooks/imports/useHolds';
+import { formatCount, formatNumber } from '../../models/common/formats';
+import { canSeparateAll, type BulkDecision } from '../../models/imports/holds';
+import { likeness, type Likeness } from '../../models/imports/likeness';
+import { HeldPatient } from './HeldPatient';
 
-function Hold({ hold }: { hold: ImportHold }): ReactNode {
-  const decide = useHoldDecision();
-  const { id, incoming, candidate, records, allergies } = hold;
-  const waiting =
-    formatCount(records, 'record') +
-    (allergies > 0 ? `, including ${formatCount(allergies, 'allergy', 'allergies')}` : '');
+const KINDS: Record<Likeness, { label: string; meaning: string }> = {
+  number: {
+    label: 'Unrelated',
+    meaning: 'Each has the number of a chart here, but another name and birth date.',
+  },
+  partial: {
+    label: 'Similar',
+    meaning: 'Each may be a typing slip, a changed name or a relative, so decide them one by one.',
+  },
+  namesake: {
+    label: 'Same name',
+    meaning: 'Two people can share a name and a birth date, so decide them one by one.',
+  },
+};
 
-  const CHOICES: Record<HoldDecision, { action: string; title: string; message: string; done: string }> = {
-    same: {
-      action: 'Same patient',
-      title: `Add to ${fullName(candidate)}’s chart?`,
-      message: `Chart ${candidate.chart_number} gets ${waiting}. This cannot be undone.`,
-      done: 'Added to the chart',
+function AllOfAKind({ kind, count }: { kind: Likeness; count: number }): ReactNode {
+  const decide = useBulkDecision();
+  const CHOICES = {
+    discard: {
+      action: `Discard all ${formatNumber(count)}`,
+      title: `Leave out ${formatCount(count, 'patient')}?`,
+      message:
+        'Nothing of theirs is imported, allergies included. Importing the files again brings them back here.',
+      done: (decided: number) => `${formatCount(decided, 'patient')} discarded`,
     },
     different: {
-      action: 'Different patient',
-      title: `Open a new chart for ${fullName(incoming)}?`,
-      message: `It gets ${waiting}.`,
-      done: 'New chart opened',
-    },
-    discard: {
-      action: 'Discard',
-      title: `Leave out ${fullName(incoming)}?`,
-      message: `The patient is not imported, and neither is what waits with them: ${waiting}.`,
-      done: 'Discarded',
+      action: `Open ${formatCount(count, 'new chart')}`,
+      title: 'Give each a chart of their own?',
+      message:
+        'Each gets their waiting records, and a new number if theirs is taken. No chart that is here changes.',
+      done: (decided: number) => `${formatCount(decided, 'new chart')} opened`,
     },
   };
 
-  async function choose(decision: HoldDecision): Promise<void> {
+  async function choose(decision: BulkDecision['decision']): Promise<void> {
     const { done, ...question } = CHOICES[decision];
     if (await confirm({ ...question, danger: decision === 'discard' }))
-      decide.mutate({ params: { id }, body: { decision } }, { onSuccess: () => toast(done) });
+      void decide
+        .mutateAsync({ likeness: kind, decision })
+        .then((decided) => toast(done(decided)), toastError);
   }
 
-  return (
-    <Section
-      title={listName(incoming)}
-      action={
-        <Button small kind="quiet" to={`patient/${candidate.id}`}>
-          Open chart
-        </Button>
-      }
-      padded
+  const offered = canSeparateAll(kind) ? (['discard', 'different'] as const) : (['discard'] as const);
+  return offered.map((decision) => (
+    <Button
+      key={decision}
+      kind={decision === 'discard' ? 'secondary' : 'primary'}
+      needsConnection
+      disabled={decide.isPending && decide.variables.decision !== decision}
+      busy={decide.isPending && decide.variables.decision === decision}
+      onClick={() => void choose(decision)}
     >
-      <p>
-        {hold.reason}. Waiting: {waiting}.
-      </p>
-      <Comparison hold={hold} />
-      <Actions>
-        {(['same', 'different', 'discard'] as const).map((decision) => (
-          <Button
-            key={decision}
-            kind={decision === 'discard' ? 'quiet' : 'secondary'}
-            needsConnection
-            busy={decide.isPending && decide.variables.body.decision === decision}
-            onClick={() => void choose(decision)}
-          >
-            {CHOICES[decision].action}
-          </Button>
-        ))}
-      </Actions>
-    </Section>
-  );
+      {CHOICES[decision].action}
+    </Button>
+  ));
 }
 
 export function HeldPage(): ReactNode {
-  const holds = useHolds();
-  const total = holds.data?.total;
+  const [chosen, setChosen] = useState<Likeness>();
+  const holds = useHolds(chosen);
+  const { total, counts, items = [] } = holds.data ?? {};
+  // The server lists the first kind that has anyone in it.
+  if (chosen && counts?.[chosen] === 0 && !holds.isFetching) setChosen(undefined);
+  const shown = chosen ?? items[0]?.likeness;
+  const listed = items.filter((hold) => hold.likeness === shown);
+  const options = likeness.options
+    .map((value) => ({ value, label: KINDS[value].label, count: counts?.[value] ?? 0 }))
+    .filter(({ count }) => count > 0);
+  const count = (shown && counts?.[shown]) ?? 0;
+
   return (
-    <Page title="Held for review" subtitle={total ? formatCount(total, 'patient') : undefined}>
+    <Page
+      title="Held for review"
+      subtitle={total ? formatCount(total, 'patient') : undefined}
+      pinned={
+        shown &&
+        options.length > 1 && (
+          <Segments label="Likeness" options={options} value={shown} onChange={setChosen} />
+        )
+      }
+      footer={shown && count > 1 && <AllOfAKind kind={shown} count={count} />}
+    >
       <QueryView
         query={holds}
         what="held patients"
+        isEmpty={() => total === 0}
         empty={
           <EmptyState
             icon={checkmarkDoneOutline}
@@ -94,7 +107,19 @@ export function HeldPage(): ReactNode {
           />
         }
       >
-        {({ items }) => items.map((hold) => <Hold key={hold.id} hold={hold} />)}
+        {() => (
+          <>
+            {shown && <p className="import-meaning">{KINDS[shown].meaning}</p>}
+            {listed.map((hold) => (
+              <HeldPatient key={hold.id} hold={hold} />
+            ))}
+            {listed.length > 0 && count > listed.length && (
+              <p className="import-meaning">
+                {formatNumber(count - listed.length)} more follow as these are decided.
+              </p>
+            )}
+          </>
+        )}
       </QueryView>
     </Page>
   );

@@ -3,7 +3,7 @@ import { CountsTable } from '../../components/imports/CountsTable';
 import { Callout } from '../../components/kit/Callout';
 import { Section } from '../../components/kit/Section';
 import { formatCount } from '../../models/common/formats';
-import type { ImportReport } from '../../models/imports/importRun';
+import { skippedAllergies, type ImportReport } from '../../models/imports/importRun';
 
 interface RunCountsProps {
   title: string;
@@ -12,8 +12,9 @@ interface RunCountsProps {
 }
 
 /** The counts of a preview, an import or a sync, under a warning for whatever could do harm if overlooked. */
-export function RunCounts({ title, report: { counts, refused_files }, action }: RunCountsProps): ReactNode {
-  const allergies = counts.allergy?.skipped;
+export function RunCounts({ title, report, action }: RunCountsProps): ReactNode {
+  const { counts, refused_files } = report;
+  const allergies = skippedAllergies(report);
   return (
     <>
       {refused_files > 0 && (
@@ -24,12 +25,12 @@ export function RunCounts({ title, report: { counts, refused_files }, action }: 
           The reason is under Skipped.
         </Callout>
       )}
-      {Boolean(allergies) && (
+      {allergies > 0 && (
         <Callout
           tone="danger"
-          title={`${formatCount(allergies ?? 0, 'allergy entry', 'allergy entries')} skipped`}
+          title={`${formatCount(allergies, 'allergy entry', 'allergy entries')} skipped`}
         >
-          Check each one under Skipped. A skipped allergy is on no chart.
+          A skipped allergy is on no chart. Check each one: they come first under Skipped.
         </Callout>
       )}
       <Section title={title} action={action}>

@@ -11,7 +11,7 @@ import { Section } from '../../components/kit/Section';
 import { confirm } from '../../hooks/core/confirm';
 import { useClock } from '../../hooks/core/useClock';
 import { useNavigation } from '../../hooks/core/useNavigation';
-import { showRun, useImportActions, useImportRun } from '../../hooks/imports/useImports';
+import { showRun, useImportActions, useImportRun, useImports } from '../../hooks/imports/useImports';
 import { formatNumber } from '../../models/common/formats';
 import { isBusy, totalOf, type ImportChoices, type ImportRun } from '../../models/imports/importRun';
 import { ColumnsStep } from './ColumnsStep';
@@ -20,7 +20,7 @@ import { PreviewStep } from './PreviewStep';
 import { RunCounts } from './RunCounts';
 import { RunLines } from './RunLines';
 
-function Run({ run }: { run: ImportRun }): ReactNode {
+function Run({ run, finished }: { run: ImportRun; finished: ImportRun[] }): ReactNode {
   const { preview, start, discard } = useImportActions();
   const navigation = useNavigation();
   const clock = useClock();
@@ -67,6 +67,7 @@ function Run({ run }: { run: ImportRun }): ReactNode {
       return (
         <ColumnsStep
           found={report.tables}
+          earlier={unchecked ? finished.flatMap((one) => one.report?.tables ?? []) : []}
           busy={preview.isPending}
           actions={actions}
           onDone={(tables) => previewWith({ tables })}
@@ -142,7 +143,8 @@ function Run({ run }: { run: ImportRun }): ReactNode {
 
 export function RunPage(): ReactNode {
   const query = useImportRun(useParams().id ?? '');
-  if (query.data && query.error?.status !== 404) return <Run run={query.data} />;
+  const finished = useImports().data?.items.filter(({ status }) => status === 'done') ?? [];
+  if (query.data && query.error?.status !== 404) return <Run run={query.data} finished={finished} />;
   return (
     <Page title="Import">
       <QueryView query={query} what="the import">

@@ -1,7 +1,7 @@
 import { readAllergyStatement } from '../../../../src/models/chart/allergies';
 import type { AllergyScope } from '../../../../src/models/chart/clinicalItem';
 import { all, attribute, first, textOf, type Element } from '../files/xml';
-import { NOT_ALLERGIC } from '../records/acceptItem';
+import { NOT_ALLERGIC } from '../../../../src/models/imports/importRun';
 import { skipped, type SourceRecord } from '../records/record';
 import { joined, quoted } from '../records/text';
 import { deniesAnything, isAllergyKind, isName, isPlaceholder, saysOnlyNone } from '../records/wording';

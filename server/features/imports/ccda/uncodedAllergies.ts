@@ -1,7 +1,7 @@
 import { readAllergyStatement } from '../../../../src/models/chart/allergies';
 import { foldWords } from '../../../../src/models/patients/names';
 import { attribute, first, type Element } from '../files/xml';
-import { NOT_ALLERGIC } from '../records/acceptItem';
+import { NOT_ALLERGIC } from '../../../../src/models/imports/importRun';
 import { skipped, type SourceRecord } from '../records/record';
 import { quoted } from '../records/text';
 import { deniesAnything, isName, isPlaceholder } from '../records/wording';

@@ -1,7 +1,7 @@
 import type { AllergyIntolerance, CodeableConcept } from 'fhir/r4';
 import { readAllergyStatement } from '../../../../src/models/chart/allergies';
 import { allergyScope } from '../../../../src/models/chart/clinicalItem';
-import { NOT_ALLERGIC } from '../records/acceptItem';
+import { NOT_ALLERGIC } from '../../../../src/models/imports/importRun';
 import { skipped, type Concept, type SourceRecord } from '../records/record';
 import { joined, tidy } from '../records/text';
 import { isAllergyKind, isName, isPlaceholder } from '../records/wording';

@@ -1,4 +1,9 @@
-import type { ImportCause, LineOutcome, RecordType } from '../../../../src/models/imports/importRun';
+import {
+  namesNoAllergy,
+  type ImportCause,
+  type LineOutcome,
+  type RecordType,
+} from '../../../../src/models/imports/importRun';
 
 /** A file can word its faults in endless ways, and the report has to stay small. */
 const MOST_CAUSES = 200;
@@ -23,9 +28,11 @@ export class Causes {
       id: this.known.size + 1,
       outcome,
       type,
-      reason,
+      reason: said,
       count: 0,
     };
+    // For as long as every record has the same values, they are shown.
+    if (cause.reason !== said || reason !== own) cause.reason = reason;
     this.known.set(keyOf(reason), cause);
     cause.count += count;
     return cause.id;
@@ -33,7 +40,8 @@ export class Causes {
 
   list(): ImportCause[] {
     // What a chart has no place for is counted in thousands, and matters least.
-    const rank = ({ type }: ImportCause): number => (type === 'allergy' ? 0 : type === 'other' ? 2 : 1);
+    const rank = (cause: ImportCause): number =>
+      cause.type === 'other' || namesNoAllergy(cause) ? 2 : cause.type === 'allergy' ? 0 : 1;
     return [...this.known.values()].sort((a, b) => rank(a) - rank(b) || b.count - a.count);
   }
 }

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
-import { foldName } from '../../../../src/models/patients/names';
+import { likenessOf, nameFit } from '../../../../src/models/imports/likeness';
+import { foldName, listName, type Named } from '../../../../src/models/patients/names';
 import type { PatientDetails } from '../../../../src/models/patients/patientEntry';
 import { chartNumberIn, digestOf, patientKey, personKey, stableId, systemOf } from '../records/keys';
 import type { PatientRecord, PatientRef, SkippedRecord } from '../records/record';
@@ -16,12 +17,13 @@ export interface Chart {
   opened_as: string | null;
 }
 
-export type Target = { chart: Chart } | { hold_id: string } | { reason: string };
+type Place = { chart: Chart } | { hold_id: string };
+export type Target = Place | { reason: string };
 
 export type Placement =
   | { outcome: 'match'; chart: Chart }
   | { outcome: 'new' }
-  | { outcome: 'hold'; candidate: Chart; reason: string; lookalike?: true };
+  | { outcome: 'hold'; candidate: Chart; reason: string; lookalike?: boolean };
 
 const settledKeys = new WeakMap<PatientRecord, string>();
 
@@ -72,6 +74,7 @@ export class Directory {
   readonly charts = new Map<string, Chart>();
   readonly links = new Map<string, Chart[]>();
   readonly holds = new Map<string, string[]>();
+  readonly heldNames = new Map<string, Named>();
   /** By `personKey`. */
   readonly namesakes = new Map<string, Chart[]>();
   private readonly placed = new WeakMap<PatientRecord | SkippedRecord, Target>();
@@ -83,7 +86,7 @@ export class Directory {
 
   /** Drops what the database can tell again, so that memory stays flat. */
   forget(): void {
-    for (const known of [this.charts, this.links, this.holds, this.namesakes]) known.clear();
+    for (const known of [this.charts, this.links, this.holds, this.heldNames, this.namesakes]) known.clear();
   }
 
   holdIdOf(record: PatientRecord): string {
@@ -111,7 +114,15 @@ export class Directory {
       return { outcome: 'hold', candidate: match, reason: 'Its identifiers lead to more than one chart' };
     if (match) return { outcome: 'match', chart: match };
 
-    const clash = found.find(({ chart, key }) => !isStranger(chart, record, key));
+    // Two charts that one source lists side by side are two charts.
+    const system = systemOf(record.keys[0]);
+    const namesake = this.namesakes
+      .get(personKey(record.details))
+      ?.find(({ opened_as }) => !opened_as || systemOf(opened_as) !== system);
+    // A chart that shares only a number must not hide one that may be the patient's own.
+    const clashes = found.filter(({ chart, key }) => !isStranger(chart, record, key));
+    const alike = clashes.find(({ chart }) => likenessOf(record.details, chart.details) !== 'number');
+    const clash = alike ?? (namesake ? undefined : clashes[0]);
     if (clash) {
       const shared = found.some(({ key }) => chartNumberIn(key)) ? 'chart number' : 'identifier';
       return {
@@ -121,17 +132,12 @@ export class Directory {
       };
     }
 
-    // Two charts that one source lists side by side are two charts.
-    const system = systemOf(record.keys[0]);
-    const namesake = this.namesakes
-      .get(personKey(record.details))
-      ?.find(({ opened_as }) => !opened_as || systemOf(opened_as) !== system);
     if (!namesake) return { outcome: 'new' };
     return {
       outcome: 'hold',
       candidate: namesake,
       reason: 'Same name and birth date, but no identifier in common',
-      lookalike: true,
+      lookalike: clashes.length === 0,
     };
   }
 
@@ -157,13 +163,14 @@ export class Directory {
   }
 
   /** Records where a patient went. Returns the keys that were not yet linked to that chart. */
-  settle(record: PatientRecord, target: { chart: Chart } | { hold_id: string }): string[] {
+  settle(record: PatientRecord, target: Place): string[] {
     this.placed.set(record, target);
     const claimant = 'chart' in target ? target.chart.id : target.hold_id;
     for (const key of record.keys)
       this.claims.set(key, (this.claims.get(key) ?? claimant) === claimant ? claimant : CONTESTED);
     if ('chart' in target)
       return [...record.keys, settledKey(record)].filter((key) => this.link(key, target.chart));
+    this.heldNames.set(target.hold_id, record.details);
     for (const key of record.keys) add(this.holds, key, target.hold_id);
     return [];
   }
@@ -172,13 +179,33 @@ export class Directory {
     for (const key of record.keys ?? []) this.refused.add(key);
   }
 
-  private targetsOf(key: string): Target[] {
+  private nameAt(place: Place): Named | undefined {
+    return 'chart' in place ? place.chart.details : this.heldNames.get(place.hold_id);
+  }
+
+  /**
+   * As for a patient, a number counts only with the first name: it can be mistyped, often into a relative's.
+   * Where a chart's name may have been corrected here, the last name will do.
+   */
+  private isNamed(place: Place, name: Named): boolean {
+    const { first, last } = nameFit(name, this.nameAt(place) ?? name);
+    return first || (last && 'chart' in place && place.chart.locked);
+  }
+
+  private targetsOf(key: string, name: Named | undefined): Target[] {
     if (this.refused.has(key)) return [{ reason: 'Its patient was skipped' }];
-    const targets = [
+    const places: Place[] = [
       ...(this.links.get(key) ?? []).map((chart) => ({ chart })),
       ...(this.holds.get(key) ?? []).map((hold_id) => ({ hold_id })),
     ];
-    if (targets.length < 2) return targets;
+    const named = name ? places.filter((place) => this.isNamed(place, name)) : places;
+    const other = name && named.length === 0 && places[0] && this.nameAt(places[0]);
+    if (other)
+      return [{ reason: `It names “${listName(name)}”, but its identifier is that of “${listName(other)}”` }];
+    if (named.length < 2) return named;
+
+    const fully = name ? named.filter((place) => nameFit(name, this.nameAt(place) ?? name).last) : [];
+    const targets = fully.length > 0 ? fully : named;
     const claimant = this.claims.get(key);
     const claimed = targets.filter(
       (target) => ('chart' in target ? target.chart.id : target.hold_id) === claimant,
@@ -191,9 +218,9 @@ export class Directory {
     if (patient.keys.length === 0)
       return { reason: 'It does not identify its patient, and a name alone is never matched' };
 
-    const found = patient.keys.flatMap((key) => this.targetsOf(key));
-    const [target, ...others] =
-      found.length > 0 ? found : (patient.otherwise ?? []).flatMap((key) => this.targetsOf(key));
+    const targetsOf = (key: string): Target[] => this.targetsOf(key, patient.name);
+    const found = patient.keys.flatMap(targetsOf);
+    const [target, ...others] = found.length > 0 ? found : (patient.otherwise ?? []).flatMap(targetsOf);
     if (target && others.length === 0) return target;
     const named = `“${patient.keys[0]?.replace(/^\w+\|/, '')}”`;
     if (!target)

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { formatDate } from '../../../../src/models/common/formats';
 import type { RecordType } from '../../../../src/models/imports/importRun';
+import { likenessOf } from '../../../../src/models/imports/likeness';
 import { FIELD_LABELS } from '../../../../src/models/imports/tableKinds';
 import { listName } from '../../../../src/models/patients/names';
 import type { Tx } from '../../../db/database';
@@ -38,8 +39,8 @@ export interface LoadOptions {
   preview?: boolean;
   /** The records are changes to an earlier pull, so one may have moved to another patient. */
   incremental?: boolean;
-  /** An administrator's ruling on a doubtful match. */
-  ruling?: 'new' | { patient_id: string };
+  /** An administrator's ruling on a doubtful match. `unrelated` is `new` for those who share only a number. */
+  ruling?: 'new' | 'unrelated' | { patient_id: string };
 }
 
 const FEWEST_TO_DIVIDE = 500;
@@ -147,6 +148,10 @@ export class Loader {
     const placement = this.directory.place(record);
     const { ruling } = this.options;
     if (!ruling) return placement;
+    if (ruling === 'unrelated') {
+      const held = placement.outcome === 'hold' && placement.candidate;
+      return held && likenessOf(record.details, held.details) === 'number' ? { outcome: 'new' } : placement;
+    }
     if (ruling === 'new') return placement.outcome === 'match' ? placement : { outcome: 'new' };
     const chart = this.directory.charts.get(ruling.patient_id);
     return chart ? { outcome: 'match', chart } : placement;

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import type { Named } from '../../../../src/models/patients/names';
 import type { Tx } from '../../../db/database';
 import { chartNumberIn } from '../records/keys';
 import type { SourceRecord } from '../records/record';
@@ -53,10 +54,9 @@ export async function lookUp(
       select chart.* from wanted,
         lateral (${chart} where name_key = wanted.name and date_of_birth = born and merged_into is null offset 0) chart
     `.execute(tx.db),
-    sql<{
-      key: string;
-      hold_id: string;
-    }>`select key, hold_id from held_link where key = any(${keys}::text[])`.execute(tx.db),
+    sql<{ key: string; hold_id: string; name: Named }>`
+      select key, hold_id, (select patient -> 'details' from import_hold where id = hold_id) as name
+      from held_link where key = any(${keys}::text[])`.execute(tx.db),
   ]);
 
   function known({ id, current_id, locked, opened_as, as_of, details }: ChartRow): Chart {
@@ -73,6 +73,8 @@ export async function lookUp(
   }
   for (const row of linked.rows) directory.link(row.key, known(row));
   for (const row of namesakes.rows) directory.addNamesake(known(row));
-  for (const { key, hold_id } of held.rows)
+  for (const { key, hold_id, name } of held.rows) {
     directory.holds.set(key, [...new Set(directory.holds.get(key)).add(hold_id)]);
+    directory.heldNames.set(hold_id, name);
+  }
 }

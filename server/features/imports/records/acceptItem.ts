@@ -9,6 +9,7 @@ import {
 import { checkVital } from '../../../../src/models/chart/vitalChecks';
 import { displayUnit, vitalNameOf, VITALS, type VitalType } from '../../../../src/models/chart/vitals';
 import { formatNumber } from '../../../../src/models/common/formats';
+import { NO_ALLERGY_INFORMATION, NOT_ALLERGIC } from '../../../../src/models/imports/importRun';
 import {
   skipped,
   type ItemFields,
@@ -32,8 +33,6 @@ function clipped(text: string, max: number): string {
   return text.length > max ? `${tidyLines(text.slice(0, max - 1))}…` : text;
 }
 
-export const NOT_ALLERGIC = 'The source says that the patient is not allergic to this';
-const NO_INFORMATION = 'It gives no information about allergies, which is not the same as none known';
 const STATEMENTS = { ...STATEMENT_TITLES, other: 'No known allergy of one kind' };
 
 /** A narrow statement has to name what it denies: "No known insect allergy". */
@@ -45,11 +44,11 @@ function isStatementOf(scope: AllergyScope, title: string): boolean {
 function settleAllergy(fields: ItemFields, notices: string[]): string | null {
   const { title, code, detail } = fields;
   const statement = fields.asserts_none ?? readAllergyStatement(title, code);
-  if (/^no (\w+ )?(information|data)\b/i.test(title)) return NO_INFORMATION;
+  if (/^no (\w+ )?(information|data)\b/i.test(title)) return NO_ALLERGY_INFORMATION;
 
   if (statement === 'no-information' || isPlaceholder(title) || (!statement && !isName(title))) {
     const coded = !statement && !isName(title) && (code ?? /\d+/.exec(title)?.[0]);
-    if (!detail && !coded) return NO_INFORMATION;
+    if (!detail && !coded) return NO_ALLERGY_INFORMATION;
     Object.assign(fields, {
       title: `Unnamed substance${coded ? ` (code ${coded})` : ''}`,
       asserts_none: null,
@@ -61,7 +60,7 @@ function settleAllergy(fields: ItemFields, notices: string[]): string | null {
   } else if (statement) {
     // Where code and text differ, the narrower claim is the safe one.
     const worded = readAllergyStatement(title);
-    if (worded === 'no-information') return NO_INFORMATION;
+    if (worded === 'no-information') return NO_ALLERGY_INFORMATION;
     const scope = statement === 'all' || worded === 'other' ? (worded ?? statement) : statement;
     Object.assign(fields, { title: isName(title) ? title : STATEMENTS[scope], asserts_none: scope });
   } else if (/^(no|not|none|denies|nk[dm]?a)\b/i.test(title)) {

@@ -1,5 +1,6 @@
 import type { AllergyScope, EndReason, ItemKind } from '../../../../src/models/chart/clinicalItem';
 import type { RecordType } from '../../../../src/models/imports/importRun';
+import type { Named } from '../../../../src/models/patients/names';
 import type { PatientDetails } from '../../../../src/models/patients/patientEntry';
 import type { Appointment } from '../../../../src/models/schedule/appointment';
 
@@ -39,9 +40,10 @@ export interface PatientRecord extends Located {
 
 /**
  * The patient read from the same document or row, or else the identifiers to look one up by.
- * `otherwise` is what they might mean if they lead nowhere.
+ * `otherwise` is what they might mean if they lead nowhere, and `name` is whom the row says they are.
  */
-export type PatientRef = { record: PatientRecord | SkippedRecord } | { keys: string[]; otherwise?: string[] };
+export type PatientRef =
+  { record: PatientRecord | SkippedRecord } | { keys: string[]; otherwise?: string[]; name?: Named };
 
 interface Dependent extends Located {
   /** Names the record within its patient's chart, the same in every export. */

@@ -9,7 +9,7 @@ import { quoted, tidy } from '../records/text';
 import type { Grid } from './grid';
 import { itemKindOf } from './guessKind';
 import { itemIn, listedIn, vitalsIn, type RowItem } from './itemRow';
-import { readPatientRow, referenceIn } from './patientRow';
+import { nameIn, readPatientRow, referenceIn } from './patientRow';
 import { layoutOf, Row } from './row';
 import { isBlank, type Table } from './table';
 import { practitionerIn, visitIn } from './visitRow';
@@ -28,6 +28,15 @@ const RECORD_TYPE: Record<TableKind, RecordType> = {
 };
 
 const ROWS_AT_A_TIME = 250;
+
+const FOOTER =
+  /^(((grand |sub)?totals?( [a-z ]+)?|(record|row) count|count)[ :=]+[\d,]+( [a-z]+)?|[\d,]+ (records|rows|patients)( [a-z]+)?|page \d+( of \d+)?|end of report)$/i;
+
+/** "Total records: 8,004" under a list of allergies is not a lost allergy. */
+function isFooter(cells: readonly string[]): boolean {
+  const filled = cells.filter(Boolean);
+  return filled.length <= 2 && FOOTER.test(tidy(filled.join(' ')));
+}
 
 class RowReader {
   private readonly keyOf = contentKeys();
@@ -50,6 +59,8 @@ class RowReader {
   read(row: Row): void {
     this.attempt(row, () => {
       const { kind, headings } = this.table;
+      if (isFooter(row.cells))
+        return skipped(row, 'other', tidy(row.cells.join(' ')), 'It is a report’s footer');
       if (!isBlank(row.cells.slice(headings.length)))
         throw new Unreadable(
           'It has more cells than the header. A value with a separator in it needs quotes',
@@ -86,12 +97,13 @@ class RowReader {
       this.records.push(this.item(row, item, { record }, record.keys?.[0] ?? ''));
   }
 
-  /** A row that gives a name and a birth date is checked against the chart that its identifier leads to. */
+  /** A row's name, and its birth date if it gives one, are checked against the chart that its identifier leads to. */
   private patientOf(row: Row): [PatientRef, string] {
     const reference = referenceIn(row);
     const [key = ''] = reference.keys;
     const name = row.text('full_name') + row.text('last_name');
-    if (!name || !row.text('date_of_birth')) return [reference, key];
+    if (!name) return [reference, key];
+    if (!row.text('date_of_birth')) return [Object.assign(reference, { name: nameIn(row) }), key];
     const owner = [key, name, row.text('first_name'), row.text('date_of_birth')].join('|');
     let patient = this.mentioned.get(owner);
     if (!patient) {
