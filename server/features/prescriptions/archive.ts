@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-import { sql } from 'kysely';
 import { conflict, found } from '../../../src/models/common/errors';
 import type { Prescription } from '../../../src/models/prescriptions/prescription';
 import {
@@ -10,6 +9,7 @@ import {
 import type { SignatureCheck } from '../../../src/models/prescriptions/views';
 import { platformActor } from '../../db/actor';
 import type { Database, Tx } from '../../db/database';
+import { anyOf } from '../../db/values';
 import type { Keyring } from '../../keys/keyring';
 import type { SignatureRow } from './tables';
 
@@ -73,7 +73,7 @@ export async function checkSignatures(
   const rows = await tx.db
     .selectFrom('prescription_signature')
     .selectAll()
-    .where('prescription_id', '=', sql<string>`any (${requests.map(({ id }) => id)}::uuid[])`)
+    .where('prescription_id', '=', anyOf(requests.map(({ id }) => id)))
     .orderBy('version')
     .execute();
   return requests.flatMap((request) =>

@@ -12,6 +12,7 @@ import type { Platform } from '../../platform';
 import { announceAbout } from '../../realtime/announce';
 import { readPractice } from '../accounts/service';
 import { requirePatient } from '../patients/service';
+import { checkedPharmacy } from '../requests/checked';
 import {
   alreadyHandled,
   auditRequest,
@@ -24,22 +25,6 @@ import { notifyQueueChanged, requireProvider } from './queue';
 import { cancelLocked } from './signed';
 
 const MAX_REPORTS = 500;
-
-type PharmacyChoice = Pick<Prescription, 'pharmacy_id' | 'pharmacy_name'>;
-
-async function chosenPharmacy(
-  tx: Tx,
-  { pharmacy_id, pharmacy_name }: OutOfStockInput,
-): Promise<PharmacyChoice> {
-  if (!pharmacy_id) return { pharmacy_id: null, pharmacy_name };
-  const listed = await tx.db
-    .selectFrom('pharmacy')
-    .select(['name', 'active'])
-    .where('id', '=', pharmacy_id)
-    .executeTakeFirst();
-  if (!listed?.active) throw invalid({ pharmacy_name: 'Choose a pharmacy from the list' });
-  return { pharmacy_id, pharmacy_name: listed.name };
-}
 
 function replacementsOf(tx: Tx, months: Prescription[]): Promise<Prescription[]> {
   return tx.db
@@ -67,7 +52,7 @@ export async function moveToPharmacy(
   if (!isAllowed('out_of_stock', request, user)) throw notYours();
   const months = [request, ...(await lockLaterMonths(tx, request))];
   const [pharmacy, earlier, patient, { timezone }] = await Promise.all([
-    chosenPharmacy(tx, input),
+    checkedPharmacy(tx, input.pharmacy_id, input.pharmacy_name),
     replacementsOf(tx, months),
     requirePatient(tx, request.patient_id),
     readPractice(tx),

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import type { CSSProperties, ReactNode } from 'react';
 import { addMonths, daysBetween } from '../../models/common/calendar';
 import { formatCount, formatDate, formatShortDate } from '../../models/common/formats';
@@ -11,7 +12,7 @@ const lengthOf = (span: Span): string => formatCount(daysIn(span), 'day');
 
 function summary(spans: Span[], noun: string): string {
   if (spans.length === 0) return `no ${noun}s`;
-  const days = spans.reduce((sum, span) => sum + daysIn(span), 0);
+  const days = sumBy(spans, daysIn);
   return `${formatCount(spans.length, noun)} (${formatCount(days, 'day')})`;
 }
 

@@ -1,5 +1,5 @@
+import { escape as escapeHtml } from 'es-toolkit';
 import { formatCount, formatDate, formatDateTime, formatNumber } from '../common/formats';
-import { escapeHtml } from '../common/html';
 import { unitWord } from '../drugs/forms';
 import { formatAddress } from '../patients/demographics';
 import { fullName } from '../patients/names';

@@ -1,12 +1,8 @@
+import { groupBy } from 'es-toolkit';
+
 /** Keeps the order of arrival, and brings each patient's later requests up beside their oldest. */
 export function groupByPatient<T extends { patient_id: string }>(oldestFirst: readonly T[]): [T, ...T[]][] {
-  const groups = new Map<string, [T, ...T[]]>();
-  for (const request of oldestFirst) {
-    const group = groups.get(request.patient_id);
-    if (group) group.push(request);
-    else groups.set(request.patient_id, [request]);
-  }
-  return [...groups.values()];
+  return Object.values(groupBy(oldestFirst, ({ patient_id }) => patient_id)) as [T, ...T[]][];
 }
 
 /** The next patient down the queue, so that one who was passed over comes round last and not every time. */

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { checkmarkDoneOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { Chip } from '../../components/kit/Chip';
@@ -30,7 +31,7 @@ function PatientRequests({
   const { today, timeZone, time } = useClock();
   const [{ id, patient, created_at }] = requests;
   const day = dateIn(created_at, timeZone);
-  const serious = requests.reduce((sum, request) => sum + request.serious_warnings, 0);
+  const serious = sumBy(requests, (request) => request.serious_warnings);
   const [needed_by] = requests.flatMap((request) => request.needed_by ?? []).sort();
   return (
     <Row
