@@ -3,13 +3,8 @@ import { join } from 'node:path';
 import { groupBy } from 'es-toolkit';
 import { formatCount } from '../../src/models/common/formats';
 import { platformActor, type PlatformActor } from '../db/actor';
-import {
-  auditExport,
-  patientBundle,
-  patientListCsv,
-  practiceResources,
-  toNdjson,
-} from '../features/exports/exporting';
+import { auditExport, patientBundle, practiceResources, toNdjson } from '../features/exports/exporting';
+import { patientListCsv } from '../features/exports/patientList';
 import { OperatorError } from '../operatorError';
 import type { Platform } from '../platform';
 import { choosePractice, withInstallation } from './withPlatform';

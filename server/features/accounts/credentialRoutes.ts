@@ -1,10 +1,11 @@
 import * as api from '../../../src/interfaces/contract/credentials';
 import { manualRoute, route } from '../../http/route';
+import { suspendSigning } from './credentialChanges';
 import { completeSigningGrant, enterSigningGrant, liftSuspension } from './grants';
 import { askRegistry, confirmRegistryName } from './npiVerification';
 import { lockUser } from './queries';
 import { createRegistration, deleteRegistration, updateRegistration } from './registrations';
-import { readCredentials, suspendSigning } from './standing';
+import { readCredentials } from './standing';
 
 export const credentialRoutes = [
   route(api.getCredentials, ({ platform, tx, params }) => readCredentials(platform, tx, params.id)),

@@ -11,9 +11,10 @@ import type { Tx, UserTx } from '../../db/database';
 import { NOW } from '../../db/values';
 import type { Platform } from '../../platform';
 import { verifyTwoFactors } from '../signin/twoFactors';
+import { noteCredentialChange, saveCredential } from './credentialChanges';
 import { lockUser } from './queries';
 import { readUser } from './service';
-import { noteCredentialChange, readCredentials, requireFacts, saveCredential } from './standing';
+import { readCredentials, requireFacts } from './standing';
 
 export async function enterSigningGrant(platform: Platform, tx: UserTx, user_id: string): Promise<void> {
   await lockUser(tx, user_id);

@@ -8,9 +8,9 @@ import type { Platform } from '../../platform';
 import { announce } from '../../realtime/announce';
 import { audit } from '../audit/record';
 import { issueInvitation, issuePasswordReset, resetSecondFactor, type IssuedLink } from '../signin/service';
+import { suspendSigning } from './credentialChanges';
 import { lockUser, readStatus } from './queries';
 import { readPractice, readUser } from './service';
-import { suspendSigning } from './standing';
 
 /** A link that has been issued, and the e-mail that will carry it once the transaction commits. */
 export interface Letter extends IssuedLink {

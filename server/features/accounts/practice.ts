@@ -1,3 +1,4 @@
+import { pickBy } from 'es-toolkit';
 import type { Practice } from '../../../src/models/accounts/practice';
 import type { PracticeChange } from '../../../src/models/accounts/practiceInput';
 import type { Tx } from '../../db/database';
@@ -7,10 +8,8 @@ import { readPractice } from './service';
 
 export async function updatePractice(tx: Tx, change: PracticeChange): Promise<Practice> {
   const before = await readPractice(tx);
-  const changed = Object.entries(change).filter(
-    ([field, value]) => before[field as keyof Practice] !== value,
-  );
-  if (changed.length === 0) return before;
+  const changed = pickBy(change, (value, field) => value !== before[field]);
+  if (Object.keys(changed).length === 0) return before;
 
   await Promise.all([
     tx.db.updateTable('practice').set(change).where('id', '=', before.id).execute(),
@@ -18,7 +17,7 @@ export async function updatePractice(tx: Tx, change: PracticeChange): Promise<Pr
       entity: 'practice',
       entity_id: before.id,
       action: 'edit',
-      detail: Object.fromEntries(changed),
+      detail: changed,
     }),
     announce(tx, 'accounts', 'signin', 'schedule', 'prescriptions'),
   ]);

@@ -3,9 +3,9 @@ import { splitDeaNumber } from '../../../src/models/accounts/identifiers';
 import { AppError, conflict, found } from '../../../src/models/common/errors';
 import type { Tx } from '../../db/database';
 import { idInUse, replayOf } from '../../db/replay';
+import { NO_GRANT, noteCredentialChange, saveCredential } from './credentialChanges';
 import { lockUser } from './queries';
 import { readPractice } from './service';
-import { NO_GRANT, noteCredentialChange, saveCredential } from './standing';
 
 interface Entry extends Pick<DeaRegistration, 'state' | 'expires_on'> {
   /** As written, with any suffix. */

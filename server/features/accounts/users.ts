@@ -12,11 +12,12 @@ import { announce } from '../../realtime/announce';
 import { audit } from '../audit/record';
 import { reassignPending } from '../prescriptions/queue';
 import { endUserSessions, issueInvitation } from '../signin/service';
+import { NO_GRANT, saveCredential } from './credentialChanges';
 import { replaceNpi } from './npiVerification';
 import { lockUser, readAccountStates, readStatus } from './queries';
 import { readUser, readUsers } from './service';
 import { setFirstNumber } from './registrations';
-import { NO_GRANT, readFacts, saveCredential } from './standing';
+import { readFacts } from './standing';
 
 function addressTaken(): AppError {
   const message = 'This e-mail address already has an account';

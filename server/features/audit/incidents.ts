@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { AuditEntry } from '../../../src/models/audit/auditEvent';
 import {
@@ -47,7 +48,7 @@ export async function countIncidents(
     where ${sql.join(duringDays(day, day, timeZone), sql` and `)} group by 1`.execute(tx.db);
   const counts = { access: 0, prescription: 0, permission: 0, operator: 0 };
   for (const { kind, count } of rows) if (kind) counts[kind] = count;
-  return { event_count: rows.reduce((sum, { count }) => sum + count, 0), counts };
+  return { event_count: sumBy(rows, ({ count }) => count), counts };
 }
 
 export async function readReports(

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { groupBy, sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { SYSTEM, type SystemActor } from '../../db/actor';
 import type { Tx } from '../../db/database';
@@ -44,14 +45,7 @@ async function takeQueued(tx: Tx<SystemActor>): Promise<Map<string, SealedEvent[
     )
     select ${SEALED_COLUMNS} from audit_event e
     where e.id = any (array(select event_id from taken)) order by e.at, e.id`.execute(tx.db);
-
-  const byPractice = new Map<string, SealedEvent[]>();
-  for (const event of rows) {
-    const events = byPractice.get(event.practice_id) ?? [];
-    events.push(event);
-    byPractice.set(event.practice_id, events);
-  }
-  return byPractice;
+  return new Map(Object.entries(groupBy(rows, ({ practice_id }) => practice_id)));
 }
 
 async function sealBatch({ keys }: Sealing, tx: Tx<SystemActor>): Promise<Seal[]> {
@@ -94,7 +88,7 @@ async function keepHeads(platform: Sealing, seals: Seal[]): Promise<void> {
 export async function sealAuditTrail(platform: Sealing): Promise<number> {
   for (let total = 0; ;) {
     const seals = await platform.database.withActor(SYSTEM, (tx) => sealBatch(platform, tx));
-    const count = seals.reduce((sum, { event_ids }) => sum + event_ids.length, 0);
+    const count = sumBy(seals, ({ event_ids }) => event_ids.length);
     if (count > 0) await keepHeads(platform, seals);
     total += count;
     if (count < BATCH) return total;

@@ -1,16 +1,14 @@
 import type { Bundle, FhirResource } from 'fhir/r4';
 import { sql } from 'kysely';
-import { FIELD_LABELS } from '../../../src/models/imports/tableKinds';
 import type { Patient } from '../../../src/models/patients/patient';
-import type { PlatformActor, UserActor } from '../../db/actor';
 import type { Tx } from '../../db/database';
 import type { AuditEventRow } from '../../db/tables';
-import { csvHeader, toCsv } from '../../files/csv';
+import { anyOf } from '../../db/values';
 import type { Platform } from '../../platform';
 import { audit } from '../audit/record';
-import { PATIENT_COLUMNS } from '../patients/columns';
 import { requirePatient } from '../patients/service';
 import { coverageResource, itemResource, patientResource, type Refer } from './chartResources';
+import { pages, patientsAfter, type Exporter } from './pages';
 import {
   appointmentResource,
   auditResource,
@@ -19,10 +17,6 @@ import {
   prescriptionResource,
   signatureResource,
 } from './practiceResources';
-
-type Exporter = UserActor | PlatformActor;
-
-const among = (ids: string[]) => sql<string>`any(${ids}::uuid[])`;
 
 /** Patients with everything filed under them, or under charts that were merged into theirs. */
 async function chartsOf(
@@ -35,10 +29,10 @@ async function chartsOf(
   const merged = await db
     .selectFrom('patient')
     .select(['id', 'merged_into'])
-    .where('merged_into', '=', among(ids))
+    .where('merged_into', '=', anyOf(ids))
     .execute();
   const survivors = new Map(merged.map(({ id, merged_into }) => [id, merged_into]));
-  const filed = among([...ids, ...survivors.keys()]);
+  const filed = anyOf([...ids, ...survivors.keys()]);
   const [items, visits, prescriptions] = await Promise.all([
     db
       .selectFrom('clinical_item')
@@ -54,7 +48,7 @@ async function chartsOf(
       .orderBy('created_at')
       .execute(),
   ]);
-  const signed = among(prescriptions.map(({ id }) => id));
+  const signed = anyOf(prescriptions.map(({ id }) => id));
   const signatures = await db
     .selectFrom('prescription_signature')
     .selectAll()
@@ -96,7 +90,7 @@ export async function patientBundle(platform: Platform, tx: Tx, patient_id: stri
   const users = await tx.db
     .selectFrom('app_user')
     .selectAll()
-    .where('id', '=', among([...named]))
+    .where('id', '=', anyOf([...named]))
     .execute();
   await auditExport(tx, 'chart', patient.id);
   return {
@@ -108,36 +102,6 @@ export async function patientBundle(platform: Platform, tx: Tx, patient_id: stri
       resource,
     })),
   };
-}
-
-/** Goes through a table a page at a time, each in its own transaction, so that a slow reader holds no connection. */
-async function* pages<Row, Out>(
-  { database }: Platform,
-  actor: Exporter,
-  next: (tx: Tx, last: Row | undefined) => Promise<Row[]>,
-  convert: (rows: Row[], tx: Tx) => Out | Promise<Out>,
-): AsyncGenerator<Out> {
-  let last: Row | undefined;
-  do {
-    const read = async (tx: Tx): Promise<Out> => {
-      const rows = await next(tx, last);
-      last = rows.at(-1);
-      return convert(rows, tx);
-    };
-    yield await database.withActor(actor, read, { snapshot: true });
-  } while (last);
-}
-
-function patientsAfter(limit: number): (tx: Tx, last: Patient | undefined) => Promise<Patient[]> {
-  return ({ db }, last) =>
-    db
-      .selectFrom('patient')
-      .select(PATIENT_COLUMNS)
-      .where('merged_into', 'is', null)
-      .$if(last !== undefined, (query) => query.where('id', '>', last?.id ?? ''))
-      .orderBy('id')
-      .limit(limit)
-      .execute();
 }
 
 /** Every resource of a practice, some at a time. */
@@ -171,22 +135,4 @@ export async function* practiceResources(
 
 export function toNdjson(resources: FhirResource[]): string {
   return resources.map((resource) => `${JSON.stringify(resource)}\n`).join('');
-}
-
-const LISTED = [
-  ...(['chart_number', 'last_name', 'first_name', 'date_of_birth', 'sex', 'phone'] as const),
-  ...(['address_line', 'city', 'region', 'postal_code', 'insurance_payer', 'insurance_member_id'] as const),
-  ...(['deceased', 'deceased_on'] as const),
-];
-
-export async function* patientListCsv(platform: Platform, actor: Exporter): AsyncGenerator<string> {
-  yield csvHeader(LISTED.map((column) => FIELD_LABELS[column]));
-  yield* pages(platform, actor, patientsAfter(1000), (patients) =>
-    toCsv(
-      patients.map(({ phone, phone_extension, ...patient }) => {
-        const row = { ...patient, phone: phone_extension ? `${phone} x${phone_extension}` : phone };
-        return LISTED.map((column) => row[column]);
-      }),
-    ),
-  );
 }

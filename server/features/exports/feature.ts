@@ -6,7 +6,8 @@ import { practiceClock } from '../../db/practiceClock';
 import type { Feature } from '../../http/feature';
 import { manualRoute, route } from '../../http/route';
 import { saveAs } from '../../http/saveAs';
-import { auditExport, patientBundle, patientListCsv, practiceResources, toNdjson } from './exporting';
+import { auditExport, patientBundle, practiceResources, toNdjson } from './exporting';
+import { patientListCsv } from './patientList';
 
 // A file's name says nothing of the patient, since it shows in download lists and share sheets.
 async function attach(tx: Tx, reply: FastifyReply, name: string, extension: string): Promise<void> {

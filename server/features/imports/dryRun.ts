@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { allergyStatusOf, type AllergyState } from '../../../src/models/chart/allergies';
 import type { ItemKind } from '../../../src/models/chart/clinicalItem';
 import type { ImportCause, ImportChoices, RecordType } from '../../../src/models/imports/importRun';
@@ -114,10 +115,7 @@ export async function dryRun(
     const earlier = items.get(target.chart)?.get(record.key);
     if (!earlier || isLater(record.as_of, earlier.as_of))
       items.get(target.chart)?.set(record.key, { as_of: record.as_of, fields: record.fields });
-    else if (
-      JSON.stringify(earlier.fields) !== JSON.stringify(record.fields) &&
-      !isLater(earlier.as_of, record.as_of)
-    )
+    else if (!isDeepStrictEqual(earlier.fields, record.fields) && !isLater(earlier.as_of, record.as_of))
       skip(record, type, record.fields.title, REPEATED);
   }
 

@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { sumBy } from 'es-toolkit';
 import { dateIn } from '../../../src/models/common/calendar';
 import type { ImportChoices } from '../../../src/models/imports/importRun';
 import { IMPORT_LIMITS } from '../../../src/models/imports/limits';
@@ -41,7 +42,7 @@ export class SourceReader {
   async *records(): AsyncGenerator<SourceRecord[]> {
     const { files, refused } = await surveyFiles(this.given);
     yield refused;
-    this.totalBytes += files.reduce((sum, { size }) => sum + size, 0);
+    this.totalBytes += sumBy(files, ({ size }) => size);
     const failed = new Set<SurveyedFile>();
     for (const pass of ['people', 'rest'] as const)
       for (const file of files.filter((one) => !failed.has(one))) {

@@ -1,10 +1,10 @@
-import { practice } from '../../../src/models/accounts/practice';
 import type { Account, SignedIn } from '../../../src/models/signin/account';
 import type { Tx } from '../../db/database';
 import { issueAccessToken } from '../../http/accessTokens';
 import type { Platform } from '../../platform';
+import { readPractice, readUser } from '../accounts/service';
 import { usableKeys } from './biometricKeys';
-import { readHashes, readUser } from './people';
+import { readHashes } from './people';
 import type { SessionRow } from './tables';
 
 export function readSession(tx: Tx, id: string): Promise<SessionRow> {
@@ -14,11 +14,7 @@ export function readSession(tx: Tx, id: string): Promise<SessionRow> {
 export async function readAccount(tx: Tx, session: SessionRow): Promise<Account> {
   const [me, own, hashes, keys] = await Promise.all([
     readUser(tx, session.user_id),
-    tx.db
-      .selectFrom('practice')
-      .select(practice.keyof().options)
-      .where('id', '=', session.practice_id)
-      .executeTakeFirstOrThrow(),
+    readPractice(tx),
     readHashes(tx, session.user_id),
     usableKeys(tx, session),
   ]);

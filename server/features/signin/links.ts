@@ -3,6 +3,7 @@ import { linkAnswer, type LinkDetails, type LinkPurpose } from '../../../src/mod
 import type { Tx } from '../../db/database';
 import type { Platform } from '../../platform';
 import { announce } from '../../realtime/announce';
+import { readUser } from '../accounts/service';
 import type { Admission } from './account';
 import { clearLockOuts, limited } from './attempts';
 import {
@@ -15,7 +16,7 @@ import {
 import type { Client } from './deviceName';
 import { hashPassword, passwordMatches } from './hashing';
 import { findToken, holderOf, spendToken } from './oneTimeTokens';
-import { auditOwn, onBehalfOf, readHashes, readUser, storePassword, type Person } from './people';
+import { auditOwn, onBehalfOf, readHashes, storePassword, type Person } from './people';
 import { linkExpired, wrongCode, wrongPassword } from './refusals';
 import { endUserSessions } from './service';
 import { openSession } from './sessions';

@@ -1,12 +1,13 @@
 import { accountDisabled, AppError } from '../../../src/models/common/errors';
 import type { Tx } from '../../db/database';
 import type { Platform } from '../../platform';
+import { readUser } from '../accounts/service';
 import type { Admission } from './account';
 import { limited, refuseStranger } from './attempts';
 import { spendSignInCode } from './authenticators';
 import { passwordMatches } from './hashing';
 import { findToken, holderOf, issueToken, spendToken } from './oneTimeTokens';
-import { auditOwn, findByEmail, onBehalfOf, readHashes, readUser, type Person } from './people';
+import { auditOwn, findByEmail, onBehalfOf, readHashes, type Person } from './people';
 import { wrongCode } from './refusals';
 
 const action = 'sign_in';

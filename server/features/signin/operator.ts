@@ -4,7 +4,7 @@ import { emailAddress } from '../../../src/models/signin/secrets';
 import { violates } from '../../db/errors';
 import { OperatorError } from '../../operatorError';
 import type { Platform } from '../../platform';
-import { suspendSigning } from '../accounts/standing';
+import { suspendSigning } from '../accounts/credentialChanges';
 import { audit } from '../audit/record';
 import { findByEmail, onBehalfOf } from './people';
 import { issueInvitation, resetSecondFactor, type IssuedLink } from './service';

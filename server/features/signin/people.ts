@@ -11,10 +11,6 @@ export function onBehalfOf<T>(platform: Platform, person: Person, work: (tx: Tx)
   return platform.database.withActor(platformActor(person.practice_id), work);
 }
 
-export function readUser(tx: Tx, id: string): Promise<User> {
-  return tx.db.selectFrom('app_user').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
-}
-
 export function findByEmail(platform: Platform, email: string): Promise<User | undefined> {
   return platform.database.withActor(SYSTEM, (tx) =>
     tx.db.selectFrom('app_user').selectAll().where('email', '=', email).executeTakeFirst(),

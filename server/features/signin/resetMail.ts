@@ -2,8 +2,9 @@ import { hasMail, sendMail } from '../../gateways/mail/sendMail';
 import { defineJob } from '../../jobs/job';
 import { worker } from '../../jobs/worker';
 import type { Platform } from '../../platform';
+import { readUser } from '../accounts/service';
 import { withinRation } from './attempts';
-import { auditOwn, findByEmail, onBehalfOf, readHashes, readUser, type Person } from './people';
+import { auditOwn, findByEmail, onBehalfOf, readHashes, type Person } from './people';
 import { issuePasswordReset } from './service';
 
 const resetMail = defineJob<Person>('password-reset-mail', { retryLimit: 3, retryDelay: 30 });

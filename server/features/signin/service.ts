@@ -2,9 +2,10 @@ import type { LinkPurpose } from '../../../src/models/signin/links';
 import type { Actor } from '../../db/actor';
 import type { Tx } from '../../db/database';
 import type { Platform } from '../../platform';
+import { readUser } from '../accounts/service';
 import { clearLockOuts } from './attempts';
 import { issueToken } from './oneTimeTokens';
-import { readHashes, readUser, type Person } from './people';
+import { readHashes, type Person } from './people';
 import { endSessionsOf } from './sessions';
 
 export interface IssuedLink {

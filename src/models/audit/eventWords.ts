@@ -1,3 +1,4 @@
+import { upperFirst } from 'es-toolkit';
 import type { AuditEvent } from './auditEvent';
 
 // Events whose names are no verb and object, or that read better another way. Each fits both outcomes.
@@ -43,8 +44,7 @@ function wordsOf(name: string): string {
 }
 
 function spelledOut(name: string): string {
-  const words = wordsOf(name);
-  return words.charAt(0).toUpperCase() + words.slice(1);
+  return upperFirst(wordsOf(name));
 }
 
 type Named = Pick<AuditEvent, 'entity' | 'action' | 'outcome' | 'detail'>;

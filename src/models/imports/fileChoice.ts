@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { formatNumber } from '../common/formats';
 import { formatBytes, IMPORT_LIMITS } from './limits';
 
@@ -12,6 +13,6 @@ export function uploadProblem(files: readonly { name: string; size: number }[]):
   const large = files.find(({ size }) => size > uploadBytes);
   if (large) return `${large.name} is over the limit of ${formatBytes(uploadBytes)} for one file`;
   if (files.length > uploads) return `Choose at most ${formatNumber(uploads)} files, or put them in a zip`;
-  const total = files.reduce((sum, { size }) => sum + size, 0);
+  const total = sumBy(files, ({ size }) => size);
   return total > totalBytes ? `An import can be at most ${formatBytes(totalBytes)}` : null;
 }

@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit';
 import { downloadOutline, listOutline } from 'ionicons/icons';
 import { useState, type ReactNode } from 'react';
 import { useSearchParams } from 'react-router-dom';
@@ -94,9 +95,9 @@ export function AuditPage(): ReactNode {
       >
         {({ items }) => (
           <>
-            {[...new Set(items.map(({ at }) => clock.date(at)))].map((day) => (
+            {Object.entries(groupBy(items, ({ at }) => clock.date(at))).map(([day, ofDay]) => (
               <Section key={day} title={day}>
-                <EventList events={items.filter(({ at }) => clock.date(at) === day)} />
+                <EventList events={ofDay} />
               </Section>
             ))}
             <LoadMore query={events} />

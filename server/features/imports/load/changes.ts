@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Tx } from '../../../db/database';
 import { planOnce } from '../../../db/plans';
-import { json } from '../../../db/values';
+import { anyOf, json } from '../../../db/values';
 import { allocateChartNumbers } from '../../patients/chartNumbers';
 import { indexPatients } from '../../patients/indexing';
 import type { DependentRecord, PatientRecord } from '../records/record';
@@ -72,7 +72,7 @@ export class Changes {
       ? await tx.db
           .selectFrom('patient')
           .select(['id', 'first_name', 'last_name'])
-          .where('id', '=', sql<string>`any(${ids}::uuid[])`)
+          .where('id', '=', anyOf(ids))
           .execute()
       : [];
     await indexPatients(tx, [...named, ...stored]);

@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import type { PatientDetails } from '../../../../src/models/patients/patientEntry';
 import type { PatientRecord } from '../records/record';
 
@@ -39,7 +40,7 @@ export function patchFor(
       return false;
     return !silent_on.some((silent) => silent === column) && (prevails || stored[column] === null);
   });
-  const patch: Patch = Object.fromEntries(differing.map((column) => [column, given[column]]));
+  const patch: Patch = pick(given, differing);
   if (patch.phone) patch.phone_extension = given.phone_extension ?? null;
   else if (given.phone !== stored.phone) delete patch.phone_extension;
   if (patch.deceased_on) patch.deceased = true;
