@@ -1,5 +1,6 @@
 import { ALLERGIES_NOT_RECORDED } from '../../chart/allergies';
 import type { DrugClass } from '../drugClass';
+import { isKnownName } from '../knownNames';
 import { namedIn, wordsOf } from '../names';
 import { ALLERGIES_NOT_RECORDED_KEY, type Warning } from '../warning';
 import type { SafetyContext, Subject } from './subject';
@@ -8,28 +9,12 @@ type Allergy = SafetyContext['allergies'][number];
 
 const MAX_DETAIL = 500;
 
-// Common allergens with no relative in the drug table. Any other unknown name is reported as unchecked.
-const UNRELATED =
-  /\b(\w*cillins?|pcn|augmentin|ce(f|ph)\w+|keflex|\w+mycin|\w+floxacin|cipro|\w+cycline|\w+pril|\w*statins?|trimethoprim|tmp|metformin|lamotrigine|lithium|sertraline|\w+oxetine|\w*citalopram|iodine|contrast|latex|adhesive|tape|nickel|pollen|dander|mou?ld|dust|mites?|ragweed|grass|bees?|wasps?|venom|cats?|dogs?|seasonal|shellfish|shrimp|fish|eggs?|wheat|strawberr(y|ies)|nuts?)\b/;
-
-function namesDrug(text: string): boolean {
-  const { ingredients, classes } = namedIn(text);
-  return ingredients.length + classes.length > 0;
-}
-
-/** One entry may list several things, and a name that is known must not hide one that is not. */
-function isUnderstood(text: string): boolean {
-  return text
-    .split(/[,;+&]|\/(?=\D)| and /i)
-    .every((part) => namesDrug(part) || UNRELATED.test(wordsOf(part).join(' ')));
-}
-
 // Lomotil adds nothing to a morphine total, but to an allergy it is an opioid like any other.
 const familyOf = (name: DrugClass): DrugClass => (name === 'opioid antidiarrheal' ? 'opioid' : name);
 
 function match({ drug, draft }: Subject, allergy: Allergy): Warning | 'clear' | 'unknown' {
   // "Drug allergy" may name its drug only in the detail; otherwise the detail is the reaction.
-  const understood = isUnderstood(allergy.title);
+  const understood = isKnownName('allergy', allergy.title);
   const named = namedIn(
     understood ? allergy.title : `${allergy.title}; ${allergy.detail?.slice(0, MAX_DETAIL) ?? ''}`,
   );

@@ -7,6 +7,7 @@ import { allergyWarnings } from './allergies';
 import { duplicationWarnings } from './duplication';
 import { morphineWarnings, sedationWarnings } from './opioids';
 import type { Draft, SafetyContext, Subject } from './subject';
+import { spellingWarnings, unknownMedicationWarnings } from './unknownNames';
 import { abbreviationWarnings, drugWarnings, quantityWarnings, refillWarnings } from './wording';
 
 const CHECKS: readonly ((subject: Subject) => Warning[])[] = [
@@ -14,6 +15,8 @@ const CHECKS: readonly ((subject: Subject) => Warning[])[] = [
   sedationWarnings,
   morphineWarnings,
   duplicationWarnings,
+  unknownMedicationWarnings,
+  spellingWarnings,
   quantityWarnings,
   refillWarnings,
   abbreviationWarnings,

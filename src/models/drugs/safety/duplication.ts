@@ -1,7 +1,6 @@
 import { daysBetween } from '../../common/calendar';
 import { formatCount, formatDate, formatShortDate } from '../../common/formats';
 import { type Drug, sharedClass, treatmentKey } from '../identify';
-import { wordsOf } from '../names';
 import { laterOf } from '../supply';
 import type { Course } from '../treatments';
 import type { Warning } from '../warning';
@@ -68,22 +67,6 @@ export function duplicationWarnings(subject: Subject): Warning[] {
       severity: treatmentKey(other) === treatmentKey(drug) ? 'info' : 'caution',
       title: `${isSame(other) ? 'Already' : `${another(other)} is`} on the medication list`,
       detail: `${item.title}. It was not prescribed here, so how much is left is not known.`,
-    });
-  }
-
-  const unknown = [
-    ...listed
-      .map(({ item }) => item.title)
-      .filter((title) => !wordsOf(title).some((word) => /[a-z]{3}/.test(word))),
-    ...concurrent.filter((course) => course.drug.schedule === null && !isSame(course.drug)).map(nameOf),
-  ];
-  if (unknown.length > 0) {
-    warnings.push({
-      key: 'medication_list:unknown',
-      kind: 'medication_list',
-      severity: 'unchecked',
-      title: `Medication not checked: ${[...new Set(unknown)].join(', ')}`,
-      detail: 'Its ingredients are not known, so it was left out of the duplication and opioid checks.',
     });
   }
   return warnings;

@@ -1,22 +1,6 @@
 import type { DrugClass } from '../drugClass';
-import type { DrugSchedule } from '../schedule';
-
-export interface Ingredient {
-  name: string;
-  /** The federal schedule of the substance on its own; null when it is not controlled. */
-  schedule: DrugSchedule | null;
-  classes: DrugClass[];
-  /** Abbreviations, other spellings, and brands that the picker does not offer. */
-  aliases: string[];
-}
-
-/** Each entry reads `name` or `name: alias, alias`. */
-function group(classes: DrugClass[], schedule: DrugSchedule | null, ...entries: string[]): Ingredient[] {
-  return entries.map((entry) => {
-    const [name = entry, aliases] = entry.split(': ');
-    return { name, schedule, classes, aliases: aliases?.split(', ') ?? [] };
-  });
-}
+import { group, type Ingredient } from './ingredient';
+import { UNCONTROLLED } from './partners';
 
 // Hospital-only drugs are here too, though not in the picker: they turn up in allergy lists.
 const CONTROLLED = [
@@ -132,56 +116,6 @@ const CONTROLLED = [
   group([], 'V', 'brivaracetam', 'cenobamate', 'lacosamide', 'lasmiditan'),
 ];
 
-// The partners in combination products, and their relatives.
-const UNCONTROLLED = [
-  group(
-    [],
-    null,
-    'acetaminophen: apap, acetamin, paracetamol, tylenol',
-    'caffeine: caff',
-    'guaifenesin: mucinex',
-    'topiramate: topamax',
-    'estrogens: estrogen',
-  ),
-  group(
-    ['NSAID'],
-    null,
-    'aspirin: asa, salicylate, salicylates',
-    'ibuprofen: advil, motrin',
-    'naproxen: aleve, naprosyn',
-    'ketorolac: toradol',
-    'meloxicam: mobic',
-    'diclofenac: voltaren',
-    'indomethacin',
-  ),
-  group(['NSAID', 'sulfonamide'], null, 'celecoxib: celebrex'),
-  group(['sulfonamide'], null, 'sulfamethoxazole: bactrim, septra, smx'),
-  group(
-    ['antihistamine'],
-    null,
-    'brompheniramine',
-    'chlorpheniramine',
-    'dexbrompheniramine',
-    'diphenhydramine: benadryl',
-  ),
-  group(
-    ['anticholinergic'],
-    null,
-    'atropine',
-    'belladonna',
-    'clidinium',
-    'homatropine',
-    'hyoscyamine',
-    'scopolamine',
-  ),
-  group(['decongestant'], null, 'phenylephrine', 'pseudoephedrine: sudafed'),
-  group(['opioid antagonist'], null, 'naloxone: narcan, nx, nal', 'naltrexone: vivitrol'),
-  group(['phenothiazine'], null, 'promethazine: phenergan', 'prochlorperazine: compazine'),
-  group(['tricyclic'], null, 'amitriptyline: elavil', 'nortriptyline'),
-  group(['gabapentinoid'], null, 'gabapentin: neurontin'),
-  group(['barbiturate'], null, 'primidone: mysoline'),
-];
-
 export const INGREDIENTS: ReadonlyMap<string, Ingredient> = new Map(
   [...CONTROLLED, ...UNCONTROLLED].flat().map((ingredient) => [ingredient.name, ingredient]),
 );
@@ -196,6 +130,7 @@ export const COMBINATION_NAMES: Readonly<Record<string, string[]>> = {
     'amphetamine mixed',
     'mas',
   ],
+  'acetaminophen/aspirin/caffeine': ['excedrin'],
   'acetaminophen/codeine': ['tylenol 2', 'tylenol 3', 'tylenol 4', 'tylenol no 3', 'tylenol no 4'],
   'hydrocodone/acetaminophen': [
     'lortab',

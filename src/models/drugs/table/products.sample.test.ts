@@ -6,6 +6,7 @@ import { identify } from '../identify';
 import { namedIn } from '../names';
 import { readStrength, strengthKey } from '../strength';
 import { INGREDIENTS } from './ingredients';
+import { ORDINARY_DRUGS, SUPPLEMENTS_AND_SUPPLIES } from './ordinary';
 import { PRODUCTS } from './products';
 
 type Row = Record<
@@ -112,4 +113,13 @@ test('among the medications of Synthea’s export, exactly the controlled ones a
   const controlled = titles.filter((drug_name) => identify({ drug_name }).schedule);
   expect(titles.length).toBe(32);
   expect(controlled).toEqual([expect.stringContaining('HYDROcodone'), expect.stringContaining('Percocet')]);
+});
+
+test('no name that passes as ordinary is a controlled brand, or a substance on DEA’s list', () => {
+  const listed = read<Record<string, string>>('drugs/dea_substances_2020.csv').flatMap((row) =>
+    Object.values(row),
+  );
+  const controlled = [...listed.flatMap((text) => text.split(/[,;]/)), ...rows.map(({ brand }) => brand)];
+  const names = controlled.map((name) => name.trim().toLowerCase());
+  expect(names.filter((name) => ORDINARY_DRUGS.has(name) || SUPPLEMENTS_AND_SUPPLIES.has(name))).toEqual([]);
 });

@@ -1,0 +1,71 @@
+import { namedIn, wordsOf } from './names';
+import { INGREDIENTS } from './table/ingredients';
+import { PRODUCTS } from './table/products';
+import { LABEL_WORDS, ORDINARY_DRUGS, ORDINARY_STEMS, SUPPLEMENTS_AND_SUPPLIES } from './table/ordinary';
+
+export type NameList = 'medication' | 'allergy';
+
+// Common allergens that no drug in the table contains or is related to.
+const UNRELATED_ALLERGEN =
+  /\b(ace|iodine|contrast|latex|adhesive|tape|nickel|pollen|dander|mou?ld|dust|mites?|ragweed|grass|bees?|wasps?|venom|cats?|dogs?|seasonal|shellfish|shrimp|fish|eggs?|wheat|strawberr(y|ies)|nuts?)\b/;
+
+const SEPARATOR = /[,;+&]|\/(?=\D)|(?<=[a-z])-(?=[a-z])|\b(?:and|with)\b/i;
+const SHORTEST_NAME = 3;
+
+function isOrdinary(list: NameList, word: string): boolean {
+  return (
+    ORDINARY_DRUGS.has(word) ||
+    ORDINARY_STEMS.test(word) ||
+    (list === 'medication' && SUPPLEMENTS_AND_SUPPLIES.has(word))
+  );
+}
+
+/** Whether one drug's worth of text is known, or null when it holds nothing that could be a name. */
+function isKnownPart(list: NameList, part: string): boolean | null {
+  const { ingredients, classes } = namedIn(part);
+  const isControlled = ingredients.some((name) => INGREDIENTS.get(name)?.schedule);
+  if (isControlled || (list === 'allergy' && classes.length > 0 && ingredients.length === 0)) return true;
+  if (list === 'allergy' && UNRELATED_ALLERGEN.test(wordsOf(part).join(' '))) return true;
+
+  const words = wordsOf(part).filter(
+    (word) => word.length >= SHORTEST_NAME && !/\d/.test(word) && !LABEL_WORDS.has(word),
+  );
+  if (words.length === 0) return null;
+  // A partner such as acetaminophen may stand beside a misspelt opioid, so there every word must be known.
+  const judged = ingredients.length > 0 ? words : words.slice(0, 1);
+  return judged.every((word) => isOrdinary(list, word) || namedIn(word).ingredients.length > 0);
+}
+
+/** Whether the checks know what a chart entry names. In a list of several, a known name does not hide another. */
+export function isKnownName(list: NameList, text: string): boolean {
+  const parts = text.split(SEPARATOR).map((part) => isKnownPart(list, part));
+  return parts.includes(true) && !parts.includes(false);
+}
+
+/** The ingredients that a misspelt entry is taken for, or null when it needed no guess. */
+export function guessedAs(text: string): string | null {
+  const { guessed, ingredients, classes } = namedIn(text);
+  return guessed ? (ingredients.length > 0 ? ingredients : classes).join(' with ') : null;
+}
+
+const MAX_COMPLETIONS = 6;
+
+/** Names that begin as typed, so that fewer are misspelt. */
+export function nameCompletions(typed: string): string[] {
+  const start = typed.trim().toLowerCase();
+  if (start.length < SHORTEST_NAME) return [];
+  const names = [...INGREDIENTS.keys(), ...PRODUCTS.map(({ name }) => name), ...ORDINARY_DRUGS];
+  const matching = names
+    .filter((name) => name.toLowerCase().startsWith(start))
+    .map((name) => name.charAt(0).toUpperCase() + name.slice(1));
+  return [...new Set(matching)].sort().slice(0, MAX_COMPLETIONS);
+}
+
+/** What to tell whoever is typing an entry, while the patient can still be asked. */
+export function nameAdvice(list: NameList, typed: string): string | null {
+  const isUnfinished = typed.trim().length <= SHORTEST_NAME || nameCompletions(typed).length > 0;
+  if (isUnfinished) return null;
+  const meant = guessedAs(typed);
+  if (meant) return `Read as ${meant}. Check the spelling.`;
+  return isKnownName(list, typed) ? null : 'The safety checks do not know this name.';
+}

@@ -1,0 +1,101 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { ADDERALL, chartItem, chartWith, requested, XANAX } from '../../../../server/testing/histories';
+import { isKnownName, nameAdvice, nameCompletions } from '../knownNames';
+import { namedIn } from '../names';
+import { INGREDIENTS } from '../table/ingredients';
+import { LABEL_WORDS, ORDINARY_DRUGS, SUPPLEMENTS_AND_SUPPLIES } from '../table/ordinary';
+import { PRODUCTS } from '../table/products';
+import { safetyChecker } from './checks';
+
+function findings(list: 'medications' | 'allergies', title: string, drug = ADDERALL): string[] {
+  const check = safetyChecker(chartWith({ [list]: [chartItem(title)] }));
+  return check(requested(drug)).map((warning) => `${warning.severity}: ${warning.title}`);
+}
+
+test.each([
+  'Lisinopril 20 mg tablet',
+  'metoprolol succinate extended-release 50 mg',
+  'Amlodipine/benazepril 5-10 mg, once daily with food',
+  'NDA020503 200 ACTUAT Albuterol 0.09 MG/ACTUAT Metered Dose Inhaler',
+  'Baby aspirin',
+  'Vitamin D3 2,000 units',
+  'Sertraline (Zoloft) for depression',
+  'Hydroxyzine HCl 25 mg',
+])('%s on the medication list raises nothing', (title) => {
+  expect(findings('medications', title)).toEqual([]);
+});
+
+test.each([
+  'oxycdne 5 mg',
+  'blue sleeping pill',
+  'Kratom',
+  'Lisinopril and oxycdne',
+  'acetaminophen-hydrcdn',
+  'Tylenol cdne',
+  '10 mg tablet',
+])('%s on the medication list is reported as not checked', (title) => {
+  expect(findings('medications', title)).toEqual([`unchecked: Medication not checked: ${title}`]);
+});
+
+test('a near miss is checked as the drug that it resembles, and the guess is owned up to', () => {
+  const guess = 'unchecked: Check a spelling on the chart';
+  expect(findings('medications', 'oxycodon 5 mg', XANAX)).toEqual([
+    'serious: Opioid with benzodiazepine',
+    guess,
+  ]);
+  expect(findings('medications', 'alprazolm')).toEqual([guess]);
+  expect(findings('allergies', 'alprazolm', XANAX)).toEqual(['serious: Allergy: alprazolm', guess]);
+  expect(findings('allergies', 'oxycodon')).toEqual([guess]);
+});
+
+test('an allergy to an ordinary drug raises nothing, but one to a possible inactive ingredient does', () => {
+  expect(findings('allergies', 'Amlodipine')).toEqual([]);
+  expect(findings('allergies', 'ACE inhibitors')).toEqual([]);
+  expect(findings('allergies', 'Polyethylene glycol')).toEqual([
+    'unchecked: Allergy not checked: Polyethylene glycol',
+  ]);
+});
+
+test('a drug on the practice’s own list is known', () => {
+  const practice_drugs = [{ name: 'Zorblax', schedule: 'IV', ingredients: null, drug_class: null }] as const;
+  const check = safetyChecker({ ...chartWith({ medications: [chartItem('Zorblax 5 mg')] }), practice_drugs });
+  expect(check(requested(ADDERALL))).toEqual([]);
+});
+
+test('no ordinary word is taken for a drug in the table', () => {
+  const words = [...ORDINARY_DRUGS, ...SUPPLEMENTS_AND_SUPPLIES, ...LABEL_WORDS];
+  expect(words.filter((word) => namedIn(word).ingredients.length > 0)).toEqual([]);
+});
+
+test('however a controlled name is mistyped, the checks are never silent about it', () => {
+  const controlled = [...INGREDIENTS.values()].filter(({ schedule }) => schedule);
+  const names = [...controlled, ...PRODUCTS].map(({ name }) => name.toLowerCase());
+  const slip = fc.tuple(fc.nat(), fc.nat(1), fc.constantFrom('', ...'abcdefghijklmnopqrstuvwxyz'));
+  const word = fc.constantFrom(...names.filter((name) => /^[a-z]{6,}$/.test(name)));
+  fc.assert(
+    fc.property(word, fc.array(slip, { maxLength: 3 }), (name, slips) => {
+      const typed = slips.reduce(
+        (text, [at, dropped, letter]) =>
+          text.slice(0, at % text.length) + letter + text.slice((at % text.length) + dropped),
+        name,
+      );
+      const { guessed, ingredients } = namedIn(typed);
+      const isControlled = ingredients.some((found) => INGREDIENTS.get(found)?.schedule);
+      return isControlled || guessed || !isKnownName('medication', `${typed} 5 mg tablet`);
+    }),
+    { seed: 6, numRuns: 3_000 },
+  );
+});
+
+test('whoever types a name is offered its ending, and told when it will not be checked', () => {
+  expect(nameCompletions('lisin')).toEqual(['Lisinopril']);
+  expect(
+    ['lisin', 'Lisinopril 10 mg', 'alprazolm', 'Kratom'].map((typed) => nameAdvice('medication', typed)),
+  ).toEqual([
+    null,
+    null,
+    'Read as alprazolam. Check the spelling.',
+    'The safety checks do not know this name.',
+  ]);
+});

@@ -1,0 +1,50 @@
+import { guessedAs, isKnownName } from '../knownNames';
+import type { ListedMedication } from '../listedMedication';
+import type { Warning } from '../warning';
+import { nameOf, type Subject } from './subject';
+
+// A drug on the practice's own list has a schedule, and may have no ingredient that the table knows.
+function isUnknown({ item, drug }: ListedMedication): boolean {
+  const isPracticesOwn = drug.schedule !== null && drug.verified && drug.products.length === 0;
+  return !isPracticesOwn && !isKnownName('medication', item.title);
+}
+
+/** What the patient takes and the other checks had to leave out. */
+export function unknownMedicationWarnings({ drug, concurrent, listed }: Subject): Warning[] {
+  const unknown = [
+    ...listed.filter(isUnknown).map(({ item }) => item.title),
+    ...concurrent
+      .filter((course) => course.drug.schedule === null && course.drug.ingredient !== drug.ingredient)
+      .map(nameOf),
+  ];
+  if (unknown.length === 0) return [];
+  return [
+    {
+      key: 'medication_list:unknown',
+      kind: 'medication_list',
+      severity: 'unchecked',
+      title: `Medication not checked: ${[...new Set(unknown)].join(', ')}`,
+      detail:
+        'The drug table does not know this name, so the duplication and opioid checks left it out. Check the spelling, and whether it is a controlled drug.',
+    },
+  ];
+}
+
+/** A guess may be wrong, and then the drug that was meant has not been checked. */
+export function spellingWarnings({ context, listed }: Subject): Warning[] {
+  const titles = [...context.allergies, ...listed.map(({ item }) => item)].map(({ title }) => title);
+  const guesses = [...new Set(titles)].flatMap((title) => {
+    const meant = guessedAs(title);
+    return meant ? `“${title}” was read as ${meant}.` : [];
+  });
+  if (guesses.length === 0) return [];
+  return [
+    {
+      key: 'medication_list:spelling',
+      kind: 'medication_list',
+      severity: 'unchecked',
+      title: 'Check a spelling on the chart',
+      detail: guesses.join('\n'),
+    },
+  ];
+}
