@@ -7,6 +7,7 @@ import { Sheet } from '../../components/kit/Sheet';
 import { useClock } from '../../hooks/core/useClock';
 import { actorOf, type AuditEntry } from '../../models/audit/auditEvent';
 import { describeEvent, detailLines } from '../../models/audit/eventWords';
+import { foldCopies, foldOpenings } from '../../models/audit/openings';
 
 function summaryOf(event: AuditEntry): string {
   const subject = event.entity_id === event.actor_id ? null : event.subject_name;
@@ -20,7 +21,7 @@ export function EventList({ events }: { events: AuditEntry[] }): ReactNode {
   return (
     <>
       <List>
-        {events.map((event) => (
+        {foldCopies(foldOpenings(events)).map((event) => (
           <Row
             key={event.id}
             className="event"

@@ -1,0 +1,47 @@
+import { expect, test } from 'vitest';
+import type { AuditEvent } from './auditEvent';
+import { foldCopies, foldOpenings } from './openings';
+
+function view(second: number, fields: Partial<AuditEvent> = {}): AuditEvent {
+  const at = new Date(Date.UTC(2027, 0, 5, 14, 0, second)).toISOString();
+  const parties = { practice_id: 'ours', actor_id: 'marcus', patient_id: 'ana', entity_id: 'ana' };
+  return {
+    id: at,
+    at,
+    entity: 'patient',
+    action: 'view',
+    outcome: 'success',
+    detail: {},
+    ...parties,
+    ...fields,
+  };
+}
+
+const RENEWALS = { detail: { part: 'renewals' } };
+const LIST = { entity: 'prescription', entity_id: null };
+const opening = (second: number) => [view(second + 1, LIST), view(second), view(second - 1, RENEWALS)];
+
+test('each opening of a chart is one line, which names what was read with it', () => {
+  const detail = { read_with_it: ['prescriptions', 'renewals'] };
+  expect(foldOpenings([...opening(5), ...opening(1)])).toEqual([view(5, { detail }), view(1, { detail })]);
+});
+
+test.each<[string, AuditEvent]>([
+  ['by someone else', view(1, { ...LIST, actor_id: 'priya' })],
+  ['of another patient', view(1, { ...RENEWALS, patient_id: 'ben' })],
+  ['a while later', view(30, LIST)],
+  ['that was refused', view(1, { ...LIST, outcome: 'failure' })],
+  ['of another screen', view(1, { detail: { part: 'signing' } })],
+])('a read %s keeps its own line', (_, read) => {
+  expect(foldOpenings([read, view(0)])).toEqual([read, view(0)]);
+});
+
+test('offline copies in a row are counted on one line, and views never are', () => {
+  const copy = (second: number, detail = {}) => view(second, { action: 'fetch_ahead', detail });
+  expect(foldCopies([copy(5), copy(4), view(3), view(2), copy(1)])).toEqual([
+    copy(5, { times: 2 }),
+    view(3),
+    view(2),
+    copy(1),
+  ]);
+});
