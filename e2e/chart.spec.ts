@@ -60,7 +60,7 @@ test('cases 14 and 15: allergies go from not recorded, to none with who asked, t
   ]);
 
   await press(page, 'Add allergy');
-  await field(page, 'Allergic to').fill('Codeine');
+  await page.getByRole('combobox', { name: 'Allergic to' }).fill('Codeine');
   await field(page, 'Reaction').fill('Hives');
   await capture(page, 'chart-add-allergy');
   await press(page, 'Save');
@@ -68,7 +68,7 @@ test('cases 14 and 15: allergies go from not recorded, to none with who asked, t
   await expect(screen(page).getByRole('listitem')).toHaveText([/^CodeineHives/]);
 
   await press(page, 'Add allergy');
-  await field(page, 'Allergic to').fill('codeine');
+  await page.getByRole('combobox', { name: 'Allergic to' }).fill('codeine');
   await expect(page.getByRole('alert')).toHaveText('This is already on the chart');
   await capture(page, 'chart-allergy-twice');
 });
@@ -155,7 +155,7 @@ test('a medication is added, stopped with Undo, and marked entered in error', as
   const row = screen(page).getByRole('listitem');
   await openTab(page, 'Medications');
   await press(page, 'Add medication');
-  await field(page, 'Medication').fill('Metformin 500 mg');
+  await page.getByRole('combobox', { name: 'Medication' }).fill('Metformin 500 mg');
   await press(page, 'Save');
 
   await press(page, /^Metformin/);

@@ -4,6 +4,8 @@ import { listPrescriptions } from '../src/interfaces/contract/prescriptions';
 import { createAppointment, getAppointment, getPatientVisits } from '../src/interfaces/contract/schedule';
 import { instantAt } from '../src/models/common/calendar';
 import { formatDate } from '../src/models/common/formats';
+import { typedFromDate } from '../src/models/common/typedDate';
+import { dayToBook } from '../src/models/insights/gaps';
 import { DESKTOP, expect, test as base } from './support/fixtures';
 import { addPatient, field } from './support/patients';
 import { addRequest, day, signAndSend, ZONE } from './support/requests';
@@ -114,7 +116,7 @@ test('a gap can be dismissed and brought back, or closed by booking a visit', as
 
   await page.getByRole('button', { name: 'Undo' }).click();
   await rowOf(page, 'Dismissable').getByRole('link', { name: 'Book visit' }).click();
-  await expect(field(page, 'Date')).toHaveValue(typed(30));
+  await expect(field(page, 'Date')).toHaveValue(typedFromDate(dayToBook(day(30), day(0))));
   await page.getByLabel('Start').fill('06:00');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect.poll(isListed).toBe(false);

@@ -116,7 +116,7 @@ test('allergies are recorded as none known, or by name', async ({ openAs, apiAs,
 
   await button(row('Itchy'), 'Record').click();
   await button(page, 'Add an allergy').click();
-  await field(page, 'Allergic to').fill('Codeine');
+  await page.getByRole('combobox', { name: 'Allergic to' }).fill('Codeine');
   await button(page, 'Save').click();
   await expect(page.getByText('Saved to the chart')).toBeVisible();
   await expect(row('Itchy')).toHaveCount(0);

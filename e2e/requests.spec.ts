@@ -152,7 +152,7 @@ test('an allergy is recorded without leaving the form, and is checked at once', 
   await page.getByRole('combobox', { name: 'Prescriber' }).selectOption(demo.accounts.provider.id);
   await button(page, 'Record allergies').click();
   await button(page, 'Add an allergy').click();
-  await field(page, 'Allergic to').fill('Diazepam');
+  await page.getByRole('combobox', { name: 'Allergic to' }).fill('Diazepam');
   await page.keyboard.press('Enter');
 
   await expect(checks(page)).toContainText('Allergy: Diazepam');
@@ -190,9 +190,9 @@ test('case 23: the form names a missing address, and keeps what was typed while 
     .click();
   await expect(screen(page).getByText('This patient’s address is missing')).toBeVisible();
   await capture(page, 'request-address');
-  await page.getByRole('link', { name: 'Add address' }).click();
+  await button(page, 'Add address').click();
   await page.getByRole('textbox', { name: /^Street/ }).fill('4 Pier Rd');
-  await button(page, /^Save/).click();
+  await button(page, /^Save$/).click();
   await expect(field(page, 'Drug name')).toHaveValue('Vyvanse');
   await expect(page.getByText('This patient’s address is missing')).toHaveCount(0);
 });

@@ -91,6 +91,25 @@ test('each role is shown what it can put right, and another practice nothing', a
   expect(await linesOf(it.staff)).toEqual(charts);
 });
 
+test('staff are shown the visits of a provider who has left, until each is moved', async () => {
+  const it = await startPrescribing(server);
+  const patient = await addTestPatient(it.staff);
+  await addTestItem(it.staff, patient, NKDA);
+  const { id } = await book(it, patient, 1, '09:00', it.provider2);
+  await book(it, patient, 1, '11:00');
+  await book(it, patient, 2, '09:00', it.provider2);
+  expect(await linesOf(it.staff)).toEqual([]);
+
+  await it.admin.call(changeUser, { params: { id: it.provider2.id }, body: { active: false } });
+  expect((await it.staff.call(getReadiness, {})).items).toMatchObject([
+    { kind: 'visit', visit: { id, provider_name: 'Daniel Okafor' } },
+  ]);
+  expect(await linesOf(it.provider)).toEqual(['authenticator']);
+
+  await it.staff.call(changeAppointment, { params: { id }, body: { provider_id: it.provider.id } });
+  expect(await linesOf(it.staff)).toEqual([]);
+});
+
 test('the next clinic day is the first after today with a visit still booked, on the practice’s clock', async () => {
   const it = await startPrescribing(server);
   const visit = async (last_name: string, days: number, clock: string) =>

@@ -9,6 +9,7 @@ import { type PracticeClock, practiceClock } from '../../db/practiceClock';
 import type { Platform } from '../../platform';
 import { readFacts } from '../accounts/standing';
 import { OLDEST_FIRST, selectListed } from '../prescriptions/listing';
+import { strandedVisits } from '../schedule/advice';
 import { readConnection } from '../sync/connection';
 
 const MAX_VISITS = 5000;
@@ -55,7 +56,7 @@ async function expectedPatients(tx: UserTx, day: string, timezone: string): Prom
       ) reasons group by patient_id
     ) expected, lateral (
       select id, chart_number, first_name, last_name, date_of_birth, sex, deceased,
-        address_line, city, region, postal_code, version
+        phone, phone_extension, address_line, city, region, postal_code, version
       from patient where id = expected.patient_id and merged_into is null offset 0
     ) p
     where (address_line <> '' and city <> '' and region <> '' and postal_code <> '') is not true or (
@@ -90,19 +91,20 @@ export async function readReadiness(platform: Platform, tx: UserTx): Promise<Rea
   const { role, is_admin } = tx.actor;
   const clock = await practiceClock(tx);
   const clinic_day = await nextClinicDay(tx, clock);
-  const [patients, failed, people, own_authenticators, sync] = await Promise.all([
+  const [patients, failed, stranded, people, own_authenticators, sync] = await Promise.all([
     expectedPatients(tx, clinic_day ?? addDays(clock.today, 1), clock.timezone),
     selectListed(tx, sql`needs_attention and status = 'failed' ${inViewersCare(tx)}`, {
       order: OLDEST_FIRST,
       limit: MAX_HOLDUPS,
     }),
+    role === 'staff' && clinic_day ? strandedVisits(tx, clinic_day) : [],
     is_admin ? readFacts(platform, tx) : [],
     countOwnAuthenticators(tx),
     is_admin ? syncState(tx) : null,
   ]);
   const prescribers = people.map(({ facts }) => facts).filter(isActiveProvider);
   const viewer = { id: tx.user_id, role, is_admin };
-  const facts = { viewer, patients, failed, prescribers, own_authenticators, sync };
+  const facts = { viewer, patients, failed, stranded, prescribers, own_authenticators, sync };
   const holdups = holdupsOf(facts, clock.today, Date.now());
   return { clinic_day, items: holdups.slice(0, MAX_HOLDUPS), count: holdups.length };
 }

@@ -15,10 +15,15 @@ import { readHistory } from '../drugs/history';
 import { readPracticeDrugs } from '../drugs/practiceDrugs';
 import { auditView } from '../patients/service';
 import { defaultPharmacy } from '../pharmacies/service';
+import { providerSeeing } from '../schedule/advice';
 import { editPending } from './editing';
 import { createRequests } from './service';
 
-async function viewPrescribing(tx: Tx, patient_id: string, part: string): Promise<PrescribingContext> {
+async function viewPrescribing(
+  tx: Tx,
+  patient_id: string,
+  part: string,
+): Promise<Omit<PrescribingContext, 'seen_by'>> {
   const [summary, { today }, history, practice_drugs, default_pharmacy] = await Promise.all([
     clinicalSummary(tx, patient_id),
     practiceClock(tx),
@@ -35,7 +40,13 @@ export const requestsFeature: Feature = {
   routes: [
     route(createRequest, async ({ platform, tx, body }) => (await createRequests(platform, tx, body))[0]),
     route(editRequest, ({ platform, tx, params, body }) => editPending(platform, tx, params.id, body)),
-    route(getPrescribingContext, ({ tx, params }) => viewPrescribing(tx, params.id, 'prescribing')),
+    route(getPrescribingContext, async ({ tx, params: { id } }) => {
+      const [context, seen_by] = await Promise.all([
+        viewPrescribing(tx, id, 'prescribing'),
+        providerSeeing(tx, id),
+      ]);
+      return { ...context, seen_by };
+    }),
     route(listRenewals, async ({ tx, params }) => ({
       items: (await viewPrescribing(tx, params.id, 'renewals')).renewals,
     })),

@@ -8,7 +8,7 @@ import type { Tx } from '../../db/database';
 import { practiceTimeZone } from '../../db/practiceClock';
 import { clinicalSummary } from '../chart/service';
 import { auditView } from '../patients/service';
-import { bookingsOf, visitById, visitsNear } from './queries';
+import { bookingsOf, visitById, visitsNear, visitsOfPatient, visitsWithFormerProviders } from './queries';
 
 type Booking = z.output<typeof api.listOverlaps.query>;
 type Search = z.output<typeof api.listFreeTimes.query>;
@@ -50,4 +50,15 @@ export async function readVisitToEdit(tx: Tx, id: string): Promise<VisitToEdit> 
     free_times: { from, items: free },
     overlaps: overlapping,
   };
+}
+
+/** The visits of a day that need another provider. */
+export function strandedVisits(tx: Tx, date: string): Promise<ListedAppointment[]> {
+  return visitsWithFormerProviders(tx, date);
+}
+
+/** The provider of the patient's present or next visit, or else of the last. */
+export async function providerSeeing(tx: Tx, patient_id: string): Promise<string | null> {
+  const { items, last } = await visitsOfPatient(tx, patient_id);
+  return (items[0] ?? last)?.provider_id ?? null;
 }

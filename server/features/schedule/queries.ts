@@ -73,6 +73,21 @@ export async function visitsOfPatient(tx: Tx, patient_id: string): Promise<Patie
   return { last, items };
 }
 
+/** A day's booked visits whose provider has been deactivated, or is a provider no more. */
+export function visitsWithFormerProviders(tx: Tx, date: string): Promise<ListedAppointment[]> {
+  return listed(
+    tx,
+    sql`where a.id = any(array(
+        select visit.id from app_user former, lateral (
+          select id from appointment
+          where provider_id = former.id and status = 'scheduled'
+            and starts_at >= ${dayStart(date, 0)} and starts_at < ${dayStart(date, 1)}
+          offset 0) visit
+        where not (former.active and former.role = 'provider')))
+      order by a.starts_at, a.id`,
+  );
+}
+
 /** The provider's and the patient's visits that start within the longest visit's length of any of `starts`. */
 export function visitsNear(
   tx: Tx,

@@ -60,3 +60,22 @@
   color: var(--ink-soft);
   font-weight: 500;
 }
+
+.call-link {
+  display: inline-flex;
+  align-items: center;
+  gap: var(--space-2);
+  /* A thumb-sized target that takes the room of one line. */
+  min-height: var(--target);
+  margin-block: -11px;
+  font-weight: 600;
+  text-decoration: none;
+}
+.call-link:active {
+  opacity: 0.6;
+}
+
+.entry-patient {
+  padding: var(--space-2) var(--gutter);
+  font-size: min(var(--text-small), 6.5vw);
+}

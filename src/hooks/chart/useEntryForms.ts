@@ -1,5 +1,6 @@
 import type * as z from 'zod';
 import { createClinicalItem, createClinicalItems } from '../../interfaces/contract/chart';
+import { bodySizeDoubt } from '../../models/chart/bodySize';
 import { itemContent, type ClinicalItem, type ItemKind } from '../../models/chart/clinicalItem';
 import { checkVital } from '../../models/chart/vitalChecks';
 import { VITAL_NAMES } from '../../models/chart/vitals';
@@ -11,9 +12,11 @@ import {
   type VitalsFormValues,
 } from '../../models/chart/vitalsForm';
 import { AppError, invalid } from '../../models/common/errors';
+import type { PatientIdentity } from '../../models/patients/patient';
 import { confirm } from '../core/confirm';
 import { useApiMutation } from '../core/useApiMutation';
 import { useAppForm, type AppForm } from '../core/useAppForm';
+import { useClock } from '../core/useClock';
 
 interface Entry {
   patient_id: string;
@@ -38,9 +41,12 @@ export function useItemForm(
   });
 }
 
-async function confirmUnusual(readings: NamedReading[]): Promise<void> {
+async function confirmUnusual(
+  readings: NamedReading[],
+  doubt: (reading: NamedReading) => string | null,
+): Promise<void> {
   const concerns = readings.flatMap((reading) => {
-    const message = checkVital(reading.name, reading)?.message;
+    const message = checkVital(reading.name, reading)?.message ?? doubt(reading);
     return message ? [[`${reading.name}.value`, message] as const] : [];
   });
   if (concerns.length === 0) return;
@@ -53,18 +59,20 @@ async function confirmUnusual(readings: NamedReading[]): Promise<void> {
   if (!sure) throw invalid(Object.fromEntries(concerns));
 }
 
-export function useVitalsForm({
-  patient_id,
-  old,
-  onSaved,
-}: Entry): AppForm<VitalsFormValues, NamedReading[]> {
+export function useVitalsForm(
+  { patient_id, old, onSaved }: Entry,
+  { date_of_birth }: PatientIdentity,
+  onChart: ClinicalItem[],
+): AppForm<VitalsFormValues, NamedReading[]> {
+  const { today } = useClock();
+  const known = { date_of_birth, today, vitals: onChart.filter(({ id }) => id !== old?.id) };
   const create = useApiMutation(createClinicalItems);
   return useAppForm({
     schema: vitalsForm,
     defaultValues: vitalsFormValues(old),
     async save(readings, formId) {
       if (readings.length === 0) throw new AppError(400, 'invalid', 'Enter at least one reading');
-      await confirmUnusual(readings);
+      await confirmUnusual(readings, (reading) => bodySizeDoubt(reading, known));
       const items = readings.map((reading) => ({
         ...vitalItem(reading, old),
         // Each reading needs an id of its own that is the same on a retry.

@@ -2,13 +2,15 @@ import { createClinicalItem, endClinicalItem, restoreClinicalItem } from '../../
 import { STATEMENT_TITLES } from '../../models/chart/allergies';
 import type { ClinicalItem } from '../../models/chart/clinicalItem';
 import { endLabel } from '../../models/chart/itemText';
+import { fullName } from '../../models/patients/names';
+import type { PatientIdentity } from '../../models/patients/patient';
 import { toast, toastError } from '../core/toast';
 import { useApiMutation } from '../core/useApiMutation';
 
 export interface ItemActions {
   end(item: ClinicalItem, reason: 'stopped' | 'entered_in_error'): void;
   restore(item: ClinicalItem): void;
-  recordNoAllergies(patient_id: string, scope: keyof typeof STATEMENT_TITLES): void;
+  recordNoAllergies(patient: PatientIdentity, scope: keyof typeof STATEMENT_TITLES): void;
   busy: boolean;
 }
 
@@ -30,11 +32,14 @@ export function useItemActions(): ItemActions {
       toast(`${item.title}: ${endLabel(ended).toLowerCase()}`, { undo });
     }, toastError);
 
-  const recordNoAllergies: ItemActions['recordNoAllergies'] = (patient_id, scope) =>
+  const recordNoAllergies: ItemActions['recordNoAllergies'] = (patient, scope) =>
     void creating
-      .mutateAsync({ body: { patient_id, kind: 'allergy', title: STATEMENT_TITLES[scope] } })
+      .mutateAsync({ body: { patient_id: patient.id, kind: 'allergy', title: STATEMENT_TITLES[scope] } })
       .then(
-        (item) => toast(`Recorded: ${item.title}`, { undo: () => end(item, 'entered_in_error') }),
+        (item) =>
+          toast(`${fullName(patient)}: ${item.title.toLowerCase()}`, {
+            undo: () => end(item, 'entered_in_error'),
+          }),
         toastError,
       );
 

@@ -1,3 +1,4 @@
+import { type Dosing, quantityAt, unitsPerDay } from './dosing';
 import { unitOfForm } from './forms';
 import type { Drug } from './identify';
 
@@ -51,4 +52,13 @@ export function commonDirections(drug: Drug, dosageForm: string): string[] {
     return when.map((timing) => `Place 1 ${unit} ${place} ${timing}`);
   }
   return timings(drug).map((timing) => `Take 1 ${unit} by mouth ${timing}`);
+}
+
+export const USUAL_DAYS = 30;
+
+/** A month's quantity to tap instead of typing. None is offered for an opioid or an as-needed drug, where less is usual. */
+export function monthsQuantity(drug: Drug, dosing: Dosing): number | null {
+  const use = unitsPerDay(dosing);
+  if (!use || use.least !== use.most || drug.classes.includes('opioid')) return null;
+  return quantityAt(use.most, USUAL_DAYS);
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { commonDirections } from './commonDirections';
+import { commonDirections, monthsQuantity } from './commonDirections';
 import { readDirections } from './directions';
 import { daysSupplyOf, quantityFor } from './dosing';
 import { identify } from './identify';
@@ -65,4 +65,14 @@ test('every wording that the form offers can be read back', () => {
   );
   expect(offered.length).toBeGreaterThan(500);
   expect([...new Set(offered)].filter((directions) => !readDirections(directions))).toEqual([]);
+});
+
+test.each([
+  ['Clonazepam', 'Take 1 tablet twice daily', 60],
+  ['Clonazepam', 'Take 1 tablet twice daily as needed', null],
+  ['Clonazepam', 'Use as directed', null],
+  ['Oxycodone', 'Take 1 tablet twice daily', null],
+])('a month of %s, “%s”, is offered as %s', (drug_name, directions, quantity) => {
+  const dosing = { strength: '5 mg', dosage_form: 'tablet', directions };
+  expect(monthsQuantity(identify({ drug_name }), dosing)).toBe(quantity);
 });

@@ -51,6 +51,10 @@ export function daysSupplyOf(dosing: Dosing, quantity: number): number | null {
   return use && quantity > 0 ? Math.max(1, Math.floor(quantity / use.most + SLACK)) : null;
 }
 
+export function quantityAt(perDay: number, days: number): number {
+  return Math.max(1, Math.ceil(perDay * days - SLACK));
+}
+
 /** The whole units that cover some days, at the rate of an earlier prescription. */
 export function quantityFor(
   earlier: Dosing & { quantity: number; days_supply: number },
@@ -59,5 +63,5 @@ export function quantityFor(
   const use = unitsPerDay(earlier);
   // An as-needed drug continues at the rate prescribed, not at the most that its directions allow.
   const perDay = use && use.least === use.most ? use.most : earlier.quantity / earlier.days_supply;
-  return Math.max(1, Math.ceil(perDay * days - SLACK));
+  return quantityAt(perDay, days);
 }

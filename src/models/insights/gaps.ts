@@ -1,4 +1,4 @@
-import { daysBetween } from '../common/calendar';
+import { addDays, daysBetween, weekdayOf } from '../common/calendar';
 import { formatDate } from '../common/formats';
 import { quantityFor } from '../drugs/dosing';
 import type { PastPrescription } from '../drugs/history';
@@ -66,4 +66,12 @@ export function bridgeRequest(
     one_off: true,
     renews_id: last.id,
   };
+}
+
+const [SUNDAY, SATURDAY] = [0, 6];
+
+/** The day to book from: the last weekday that leaves no gap, or today once that has passed. */
+export function dayToBook(runs_out: string, today: string): string {
+  const weekday = weekdayOf(runs_out);
+  return laterOf(today, addDays(runs_out, weekday === SATURDAY ? -1 : weekday === SUNDAY ? -2 : 0));
 }

@@ -3,13 +3,22 @@ import { deaRegistration } from '../accounts/credentials';
 import { instant, plainDate } from '../common/fields';
 import { patient, patientIdentity } from '../patients/patient';
 import { listedPrescription } from '../prescriptions/views';
+import { listedAppointment } from '../schedule/appointment';
 
 /** More lines than this are listed as the earlier ones are fixed. */
 export const MAX_HOLDUPS = 100;
 
 const expected = {
   patient: patientIdentity.extend(
-    patient.pick({ address_line: true, city: true, region: true, postal_code: true, version: true }).shape,
+    patient.pick({
+      phone: true,
+      phone_extension: true,
+      address_line: true,
+      city: true,
+      region: true,
+      postal_code: true,
+      version: true,
+    }).shape,
   ),
   /** Their first visit of the day; null for someone who only has a request waiting to be signed. */
   starts_at: instant.nullable(),
@@ -25,6 +34,8 @@ export const holdup = z.discriminatedUnion('kind', [
     retrying: z.boolean(),
   }),
   z.object({ kind: z.literal('prescription'), prescription: listedPrescription }),
+  /** A visit booked with someone who has been deactivated, or is no longer a provider. */
+  z.object({ kind: z.literal('visit'), visit: listedAppointment }),
   z.object({
     kind: z.literal('registration'),
     full_name: z.string(),
@@ -50,6 +61,7 @@ export type Readiness = z.infer<typeof readiness>;
 /** Tells one line from another, also across refreshes. */
 export function holdupKey(line: Holdup): string {
   if (line.kind === 'prescription') return line.prescription.id;
+  if (line.kind === 'visit') return line.visit.id;
   if (line.kind === 'registration') return line.registration.id;
   return 'patient' in line ? `${line.kind} ${line.patient.id}` : line.kind;
 }

@@ -3,7 +3,7 @@ import { OXYCODONE, requested, signed, TODAY, XANAX } from '../../../server/test
 import type { PastPrescription } from '../drugs/history';
 import { coursesOf } from '../drugs/treatments';
 import { compareWithLast } from './comparison';
-import { gapsOpened, supplyGaps } from './gaps';
+import { gapsOpened, supplyGaps, dayToBook } from './gaps';
 import { timelineOf } from './timeline';
 
 describe('what changed', () => {
@@ -114,4 +114,14 @@ describe('runs out before the next visit', () => {
     ]).toEqual([1, 1, 1]);
     expect([opened('2027-02-01', '2027-02-03'), opened('2027-02-12', '2027-02-09')]).toEqual([0, 0]);
   });
+});
+
+test('a visit is offered on the last weekday of the supply, and never in the past', () => {
+  const offered = (runs_out: string): string => dayToBook(runs_out, '2027-01-05');
+  expect(['2027-01-07', '2027-01-09', '2027-01-10', '2027-01-02'].map(offered)).toEqual([
+    '2027-01-07',
+    '2027-01-08',
+    '2027-01-08',
+    '2027-01-05',
+  ]);
 });

@@ -10,7 +10,14 @@ const hoursAgo = (hours: number): string => new Date(NOW - hours * 3_600_000).to
 
 function judged(facts: Partial<ReadinessFacts>) {
   const viewer = { id: 'me', role: 'staff', is_admin: true } as const;
-  const nothing = { patients: [], failed: [], prescribers: [], own_authenticators: 1, sync: null };
+  const nothing = {
+    patients: [],
+    failed: [],
+    stranded: [],
+    prescribers: [],
+    own_authenticators: 1,
+    sync: null,
+  };
   return holdupsOf({ viewer, ...nothing, ...facts }, TODAY, NOW);
 }
 

@@ -6,6 +6,7 @@ import { HOUR_MS } from '../common/durations';
 import { hasFullAddress } from '../patients/demographics';
 import { actionsFor } from '../prescriptions/actions';
 import type { ListedPrescription } from '../prescriptions/views';
+import type { ListedAppointment } from '../schedule/appointment';
 import type { Holdup, HoldupOf } from './holdups';
 
 export interface ExpectedPatient extends Omit<HoldupOf<'address'>, 'kind'> {
@@ -28,6 +29,8 @@ export interface ReadinessFacts {
   patients: ExpectedPatient[];
   /** Failed prescriptions that nobody has dealt with. */
   failed: ListedPrescription[];
+  /** The next clinic day's visits whose provider has left. */
+  stranded: ListedAppointment[];
   prescribers: Pick<Credentials, 'full_name' | 'grant_entered_at' | 'registrations'>[];
   own_authenticators: number;
   sync: SyncState | null;
@@ -82,6 +85,9 @@ export function holdupsOf(facts: ReadinessFacts, today: string, now: number): Ho
     ...facts.failed
       .filter((failed) => !failed.patient.deceased && actionsFor(failed, viewer).includes('resubmit'))
       .map((prescription): Holdup => ({ kind: 'prescription', prescription })),
+    ...facts.stranded
+      .filter(({ patient }) => viewer.role === 'staff' && !patient.deceased)
+      .map((visit): Holdup => ({ kind: 'visit', visit })),
     ...(viewer.is_admin ? registrationHoldups(facts.prescribers, today) : []),
     // Only its owner can enrol an authenticator.
     ...(lacksBackup ? [{ kind: 'authenticator' } as const] : []),

@@ -8,7 +8,7 @@ export const SEX_LABELS: Record<Sex, string> = {
   unknown: 'Unknown',
 };
 
-function monthsOld(born: string, on: string): number {
+export function monthsOld(born: string, on: string): number {
   const monthOf = (date: string): number => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
   return monthOf(on) - monthOf(born) - (on.slice(8) < born.slice(8) ? 1 : 0);
 }

@@ -99,14 +99,17 @@ export function copyOf(request: Prescription, today: string): Typed {
   };
 }
 
-/** A provider writes for themselves, and staff for the patient's last prescriber. The usual pharmacy outranks the last one. */
+/**
+ * A provider writes for themselves, and staff for the patient's last prescriber, or else for whoever sees the
+ * patient. The usual pharmacy outranks the last one.
+ */
 export function startingValues(
   context: PrescribingContext,
   prescribers: readonly string[],
   viewer_id: string,
   copied: Typed = {},
 ): Typed {
-  const { default_pharmacy, history, patient } = context;
+  const { default_pharmacy, history, patient, seen_by } = context;
   const usual = history.toSorted((a, b) => b.created_at.localeCompare(a.created_at))[0]?.provider_id;
   const only = prescribers.length === 1 ? prescribers[0] : undefined;
   return {
@@ -116,6 +119,8 @@ export function startingValues(
     ...copied,
     ...(default_pharmacy && { pharmacy_id: default_pharmacy.id, pharmacy_name: default_pharmacy.name }),
     patient_id: patient.id,
-    provider_id: [viewer_id, copied.provider_id, usual, only].find((id) => id && prescribers.includes(id)),
+    provider_id:
+      [viewer_id, copied.provider_id, usual, seen_by, only].find((id) => id && prescribers.includes(id)) ??
+      undefined,
   };
 }

@@ -41,5 +41,7 @@ export const prescribingContext = clinicalSummarySchema.extend({
   practice_drugs: z.array(practiceDrug),
   renewals: z.array(renewal),
   default_pharmacy: pharmacy.nullable(),
+  /** The provider of the visit under way or next to come, or else of the last one. */
+  seen_by: id.nullable(),
 });
 export type PrescribingContext = z.infer<typeof prescribingContext>;

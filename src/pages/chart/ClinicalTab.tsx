@@ -39,7 +39,11 @@ export function ClinicalTab({ chart, kind }: { chart: Chart; kind: ItemKind }): 
 
   function currentItems(): ReactNode {
     if (current.length > 0)
-      return kind === 'vital' ? <VitalsList items={current} rows={rows} /> : rows(current);
+      return kind === 'vital' ? (
+        <VitalsList patient={chart.patient} items={current} rows={rows} />
+      ) : (
+        rows(current)
+      );
     if (kind === 'allergy') return <NoAllergies chart={chart} rows={rows} />;
     if (incomplete) return !retry && <Skeleton rows={2} />;
     if (typed) return <EmptyState compact title="No notes match." />;
@@ -73,6 +77,7 @@ export function ClinicalTab({ chart, kind }: { chart: Chart; kind: ItemKind }): 
       <LoadMore query={more}>Show older</LoadMore>
       {opened && (
         <ItemSheet
+          patient={chart.patient}
           item={opened}
           onClose={() => setOpened(undefined)}
           onCorrect={(old) => setEntry({ old })}

@@ -1,10 +1,11 @@
-import type { KeyboardEvent, ReactNode } from 'react';
+import { type KeyboardEvent, type ReactNode, useId } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Callout } from '../../components/kit/Callout';
 import { NumberField, TextAreaField, TextField } from '../../components/kit/FormFields';
 import { FormSheet } from '../../components/kit/FormSheet';
 import { plainOptions } from '../../components/kit/options';
 import { Choices } from '../../components/kit/Segments';
+import { Whose } from '../../components/patients/Whose';
 import { useItemForm, useVitalsForm } from '../../hooks/chart/useEntryForms';
 import { toast } from '../../hooks/core/toast';
 import type { ClinicalItem, ItemKind } from '../../models/chart/clinicalItem';
@@ -12,8 +13,7 @@ import { isOnChart } from '../../models/chart/itemEntry';
 import { vitalFromTyped } from '../../models/chart/typedVital';
 import { VITAL_NAMES, VITALS, type VitalName } from '../../models/chart/vitals';
 import { correctableVital } from '../../models/chart/vitalsForm';
-import { formatDate } from '../../models/common/formats';
-import { bannerName } from '../../models/patients/names';
+import { nameAdvice, nameCompletions } from '../../models/drugs/knownNames';
 import type { PatientIdentity } from '../../models/patients/patient';
 import { ENTRY, isListed, KINDS, type ListedKind } from './kinds';
 
@@ -37,19 +37,12 @@ function entryOf({ patient, old, onClose }: EntryProps, saved: string) {
   };
 }
 
-// The sheet may cover the banner, and nobody should chart without seeing whose chart it is.
-export function Whose({ patient }: { patient: PatientIdentity }): ReactNode {
-  return (
-    <p className="entry-patient">
-      <strong>{bannerName(patient)}</strong> · {formatDate(patient.date_of_birth)}
-    </p>
-  );
-}
-
 function ItemEntry({ kind, ...props }: EntryProps & { kind: ListedKind }): ReactNode {
   const form = useItemForm(kind, entryOf(props, 'Saved to the chart'));
   const wording = ENTRY[kind];
   const title = useWatch({ control: form.control, name: 'title' });
+  const names = useId();
+  const advice = kind !== 'problem' && nameAdvice(kind, title);
   return (
     <FormSheet
       title={`${props.old ? 'Edit' : 'Add'} ${KINDS[kind].noun}`}
@@ -62,9 +55,13 @@ function ItemEntry({ kind, ...props }: EntryProps & { kind: ListedKind }): React
         form={form}
         name="title"
         label={wording.title}
-        hint={`For example, ${wording.example}`}
+        hint={advice || `For example, ${wording.example}`}
+        list={names}
         autoFocus
       />
+      <datalist id={names}>
+        {kind !== 'problem' && nameCompletions(title).map((name) => <option key={name} value={name} />)}
+      </datalist>
       {!props.old && isOnChart(title, props.active ?? []) && (
         <Callout alert tone="caution" title="This is already on the chart" />
       )}
@@ -79,10 +76,16 @@ function ItemEntry({ kind, ...props }: EntryProps & { kind: ListedKind }): React
   );
 }
 
-function VitalField({ form, name }: { form: ReturnType<typeof useVitalsForm>; name: VitalName }): ReactNode {
+interface VitalFieldProps {
+  form: ReturnType<typeof useVitalsForm>;
+  name: VitalName;
+  autoFocus: boolean;
+}
+
+function VitalField({ form, name, autoFocus }: VitalFieldProps): ReactNode {
   const { title, units } = VITALS[name];
   const { field: unit } = useController({ control: form.control, name: `${name}.unit` });
-  const field = { form, read: (typed: string) => vitalFromTyped(typed, unit.value) };
+  const field = { form, autoFocus, read: (typed: string) => vitalFromTyped(typed, unit.value) };
 
   function passSlashOn(event: KeyboardEvent<HTMLInputElement>): void {
     if (event.key !== '/') return;
@@ -104,6 +107,7 @@ function VitalField({ form, name }: { form: ReturnType<typeof useVitalsForm>; na
         />
         <NumberField
           {...field}
+          autoFocus={false}
           name="blood_pressure.diastolic"
           label="Diastolic"
           unit={unit.value}
@@ -128,7 +132,7 @@ function VitalField({ form, name }: { form: ReturnType<typeof useVitalsForm>; na
 }
 
 function VitalsEntry(props: EntryProps): ReactNode {
-  const form = useVitalsForm(entryOf(props, 'Vitals saved'));
+  const form = useVitalsForm(entryOf(props, 'Vitals saved'), props.patient, props.active ?? []);
   const only = props.old && correctableVital(props.old);
   // Those with a choice of unit take a whole line, so the others go first and pair up.
   const names = only
@@ -143,8 +147,8 @@ function VitalsEntry(props: EntryProps): ReactNode {
       action="Save"
     >
       <div className="vital-fields">
-        {names.map((name) => (
-          <VitalField key={name} form={form} name={name} />
+        {names.map((name, index) => (
+          <VitalField key={name} form={form} name={name} autoFocus={index === 0} />
         ))}
       </div>
     </FormSheet>

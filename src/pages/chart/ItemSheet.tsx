@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Button, type ButtonProps } from '../../components/kit/Button';
 import { Fact, Facts } from '../../components/kit/Facts';
 import { Sheet } from '../../components/kit/Sheet';
+import { Whose } from '../../components/patients/Whose';
 import { useItemActions } from '../../hooks/chart/useItemActions';
 import { useClock } from '../../hooks/core/useClock';
 import { useOnline } from '../../hooks/core/useOnline';
@@ -9,9 +10,11 @@ import { isRetracted, type ClinicalItem } from '../../models/chart/clinicalItem'
 import { describeEnd, endLabel } from '../../models/chart/itemText';
 import { formatReading } from '../../models/chart/vitals';
 import { correctableVital } from '../../models/chart/vitalsForm';
+import type { PatientIdentity } from '../../models/patients/patient';
 import { ENTRY, isListed } from './kinds';
 
 interface ItemSheetProps {
+  patient: PatientIdentity;
   item: ClinicalItem;
   onCorrect: (item: ClinicalItem) => void;
   onClose: () => void;
@@ -50,12 +53,17 @@ function ItemButtons({ item, onCorrect, onClose }: ItemSheetProps): ReactNode {
 
 /** One item in full, with what can be done to it. */
 export function ItemSheet(props: ItemSheetProps): ReactNode {
-  const { item, onClose } = props;
+  const { patient, item, onClose } = props;
   const clock = useClock();
   const reading = formatReading(item);
   const changeable = item.kind !== 'note' && item.end_reason !== 'corrected';
   return (
-    <Sheet title={item.title} onClose={onClose} footer={changeable && <ItemButtons {...props} />}>
+    <Sheet
+      title={item.title}
+      onClose={onClose}
+      pinned={<Whose patient={patient} />}
+      footer={changeable && <ItemButtons {...props} />}
+    >
       <Facts>
         {reading && <Fact label="Reading">{reading}</Fact>}
         {item.kind !== 'note' && (

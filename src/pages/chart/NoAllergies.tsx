@@ -22,7 +22,7 @@ export function NoAllergies({ chart, rows }: NoAllergiesProps): ReactNode {
           key={scope}
           needsConnection
           busy={actions.busy}
-          onClick={() => actions.recordNoAllergies(chart.patient.id, scope)}
+          onClick={() => actions.recordNoAllergies(chart.patient, scope)}
         >
           {`Record ${STATEMENT_TITLES[scope].toLowerCase()}`}
         </Button>

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/kit/Button';
-import type { PatientIdentity } from '../../models/patients/patient';
+import type { Reachable } from './AskPatient';
 import { RecordAllergiesSheet } from './RecordAllergiesSheet';
 
-export function RecordAllergiesButton({ patient }: { patient: PatientIdentity }): ReactNode {
+export function RecordAllergiesButton({ patient }: { patient: Reachable }): ReactNode {
   const [open, setOpen] = useState(false);
   return (
     <>

@@ -1,14 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/kit/Button';
 import { Sheet } from '../../components/kit/Sheet';
+import { Whose } from '../../components/patients/Whose';
 import { useItemActions } from '../../hooks/chart/useItemActions';
 import { STATEMENT_TITLES } from '../../models/chart/allergies';
-import type { PatientIdentity } from '../../models/patients/patient';
-import './chart.css';
-import { EntrySheet, Whose } from './EntrySheet';
+import { AskPatient, type Reachable } from './AskPatient';
+import { EntrySheet } from './EntrySheet';
 
 interface RecordAllergiesSheetProps {
-  patient: PatientIdentity;
+  patient: Reachable;
   onClose: () => void;
 }
 
@@ -19,14 +19,14 @@ export function RecordAllergiesSheet({ patient, onClose }: RecordAllergiesSheetP
   if (adding) return <EntrySheet kind="allergy" patient={patient} onClose={onClose} />;
 
   function recordNone(scope: keyof typeof STATEMENT_TITLES): void {
-    recordNoAllergies(patient.id, scope);
+    recordNoAllergies(patient, scope);
     onClose();
   }
 
   return (
     <Sheet title="Record allergies" onClose={onClose} pinned={<Whose patient={patient} />}>
       <div className="padded stack">
-        <p>Ask the patient, then record the answer.</p>
+        <AskPatient patient={patient} />
         <Button needsConnection onClick={() => setAdding(true)}>
           Add an allergy
         </Button>

@@ -2,20 +2,23 @@ import { useState, type ReactNode } from 'react';
 import { Sparkline, TrendChart } from '../../components/chart/TrendChart';
 import { List, Row } from '../../components/kit/Row';
 import { Sheet } from '../../components/kit/Sheet';
+import { Whose } from '../../components/patients/Whose';
 import { useClock } from '../../hooks/core/useClock';
 import type { ClinicalItem } from '../../models/chart/clinicalItem';
 import { describeOrigin } from '../../models/chart/itemText';
 import { vitalSeries } from '../../models/chart/trends';
 import { formatReading } from '../../models/chart/vitals';
 import { NOT_RECORDED } from '../../models/common/formats';
+import type { PatientIdentity } from '../../models/patients/patient';
 
 interface VitalsListProps {
+  patient: PatientIdentity;
   items: ClinicalItem[];
   rows: (items: ClinicalItem[]) => ReactNode;
 }
 
 /** The latest of each vital sign with its trend. Each opens a larger chart and every reading. */
-export function VitalsList({ items, rows }: VitalsListProps): ReactNode {
+export function VitalsList({ patient, items, rows }: VitalsListProps): ReactNode {
   const clock = useClock();
   const [openTitle, setOpenTitle] = useState<string>();
   const series = vitalSeries(items);
@@ -40,7 +43,11 @@ export function VitalsList({ items, rows }: VitalsListProps): ReactNode {
         ))}
       </List>
       {open && (
-        <Sheet title={open.title} onClose={() => setOpenTitle(undefined)}>
+        <Sheet
+          title={open.title}
+          onClose={() => setOpenTitle(undefined)}
+          pinned={<Whose patient={patient} />}
+        >
           <TrendChart title={open.title} points={open.points} dateOf={clock.date} />
           {rows(open.readings)}
         </Sheet>

@@ -19,10 +19,6 @@
   outline-offset: -2px;
 }
 
-.entry-patient {
-  padding: var(--space-2) var(--gutter);
-  font-size: min(var(--text-small), 6.5vw);
-}
 .vital-fields {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(max(8rem, 40%), 100%), 1fr));

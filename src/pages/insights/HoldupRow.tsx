@@ -55,6 +55,23 @@ function PrescriptionRow({ line: { prescription } }: { line: HoldupOf<'prescript
   );
 }
 
+function VisitRow({ line: { visit } }: { line: HoldupOf<'visit'> }): ReactNode {
+  const clock = useClock();
+  return (
+    <Row
+      className="holdup"
+      to={`patient/${visit.patient.id}`}
+      title={listName(visit.patient)}
+      detail={`${clock.time(visit.starts_at)} with ${visit.provider_name}`}
+      action={
+        <Button small to={`appointment/${visit.id}`}>
+          Move
+        </Button>
+      }
+    />
+  );
+}
+
 function RegistrationRow({ line, onRemedy }: RowProps<HoldupOf<'registration'>>): ReactNode {
   const { today } = useClock();
   const { registration } = line;
@@ -123,6 +140,8 @@ export function HoldupRow({ line, onRemedy }: RowProps<Holdup>): ReactNode {
       return <SyncRow line={line} />;
     case 'prescription':
       return <PrescriptionRow line={line} />;
+    case 'visit':
+      return <VisitRow line={line} />;
     case 'registration':
       return <RegistrationRow line={line} onRemedy={onRemedy} />;
     case 'authenticator':

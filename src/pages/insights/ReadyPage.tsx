@@ -14,6 +14,7 @@ import { type Remedy, RemedySheet } from './RemedySheet';
 const HEADINGS: Record<Holdup['kind'], string> = {
   sync: 'Sync has stopped',
   prescription: 'Failed prescriptions',
+  visit: 'Needs another provider',
   registration: 'DEA registrations to renew',
   authenticator: 'No backup authenticator',
   address: 'Address missing',

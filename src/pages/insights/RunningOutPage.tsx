@@ -14,11 +14,15 @@ import { useClock } from '../../hooks/core/useClock';
 import { useNavigation } from '../../hooks/core/useNavigation';
 import { useViewer } from '../../hooks/core/useViewer';
 import { useBridgeGap, useSetGapDismissed, useSupplyGaps } from '../../hooks/insights/useInsights';
+import { useRequestActions } from '../../hooks/prescriptions/useRequestActions';
+import { useProviders } from '../../hooks/schedule/useProviders';
 import { formatCount, formatDate, formatShortDate } from '../../models/common/formats';
+import { dayToBook } from '../../models/insights/gaps';
 import { describeRunOut } from '../../models/insights/gapWording';
 import type { ListedGap } from '../../models/insights/views';
-import { listName } from '../../models/patients/names';
+import { fullName, listName } from '../../models/patients/names';
 import { MAX_DAYS_SUPPLY } from '../../models/requests/requestInput';
+import { hasFormerProvider } from '../../models/schedule/day';
 
 function GapRow({ gap }: { gap: ListedGap }): ReactNode {
   const { patient, next_visit, gap_days, runs_out } = gap;
@@ -28,18 +32,28 @@ function GapRow({ gap }: { gap: ListedGap }): ReactNode {
   const bridge = useBridgeGap();
   const dismissal = useSetGapDismissed();
   const [requestId] = useState(() => crypto.randomUUID());
+  const { withdraw } = useRequestActions();
   const params = { id: gap.prescription_id };
+  // The next patient's row slides into this one's place, so each confirmation says whose it was.
+  const name = fullName(patient);
+  // A bridge goes to the last prescriber. Once they have left, the form asks for another.
+  const hasLeft = hasFormerProvider(gap, useProviders());
 
   // Awaited, because the row may leave the list before a callback of its own would run.
   async function requestBridge(visit: string): Promise<void> {
     const request = await bridge.mutateAsync({ params, body: { id: requestId, next_visit: visit } });
-    if (request.provider_id === me.id) navigation.open(`request/${request.id}`);
-    else toast(`${formatCount(request.days_supply, 'day')} requested from ${gap.provider_name}`);
+    if (request.provider_id === me.id) return navigation.open(`request/${request.id}`);
+    toast(`${name}: ${formatCount(request.days_supply, 'day')} requested from ${gap.provider_name}`, {
+      undo: () =>
+        void withdraw
+          .mutateAsync({ params: { id: request.id }, body: { reason: 'Entered in error' } })
+          .catch(toastError),
+    });
   }
 
   async function dismiss(): Promise<void> {
     await dismissal.mutateAsync({ params, body: { dismissed: true } });
-    toast('Dismissed', { undo: () => dismissal.mutate({ params, body: { dismissed: false } }) });
+    toast(`${name}: dismissed`, { undo: () => dismissal.mutate({ params, body: { dismissed: false } }) });
   }
 
   return (
@@ -57,7 +71,7 @@ function GapRow({ gap }: { gap: ListedGap }): ReactNode {
         {next_visit ? `Next visit ${formatShortDate(next_visit)}` : 'No visit booked'}
       </p>
       <div className="actions gap-actions">
-        {next_visit && gap_days ? (
+        {next_visit && gap_days && !hasLeft ? (
           <Button
             small
             needsConnection
@@ -73,7 +87,7 @@ function GapRow({ gap }: { gap: ListedGap }): ReactNode {
         )}
         <Button
           small
-          to={`book?patient=${patient.id}&provider=${gap.provider_id}&date=${runs_out > today ? runs_out : today}`}
+          to={`book?patient=${patient.id}&provider=${hasLeft ? '' : gap.provider_id}&date=${dayToBook(runs_out, today)}`}
         >
           Book visit
         </Button>

@@ -1,10 +1,10 @@
-import { callOutline, eyeOutline, gitMergeOutline } from 'ionicons/icons';
+import { eyeOutline, gitMergeOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { Fact, Facts } from '../../components/kit/Facts';
-import { Icon } from '../../components/kit/Icon';
 import { Later } from '../../components/kit/Later';
 import { List, Row } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
+import { CallLink } from '../../components/patients/CallLink';
 import { useClock } from '../../hooks/core/useClock';
 import { useViewer } from '../../hooks/core/useViewer';
 import { useThreads } from '../../hooks/messages/useThreads';
@@ -17,7 +17,6 @@ import type { ItemKind } from '../../models/chart/clinicalItem';
 import { formatDate } from '../../models/common/formats';
 import { formatAddress } from '../../models/patients/demographics';
 import type { Patient } from '../../models/patients/patient';
-import { formatPhone, phoneLink } from '../../models/patients/phoneDisplay';
 import { AtAGlance } from '../chart/AtAGlance';
 import { PatientThreads } from '../messages/PatientThreads';
 import { PatientPharmacy } from '../pharmacies/PatientPharmacy';
@@ -31,12 +30,7 @@ function Demographics({ patient }: { patient: Patient }): ReactNode {
     <Section title="Demographics">
       <Facts>
         <Fact wide label="Phone">
-          {phone && (
-            <a className="call-link" href={phoneLink(phone, phone_extension)}>
-              {formatPhone(phone, phone_extension)}
-              <Icon icon={callOutline} />
-            </a>
-          )}
+          {phone && <CallLink phone={phone} extension={phone_extension} />}
         </Fact>
         <Fact wide label="Address">
           {formatAddress(patient)}

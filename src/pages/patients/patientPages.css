@@ -19,20 +19,6 @@
   }
 }
 
-.call-link {
-  display: inline-flex;
-  align-items: center;
-  gap: var(--space-2);
-  /* A thumb-sized target that takes the room of one line. */
-  min-height: var(--target);
-  margin-block: -11px;
-  font-weight: 600;
-  text-decoration: none;
-}
-.call-link:active {
-  opacity: 0.6;
-}
-
 .patient-picker {
   display: flex;
   align-items: center;

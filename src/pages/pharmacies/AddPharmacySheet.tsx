@@ -16,14 +16,17 @@ import { parsePlace } from '../../models/pharmacies/pharmacyInput';
 import { PharmacyFormSheet } from './PharmacyFormSheet';
 
 interface AddPharmacySheetProps {
+  /** What the practice's own list was searched for in vain: a place, or else a name. */
+  sought?: string;
   onAdded: (pharmacy: Pharmacy) => void;
   onClose: () => void;
 }
 
 /** Finds a pharmacy in the NPI registry, or takes one typed in. */
-export function AddPharmacySheet({ onAdded, onClose }: AddPharmacySheetProps): ReactNode {
+export function AddPharmacySheet({ sought = '', onAdded, onClose }: AddPharmacySheetProps): ReactNode {
   const { practice } = useViewer();
-  const [typed, setTyped] = useState(practice.postal_code.slice(0, 5));
+  const soughtPlace = parsePlace(sought) !== null;
+  const [typed, setTyped] = useState(soughtPlace ? sought : practice.postal_code.slice(0, 5));
   const [draft, setDraft] = useState<Partial<Pharmacy>>();
   const near = useDebounced(typed, 400);
   const isPlace = parsePlace(near) !== null;
@@ -38,7 +41,10 @@ export function AddPharmacySheet({ onAdded, onClose }: AddPharmacySheetProps): R
       onClose={onClose}
       pinned={<SearchBox label="ZIP code, or city and state" value={typed} onChange={setTyped} />}
       footer={
-        <Button icon={createOutline} onClick={() => setDraft({ region: practice.region })}>
+        <Button
+          icon={createOutline}
+          onClick={() => setDraft({ name: soughtPlace ? '' : sought.trim(), region: practice.region })}
+        >
           Type one in instead
         </Button>
       }

@@ -28,7 +28,7 @@ export function ChoosePharmacySheet({
   const [search, setSearch] = useState('');
   const [adding, setAdding] = useState(false);
 
-  if (adding) return <AddPharmacySheet onAdded={onChoose} onClose={() => setAdding(false)} />;
+  if (adding) return <AddPharmacySheet sought={search} onAdded={onChoose} onClose={() => setAdding(false)} />;
   return (
     <Sheet
       tall

@@ -1,6 +1,6 @@
 import { starOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { Button } from '../../components/kit/Button';
+import { Actions, Button } from '../../components/kit/Button';
 import { FieldRow } from '../../components/kit/Field';
 import {
   ChoiceField,
@@ -13,16 +13,15 @@ import { List, Row } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
 import { toast } from '../../hooks/core/toast';
 import { useAddFavorite } from '../../hooks/drugs/useDrugLists';
-import { formatShortDate } from '../../models/common/formats';
-import { commonDirections } from '../../models/drugs/commonDirections';
+import { formatNumber, formatShortDate } from '../../models/common/formats';
+import { commonDirections, monthsQuantity, USUAL_DAYS } from '../../models/drugs/commonDirections';
 import { daysSupplyOf } from '../../models/drugs/dosing';
 import { favoriteInput } from '../../models/drugs/favorite';
 import { quantityUnit, unitWord } from '../../models/drugs/forms';
 import { identify } from '../../models/drugs/identify';
 import { seriesDates } from '../../models/requests/requestForm';
+import { FillLaterButton } from './FillLaterButton';
 import type { RequestFormState } from './useRequestForm';
-
-const USUAL_DAYS = 30;
 
 export function AmountFields({
   state,
@@ -33,16 +32,15 @@ export function AmountFields({
 }): ReactNode {
   const { form, values, draft, context, fill } = state;
   const addFavorite = useAddFavorite();
-  const wordings = draft.directions
-    ? []
-    : commonDirections(identify(draft, context.practice_drugs), draft.dosage_form);
+  const drug = identify(draft, context.practice_drugs);
+  const wordings = draft.directions ? [] : commonDirections(drug, draft.dosage_form);
   const workedOut = draft.days_supply === daysSupplyOf(draft, draft.quantity);
   const { data: favorite } = favoriteInput.safeParse({
     ...draft,
     id: undefined,
     schedule: values.schedule,
   });
-  const runsOut = context.renewals.find(({ id }) => id === draft.renews_id)?.runs_out;
+  const month = !draft.quantity && monthsQuantity(drug, draft);
 
   return (
     <Section
@@ -73,6 +71,13 @@ export function AmountFields({
             ))}
           </List>
         </div>
+      )}
+      {month && (
+        <Actions>
+          <Button small onClick={() => fill({ quantity: month })}>
+            {formatNumber(month)} {unitWord(draft.quantity_unit, month)}, for {USUAL_DAYS} days
+          </Button>
+        </Actions>
       )}
       <FieldRow>
         <NumberField form={form} name="quantity" label="Quantity" />
@@ -110,11 +115,7 @@ export function AmountFields({
         />
       )}
       <DateField form={form} name="earliest_fill_date" label="Earliest fill date" optional />
-      {runsOut && runsOut > context.today && !values.earliest_fill_date && (
-        <Button small onClick={() => fill({ earliest_fill_date: runsOut })}>
-          Fill from {formatShortDate(runsOut)}, when the supply ends
-        </Button>
-      )}
+      <FillLaterButton state={state} />
     </Section>
   );
 }

@@ -1,5 +1,5 @@
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
-import { Field, FieldRow } from '../../components/kit/Field';
+import { Field } from '../../components/kit/Field';
 import { ChoiceField, TextField } from '../../components/kit/FormFields';
 import { plainOptions } from '../../components/kit/options';
 import { List, Row } from '../../components/kit/Row';
@@ -126,26 +126,24 @@ export function DrugFields({ state }: { state: RequestFormState }): ReactNode {
           onChange={(strength) => fill({ strength })}
         />
       )}
-      <FieldRow>
-        <TextField
-          form={form}
-          name="strength"
-          label="Strength"
-          autoCapitalize="none"
-          onInput={() => setSearching(false)}
-        />
-        <Field name="dosage_form" label="Form" error={form.formState.errors.dosage_form?.message}>
-          {(control) => (
-            <input
-              {...control}
-              autoComplete="off"
-              autoCapitalize="none"
-              value={values.dosage_form}
-              onChange={({ target }) => describe({ dosage_form: target.value })}
-            />
-          )}
-        </Field>
-      </FieldRow>
+      <TextField
+        form={form}
+        name="strength"
+        label="Strength"
+        autoCapitalize="none"
+        onInput={() => setSearching(false)}
+      />
+      <Field name="dosage_form" label="Form" error={form.formState.errors.dosage_form?.message}>
+        {(control) => (
+          <input
+            {...control}
+            autoComplete="off"
+            autoCapitalize="none"
+            value={values.dosage_form}
+            onChange={({ target }) => describe({ dosage_form: target.value })}
+          />
+        )}
+      </Field>
       <ChoiceField
         form={form}
         name="schedule"

@@ -6,6 +6,7 @@ import { MedicationLine } from '../../components/prescriptions/MedicationLine';
 import type { User } from '../../models/accounts/user';
 import { formatShortDate } from '../../models/common/formats';
 import { seriesDates } from '../../models/requests/requestForm';
+import { FillLaterButton } from './FillLaterButton';
 import type { RequestFormState } from './useRequestForm';
 
 interface RenewalSummaryProps {
@@ -14,11 +15,8 @@ interface RenewalSummaryProps {
   onChange: () => void;
 }
 
-export function RenewalSummary({
-  state: { draft, values, context },
-  prescribers,
-  onChange,
-}: RenewalSummaryProps): ReactNode {
+export function RenewalSummary({ state, prescribers, onChange }: RenewalSummaryProps): ReactNode {
+  const { draft, values, context } = state;
   const { substitution_allowed } = values;
   return (
     <Section
@@ -29,8 +27,9 @@ export function RenewalSummary({
         </Button>
       }
     >
-      <div className="padded">
+      <div className="padded stack">
         <MedicationLine prescription={{ ...draft, substitution_allowed }} />
+        <FillLaterButton state={state} />
       </div>
       <Facts>
         {draft.series_count > 1 && (

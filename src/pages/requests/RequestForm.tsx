@@ -14,6 +14,7 @@ import { seriousAmong } from '../../models/drugs/warning';
 import { hasFullAddress } from '../../models/patients/demographics';
 import { findRenewal, formWarnings } from '../../models/requests/requestForm';
 import { requestInput } from '../../models/requests/requestInput';
+import { AddressSheet } from '../chart/AddressSheet';
 import { RecordAllergiesButton } from '../chart/RecordAllergiesButton';
 import { AmountFields } from './AmountFields';
 import { DrugFields } from './DrugFields';
@@ -42,6 +43,7 @@ export function RequestForm({ title, renewId, onStartOver, ...options }: Request
   );
   if (brief && Object.keys(form.formState.errors).some((name) => name !== 'root')) setBrief(false);
 
+  const [addingAddress, setAddingAddress] = useState(false);
   const checks = useRef<HTMLDivElement>(null);
   const check = useMemo(() => safetyChecker(context), [context]);
   const warnings = formWarnings(draft, context, check);
@@ -82,7 +84,7 @@ export function RequestForm({ title, renewId, onStartOver, ...options }: Request
             tone="caution"
             title="This patient’s address is missing"
             action={
-              <Button small to={`patient/${patient.id}/edit`}>
+              <Button small onClick={() => setAddingAddress(true)}>
                 Add address
               </Button>
             }
@@ -142,6 +144,7 @@ export function RequestForm({ title, renewId, onStartOver, ...options }: Request
         )}
         {!brief && <HandlingFields state={state} prescribers={prescribers} />}
       </Form>
+      {addingAddress && <AddressSheet patient={patient} onClose={() => setAddingAddress(false)} />}
     </Page>
   );
 }

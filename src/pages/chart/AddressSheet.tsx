@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { AddressFields } from '../../components/accounts/PremisesFields';
+import { FormSheet } from '../../components/kit/FormSheet';
+import { Whose } from '../../components/patients/Whose';
+import { toast } from '../../hooks/core/toast';
+import { useAppForm } from '../../hooks/core/useAppForm';
+import { useViewer } from '../../hooks/core/useViewer';
+import { useSaveAddress } from '../../hooks/insights/useRemedies';
+import { premises } from '../../models/accounts/premises';
+import type { Address } from '../../models/patients/demographics';
+import { AskPatient, type Reachable } from './AskPatient';
+
+interface AddressSheetProps {
+  patient: Reachable & Address & { version: number };
+  onClose: () => void;
+}
+
+const wholeAddress = premises.omit({ name: true, phone: true });
+
+export function AddressSheet({ patient, onClose }: AddressSheetProps): ReactNode {
+  const save = useSaveAddress();
+  const { practice } = useViewer();
+  const form = useAppForm({
+    schema: wholeAddress,
+    defaultValues: {
+      address_line: patient.address_line ?? '',
+      city: patient.city ?? '',
+      region: patient.region ?? practice.region,
+      postal_code: patient.postal_code ?? '',
+    },
+    save: (address) =>
+      save.mutateAsync({ params: { id: patient.id }, body: { ...address, version: patient.version } }),
+    onSaved() {
+      toast('Address saved');
+      onClose();
+    },
+  });
+  return (
+    <FormSheet
+      title="Add address"
+      form={form}
+      onClose={onClose}
+      pinned={<Whose patient={patient} />}
+      action="Save"
+    >
+      <AskPatient patient={patient} />
+      <AddressFields form={form} />
+    </FormSheet>
+  );
+}
