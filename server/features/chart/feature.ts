@@ -12,8 +12,9 @@ import type { UserTx } from '../../db/database';
 import type { Feature } from '../../http/feature';
 import { route } from '../../http/route';
 import { auditView, readChartHolder } from '../patients/service';
+import { addClinicalItem, reviveClinicalItem, stopClinicalItem } from './changes';
 import { pageOfItems, readItem } from './queries';
-import { addClinicalItem, readStoredChart, reviveClinicalItem, stopClinicalItem } from './service';
+import { readStoredChart } from './service';
 
 /** The read, its audit event and the commit travel together. */
 async function viewed<T>(

@@ -13,7 +13,8 @@ import { insertSigned } from '../../demo/seed/signedHistory';
 import { importFiles } from '../../testing/imports';
 import { addTestItem, addTestPatient } from '../../testing/patients';
 import { startTestServer, type TestPractice } from '../../testing/server';
-import { readChart, stopClinicalItem } from '../chart/service';
+import { stopClinicalItem } from '../chart/changes';
+import { readChart } from '../chart/service';
 
 const server = await startTestServer();
 afterAll(server.close);

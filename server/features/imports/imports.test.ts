@@ -15,7 +15,7 @@ import {
 } from '../../testing/imports';
 import { addTestItem, openChart } from '../../testing/patients';
 import { startTestServer } from '../../testing/server';
-import { stopClinicalItem } from '../chart/service';
+import { stopClinicalItem } from '../chart/changes';
 
 const server = await startTestServer();
 afterAll(server.close);

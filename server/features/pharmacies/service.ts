@@ -1,3 +1,4 @@
+import { pickBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { AppError, conflict, found, invalid } from '../../../src/models/common/errors';
 import { MAX_PHARMACIES, type Pharmacy } from '../../../src/models/pharmacies/pharmacy';
@@ -60,17 +61,15 @@ export async function createPharmacy(tx: Tx, { id, ...entry }: NewPharmacy): Pro
 
 export async function updatePharmacy(tx: Tx, id: string, change: PharmacyChange): Promise<Pharmacy> {
   const before = await readPharmacy(tx, id);
-  const changed = Object.entries(change).filter(
-    ([field, value]) => before[field as keyof Pharmacy] !== value,
-  );
-  if (changed.length === 0) return before;
+  const changed = pickBy(change, (value, field) => value !== before[field]);
+  if (Object.keys(changed).length === 0) return before;
   assertNotListed(
     (await readPharmacies(tx)).filter((other) => other.id !== id),
     change,
   );
 
   await tx.db.updateTable('pharmacy').set(change).where('id', '=', id).execute();
-  await audit(tx, { entity: 'pharmacy', entity_id: id, action: 'edit', detail: Object.fromEntries(changed) });
+  await audit(tx, { entity: 'pharmacy', entity_id: id, action: 'edit', detail: changed });
   await announce(tx, 'pharmacies', 'prescriptions');
   return { ...before, ...change };
 }

@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import { drugDescription, type Prescription } from '../../../src/models/prescriptions/prescription';
 import { isLive } from '../../../src/models/prescriptions/status';
 import type { Tx } from '../../db/database';
-import { addClinicalItem, clinicalSummary, stopClinicalItem } from '../chart/service';
+import { addClinicalItem, stopClinicalItem } from '../chart/changes';
+import { clinicalSummary } from '../chart/service';
 import { updateRequest } from './queries';
 
 // The months of a series arrive together, and must not each add the drug.

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { formatDate, formatNumber } from '../../common/formats';
 import { doseKey, type Drug } from '../identify';
 import { morphineEquivalents, type OpioidUse } from '../morphine';
@@ -78,7 +79,7 @@ function opioidsTaken({ draft, drug, span, concurrent, listed }: Subject): Opioi
 }
 
 function doseWarning(parts: { name: string; mme: number }[]): Warning {
-  const total = rounded(parts.reduce((sum, { mme }) => sum + mme, 0));
+  const total = rounded(sumBy(parts, ({ mme }) => mme));
   const sum = parts.map(({ name, mme }) => `${name}: ${formatNumber(rounded(mme))}`).join('; ');
   const [severity, advice] =
     total >= VERY_HIGH_MME
@@ -120,7 +121,7 @@ export function morphineWarnings(subject: Subject): Warning[] {
       ...new Map(covering.map((opioid) => [doseKey(opioid.drug, opioid.use.strength), opioid])).values(),
     ].reverse();
   };
-  const totalOf = (parts: typeof counted): number => parts.reduce((sum, { mme }) => sum + mme, 0);
+  const totalOf = (parts: typeof counted): number => sumBy(parts, ({ mme }) => mme);
   const days = [
     subject.span.start,
     ...counted.map(({ start }) => start).filter((day) => day > subject.span.start),

@@ -1,3 +1,4 @@
+import { upperFirst } from 'es-toolkit';
 import type { DrugSchedule } from '../schedule';
 
 /** One name in one form, as the picker offers it. */
@@ -25,7 +26,7 @@ export function line(
   const [, amounts = '', unit = ''] = /^(.*?\d)( ?[a-z%].*)$/.exec(strengths) ?? [];
   const product = (name: string, own = amounts): Product => ({
     // A lower-case l reads as a capital I at the start of a name.
-    name: name.charAt(0).toUpperCase() + name.slice(1),
+    name: upperFirst(name),
     generic,
     is_brand: name !== generic,
     schedule,
