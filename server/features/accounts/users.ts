@@ -122,6 +122,6 @@ export async function updateUser(platform: Platform, tx: Tx, id: string, change:
   await auditChanges(tx, before, after);
   if (npi !== undefined && npi !== before.npi) await replaceNpi(tx, id, npi);
   if (dea_number !== undefined) await setFirstNumber(tx, id, dea_number);
-  await announce(tx, 'accounts', 'signin');
+  await announce(tx, 'accounts', 'signin', 'insights');
   return readUser(tx, id);
 }

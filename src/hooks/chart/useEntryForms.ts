@@ -65,7 +65,11 @@ export function useVitalsForm(
   onChart: ClinicalItem[],
 ): AppForm<VitalsFormValues, NamedReading[]> {
   const { today } = useClock();
-  const known = { date_of_birth, today, vitals: onChart.filter(({ id }) => id !== old?.id) };
+  const known = {
+    date_of_birth,
+    today,
+    vitals: onChart.filter(({ recorded_at }) => !old || recorded_at < old.recorded_at),
+  };
   const create = useApiMutation(createClinicalItems);
   return useAppForm({
     schema: vitalsForm,

@@ -14,7 +14,7 @@ const LIMITS: Partial<Record<VitalName, { adultLeast: number; change: number }>>
 interface Known {
   date_of_birth: string;
   today: string;
-  /** The chart's vital signs, less one that is being corrected. */
+  /** The vital signs from before this reading. */
   vitals: readonly ClinicalItem[];
 }
 
