@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createPatient, getPatient, listPatients, updatePatient } from '../src/interfaces/contract/patients';
+import { listPharmacies, setPatientPharmacy } from '../src/interfaces/contract/pharmacies';
 import { addDays, dateIn } from '../src/models/common/calendar';
 import { typedFromDate } from '../src/models/common/typedDate';
 import { DESKTOP, expect, test } from './support/fixtures';
@@ -86,6 +87,8 @@ test('cases 1 to 4: one box finds patients as they are typed, and flags namesake
     await box.fill(typed);
     await expect(rows.first()).toContainText('Garcia-López, Maria');
   }
+  await box.fill('cody berg');
+  await expect(rows).toHaveText([/Van der Berg, Cody/]);
   await box.fill('ashford');
   await expect(page.getByText('Same name')).toHaveCount(2);
   await expectAccessible(page);
@@ -104,6 +107,9 @@ test('cases 1 to 4: one box finds patients as they are typed, and flags namesake
   await box.fill('walter pres');
   await expect(page.getByText('Among the patients already loaded')).toBeVisible();
   await expect(rows).toHaveText([/Prescott, Walter/]);
+  // He was only in an earlier search's results.
+  await box.fill('van der be');
+  await expect(rows).toHaveText([/Van der Berg, Cody/]);
 });
 
 test('case 9: a likely duplicate is offered, and a twin can still be saved', async ({ openAs, apiAs }) => {
@@ -189,17 +195,23 @@ test('an administrator merges a duplicate, whose number then leads to the kept c
   const api = await apiAs('staff');
   const kept = await addPatient(api, { last_name: 'Twofold' });
   const duplicate = await addPatient(api, { last_name: 'Twofould', phone: '212 555 0188' });
-  const page = await openAs('admin', `/patients/patient/${kept.id}`, DESKTOP);
+  const [pharmacy] = (await api(listPharmacies)).items;
+  await api(setPatientPharmacy, { params: { id: kept.id }, body: { pharmacy_id: pharmacy.id } });
+  const page = await openAs('admin', `/patients/patient/${duplicate.id}`, DESKTOP);
+  await expect(page.getByText('No default pharmacy')).toBeVisible();
   await page.getByRole('link', { name: 'Merge a duplicate' }).click();
   await screen(page)
-    .getByRole('button', { name: /Twofould/ })
+    .getByRole('button', { name: /Twofold/ })
     .click();
+  await page.getByRole('button', { name: `Keep ${kept.chart_number} instead` }).click();
+  await expect(banner(page)).toContainText('TWOFOLD');
   await expectAccessible(page);
   await capture(page, 'patient-merge');
   await page.getByRole('button', { name: 'Merge into this chart' }).click();
   await page.getByRole('button', { name: 'Merge', exact: true }).click();
 
   await expect(page.getByRole('link', { name: '(212) 555-0188' })).toBeVisible();
+  await expect(screen(page).getByText(pharmacy.name)).toBeVisible();
   await page.getByRole('searchbox').fill(duplicate.chart_number);
   await expect(page.getByText('1 match')).toBeVisible();
   await expect(page.getByRole('link', { name: /Twofo/ })).toHaveText([/Twofold/]);
@@ -213,10 +225,12 @@ test('a new patient is added from the picker without leaving the appointment for
   await expectAccessible(page);
   await capture(page, 'patient-picker');
   await page.getByRole('button', { name: 'Add new patient' }).click();
+  await expect(field(page, 'Last name')).toHaveValue('R');
   await fillIdentity(page, 'Wendell', 'Walkin', '09/09/1999');
   await capture(page, 'patient-picker-new');
   await page.getByRole('button', { name: 'Save patient' }).click();
 
   await expect(page.getByRole('button', { name: 'Patient: Walkin, Wendell' })).toBeVisible();
+  await expect(page.getByLabel('Type')).toHaveValue('New patient');
   await expect(page).toHaveURL(/book/);
 });

@@ -45,7 +45,7 @@ export async function mergeCharts(tx: Tx, kept_id: string, duplicate_id: string)
     ...[kept_id, duplicate_id].map((id) =>
       audit(tx, { entity: 'patient', entity_id: id, patient_id: id, action: 'merge', detail }),
     ),
-    announce(tx, 'patients', 'schedule', 'prescriptions', 'messages'),
+    announce(tx, 'patients', 'schedule', 'prescriptions', 'messages', 'pharmacies', 'insights'),
   ]);
   return patient;
 }

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { listName } from '../../../src/models/patients/names';
+import { byName } from '../../../src/models/patients/names';
 import {
   listedPatient,
   SEARCH_LIMIT,
@@ -124,7 +124,7 @@ export async function searchPatients(
 
   for (const attempt of asMisspelt(query)) {
     const similar = await find(attempt);
-    const items = similar.items.toJSON().sort((a, b) => listName(a).localeCompare(listName(b), 'en'));
+    const items = similar.items.toJSON().sort(byName);
     if (items.length > 0) return { items, more: similar.more, approximate: true, recent: 0 };
   }
   return { items: [], more: false, approximate: false, recent: 0 };

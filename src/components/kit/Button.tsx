@@ -1,4 +1,4 @@
-import { use, type ComponentProps, type ReactNode } from 'react';
+import { use, type ComponentProps, type MouseEventHandler, type ReactNode } from 'react';
 import { classes } from './classes';
 import { FrameContext } from './frame';
 import { Icon } from './Icon';
@@ -60,20 +60,21 @@ export function Button({
   );
 }
 
-interface IconButtonProps extends Omit<ComponentProps<'button'>, 'children'> {
+interface IconButtonProps extends Omit<ComponentProps<'button'>, 'children' | 'onClick'> {
+  onClick?: MouseEventHandler<HTMLElement>;
   icon: string;
   label: string;
   to?: string;
 }
 
-export function IconButton({ icon, label, to, className, ...rest }: IconButtonProps): ReactNode {
+export function IconButton({ icon, label, to, className, onClick, ...rest }: IconButtonProps): ReactNode {
   const shared = { className: classes('icon-button', className), 'aria-label': label, title: label };
   return to === undefined ? (
-    <button type="button" {...rest} {...shared}>
+    <button type="button" onClick={onClick} {...rest} {...shared}>
       <Icon icon={icon} />
     </button>
   ) : (
-    <Link to={to} slot={rest.slot} {...shared}>
+    <Link to={to} slot={rest.slot} onClick={onClick} {...shared}>
       <Icon icon={icon} />
     </Link>
   );

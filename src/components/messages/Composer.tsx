@@ -5,6 +5,7 @@ import type { Draft } from '../../models/messages/draft';
 import { lengthOf, MAX_MESSAGE_LENGTH, URGENT_REMINDER_MINUTES } from '../../models/messages/message';
 import { IconButton } from '../kit/Button';
 import { classes } from '../kit/classes';
+import { hasKeyboard } from '../kit/keyboard';
 import './chat.css';
 
 const COUNT_FROM = MAX_MESSAGE_LENGTH - 200;
@@ -19,8 +20,6 @@ interface ComposerProps {
 
 // A phone's keyboard would close if a button took the focus.
 const keepFocus = (event: MouseEvent): void => event.preventDefault();
-
-const hasKeyboard = (): boolean => matchMedia('(hover: hover) and (pointer: fine)').matches;
 
 export function Composer({
   draft: { body, urgent },

@@ -24,5 +24,7 @@ export async function fetchDuplicates(person: Person, except: string): Promise<P
 }
 
 export function useMergePatients(): ApiMutation<typeof mergePatients> {
-  return useApiMutation(mergePatients, { invalidates: ['schedule', 'prescriptions', 'messages'] });
+  return useApiMutation(mergePatients, {
+    invalidates: ['schedule', 'prescriptions', 'messages', 'pharmacies'],
+  });
 }

@@ -4,6 +4,7 @@ import { call } from '../../interfaces/api/client';
 import { createPatient, getPatient, updatePatient } from '../../interfaces/contract/patients';
 import { AppError, conflict } from '../../models/common/errors';
 import { parseTypedDate } from '../../models/common/typedDate';
+import { detailsFromSearch } from '../../models/patients/fromSearch';
 import type { Patient } from '../../models/patients/patient';
 import { patientEntry, type PatientDetails, type PatientEntry } from '../../models/patients/patientEntry';
 import { formValuesOf, rebaseForm, type TheirChange } from '../../models/patients/patientForm';
@@ -14,15 +15,19 @@ import { fetchDuplicates, useDuplicates } from './useDuplicates';
 
 export type PatientForm = AppForm<PatientEntry, PatientDetails>;
 
-/** Adding a patient. Nobody saves a likely duplicate without having been shown it. */
-export function useNewPatientForm(onSaved: (patient: Patient) => void): {
+/** Adding the patient who was `searched` for. Nobody saves a likely duplicate without having been shown it. */
+export function useNewPatientForm(
+  searched: string,
+  onSaved: (patient: Patient) => void,
+): {
   form: PatientForm;
   duplicates: Patient[];
 } {
   const { today } = useClock();
   const create = useApiMutation(createPatient);
   const [attempted, setAttempted] = useState<{ id: string; found: Patient[] }>();
-  const form = useAppForm({ schema: patientEntry(today), defaultValues: formValuesOf({}), save, onSaved });
+  const [defaultValues] = useState(() => formValuesOf(detailsFromSearch(searched, today)));
+  const form = useAppForm({ schema: patientEntry(today), defaultValues, save, onSaved });
   const [first_name, last_name, born] = useWatch({
     control: form.control,
     name: ['first_name', 'last_name', 'date_of_birth'],

@@ -1,11 +1,13 @@
 import { useState } from 'react';
+import { call } from '../../interfaces/api/client';
 import { listPatients } from '../../interfaces/contract/patients';
-import type { ListedPatient, PatientList } from '../../models/patients/patient';
+import { SEARCH_LIMIT, type ListedPatient, type PatientList } from '../../models/patients/patient';
 import { matchesLoaded, readSearch } from '../../models/patients/searchQuery';
 import { useApiPages, type Pages } from '../core/useApiPages';
 import { useApiQuery } from '../core/useApiQuery';
 import { useClock } from '../core/useClock';
 import { useDebounced } from '../core/useDebounced';
+import { loadedPatients } from './loadedPatients';
 
 type Query = ReturnType<typeof useApiQuery<typeof listPatients>>;
 
@@ -15,6 +17,8 @@ export interface PatientSearch {
   query: Pick<Query, 'data' | 'error' | 'fetchStatus' | 'refetch'>;
   /** The server could not be asked, so only patients that were already loaded were searched. */
   loadedOnly: boolean;
+  /** What is listed was found for an earlier text. */
+  outdated: boolean;
   /** The rest of the alphabetical list. */
   rest: Pick<Pages<ListedPatient>, 'hasNextPage' | 'isFetchingNextPage'> & { fetchNextPage: () => unknown };
 }
@@ -49,18 +53,28 @@ export function usePatientSearch(typed: string): PatientSearch {
   const { today } = useClock();
   const directory = useDirectory();
   const search = useApiQuery(listPatients, q ? { query: { q } } : null, { keepPrevious: true });
-  if (!q) return { q, ...directory, loadedOnly: false };
+  const typing = q !== typed.trim();
+  if (!q) return { q, ...directory, loadedOnly: false, outdated: typing };
 
   const answered = search.data !== undefined && !search.isPlaceholderData;
-  const loaded = directory.query.data;
-  const loadedOnly = !answered && search.fetchStatus === 'paused' && loaded !== undefined;
+  const loadedOnly = !answered && search.fetchStatus === 'paused';
   if (!loadedOnly) {
     // An earlier search's results may stand in for a moment, but not its finding nobody.
     const data = answered || search.data?.items.length ? search.data : undefined;
-    return { q, query: { ...search, data }, rest: directory.rest, loadedOnly };
+    return { q, query: { ...search, data }, rest: directory.rest, loadedOnly, outdated: typing || !answered };
   }
   const wanted = readSearch(q, today);
-  const items = loaded.items.filter((patient) => matchesLoaded(patient, wanted));
-  const data = { items, more: false, approximate: false, recent: 0 };
-  return { q, query: { ...search, data }, rest: directory.rest, loadedOnly };
+  const items = loadedPatients().filter((patient) => matchesLoaded(patient, wanted));
+  const data = {
+    items: items.slice(0, SEARCH_LIMIT),
+    more: items.length > SEARCH_LIMIT,
+    approximate: false,
+    recent: 0,
+  };
+  return { q, query: { ...search, data }, rest: directory.rest, loadedOnly, outdated: typing };
+}
+
+/** Asks the server now. Nothing when it cannot answer, which the results under the box explain. */
+export function fetchMatches(typed: string): Promise<PatientList | undefined> {
+  return call(listPatients, { query: { q: typed.trim() } }).catch(() => undefined);
 }

@@ -18,6 +18,11 @@ export function fullName({ first_name, last_name }: Named): string {
   return `${first_name} ${last_name}`;
 }
 
+/** Alphabetical, with Garcia before Garcia-Lopez. */
+export function byName(a: Named, b: Named): number {
+  return a.last_name.localeCompare(b.last_name, 'en') || a.first_name.localeCompare(b.first_name, 'en');
+}
+
 // Unicode does not decompose these into a plain letter and an accent.
 const PLAIN_LETTERS: Record<string, string> = {
   ø: 'o',

@@ -72,3 +72,8 @@ export const patientList = z.object({
   recent: z.int(),
 });
 export type PatientList = z.infer<typeof patientList>;
+
+/** The patient whom a search can only mean. A similar spelling is a guess, which a person must confirm. */
+export function soleMatch({ items, approximate }: PatientList): ListedPatient | undefined {
+  return items.length === 1 && !approximate ? items[0] : undefined;
+}

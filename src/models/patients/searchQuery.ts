@@ -24,7 +24,7 @@ const LONGEST_DATE_TOKENS = 3;
 const UNFINISHED_DATE = /\s((\d{1,2}[/.-]){1,2}\d{0,3}|\d{4}[/-][\d/-]{0,3})$/;
 const NAME_AND_YEAR = /^(?<name>\D*\p{L}\D*)[\s,](?<year>(?:19|20)\d\d)$/u;
 // What stands around a name and birth date that were copied from a letter or a label.
-const LABELS = /^(?:mrs?|ms|dr)\.?\s+(?=\p{L}{2})|\bd\.?o\.?b\b[.:\s]*(?=\d)|[()]/giu;
+const LABELS = /^(?:mrs?|ms|dr)\.?\s+(?=\p{L}{2})|\bd\.?o\.?b\b[.:\s]*(?=(?:\p{L}{3,9}\s+)?\d)|[()]/giu;
 
 function birthDatesIn(text: string, today: string): string[] {
   const centuryAgo = `${Number(today.slice(0, 4)) - 100}${today.slice(4)}`;
@@ -38,14 +38,29 @@ function daysOf(year: string): string[] {
   );
 }
 
-function splitDate(text: string, today: string): { birth_dates: string[]; rest: string } {
-  const tokens = /\d/.test(text) ? text.split(/[\s,]+/).filter(Boolean) : [];
+function withoutLabels(text: string): string {
+  return text.trim().replace(LABELS, ' ').trim();
+}
+
+/** The whole date in a search, if it has one, and the rest without its labels. Both are as typed. */
+export function splitTyped(typed: string, today: string): { date: string; rest: string } {
+  const text = withoutLabels(typed);
+  const tokens = (/\d/.test(text) && text.match(/[^\s,]+[\s,]*/g)) || [];
   for (let start = 0; start < tokens.length; start++) {
     for (let length = LONGEST_DATE_TOKENS; length > 0; length--) {
-      const birth_dates = birthDatesIn(tokens.slice(start, start + length).join(' '), today);
-      if (birth_dates.length > 0) return { birth_dates, rest: tokens.toSpliced(start, length).join(' ') };
+      const date = tokens
+        .slice(start, start + length)
+        .map((token) => token.replace(/[\s,]/g, ''))
+        .join(' ');
+      if (parseTypedDate(date, today)) return { date, rest: tokens.toSpliced(start, length).join('') };
     }
   }
+  return { date: '', rest: text };
+}
+
+function splitDate(typed: string, today: string): { birth_dates: string[]; rest: string } {
+  const { date, rest: text } = splitTyped(typed, today);
+  if (date) return { birth_dates: birthDatesIn(date, today), rest: text };
   const { name, year } = NAME_AND_YEAR.exec(text)?.groups ?? {};
   if (name && year) return { birth_dates: daysOf(year), rest: name };
   // The name keeps its results while the date after it is still being typed.
@@ -81,15 +96,14 @@ function namedChart(text: string): SearchQuery['named_chart'] {
 
 export function readSearch(typed: string, today: string): SearchQuery {
   const text = typed.trim();
-  const unlabelled = text.replace(LABELS, ' ').trim();
-  const { birth_dates, rest } = splitDate(unlabelled, today);
+  const { birth_dates, rest } = splitDate(text, today);
   return {
     words: foldWords(rest).slice(0, MAX_WORDS),
     birth_dates,
     chart_numbers: chartNumbersOf(text),
     phone: phoneStart(text),
     phone_end: phoneEnd(text),
-    named_chart: namedChart(unlabelled),
+    named_chart: namedChart(withoutLabels(text)),
   };
 }
 

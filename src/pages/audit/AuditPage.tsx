@@ -16,7 +16,9 @@ import { useClock } from '../../hooks/core/useClock';
 import type { AuditFilter } from '../../models/audit/auditEvent';
 import { formatPeriod, type Period } from '../../models/common/period';
 import { listName } from '../../models/patients/names';
-import { PatientResults, PatientSearchBox } from '../patients/PatientResults';
+import type { Patient } from '../../models/patients/patient';
+import { PatientResults } from '../patients/PatientResults';
+import { PatientSearchBox } from '../patients/PatientSearchBox';
 import { EventList } from './EventList';
 import { PeriodSheet } from './PeriodSheet';
 
@@ -150,15 +152,16 @@ function PatientSheet({ isSet, onChange, onClose }: PatientSheetProps): ReactNod
     onChange(patient);
     onClose();
   };
+  const pick = (picked: Patient): void => choose({ id: picked.id, name: listName(picked) });
   return (
     <Sheet
       tall
       title="Whose chart?"
       onClose={onClose}
-      pinned={<PatientSearchBox autoFocus value={typed} onChange={setTyped} />}
+      pinned={<PatientSearchBox autoFocus value={typed} onChange={setTyped} onPick={pick} />}
       footer={isSet && <Button onClick={() => choose({})}>Any patient</Button>}
     >
-      <PatientResults typed={typed} onPick={(picked) => choose({ id: picked.id, name: listName(picked) })} />
+      <PatientResults typed={typed} onPick={pick} />
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useSearchParams } from 'react-router-dom';
 import { Button } from '../../components/kit/Button';
 import { Callout } from '../../components/kit/Callout';
 import { List } from '../../components/kit/Row';
@@ -8,6 +9,7 @@ import { confirm } from '../../hooks/core/confirm';
 import { toast } from '../../hooks/core/toast';
 import { useClock } from '../../hooks/core/useClock';
 import { useNavigation } from '../../hooks/core/useNavigation';
+import { useChart } from '../../hooks/patients/useChart';
 import { useDuplicates, useMergePatients } from '../../hooks/patients/useDuplicates';
 import { NOT_RECORDED } from '../../models/common/formats';
 import { mayBeSamePerson } from '../../models/patients/duplicates';
@@ -61,7 +63,9 @@ function Merge({ chart: { patient }, frame }: ChartViewProps): ReactNode {
   const { today } = useClock();
   const likely = useDuplicates(patient, patient.id);
   const merge = useMergePatients();
-  const [chosen, setChosen] = useState<Patient>();
+  const given = useChart(useSearchParams()[0].get('duplicate')).data?.patient;
+  const [picked, setChosen] = useState<Patient>();
+  const chosen = picked ?? given;
   const duplicate = chosen?.id === patient.id ? undefined : chosen;
 
   async function mergeIn(other: Patient): Promise<void> {
@@ -111,7 +115,18 @@ function Merge({ chart: { patient }, frame }: ChartViewProps): ReactNode {
           </Callout>
         )}
         {duplicate && (
-          <Section title="Details">
+          <Section
+            title="Details"
+            action={
+              <Button
+                kind="quiet"
+                small
+                onClick={() => navigation.replace(`patient/${duplicate.id}/merge?duplicate=${patient.id}`)}
+              >
+                Keep {duplicate.chart_number} instead
+              </Button>
+            }
+          >
             <Comparison kept={patient} duplicate={duplicate} />
           </Section>
         )}
@@ -129,6 +144,7 @@ function Merge({ chart: { patient }, frame }: ChartViewProps): ReactNode {
   });
 }
 
+/** Takes `?duplicate=`. */
 export function MergePage(): ReactNode {
   return <ChartPage title="Merge a duplicate" View={Merge} />;
 }

@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { Page } from '../../components/kit/Page';
 import { toast } from '../../hooks/core/toast';
 import { useNavigation } from '../../hooks/core/useNavigation';
+import { useSearchedFor } from '../../hooks/patients/searchedFor';
 import { useNewPatientForm } from '../../hooks/patients/usePatientForm';
 import { NewPatientForm, SaveNewPatient } from './NewPatientForm';
 
 export function NewPatientPage(): ReactNode {
   const navigation = useNavigation();
-  const adding = useNewPatientForm(({ id }) => {
+  const adding = useNewPatientForm(useSearchedFor(), ({ id }) => {
     toast('Patient added');
     navigation.replace(`patient/${id}`);
   });

@@ -5,13 +5,14 @@ import type { Patient } from '../../models/patients/patient';
 import { NewPatientForm, SaveNewPatient } from './NewPatientForm';
 
 interface NewPatientSheetProps {
+  searched: string;
   /** Given the new patient, or the existing one that the duplicate warning offered. */
   onPick: (patient: Patient) => void;
   onClose: () => void;
 }
 
-export function NewPatientSheet({ onPick, onClose }: NewPatientSheetProps): ReactNode {
-  const adding = useNewPatientForm(onPick);
+export function NewPatientSheet({ searched, onPick, onClose }: NewPatientSheetProps): ReactNode {
+  const adding = useNewPatientForm(searched, onPick);
   return (
     <Sheet
       tall

@@ -8,6 +8,7 @@ import {
   SelectField,
   TextField,
 } from '../../components/kit/FormFields';
+import { hasKeyboard } from '../../components/kit/keyboard';
 import { labelledOptions } from '../../components/kit/options';
 import { Section } from '../../components/kit/Section';
 import { useClock } from '../../hooks/core/useClock';
@@ -17,12 +18,14 @@ import { PATIENT_LABELS, type PatientField } from '../../models/patients/patient
 import { US_STATES } from '../../models/patients/usStates';
 
 const NAME = { autoCapitalize: 'words', autoCorrect: 'off', spellCheck: false };
+// A page goes by the first, and a sheet by the second.
+const FOCUSED = { autoFocus: true, 'data-autofocus': true };
 
 interface PatientFieldsProps {
   form: PatientForm;
   /** Adds what only an existing patient can be: deceased. */
   existing?: boolean;
-  /** Shown under the name and birth date. */
+  /** Shown below Sex. Above it, a duplicate's row would arrive under the finger that is about to choose one. */
   children?: ReactNode;
 }
 
@@ -36,12 +39,12 @@ export function PatientFields({ form, existing, children }: PatientFieldsProps):
     <>
       <Section padded>
         <FieldRow>
-          <TextField {...field('first_name')} {...NAME} />
+          <TextField {...field('first_name')} {...NAME} {...(!existing && hasKeyboard() && FOCUSED)} />
           <TextField {...field('last_name')} {...NAME} />
         </FieldRow>
         <DateField {...field('date_of_birth')} latest={today} />
-        {children}
         <ChoiceField {...field('sex')} options={labelledOptions(SEX_LABELS)} />
+        {children}
       </Section>
       <Section padded title="Contact" note="A controlled prescription needs the whole address.">
         <TextField {...field('phone')} optional type="tel" hint="For example, (212) 555-0123 x45" />

@@ -9,7 +9,8 @@ import { useViewer } from '../../hooks/core/useViewer';
 import { formatDate } from '../../models/common/formats';
 import { listName } from '../../models/patients/names';
 import type { Patient, PatientIdentity } from '../../models/patients/patient';
-import { PatientResults, PatientSearchBox } from './PatientResults';
+import { PatientResults } from './PatientResults';
+import { PatientSearchBox } from './PatientSearchBox';
 import './patientPages.css';
 
 const NewPatientSheet = lazy(async () => ({ default: (await import('./NewPatientSheet')).NewPatientSheet }));
@@ -74,7 +75,7 @@ export function PatientPicker({
         title="Choose a patient"
         open={step === 'searching'}
         onClose={() => setStep('closed')}
-        pinned={<PatientSearchBox autoFocus value={typed} onChange={setTyped} />}
+        pinned={<PatientSearchBox autoFocus value={typed} onChange={setTyped} onPick={pick} />}
         footer={
           mayAdd && (
             <Button icon={personAddOutline} needsConnection onClick={() => setStep('adding')}>
@@ -86,7 +87,9 @@ export function PatientPicker({
         <PatientResults typed={typed} onPick={pick} />
       </Sheet>
       <Suspense>
-        {step === 'adding' && <NewPatientSheet onPick={pick} onClose={() => setStep('searching')} />}
+        {step === 'adding' && (
+          <NewPatientSheet searched={typed} onPick={pick} onClose={() => setStep('searching')} />
+        )}
       </Suspense>
     </>
   );

@@ -1,9 +1,9 @@
 import { peopleOutline, searchOutline } from 'ionicons/icons';
-import type { ComponentProps, ReactNode } from 'react';
+import type { KeyboardEvent, ReactNode } from 'react';
 import { Button } from '../../components/kit/Button';
+import { stepThroughRows } from '../../components/kit/keyboard';
 import { LoadMore, QueryView } from '../../components/kit/QueryView';
 import { List } from '../../components/kit/Row';
-import { SearchBox } from '../../components/kit/SearchBox';
 import { Section } from '../../components/kit/Section';
 import { EmptyState } from '../../components/kit/States';
 import { PatientRow } from '../../components/patients/PatientRow';
@@ -17,11 +17,16 @@ import {
   type Patient,
   type PatientList,
 } from '../../models/patients/patient';
+import './patientPages.css';
 
 const FIRST_ROWS = 8;
 
-export function PatientSearchBox(props: Omit<ComponentProps<typeof SearchBox>, 'label'>): ReactNode {
-  return <SearchBox label="Search patients" placeholder="Name, birth date, chart or phone" {...props} />;
+/** The arrows move between the rows and the box above them, and typing carries on in the box. */
+function onKeyDown(event: KeyboardEvent<HTMLElement>): void {
+  const box = event.currentTarget.closest('dialog, .page')?.querySelector<HTMLElement>('[type=search]');
+  const types = /^(\S|Backspace)$/.test(event.key) && !event.ctrlKey && !event.metaKey;
+  if (types) box?.focus();
+  else if (event.currentTarget.ariaBusy !== 'true') stepThroughRows(event, box);
 }
 
 function summaryOf({ items, more, approximate }: PatientList, loadedOnly: boolean): string {
@@ -49,10 +54,11 @@ interface PatientResultsProps {
   typed: string;
   /** Without it, a row opens the chart. */
   onPick?: (patient: Patient) => void;
+  onOpened?: () => void;
 }
 
-export function PatientResults({ typed, onPick }: PatientResultsProps): ReactNode {
-  const { q, query, rest, loadedOnly } = usePatientSearch(typed);
+export function PatientResults({ typed, onPick, onOpened }: PatientResultsProps): ReactNode {
+  const { q, query, rest, loadedOnly, outdated } = usePatientSearch(typed);
   const { today } = useClock();
 
   const group = (title: ReactNode, patients: ListedPatient[], above = 0): ReactNode =>
@@ -81,18 +87,26 @@ export function PatientResults({ typed, onPick }: PatientResultsProps): ReactNod
   );
 
   return (
-    <QueryView query={query} what="patients" empty={empty}>
-      {(list) =>
-        q ? (
-          group(<span role="status">{summaryOf(list, loadedOnly)}</span>, list.items)
-        ) : (
-          <>
-            {group('Recent', list.items.slice(0, list.recent))}
-            {group('A to Z', list.items.slice(list.recent), list.recent)}
-            <LoadMore query={rest} />
-          </>
-        )
-      }
-    </QueryView>
+    <div
+      className="patient-results"
+      tabIndex={-1}
+      aria-busy={outdated}
+      onKeyDown={onKeyDown}
+      onClick={({ target }) => (target as Element).closest('.row-body') && onOpened?.()}
+    >
+      <QueryView query={query} what="patients" empty={empty}>
+        {(list) =>
+          q ? (
+            group(<span role="status">{summaryOf(list, loadedOnly)}</span>, list.items)
+          ) : (
+            <>
+              {group('Recent', list.items.slice(0, list.recent))}
+              {group('A to Z', list.items.slice(list.recent), list.recent)}
+              <LoadMore query={rest} />
+            </>
+          )
+        }
+      </QueryView>
+    </div>
   );
 }

@@ -65,3 +65,13 @@
   color: var(--ink-soft);
   font-weight: 400;
 }
+
+/* Its top lies against the search box and its foot may be far below, so the ring goes around the heading. */
+.patient-results:focus-visible {
+  outline: none;
+}
+.patient-results:focus-visible h2 {
+  border-radius: 4px;
+  outline: 2px solid var(--focus);
+  outline-offset: 2px;
+}

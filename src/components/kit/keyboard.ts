@@ -1,0 +1,16 @@
+import type { KeyboardEvent } from 'react';
+
+/** A computer, where giving a field the focus does not cover half of the screen. */
+export function hasKeyboard(): boolean {
+  return matchMedia('(hover: hover) and (pointer: fine)').matches;
+}
+
+/** For the `onKeyDown` of what holds rows: Up and Down move the focus by a row, and past the first to `above`. */
+export function stepThroughRows(event: KeyboardEvent<HTMLElement>, above?: HTMLElement | null): void {
+  const by = { ArrowUp: -1, ArrowDown: 1 }[event.key];
+  if (!by) return;
+  const rows = [...event.currentTarget.querySelectorAll<HTMLElement>('a.row-body, button.row-body')];
+  const wanted = rows.findIndex((row) => row.parentElement?.contains(document.activeElement)) + by;
+  event.preventDefault();
+  (wanted < 0 ? above : rows[wanted])?.focus();
+}
