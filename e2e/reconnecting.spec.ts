@@ -92,6 +92,7 @@ test('case 29: with Wi-Fi up and the server silent, a send times out, is kept, a
   await thread.say('Proof that the line is back');
   await expect(bubbles(page)).toHaveText(['Proof that the line is back', 'Into the void']);
   expect(await thread.stored()).toEqual(['Proof that the line is back']);
+  await expect(screen(page).getByRole('alert')).toHaveText('Not sent.');
   await page.getByRole('button', { name: 'Send again' }).click();
   await expect.poll(thread.stored).toEqual(['Proof that the line is back', 'Into the void']);
   await expect(bubbles(page)).toHaveCount(2);

@@ -1,4 +1,4 @@
-import { AppError } from '../../models/common/errors';
+import { AppError, NEEDS_CONNECTION } from '../../models/common/errors';
 import { createStore } from '../../models/common/store';
 import { API_PREFIX } from '../contract/endpoint';
 import { device } from '../device/device';
@@ -13,7 +13,7 @@ export const online = createStore(true);
 export const outdated = createStore(false);
 
 export function needsConnection(): AppError {
-  return new AppError(0, 'offline', 'Needs a connection');
+  return new AppError(0, 'offline', NEEDS_CONNECTION);
 }
 
 export function serverUrl(path = ''): string {

@@ -73,3 +73,5 @@ export function validated<S extends z.ZodType>(schema: S, input: unknown): z.out
   if (!result.success) throw invalid(fieldErrorsOf(result.error));
   return result.data;
 }
+
+export const NEEDS_CONNECTION = 'Needs a connection';

@@ -10,6 +10,7 @@ import { dispatchOutgoing, recallOutgoing, useOutgoing, useTypists } from '../..
 import { useReader } from '../../hooks/messages/useThreads';
 import { useReadMarker } from '../../hooks/messages/useReadMarker';
 import { useOlderMessages, useTimeline } from '../../hooks/messages/useTimeline';
+import { NEEDS_CONNECTION } from '../../models/common/errors';
 import type { Outgoing } from '../../models/messages/draft';
 import { firstUnreadOf } from '../../models/messages/layout';
 import type { Thread } from '../../models/messages/thread';
@@ -35,7 +36,7 @@ function OutgoingBubble({ unsent }: { unsent: Outgoing }): ReactNode {
       {unsent.failure ? (
         <>
           <span className="note-line note-failed" role="alert">
-            Not sent. {unsent.failure}
+            Not sent. {(!online || unsent.failure !== NEEDS_CONNECTION) && unsent.failure}
           </span>
           <Button kind="quiet" small onClick={() => recallOutgoing(unsent)}>
             Edit
