@@ -231,7 +231,7 @@ for (const [timezoneId, shown, year] of [
       .getByLabel('Date', { exact: true })
       .fill(`3/15/${String(year).slice(2)}`);
     await page.getByRole('button', { name: 'Save' }).click();
-    await expect(page.getByText(/moved to Mar 15/)).toBeVisible();
+    await expect(page.getByText(/moved to Mon, Mar 15/)).toBeVisible();
     expect((await api(listAppointments, { query: { date: `${year}-03-15` } })).items).toMatchObject([
       { starts_at: `${year}-03-15T13:00:00.000Z` },
     ]);

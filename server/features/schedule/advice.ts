@@ -3,7 +3,13 @@ import type * as api from '../../../src/interfaces/contract/schedule';
 import { dateIn } from '../../../src/models/common/calendar';
 import { found } from '../../../src/models/common/errors';
 import type { ListedAppointment, VisitToEdit } from '../../../src/models/schedule/appointment';
-import { FREE_TIME_DAYS, freeTimes, overlaps, weeklyStarts } from '../../../src/models/schedule/timing';
+import {
+  FREE_TIME_DAYS,
+  freeTimes,
+  overlaps,
+  repeatsOf,
+  weeklyStarts,
+} from '../../../src/models/schedule/timing';
 import type { Tx } from '../../db/database';
 import { practiceTimeZone } from '../../db/practiceClock';
 import { clinicalSummary } from '../chart/service';
@@ -14,12 +20,16 @@ type Booking = z.output<typeof api.listOverlaps.query>;
 type Search = z.output<typeof api.listFreeTimes.query>;
 
 export async function overlapsOf(tx: Tx, booking: Booking): Promise<ListedAppointment[]> {
-  const { duration_min, except } = booking;
-  const starts = weeklyStarts(booking.starts_at, booking.weeks, await practiceTimeZone(tx));
+  const { duration_min, weeks, except } = booking;
+  const timeZone = await practiceTimeZone(tx);
+  const starts = weeklyStarts(booking.starts_at, weeks, timeZone);
   const near = await visitsNear(tx, starts, booking);
+  const first = near.find(({ id }) => id === except);
+  const theirs = near.filter(({ patient_id }) => patient_id === first?.patient_id);
+  const own = first ? [first, ...repeatsOf(first, theirs, { weeks, timeZone })] : [];
   return near.filter(
     (visit) =>
-      visit.id !== except && starts.some((starts_at) => overlaps({ starts_at, duration_min }, visit)),
+      !own.includes(visit) && starts.some((starts_at) => overlaps({ starts_at, duration_min }, visit)),
   );
 }
 

@@ -80,6 +80,10 @@ test('case 10: a cancelled visit is no overlap, and one patient with two provide
   expect(await overlapping({ except: visit.id })).toEqual([]);
   await change(visit, { status: 'cancelled' });
   expect(await overlapping({})).toEqual([]);
+
+  const series = await staff.call(api.createAppointment, { body: { ...usual, starts_at, weeks: 3 } });
+  expect(await overlapping({ weeks: 3 })).toHaveLength(3);
+  expect(await overlapping({ weeks: 3, except: series.id })).toEqual([]);
 });
 
 test('case 28: a retried series is booked once, and its id is not reused for another', async () => {

@@ -9,10 +9,12 @@ interface RoomEntryProps {
   room: string | null;
   /** Each is set with one tap. */
   rooms: string[];
+  /** Those that someone else is in. */
+  taken: string[];
   onSet: (room: string | null) => void;
 }
 
-export function RoomEntry({ room, rooms, onSet }: RoomEntryProps): ReactNode {
+export function RoomEntry({ room, rooms, taken, onSet }: RoomEntryProps): ReactNode {
   const [typed, setTyped] = useState<string>();
   const value = typed ?? room ?? '';
   return (
@@ -22,7 +24,7 @@ export function RoomEntry({ room, rooms, onSet }: RoomEntryProps): ReactNode {
         onSet(value.trim() || null);
       }}
     >
-      <Field label="Room">
+      <Field label="Room" hint={taken.length > 0 && `In use: ${taken.join(', ')}`}>
         {(control) => (
           <div className="room-entry">
             {rooms.map((each) => (

@@ -1,9 +1,10 @@
 import { useRef, type ReactNode, type Touch } from 'react';
+import { stepThroughRows } from '../kit/keyboard';
 import './schedule.css';
 
 const SWIPE_PIXELS = 60;
 
-/** Reports a sideways swipe: 1 to go forward, -1 to go back. */
+/** Reports a sideways swipe: 1 to go forward, -1 to go back. The arrow keys step through its rows. */
 export function SwipeArea({
   onSwipe,
   children,
@@ -15,6 +16,7 @@ export function SwipeArea({
   return (
     <div
       className="swipe-area"
+      onKeyDown={(event) => stepThroughRows(event)}
       onTouchStart={({ touches }) => (start.current = touches[0])}
       onTouchEnd={({ changedTouches }) => {
         const [from, to] = [start.current, changedTouches[0]];

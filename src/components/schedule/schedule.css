@@ -87,6 +87,8 @@ select.input.provider-filter {
 
 .swipe-area {
   min-height: 50vh;
+  /* Left to a browser, a sideways swipe goes through its history. */
+  touch-action: pan-y pinch-zoom;
 }
 
 .visit-time {
@@ -195,6 +197,12 @@ select.input.provider-filter {
 .free-times {
   margin-inline: calc(-1 * var(--gutter));
 }
+/* A mouse cannot drag a strip sideways. */
+@media (pointer: fine) {
+  .free-times .choices-scroll {
+    flex-wrap: wrap;
+  }
+}
 
 /* With nothing open beside it, the schedule takes the whole window. */
 .list-pane:has(.schedule-board) {
@@ -208,6 +216,16 @@ select.input.provider-filter {
   grid-template-columns: repeat(auto-fit, minmax(21rem, 1fr));
   align-items: start;
   gap: 0 var(--space-4);
+}
+/* The rows of a column do not name their provider. */
+.provider-days .section-heading {
+  position: sticky;
+  top: 0;
+  z-index: 1;
+  background: var(--ground);
+}
+.provider-days :is(a, button) {
+  scroll-margin-top: 3rem;
 }
 
 .room-entry,

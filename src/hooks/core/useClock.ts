@@ -13,6 +13,8 @@ export interface Clock {
   time: (at: Moment) => string;
   date: (at: Moment) => string;
   dateTime: (at: Moment) => string;
+  /** With the weekday first, by which people know an appointment. */
+  dayTime: (at: Moment) => string;
 }
 
 /** Asking builds a formatter, so it is asked again only when the device's offset changes. */
@@ -31,6 +33,8 @@ export function useClock(): Clock {
       time: (at) => formatTime(at, timeZone, deviceZone),
       date: (at) => formatDate(dateIn(at, timeZone)),
       dateTime: (at) => formatDateTime(at, timeZone, deviceZone),
+      dayTime: (at) =>
+        `${formatDate(dateIn(at, timeZone), 'ddd')}, ${formatDateTime(at, timeZone, deviceZone)}`,
     };
   }, [timeZone, today]);
 }

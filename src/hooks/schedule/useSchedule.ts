@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { call } from '../../interfaces/api/client';
 import type { InputOf } from '../../interfaces/contract/endpoint';
 import * as api from '../../interfaces/contract/schedule';
 import { addDays } from '../../models/common/calendar';
@@ -50,12 +51,23 @@ export function useVisitToEdit(id: string): UseQueryResult<VisitToEdit> {
   });
 }
 
-export function usePatientVisits(id: string): UseQueryResult<PatientVisits> {
-  return useApiQuery(api.getPatientVisits, { params: { id } }, ALONGSIDE);
+export function usePatientVisits(id: string | undefined): UseQueryResult<PatientVisits> {
+  return useApiQuery(api.getPatientVisits, id ? { params: { id } } : null, ALONGSIDE);
+}
+
+type Booking = Partial<InputOf<typeof api.listOverlaps>['query']>;
+
+/** For a save, which may come before the form's warning. A failure to find out must not stop it. */
+export async function hasOverlap(booking: Booking): Promise<boolean> {
+  const input = { query: api.listOverlaps.query.parse(booking) };
+  const answer =
+    queryClient.getQueryData<Visits['data']>(queryKeyOf(api.listOverlaps, input)) ??
+    (await call(api.listOverlaps, input).catch(() => undefined));
+  return Boolean(answer?.items.length);
 }
 
 /** Both of these wait until the form holds enough to ask. */
-export function useOverlaps(query: Partial<InputOf<typeof api.listOverlaps>['query']>): Visits {
+export function useOverlaps(query: Booking): Visits {
   const parsed = api.listOverlaps.query.safeParse(query);
   return useApiQuery(api.listOverlaps, parsed.success ? { query: parsed.data } : null, ALONGSIDE);
 }

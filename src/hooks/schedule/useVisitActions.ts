@@ -1,20 +1,33 @@
-import { changeAppointment, createAppointment, listAppointments } from '../../interfaces/contract/schedule';
+import { call } from '../../interfaces/api/client';
+import {
+  changeAppointment,
+  createAppointment,
+  getPatientVisits,
+  listAppointments,
+} from '../../interfaces/contract/schedule';
 import { AppError } from '../../models/common/errors';
+import { formatCount } from '../../models/common/formats';
 import { setEntry } from '../../models/common/store';
 import { fullName } from '../../models/patients/names';
 import type { Appointment, ListedAppointment } from '../../models/schedule/appointment';
 import type { AppointmentChange, NewAppointment } from '../../models/schedule/appointmentInput';
+import { repeatsOf } from '../../models/schedule/timing';
 import { explain, toast, toastError } from '../core/toast';
 import { useApiMutation } from '../core/useApiMutation';
+import { useClock } from '../core/useClock';
+import { confirmSupplyGaps } from '../insights/confirmSupplyGaps';
 import { patch } from '../realtime/refetch';
 import { unconfirmed } from './unconfirmed';
 
 export interface VisitActions {
-  book: (body: NewAppointment) => Promise<Appointment>;
+  /** Books a visit or a series, and says `done`. Undo cancels all of it. */
+  book: (body: NewAppointment, done: string) => Promise<void>;
   /** Changes a visit and says so, with Undo. `done` finishes the patient's name: "checked in". */
   change: (visit: ListedAppointment, body: AppointmentChange, done: string) => Promise<void>;
   /** The same from a list: it shows at once, and a failure takes it back and names the patient. */
   changeAtOnce: (visit: ListedAppointment, body: AppointmentChange, done: string) => void;
+  /** Cancels a visit and its weekly repeats, with Undo. */
+  cancelSeries: (first: ListedAppointment, repeats: Appointment[]) => void;
 }
 
 function keep(saved: Appointment): void {
@@ -34,6 +47,7 @@ function failed({ patient }: ListedAppointment, error: unknown): void {
 }
 
 export function useVisitActions(): VisitActions {
+  const { timeZone } = useClock();
   const create = useApiMutation(createAppointment, { invalidates: ['insights'] });
   const update = useApiMutation(changeAppointment, { invalidates: ['insights'] });
 
@@ -60,8 +74,37 @@ export function useVisitActions(): VisitActions {
     });
   }
 
+  async function setStatus(visits: Appointment[], status: Appointment['status']): Promise<void> {
+    for (const { id } of visits) await send(id, { status });
+  }
+
+  async function book(body: NewAppointment, done: string): Promise<void> {
+    const first = await create.mutateAsync({ body });
+    async function undo(): Promise<void> {
+      const { items } = await call(getPatientVisits, { params: { id: first.patient_id } });
+      await setStatus([first, ...repeatsOf(first, items, { weeks: body.weeks ?? 1, timeZone })], 'cancelled');
+      toast('Booking cancelled');
+    }
+    toast(done, { undo });
+  }
+
+  async function cancelSeries(first: ListedAppointment, repeats: Appointment[]): Promise<void> {
+    const cancelled: Appointment[] = [];
+    // From the last, so that the warning about running out comes at the visit that the supply depends on.
+    for (const visit of [first, ...repeats].toReversed()) {
+      if (!(await confirmSupplyGaps(visit.id))) break;
+      cancelled.push(await send(visit.id, { status: 'cancelled' }));
+    }
+    if (cancelled.length === 0) return;
+    toast(`${fullName(first.patient)}: ${formatCount(cancelled.length, 'visit')} cancelled`, {
+      undo: () => setStatus(cancelled, 'scheduled'),
+    });
+  }
+
   return {
-    book: (body) => create.mutateAsync({ body }),
+    book,
+    cancelSeries: (first, repeats) =>
+      void cancelSeries(first, repeats).catch((error: unknown) => failed(first, error)),
     change,
     changeAtOnce: (visit, body, done) =>
       void change(visit, body, done).catch((error: unknown) => failed(visit, error)),

@@ -73,7 +73,7 @@ export const listOverlaps = endpoint({
     starts_at: instant,
     duration_min: numeric.pipe(duration),
     weeks: numeric.pipe(weeks).default(1),
-    /** The visit being moved. */
+    /** The visit being moved, or the first of these weeks if they may be saved already. */
     except: id.optional(),
   }),
   reply: listOf(listedAppointment),

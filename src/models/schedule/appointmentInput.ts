@@ -1,10 +1,12 @@
 import * as z from 'zod';
 import { id, instant, optionalText, plainDate, requiredText } from '../common/fields';
-import { appointmentStatus, type Appointment } from './appointment';
+import { appointmentStatus, type Appointment, type PatientVisits } from './appointment';
 
 export const MAX_WEEKS = 52;
 export const MAX_ROOM_LENGTH = 40;
-export const COMMON_TYPES = ['Follow-up', 'New patient', 'Medication check', 'Annual physical', 'Telehealth'];
+const USUAL_TYPE = 'Follow-up';
+const FIRST_TYPE = 'New patient';
+export const COMMON_TYPES = [USUAL_TYPE, FIRST_TYPE, 'Medication check', 'Annual physical', 'Telehealth'];
 
 const DURATION_RULE = 'Duration must be 5 to 240 minutes';
 export const duration = z.int(DURATION_RULE).min(5, DURATION_RULE).max(240, DURATION_RULE);
@@ -60,4 +62,21 @@ export function differences<Wanted extends Partial<Appointment>>(
     ([field, value]) => value !== undefined && value !== visit[field as keyof Appointment],
   );
   return Object.fromEntries(differing) as Partial<Wanted>;
+}
+
+type SuggestedVisit = Pick<Appointment, 'provider_id' | 'type'>;
+
+export const UNSUGGESTED: SuggestedVisit = { provider_id: '', type: USUAL_TYPE };
+
+/** A patient sees whom they saw last. An imported one is not new just because no visits came with the chart. */
+export function suggestedVisit(
+  { source }: { source?: string | null },
+  { last, items }: PatientVisits,
+  providers: readonly { id: string }[],
+): SuggestedVisit {
+  const other = last ?? items[0];
+  return {
+    provider_id: providers.find(({ id }) => id === other?.provider_id)?.id ?? '',
+    type: !other && source === null ? FIRST_TYPE : USUAL_TYPE,
+  };
 }

@@ -53,6 +53,11 @@ export function roomsOf(visits: readonly Pick<Appointment, 'room'>[]): string[] 
     .slice(0, MAX_ROOMS_OFFERED);
 }
 
+/** The rooms that other checked-in patients are in. */
+export function roomsTaken(visits: readonly Appointment[], except: string): string[] {
+  return roomsOf(visits.filter(({ id, status }) => status === 'checked_in' && id !== except));
+}
+
 /** The ids of the day's patients who share a family name and first initial with another of them. */
 export function lookAlikes(visits: readonly Pick<ListedAppointment, 'patient'>[]): Set<string> {
   const idsByName = new Map<string, Set<string>>();

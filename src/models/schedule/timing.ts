@@ -7,6 +7,7 @@ export type Booking = Span & Pick<Appointment, 'status'>;
 
 const OFFICE_HOURS = { opens: '08:00', closes: '17:00' };
 const STEP_MINUTES = 15;
+const LEAST_APART_MINUTES = 30;
 const SUGGESTIONS = 8;
 export const FREE_TIME_DAYS = 28;
 
@@ -51,6 +52,21 @@ export function weeklyStarts(starts_at: string, weeks: number, timeZone: string)
   return Array.from({ length: weeks }, (_, week) => daysLater(starts_at, week * 7, timeZone));
 }
 
+/** Among a patient's booked visits, those that repeat `first` in the rest of its `weeks`, soonest first. */
+export function repeatsOf<Visit extends Booking & Pick<Appointment, 'provider_id' | 'type'>>(
+  first: Pick<Appointment, 'starts_at' | 'provider_id' | 'type'>,
+  booked: readonly Visit[],
+  { weeks, timeZone }: { weeks: number; timeZone: string },
+): Visit[] {
+  const alike = booked.filter(
+    ({ status, provider_id, type }) =>
+      status === 'scheduled' && provider_id === first.provider_id && type === first.type,
+  );
+  return weeklyStarts(first.starts_at, weeks, timeZone)
+    .slice(1)
+    .flatMap((start) => alike.find(({ starts_at }) => starts_at === start) ?? []);
+}
+
 /** Sunday to Saturday. */
 export function weekOf(date: string): string[] {
   return Array.from({ length: 7 }, (_, day) => addDays(date, day - weekdayOf(date)));
@@ -64,21 +80,26 @@ interface FreeTimeSearch {
   now: number;
 }
 
-/** The next starts in office hours that clash with nothing. A weekend day is offered only when it is `from`. */
+/**
+ * Starts in office hours that clash with nothing, one after another: all through `from`, so that its afternoon
+ * is offered too, and then on weekdays until there are enough.
+ */
 export function freeTimes({ from, duration_min, booked, timeZone, now }: FreeTimeSearch): string[] {
   const taken = booked.filter(holdsTime).map(stretchOf);
   const found: string[] = [];
-  for (let day = 0; day < FREE_TIME_DAYS; day++) {
+  for (let day = 0; day < FREE_TIME_DAYS && found.length < SUGGESTIONS; day++) {
     const date = addDays(from, day);
     if (day > 0 && weekdayOf(date) % 6 === 0) continue;
     const opens = Date.parse(instantAt(date, OFFICE_HOURS.opens, timeZone));
     const closes = Date.parse(instantAt(date, OFFICE_HOURS.closes, timeZone));
     const thatDay = taken.filter((visit) => meet(visit, { start: opens, end: closes }));
 
+    let earliest = now;
     for (let at = opens; at + duration_min * MINUTE_MS <= closes; at += STEP_MINUTES * MINUTE_MS) {
       const wanted = { start: at, end: at + duration_min * MINUTE_MS };
-      if (at < now || thatDay.some((visit) => meet(wanted, visit))) continue;
-      if (found.push(new Date(at).toISOString()) === SUGGESTIONS) return found;
+      if (at < earliest || thatDay.some((visit) => meet(wanted, visit))) continue;
+      if (found.push(new Date(at).toISOString()) === SUGGESTIONS && day > 0) break;
+      earliest = at + Math.max(duration_min, LEAST_APART_MINUTES) * MINUTE_MS;
     }
   }
   return found;

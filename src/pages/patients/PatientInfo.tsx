@@ -68,9 +68,8 @@ export function PatientInfo({
     <>
       <Demographics patient={patient} />
       <Later>
-        {' '}
         <Renewals patientId={patient.id} />
-        <PatientVisits patientId={patient.id} />
+        <PatientVisits patient={patient} />
         <AtAGlance chart={chart} onShow={onShow} />
         <PatientPrescriptions patientId={patient.id} />
         <PatientThreads patientId={patient.id} />

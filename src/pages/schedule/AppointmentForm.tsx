@@ -12,13 +12,18 @@ import { useClock } from '../../hooks/core/useClock';
 import { useNavigation } from '../../hooks/core/useNavigation';
 import { confirmSupplyGaps } from '../../hooks/insights/confirmSupplyGaps';
 import { useProviders } from '../../hooks/schedule/useProviders';
+import { hasOverlap } from '../../hooks/schedule/useSchedule';
+import { useSuggestedVisit } from '../../hooks/schedule/useSuggestedVisit';
 import type { AllergyStatus } from '../../models/chart/allergies';
 import { clockIn, dateIn, instantAt } from '../../models/common/calendar';
+import { formatDate } from '../../models/common/formats';
+import { fullName } from '../../models/patients/names';
 import type { PatientIdentity } from '../../models/patients/patient';
 import type { ListedAppointment } from '../../models/schedule/appointment';
 import {
   appointmentForm,
   COMMON_TYPES,
+  UNSUGGESTED,
   type AppointmentFormValues,
   type NewAppointment,
 } from '../../models/schedule/appointmentInput';
@@ -41,7 +46,8 @@ interface AppointmentFormProps {
   allergies?: AllergyStatus;
   patient?: PatientIdentity;
   given: Partial<AppointmentFormValues>;
-  save: (details: NewAppointment) => Promise<void>;
+  /** `words` are for saying what was done. `when` tells of any overlap too. */
+  save: (details: NewAppointment, words: { who: string; when: string }) => Promise<void>;
 }
 
 export function AppointmentForm({
@@ -51,18 +57,20 @@ export function AppointmentForm({
   save,
   ...props
 }: AppointmentFormProps): ReactNode {
-  const { today, timeZone, deviceZone } = useClock();
+  const { today, timeZone, deviceZone, dayTime } = useClock();
   const navigation = useNavigation();
   const providers = useProviders();
   const typesId = useId();
   const [patient, setPatient] = useState(props.patient ?? null);
+  // After a lost reply the visit may exist already, and does not overlap itself.
+  const [except, setExcept] = useState(visit?.id);
   const form = useAppForm({
     schema: appointmentForm,
     defaultValues: {
       patient_id: patient?.id ?? '',
       time: '',
       duration_min: 30,
-      type: 'Follow-up',
+      ...UNSUGGESTED,
       weeks: 1,
       ...given,
     },
@@ -70,14 +78,24 @@ export function AppointmentForm({
       const moved = visit && (date !== given.date || time !== given.time);
       return !moved || confirmSupplyGaps(visit.id, instantAt(date, time, timeZone));
     },
-    save: ({ date, time, ...details }, id) =>
-      save({ ...details, id, starts_at: instantAt(date, time, timeZone) }),
+    async save({ date, time, ...rest }, id) {
+      const details = { ...rest, id, starts_at: instantAt(date, time, timeZone) };
+      const overlap = await hasOverlap({ ...details, except });
+      setExcept(visit?.id ?? id);
+      await save(details, {
+        who: patient ? fullName(patient) : '',
+        when: dayTime(details.starts_at) + (overlap ? '. It overlaps another visit.' : ''),
+      });
+    },
     onSaved: navigation.back,
   });
   const patientField = useController({ control: form.control, name: 'patient_id' });
   const { provider_id, duration_min, weeks, ...values } = useWatch({ control: form.control });
   const when = start.safeParse(values).data;
   const starts_at = when && instantAt(when.date, when.time, timeZone);
+
+  const day = start.shape.date.safeParse(values.date).data;
+  useSuggestedVisit(form, visit ? null : patient);
 
   const providerOptions = providers.map(({ id, full_name }) => ({ value: id, label: full_name }));
   if (visit && hasFormerProvider(visit, providers)) {
@@ -126,7 +144,7 @@ export function AppointmentForm({
           note={timeZone !== deviceZone && `Times are the practice’s (${timeZone}).`}
         >
           <FieldRow>
-            <DateField form={form} name="date" label="Date" />
+            <DateField form={form} name="date" label="Date" hint={day && formatDate(day, 'dddd')} />
             <NumberField form={form} name="duration_min" label="Duration" unit="min" inputMode="numeric" />
           </FieldRow>
           <FreeTimes
@@ -149,7 +167,7 @@ export function AppointmentForm({
               starts_at,
               duration_min,
               weeks,
-              except: visit?.id,
+              except,
             }}
           />
         </Section>

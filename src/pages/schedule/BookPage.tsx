@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useSearchParams } from 'react-router-dom';
 import { Page } from '../../components/kit/Page';
 import { QueryView } from '../../components/kit/QueryView';
-import { toast } from '../../hooks/core/toast';
 import { useClock } from '../../hooks/core/useClock';
 import { useViewer } from '../../hooks/core/useViewer';
 import { useChart } from '../../hooks/patients/useChart';
@@ -15,16 +14,16 @@ import { AppointmentForm } from './AppointmentForm';
 export function BookPage(): ReactNode {
   const [search] = useSearchParams();
   const { me } = useViewer();
-  const { today, dateTime } = useClock();
+  const { today } = useClock();
   const { book } = useVisitActions();
   const [first, second] = useProviders();
   const chart = useChart(search.get('patient'));
 
-  async function save(details: NewAppointment): Promise<void> {
-    const { starts_at } = await book(details);
+  function save(details: NewAppointment, { who, when }: { who: string; when: string }): Promise<void> {
     const { weeks = 1 } = details;
-    toast(
-      weeks > 1 ? `Booked ${weeks} visits from ${dateTime(starts_at)}` : `Booked for ${dateTime(starts_at)}`,
+    return book(
+      details,
+      weeks > 1 ? `Booked ${weeks} visits for ${who} from ${when}` : `Booked ${who} for ${when}`,
     );
   }
 

@@ -1,5 +1,5 @@
 import { ellipsisVertical } from 'ionicons/icons';
-import { Fragment, memo, type ReactNode } from 'react';
+import { Fragment, memo, type MouseEvent, type ReactNode } from 'react';
 import { Button, IconButton } from '../../components/kit/Button';
 import { Chip } from '../../components/kit/Chip';
 import { classes } from '../../components/kit/classes';
@@ -37,7 +37,11 @@ function Visits({ visits, isToday, currentId, lookAlikes, namesProvider, onMore 
 
   function row(visit: ListedAppointment): ReactNode {
     const name = fullName(visit.patient);
-    const checkIn = (): void => changeAtOnce(visit, { status: 'checked_in' }, 'checked in');
+    function checkIn({ currentTarget }: MouseEvent): void {
+      // This button is about to go. The one beside it sets the room, which comes next.
+      (currentTarget.nextElementSibling as HTMLElement).focus({ preventScroll: true });
+      changeAtOnce(visit, { status: 'checked_in' }, 'checked in');
+    }
     return (
       <Row
         className={classes('visit', visit.id === currentId && 'visit-current')}
@@ -54,7 +58,7 @@ function Visits({ visits, isToday, currentId, lookAlikes, namesProvider, onMore 
           .join(' · ')}
         action={
           <div className="visit-actions">
-            {isToday && visit.status === 'scheduled' && (
+            {isToday && visit.status === 'scheduled' && !visit.patient.deceased && (
               <Button small disabled={!online} aria-label={`Check in ${name}`} onClick={checkIn}>
                 Check in
               </Button>

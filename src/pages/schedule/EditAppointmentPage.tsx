@@ -14,7 +14,7 @@ import { AppointmentForm } from './AppointmentForm';
 function Editor({ loaded }: { loaded: VisitToEdit }): ReactNode {
   // Only what this person changes is sent, so a colleague's change to another field stands.
   const [visit] = useState(loaded);
-  const { timeZone, dateTime } = useClock();
+  const { timeZone } = useClock();
   const { change } = useVisitActions();
   const { provider_id, starts_at, duration_min, type, reason, room } = visit;
   const start = { date: dateIn(starts_at, timeZone), time: clockIn(starts_at, timeZone) };
@@ -24,13 +24,9 @@ function Editor({ loaded }: { loaded: VisitToEdit }): ReactNode {
       allergies={loaded}
       patient={visit.patient}
       given={{ provider_id, duration_min, type, reason, room, ...start }}
-      save={({ id: _id, weeks: _weeks, ...details }) => {
+      save={({ id: _id, weeks: _weeks, ...details }, { when }) => {
         const changes = differences(visit, details);
-        return change(
-          visit,
-          changes,
-          changes.starts_at ? `moved to ${dateTime(changes.starts_at)}` : 'visit saved',
-        );
+        return change(visit, changes, changes.starts_at ? `moved to ${when}` : 'visit saved');
       }}
     />
   );

@@ -5,26 +5,28 @@ import { List, Row } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
 import { useClock } from '../../hooks/core/useClock';
 import { useViewer } from '../../hooks/core/useViewer';
-import { useProviders } from '../../hooks/schedule/useProviders';
 import { usePatientVisits } from '../../hooks/schedule/useSchedule';
 import { NOT_RECORDED } from '../../models/common/formats';
+import type { PatientIdentity } from '../../models/patients/patient';
 import { formatRoom, STATUS_LABELS, type ListedAppointment } from '../../models/schedule/appointment';
 import { VisitSheet } from './VisitSheet';
 
 const describe = ({ type, provider_name, reason }: ListedAppointment): string =>
   [type, provider_name, reason].filter(Boolean).join(' · ');
 
-export function PatientVisits({ patientId }: { patientId: string }): ReactNode {
+export function PatientVisits({
+  patient: { id: patientId, deceased },
+}: {
+  patient: PatientIdentity;
+}): ReactNode {
   const { me } = useViewer();
-  const { date, dateTime } = useClock();
+  const { date, dayTime } = useClock();
   const visits = usePatientVisits(patientId);
   const [opened, setOpened] = useState<ListedAppointment>();
   const [showsAll, setShowsAll] = useState(false);
-  const seenBy = (visits.data?.last ?? visits.data?.items[0])?.provider_id;
-  const usual = useProviders().find(({ id }) => id === seenBy);
 
-  const book = me.role === 'staff' && (
-    <Button kind="quiet" small to={`book?patient=${patientId}${usual ? `&provider=${usual.id}` : ''}`}>
+  const book = me.role === 'staff' && !deceased && (
+    <Button kind="quiet" small to={`book?patient=${patientId}`}>
       Book visit
     </Button>
   );
@@ -34,7 +36,7 @@ export function PatientVisits({ patientId }: { patientId: string }): ReactNode {
     return (
       <Row
         key={visit.id}
-        title={`${label}: ${dateTime(visit.starts_at)}`}
+        title={`${label}: ${dayTime(visit.starts_at)}`}
         detail={describe(visit) + (isHere && visit.room ? ` · ${formatRoom(visit.room)}` : '')}
         end={<span className="visit-change">Change</span>}
         onClick={() => setOpened(visit)}
@@ -63,7 +65,9 @@ export function PatientVisits({ patientId }: { patientId: string }): ReactNode {
           </List>
         )}
       </QueryView>
-      {opened && <VisitSheet visit={opened} onClose={() => setOpened(undefined)} />}
+      {opened && (
+        <VisitSheet visit={opened} booked={visits.data?.items} onClose={() => setOpened(undefined)} />
+      )}
     </Section>
   );
 }

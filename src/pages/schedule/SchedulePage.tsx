@@ -13,6 +13,7 @@ import { useNow } from '../../hooks/core/useNow';
 import { useViewer } from '../../hooks/core/useViewer';
 import { useProviders } from '../../hooks/schedule/useProviders';
 import { useDay, useNeighbouringDays } from '../../hooks/schedule/useSchedule';
+import { EVERYONE, useScheduleView } from '../../hooks/schedule/useScheduleView';
 import { addDays } from '../../models/common/calendar';
 import { formatDate } from '../../models/common/formats';
 import { summarizeDay, type ListedAppointment } from '../../models/schedule/appointment';
@@ -23,15 +24,11 @@ import { DayList } from './DayList';
 import { useScrollToWork } from './useScrollToWork';
 import { VisitSheet } from './VisitSheet';
 
-const EVERYONE = '';
-
 export function SchedulePage(): ReactNode {
   const { me } = useViewer();
   const { today } = useClock();
-  // Until a day is chosen, the screen follows today, also past midnight.
-  const [chosenDate, setDate] = useState<string>();
-  const date = chosenDate ?? today;
-  const [providerId, setProviderId] = useState(me.role === 'provider' ? me.id : EVERYONE);
+  const { date, providerId, choose } = useScheduleView();
+  const setDate = (day: string): void => choose({ date: day });
   const [opened, setOpened] = useState<ListedAppointment>();
   const providers = useProviders();
   const day = useDay(date);
@@ -80,7 +77,7 @@ export function SchedulePage(): ReactNode {
       className={isBoard ? 'schedule-board' : undefined}
       actions={
         date !== today && (
-          <Button kind="quiet" onClick={() => setDate(undefined)}>
+          <Button kind="quiet" onClick={() => setDate(today)}>
             Today
           </Button>
         )
@@ -94,7 +91,7 @@ export function SchedulePage(): ReactNode {
               className="input provider-filter"
               aria-label="Whose visits"
               value={providerId}
-              onChange={({ target }) => setProviderId(target.value)}
+              onChange={({ target }) => choose({ providerId: target.value })}
             >
               <option value={EVERYONE}>All providers</option>
               {providers.map(({ id, full_name }) => (

@@ -40,18 +40,25 @@ export function FreeTimes({ search, chosen, onChoose }: FreeTimesProps): ReactNo
   );
 }
 
+/** On a phone the warning arrives below the fold, while Save is in view. */
+function reveal(warning: HTMLElement | null): void {
+  warning?.scrollIntoView({ block: 'nearest' });
+}
+
 export function OverlapWarning({ booking }: { booking: Parameters<typeof useOverlaps>[0] }): ReactNode {
-  const { dateTime } = useClock();
+  const { dayTime } = useClock();
   const { data, error } = useOverlaps(booking);
   if (error) return <Callout tone="caution" title="Overlaps could not be checked" />;
   if (!data?.items.length) return null;
   return (
-    <Callout alert tone="caution" title="This overlaps another visit. You can still save it.">
-      {data.items.map(({ id, patient, provider_name, starts_at }) => (
-        <p key={id}>
-          {fullName(patient)} sees {provider_name} on {dateTime(starts_at)}.
-        </p>
-      ))}
-    </Callout>
+    <div ref={reveal}>
+      <Callout alert tone="caution" title="This overlaps another visit. You can still save it.">
+        {data.items.map(({ id, patient, provider_name, starts_at }) => (
+          <p key={id}>
+            {fullName(patient)} sees {provider_name} on {dayTime(starts_at)}.
+          </p>
+        ))}
+      </Callout>
+    </div>
   );
 }

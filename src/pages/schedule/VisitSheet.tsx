@@ -22,7 +22,7 @@ import { confirmSupplyGaps } from '../../hooks/insights/confirmSupplyGaps';
 import { useDay } from '../../hooks/schedule/useSchedule';
 import { useVisitActions } from '../../hooks/schedule/useVisitActions';
 import { dateIn } from '../../models/common/calendar';
-import { formatDate } from '../../models/common/formats';
+import { formatCount, formatDate } from '../../models/common/formats';
 import { fullName } from '../../models/patients/names';
 import {
   formatRoom,
@@ -30,8 +30,9 @@ import {
   type AppointmentStatus,
   type ListedAppointment,
 } from '../../models/schedule/appointment';
-import type { AppointmentChange } from '../../models/schedule/appointmentInput';
-import { nextStatuses, roomsOf } from '../../models/schedule/day';
+import { MAX_WEEKS, type AppointmentChange } from '../../models/schedule/appointmentInput';
+import { nextStatuses, roomsOf, roomsTaken } from '../../models/schedule/day';
+import { repeatsOf } from '../../models/schedule/timing';
 
 const MOVES: Record<AppointmentStatus, { label: string; done: string; icon: string }> = {
   checked_in: { label: 'Check in', done: 'checked in', icon: enterOutline },
@@ -43,21 +44,27 @@ const MOVES: Record<AppointmentStatus, { label: string; done: string; icon: stri
 
 interface VisitSheetProps {
   visit: ListedAppointment;
+  /** The patient's booked visits, where they are at hand. */
+  booked?: ListedAppointment[];
   onClose: () => void;
 }
 
-export function VisitSheet({ visit: opened, onClose }: VisitSheetProps): ReactNode {
+export function VisitSheet({ visit: opened, booked = [], onClose }: VisitSheetProps): ReactNode {
   const clock = useClock();
   const now = useNow();
   const online = useOnline();
   const { me } = useViewer();
-  const { changeAtOnce } = useVisitActions();
+  const { changeAtOnce, cancelSeries } = useVisitActions();
   const date = dateIn(opened.starts_at, clock.timeZone);
   const day = useDay(date).data?.items ?? [];
   // A colleague may change the visit while this is open.
   const visit = day.find(({ id }) => id === opened.id) ?? opened;
   const { patient } = visit;
   const isAhead = date > clock.today;
+  const repeats =
+    booked.length > 1 && visit.status === 'scheduled'
+      ? repeatsOf(visit, booked, { weeks: MAX_WEEKS, timeZone: clock.timeZone })
+      : [];
 
   function apply(body: AppointmentChange, done: string): void {
     changeAtOnce(visit, body, done);
@@ -75,7 +82,7 @@ export function VisitSheet({ visit: opened, onClose }: VisitSheetProps): ReactNo
           <p>
             Born {formatDate(patient.date_of_birth)} · <span className="nowrap">{patient.chart_number}</span>
           </p>
-          <p className="quiet">{[clock.dateTime(visit.starts_at), visit.provider_name].join(' · ')}</p>
+          <p className="quiet">{[clock.dayTime(visit.starts_at), visit.provider_name].join(' · ')}</p>
           <p className="quiet">{[visit.type, visit.reason].filter(Boolean).join(' · ')}</p>
           <VisitStatus visit={visit} now={now} />
         </div>
@@ -84,6 +91,7 @@ export function VisitSheet({ visit: opened, onClose }: VisitSheetProps): ReactNo
           <RoomEntry
             room={visit.room}
             rooms={roomsOf(day)}
+            taken={roomsTaken(day, visit.id)}
             onSet={(room) => apply({ room }, room ? `in ${formatRoom(room)}` : 'room cleared')}
           />
         )}
@@ -98,6 +106,16 @@ export function VisitSheet({ visit: opened, onClose }: VisitSheetProps): ReactNo
               onClick={() => void moveTo(status).catch(toastError)}
             />
           ))}
+          {repeats.length > 0 && (
+            <Row
+              icon={closeCircleOutline}
+              title={`Cancel this and ${formatCount(repeats.length, 'weekly repeat')}`}
+              onClick={() => {
+                cancelSeries(visit, repeats);
+                onClose();
+              }}
+            />
+          )}
           <Row icon={calendarOutline} title="Move or edit" to={`appointment/${visit.id}`} onClick={onClose} />
           {me.role === 'staff' && visit.status !== 'scheduled' && !patient.deceased && (
             <Row
