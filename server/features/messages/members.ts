@@ -10,6 +10,7 @@ import {
   type ThreadMember,
 } from '../../../src/models/messages/thread';
 import type { UserTx } from '../../db/database';
+import { anyOf } from '../../db/values';
 import { publish } from '../../realtime/signals';
 import { audit } from '../audit/record';
 import { requirePatient } from '../patients/service';
@@ -32,7 +33,7 @@ async function admit(
   const people = await tx.db
     .selectFrom('app_user')
     .select(['full_name', 'active'])
-    .where('id', '=', sql<string>`any(${newcomers}::uuid[])`)
+    .where('id', '=', anyOf(newcomers))
     .execute();
   if (people.length < newcomers.length) throw notFound('Colleague');
   const disabled = people.find(({ active }) => !active);

@@ -3,7 +3,7 @@ import { found } from '../../../src/models/common/errors';
 import type { Message } from '../../../src/models/messages/message';
 import type { Thread, ThreadMember, ThreadUnread } from '../../../src/models/messages/thread';
 import type { UserTx } from '../../db/database';
-import { texts } from '../../db/values';
+import { anyOf, texts } from '../../db/values';
 import type { ThreadRow } from './tables';
 
 /** Locks a thread until commit. Whatever takes a number or changes a count does this first. */
@@ -28,7 +28,7 @@ export function selectMembers(tx: UserTx, thread_ids: string[]): Promise<ThreadM
         'alerts_on',
       ),
     )
-    .where('m.thread_id', '=', sql<string>`any(${thread_ids}::uuid[])`)
+    .where('m.thread_id', '=', anyOf(thread_ids))
     .orderBy('u.full_name')
     .execute();
 }

@@ -1,4 +1,5 @@
 import { createHmac } from 'node:crypto';
+import { groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { CachedView } from '../../../src/models/offline/cachedView';
 import {
@@ -44,8 +45,7 @@ export async function auditSealedViews({ keys, database }: Platform, sealed: Sea
     const view = keys.has(owner.key_id) && unsealView(keyOf(keys, owner), box);
     return view ? { ...view, ...owner } : [];
   });
-  for (const practice_id of new Set(opened.map((view) => view.practice_id))) {
-    const views = opened.filter((view) => view.practice_id === practice_id);
+  for (const [practice_id, views] of Object.entries(groupBy(opened, (view) => view.practice_id))) {
     await database.withActor(platformActor(practice_id), (tx) => auditCachedViews(tx, views));
   }
 }

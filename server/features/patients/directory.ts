@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { plainDate } from '../../../src/models/common/fields';
 import { mayBeSamePerson, withMonthAndDaySwapped } from '../../../src/models/patients/duplicates';
@@ -70,12 +71,12 @@ export async function possibleDuplicates(
     current.where('date_of_birth', 'in', [person.date_of_birth, swapped ?? person.date_of_birth]).execute(),
     current.where('name_key', '=', nameKey).execute(),
   ]);
-  const unique = new Map(candidates.flat().map((patient) => [patient.id, patient]));
+  const unique = uniqBy(candidates.flat(), ({ id }) => id);
   const agreement = (patient: Patient): number =>
     (['first_name', 'last_name', 'date_of_birth'] as const).filter(
       (field) => patient[field] === person[field],
     ).length;
-  return [...unique.values()]
+  return unique
     .filter((patient) => patient.id !== except && mayBeSamePerson(person, patient))
     .sort((a, b) => agreement(b) - agreement(a))
     .slice(0, MAX_DUPLICATES);

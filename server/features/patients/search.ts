@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { remembered } from '../../../src/models/common/remembered';
 import { byName } from '../../../src/models/patients/names';
 import {
   listedPatient,
@@ -44,13 +45,7 @@ function ranked(ways: Way[], depth: number): Statement<Wanted, Found> {
   });
 }
 
-const statements = new Map<string, Statement<Wanted, Found>>();
-
-function statementFor(ways: Way[], depth: number): Statement<Wanted, Found> {
-  const key = `${ways.join()} ${depth}`;
-  if (!statements.has(key)) statements.set(key, ranked(ways, depth));
-  return statements.get(key) as Statement<Wanted, Found>;
-}
+const statementFor = remembered(ranked);
 
 /** What one round trip looks for. */
 interface Attempt {

@@ -14,17 +14,13 @@ import { practiceTimeZone } from '../../db/practiceClock';
 import { idInUse } from '../../db/replay';
 import { NOW } from '../../db/values';
 import { announce } from '../../realtime/announce';
+import { readUser } from '../accounts/service';
 import { audit } from '../audit/record';
 import { requirePatient } from '../patients/service';
 import { APPOINTMENT_COLUMNS } from './queries';
 
 async function requireProvider(tx: Tx, id: string): Promise<void> {
-  const user = await tx.db
-    .selectFrom('app_user')
-    .select(['role', 'active'])
-    .where('id', '=', id)
-    .executeTakeFirst();
-  if (!isActiveProvider(found(user, 'Provider'))) throw invalid({ provider_id: 'Choose an active provider' });
+  if (!isActiveProvider(await readUser(tx, id))) throw invalid({ provider_id: 'Choose an active provider' });
 }
 
 function lockVisit(tx: Tx, id: string): Promise<Appointment | undefined> {

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { listUnread } from '../../interfaces/contract/messages';
 import type { ThreadUnread } from '../../models/messages/thread';
 import { useApiQuery } from '../core/useApiQuery';
@@ -8,5 +9,5 @@ export function useUnread(): ThreadUnread[] {
 }
 
 export function useUnreadCount(): number {
-  return useUnread().reduce((total, { unread_count }) => total + unread_count, 0);
+  return sumBy(useUnread(), ({ unread_count }) => unread_count);
 }

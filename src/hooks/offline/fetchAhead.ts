@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import { call } from '../../interfaces/api/client';
 import { getChart } from '../../interfaces/contract/chart';
 import { fetchChartsAhead } from '../../interfaces/contract/offline';
@@ -47,13 +48,9 @@ async function fetchAhead({ id: user_id, role }: Person, today: string, signal: 
     days.flatMap(({ items }) => items),
     user_id,
   ).filter(needsChart);
-  while (wanted.length > 0) {
+  for (const patient_ids of chunk(wanted, CHARTS_PER_FETCH)) {
     const askedAt = Date.now();
-    const { items } = await call(
-      fetchChartsAhead,
-      { body: { patient_ids: wanted.splice(0, CHARTS_PER_FETCH) } },
-      { signal },
-    );
+    const { items } = await call(fetchChartsAhead, { body: { patient_ids } }, { signal });
     signal.throwIfAborted();
     for (const chart of items) {
       const key = chartKey(chart.patient.id);

@@ -1,17 +1,15 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { call } from '../../interfaces/api/client';
 import { listDevices, registerDevice, removeDevice } from '../../interfaces/contract/push';
 import type { PushPermission } from '../../interfaces/device/capabilities';
 import { device } from '../../interfaces/device/device';
 import { AppError } from '../../models/common/errors';
 import { createStore } from '../../models/common/store';
-import { alert, screenOf } from '../../models/push/alert';
 import type { PushDevice } from '../../models/push/device';
 import { reportCrash } from '../core/deviceActions';
 import { invalidate } from '../core/queryClient';
 import { toastError } from '../core/toast';
 import { useApiQuery } from '../core/useApiQuery';
-import { useNavigation } from '../core/useNavigation';
 import { useOnline } from '../core/useOnline';
 import { inForeground } from '../core/usePageVisible';
 import { useStore } from '../core/useStore';
@@ -70,33 +68,6 @@ export function usePushRegistration(locked: boolean): void {
     reconcile().catch(reportUnexpected);
     return stop;
   }, [ready]);
-}
-
-const tapped = createStore<string | null>(null);
-
-/** Opens what a tapped notification is about, once the app is unlocked. */
-export function usePushTaps(locked: boolean): void {
-  const screen = useStore(tapped);
-  const navigation = useNavigation();
-  const open = useRef(navigation.open);
-  useEffect(() => void (open.current = navigation.open));
-
-  useEffect(() => {
-    const stop = device.push.onOpen((data) => {
-      const { data: parsed } = alert.safeParse(data);
-      if (parsed) tapped.set(screenOf(parsed));
-    });
-    return () => {
-      stop();
-      tapped.set(null);
-    };
-  }, []);
-
-  useEffect(() => {
-    if (locked || !screen) return;
-    tapped.set(null);
-    if (location.pathname !== screen) open.current(screen);
-  }, [locked, screen]);
 }
 
 export interface Notifications {

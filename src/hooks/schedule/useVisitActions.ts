@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import { call } from '../../interfaces/api/client';
 import {
   changeAppointment,
@@ -68,7 +69,7 @@ export function useVisitActions(): VisitActions {
     const { status } = await send(visit.id, body);
     // A move can put a visit back to scheduled, which Undo must take back too.
     if (body.starts_at && status === 'scheduled' && visit.status !== status) fields.push('status', 'room');
-    const before = Object.fromEntries(fields.map((field) => [field, visit[field]]));
+    const before = pick(visit, fields);
     toast(`${fullName(visit.patient)}: ${done}`, {
       undo: () => void send(visit.id, before).catch((error: unknown) => failed(visit, error)),
     });

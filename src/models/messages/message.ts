@@ -1,6 +1,6 @@
+import dayjs from 'dayjs';
 import * as z from 'zod';
 import type { Moment } from '../common/calendar';
-import { MINUTE_MS } from '../common/durations';
 import { id, instant, text } from '../common/fields';
 
 export const MAX_MESSAGE_LENGTH = 2000;
@@ -55,5 +55,5 @@ export type MessagePage = z.infer<typeof messagePage>;
 /** Whether the sender may still delete it. `now` is the server's time. */
 export function canDelete(sent: Message, user_id: string, now: Moment): boolean {
   if (sent.sender_id !== user_id || sent.kind !== 'text' || sent.deleted_at) return false;
-  return new Date(now).getTime() - Date.parse(sent.sent_at) < DELETE_WINDOW_MINUTES * MINUTE_MS;
+  return dayjs(sent.sent_at).add(DELETE_WINDOW_MINUTES, 'minute').isAfter(now);
 }

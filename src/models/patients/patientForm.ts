@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import { formatDate } from '../common/formats';
 import { SEX_LABELS } from './demographics';
 import type { DetailField, Patient } from './patient';
@@ -64,7 +65,7 @@ export function rebaseForm(
   const theirs = PATIENT_FIELDS.filter((field) => stored[field] !== opened[field]);
   const untouched = theirs.filter((field) => typed[field] === opened[field]);
   return {
-    values: { ...typed, ...Object.fromEntries(untouched.map((field) => [field, stored[field]])) },
+    values: { ...typed, ...pick(stored, untouched) },
     changes: theirs.map((field) => ({
       field,
       shown: fieldInWords(stored, field) || 'Removed',

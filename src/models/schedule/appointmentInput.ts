@@ -1,3 +1,4 @@
+import { pickBy } from 'es-toolkit';
 import * as z from 'zod';
 import { id, instant, optionalText, plainDate, requiredText } from '../common/fields';
 import { appointmentStatus, type Appointment, type PatientVisits } from './appointment';
@@ -58,10 +59,7 @@ export function differences<Wanted extends Partial<Appointment>>(
   visit: Appointment,
   wanted: Wanted,
 ): Partial<Wanted> {
-  const differing = Object.entries(wanted).filter(
-    ([field, value]) => value !== undefined && value !== visit[field as keyof Appointment],
-  );
-  return Object.fromEntries(differing) as Partial<Wanted>;
+  return pickBy(wanted, (value, field) => value !== undefined && value !== visit[field as keyof Appointment]);
 }
 
 type SuggestedVisit = Pick<Appointment, 'provider_id' | 'type'>;

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useKeptDrafts } from '../../hooks/messages/useComposer';
 import { useKeptThreads } from '../../hooks/messages/useThreads';
 import { useOfflineCopy } from '../../hooks/offline/useOfflineCopy';
-import { usePushRegistration, usePushTaps } from '../../hooks/push/usePush';
+import { usePushRegistration } from '../../hooks/push/usePush';
+import { usePushTaps } from '../../hooks/push/usePushTaps';
 import { useRealtime } from '../../hooks/realtime/useRealtime';
 import { UrgentReminder } from './UrgentReminder';
 
