@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig, devices } from '@playwright/test';
+import { STYLES } from './e2e/support/looks';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -12,6 +13,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     ...devices['Pixel 7'],
+    userAgent: STYLES[process.env.E2E_STYLE === 'ios' ? 'ios' : 'md'],
     viewport: { width: 390, height: 844 },
     deviceScaleFactor: 1,
     locale: 'en-US',

@@ -1,7 +1,8 @@
 import { getThread, listUnread, sendMessage } from '../src/interfaces/contract/messages';
 import { DESKTOP, expect, test } from './support/fixtures';
 import { bubbles, composer, send, sendButton, threadRow } from './support/messages';
-import { capture, expectAccessible, openTab, screen, violationsOn } from './support/screens';
+import { violationsOn } from './support/looks';
+import { capture, expectAccessible, openTab, screen } from './support/screens';
 
 test('the list, a thread and the people picker are accessible, light and dark, phone and desktop', async ({
   openAs,

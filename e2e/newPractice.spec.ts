@@ -1,51 +1,8 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { test as base, expect, type Locator, type Page } from '@playwright/test';
-import { startNppesStandIn } from '../server/demo/standIns/nppes';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { codeOf } from '../server/testing/codes';
-import { startServe } from '../server/testing/command';
-import { field } from './support/patients';
+import { fill, PASSWORD, PREMISES, test } from './support/founder';
 import { capture, expectAccessible, openTab, screen } from './support/screens';
-import { button, enrolAuthenticator, shownKey } from './support/signin';
-
-const PASSWORD = 'lantern orchard bicycle';
-const PREMISES = {
-  'Street address': '12 Elm Street',
-  City: 'Dayton',
-  'ZIP code': '45402',
-  Phone: '9375550142',
-};
-
-async function fill(page: Page, typed: Record<string, string>): Promise<void> {
-  for (const [label, value] of Object.entries(typed)) await field(page, label).fill(value);
-}
-
-/** Starts `serve` on an empty folder and sets a practice up from its link. `secret` is the administrator's key. */
-const test = base.extend<{ founder: { page: Page; secret: string } }>({
-  founder: async ({ page }, provide) => {
-    const DATA_DIR = await mkdtemp(join(tmpdir(), 'practice-new-'));
-    const registry = await startNppesStandIn();
-    const server = await startServe({ DATA_DIR, ...registry.settings });
-    try {
-      const [, link = ''] = await server.prints(/one-time link.*: (http\S+)/);
-      await page.goto(link);
-      await fill(page, { 'Practice name': 'Elm Street Clinic', ...PREMISES });
-      await page.getByLabel('State').selectOption('OH');
-      await button(page, 'Continue').click();
-      await fill(page, { 'Your name': 'Ada Moreno', 'E-mail': 'ada@elm.example' });
-      await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-      await button(page, 'Continue').click();
-      const { secret } = await enrolAuthenticator(page, 'Create practice');
-      await button(page, 'Not now').click();
-      await provide({ page, secret });
-    } finally {
-      server.child.kill();
-      await Promise.all([server.exited, registry.close()]);
-      await rm(DATA_DIR, { recursive: true });
-    }
-  },
-});
+import { button, shownKey } from './support/signin';
 
 const steps = (page: Page): Locator => page.getByRole('list', { name: 'Set-up steps' });
 

@@ -4,7 +4,8 @@ import { CONFIRMATION, LEGAL_STATEMENT } from '../src/models/prescriptions/signe
 import { expect } from './support/fixtures';
 import { field } from './support/patients';
 import { reviewOf, test } from './support/prescribing';
-import { capture, expectAccessible, screen, sidewaysOverflow } from './support/screens';
+import { sidewaysOverflow } from './support/looks';
+import { capture, expectAccessible, screen } from './support/screens';
 import { action, approveAll, progress } from './support/signing';
 
 const LORAZEPAM = {

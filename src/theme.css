@@ -27,6 +27,7 @@
   --pressed: rgb(19 34 36 / 12%);
   --focus: var(--accent);
   --shadow: 0 4px 16px rgb(4 30 33 / 24%);
+  --sheet-ring: transparent;
 
   --font: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, system-ui, sans-serif;
   --font-mono: ui-monospace, 'SF Mono', 'Roboto Mono', Consolas, monospace;
@@ -91,6 +92,7 @@
   --hover: rgb(255 255 255 / 5%);
   --pressed: rgb(255 255 255 / 14%);
   --shadow: 0 4px 16px rgb(0 0 0 / 55%);
+  --sheet-ring: #3a4b4c;
 }
 
 /* Follows the text size chosen in iOS Settings. Android's web view does that by itself. */

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { settle } from './screens';
+import { settle } from './looks';
 
 /** The screen once it has loaded. With a `name`, it is also saved as docs/images/NAME.png. */
 export async function picture(page: Page, name?: string): Promise<Buffer> {

@@ -1,25 +1,28 @@
 .filter-bar {
   display: flex;
-  gap: var(--space-2);
+  flex-wrap: wrap;
+  gap: 6px;
   padding: var(--space-2) var(--gutter);
-  overflow-x: auto;
-  scrollbar-width: none;
 }
 
 .filter {
   display: inline-flex;
-  flex: none;
-  gap: var(--space-1);
+  gap: 2px;
   align-items: center;
   min-height: var(--target);
-  padding-inline: var(--space-3);
+  padding-inline: 10px 8px;
   border: 1px solid var(--line-strong);
   border-radius: var(--radius-control);
   background: var(--surface);
   color: var(--ink);
   font: inherit;
-  font-size: var(--text-small);
+  font-size: min(var(--text-small), 22px);
+  text-align: start;
   cursor: pointer;
+}
+
+.filter .icon {
+  flex: none;
 }
 
 .filter:active {

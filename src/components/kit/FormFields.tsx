@@ -1,5 +1,5 @@
 import { eyeOffOutline, eyeOutline } from 'ionicons/icons';
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useState, type ComponentProps, type CSSProperties, type ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { numberFrom } from '../../models/common/typedNumber';
 import { IconButton } from './Button';
@@ -65,13 +65,17 @@ export function TextField<V extends FieldValues, P>(props: Bound<V, P> & Native<
   );
 }
 
-export function TextAreaField<V extends FieldValues, P>(props: Bound<V, P> & Native<'textarea'>): ReactNode {
+export function TextAreaField<V extends FieldValues, P>({
+  rows = 3,
+  ...props
+}: Bound<V, P> & Native<'textarea'>): ReactNode {
   const { frame, value, set, input } = useBinding(props);
   return (
     <Field {...frame}>
       {(control) => (
         <textarea
-          rows={3}
+          rows={rows}
+          style={{ '--rows': rows } as CSSProperties}
           {...control}
           {...input}
           value={textOf(value)}

@@ -6,6 +6,8 @@ import { classes } from './classes';
 import { FrameContext, OnTopContext, type Frame } from './frame';
 import { Icon } from './Icon';
 import { Later } from './Later';
+import { Pinned } from './Pinned';
+import { scrollByKeyboard } from './scrollByKeyboard';
 import './page.css';
 
 interface PageProps {
@@ -96,11 +98,13 @@ export function Page({
           {frame.offlineNotice}
         </p>
       )}
-      {pinned && <div className="page-pinned">{pinned}</div>}
+      {pinned && <Pinned>{pinned}</Pinned>}
       <IonContent ref={page.contentRef} role="none">
         {refreshable && <Refresher refresh={frame.refresh} />}
-        <div className={classes('page-body', page.add && 'page-body-under-add')}>{page.children}</div>
         {page.add && <IconButton slot="fixed" className="add-button" icon={add} {...page.add} />}
+        <div ref={scrollByKeyboard} className={classes('page-body', page.add && 'page-body-under-add')}>
+          {page.children}
+        </div>
       </IonContent>
       {footer && <div className="page-footer">{footer}</div>}
     </div>

@@ -4,6 +4,8 @@ import { createPortal } from 'react-dom';
 import { IconButton } from './Button';
 import { classes } from './classes';
 import { OnTopContext } from './frame';
+import { Pinned } from './Pinned';
+import { scrollByKeyboard } from './scrollByKeyboard';
 import './sheet.css';
 
 interface SheetProps {
@@ -72,10 +74,9 @@ function OpenSheet({ title, onClose, form, pinned, footer, tall, alert, children
           <h2 id={titleId}>{title}</h2>
           {!alert && <IconButton icon={close} label="Close" onClick={() => void dismiss()} />}
         </div>
-        {pinned && <div className="page-pinned">{pinned}</div>}
+        {pinned && <Pinned>{pinned}</Pinned>}
         {children && (
-          // A body with nothing to focus could not be scrolled by keyboard. Forms and pickers always have something.
-          <div className="sheet-body" tabIndex={form || tall ? undefined : 0}>
+          <div ref={scrollByKeyboard} className="sheet-body">
             {children}
           </div>
         )}

@@ -167,8 +167,8 @@
 }
 
 .facts {
-  display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(8.5rem, 100%), 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: var(--space-3) var(--space-4);
   margin: 0;
   padding: 14px var(--gutter);
@@ -176,8 +176,12 @@
 .section-padded .facts {
   padding: 0;
 }
+/* Short values line up in columns, and a long one takes the room that it needs. */
+.fact {
+  min-width: clamp(min(8.5rem, 100%), 50% - var(--space-2), 10rem);
+}
 .fact-wide {
-  grid-column: 1 / -1;
+  flex-basis: 100%;
 }
 .fact dt {
   color: var(--ink-soft);

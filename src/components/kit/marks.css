@@ -99,6 +99,13 @@
 .avatar::before {
   content: attr(data-initials);
 }
+/* Initials only decorate, and large text needs their room. */
+@container (max-width: 16rem) {
+  .avatar,
+  .row-lead:has(> .avatar) {
+    display: none !important;
+  }
+}
 .avatar-large {
   width: 56px;
   height: 56px;

@@ -1,6 +1,6 @@
 .page {
   background: var(--ground);
-  container: page / inline-size;
+  container: page / size;
 }
 
 .page-header {
@@ -28,6 +28,13 @@
   flex: 1;
   min-width: 0;
   padding: 6px 4px;
+}
+/* A conversation's title names all its members, and must leave room for its messages. */
+.page-titles > * {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
 }
 .page-titles h1 {
   font-size: min(var(--text-large), 26px);
@@ -71,6 +78,24 @@
   border-bottom: 1px solid var(--line);
   background: var(--surface);
 }
+.page-pinned-whole {
+  flex: 0 1 auto;
+  max-height: none;
+}
+.pinned-toggle {
+  position: sticky;
+  bottom: 0;
+  display: block;
+  width: 100%;
+  min-height: 32px;
+  background: var(--accent-soft);
+  color: var(--accent);
+  font: inherit;
+  font-size: min(var(--text-small), 18px);
+  font-weight: 600;
+  outline-offset: -2px;
+  cursor: pointer;
+}
 
 .page ion-content {
   --background: var(--ground);
@@ -81,6 +106,7 @@
 .page-body {
   display: flow-root;
   min-height: 100%;
+  outline-offset: -2px;
   padding-bottom: calc(var(--space-6) + var(--page-safe-bottom));
 }
 .page-body-under-add {
@@ -141,5 +167,27 @@
   }
   .page > .page-footer > .needs-connection {
     text-align: end;
+  }
+}
+
+/* With large text on a small phone, or above its keyboard, the frame gives way to the content. */
+@container page (max-height: 20rem) {
+  .page-header {
+    min-height: calc(var(--target) + 4px + var(--safe-top));
+  }
+  .page-titles {
+    padding-block: 2px;
+  }
+  .page-header:not(.page-header-root) h1 {
+    font-size: min(var(--text-large), 20px);
+  }
+  .page-titles p {
+    -webkit-line-clamp: 1;
+  }
+  .page-footer {
+    padding-block: 6px calc(6px + var(--page-safe-bottom));
+  }
+  .page-footer > .button {
+    font-size: min(var(--text-body), 22px);
   }
 }

@@ -15,6 +15,7 @@
   background: none;
   color: var(--ink);
   outline: none;
+  container: sheet / size;
 }
 .sheet[open] {
   display: flex;
@@ -30,7 +31,10 @@
   overflow: hidden;
   border-radius: 16px 16px 0 0;
   background: var(--surface);
-  box-shadow: var(--shadow);
+  /* The ring parts it from a dark screen, where no shadow shows. */
+  box-shadow:
+    0 0 0 1px var(--sheet-ring),
+    var(--shadow);
   animation: sheet-rise 0.2s cubic-bezier(0.2, 0.8, 0.2, 1);
 }
 .sheet-tall .sheet-panel {
@@ -46,6 +50,7 @@
 }
 .sheet-header h2 {
   flex: 1;
+  padding-block: 6px;
   /* As in a page's header: a long name in large text must leave room for what scrolls. */
   font-size: min(var(--text-large), 26px);
   font-weight: 600;
@@ -91,9 +96,16 @@
 }
 .sheet-alert .sheet-header {
   min-height: 0;
-  padding: 20px var(--gutter) 6px;
+  padding: 14px var(--gutter) 0;
 }
 .sheet-alert .sheet-body {
   padding: 0 var(--gutter) var(--space-2);
   color: var(--ink-soft);
+}
+
+@container sheet (max-height: 20rem) {
+  .sheet-header h2,
+  .sheet .page-footer > .button {
+    font-size: min(var(--text-body), 22px);
+  }
 }

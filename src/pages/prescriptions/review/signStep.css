@@ -1,7 +1,4 @@
 /* One dense sheet, so that the prescriptions, the prompt and the statement fit a phone together. */
-.page.sign-step {
-  container-type: size;
-}
 .home:not(.home-wide):has(.sign-step:not(.ion-page-hidden, .ion-page-hidden *)) ion-tab-bar {
   display: none;
 }

@@ -1,0 +1,101 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { devices, expect, type Page } from '@playwright/test';
+
+/** Ionic chooses its style by the browser's name. */
+export const STYLES = { md: devices['Pixel 7'].userAgent, ios: devices['iPhone 15'].userAgent };
+
+interface Look {
+  width: number;
+  height: number;
+  dark?: boolean;
+  largeText?: boolean;
+  /** The axe rules that it can break when an earlier look has passed. Left out, it is all of them. */
+  rules?: string[];
+}
+
+const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const COLOUR = ['color-contrast', 'link-in-text-block'];
+const SIZE = ['target-size', 'scrollable-region-focusable'];
+
+// Tall, because axe cannot judge what is scrolled out of view. Contrast is judged at the ordinary size, since
+// large text is allowed less of it.
+const NARROW = { width: 320, height: 1400 };
+export const NARROW_LOOKS: Record<string, Look> = {
+  narrow: NARROW,
+  'narrow-dark': { ...NARROW, dark: true, rules: COLOUR },
+  'narrow-large': { ...NARROW, dark: true, largeText: true, rules: SIZE },
+};
+
+export const EVERY_LOOK: Record<string, Look> = {
+  ...NARROW_LOOKS,
+  'small-large': { width: 320, height: 568, largeText: true, rules: ['scrollable-region-focusable'] },
+  phone: { width: 390, height: 844, rules: [] },
+  'phone-dark': { width: 390, height: 844, dark: true, rules: [] },
+  'tablet-dark': { width: 820, height: 1180, dark: true, rules: COLOUR },
+  desktop: { width: 1280, height: 800 },
+};
+
+/** What axe finds against WCAG 2.2 AA, or against the named rules alone. */
+export async function violationsOn(page: Page, rules?: string[]): Promise<string[]> {
+  if (rules?.length === 0) return [];
+  // The app has no frames, and the default mode opens a second page for every run.
+  const axe = new AxeBuilder({ page }).setLegacyMode();
+  const { violations } = await (rules ? axe.withRules(rules) : axe.withTags(WCAG_AA)).analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+/** The text and controls that reach past the window's side. A strip made to scroll sideways may hold more. */
+export function sidewaysOverflow(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    function inStrip({ parentElement: holder }: Element): boolean {
+      if (!holder || holder.matches('.page, .page-pinned, .page-body, .sheet-body, dialog')) return false;
+      return /auto|scroll/.test(getComputedStyle(holder).overflowX) || inStrip(holder);
+    }
+    const parts = '.page-header *, .page-pinned *, .page-body *, .page-footer *, dialog *';
+    return [...document.querySelectorAll(parts)]
+      .filter((element) => {
+        if (!element.checkVisibility() || element.closest('svg, .visually-hidden')) return false;
+        const { left, right } = element.getBoundingClientRect();
+        const spills = getComputedStyle(element).overflowX === 'visible';
+        const end = spills ? Math.max(right, left + element.scrollWidth) : right;
+        return (left < -1 || end > document.documentElement.clientWidth + 1) && !inStrip(element);
+      })
+      .map(({ outerHTML }) => outerHTML.slice(0, 120));
+  });
+}
+
+export async function settle(page: Page): Promise<void> {
+  await expect(page.locator('h1:visible').first()).toBeVisible();
+  await expect(page.locator('.skeleton:visible, .ion-page-invisible')).toHaveCount(0);
+}
+
+async function takeOn(page: Page, { width, height, dark = false, largeText }: Look): Promise<void> {
+  await page.setViewportSize({ width, height });
+  await page.emulateMedia({ colorScheme: dark ? 'dark' : 'light' });
+  await page.evaluate(async (large) => {
+    document.documentElement.style.fontSize = large ? '200%' : '';
+    for (let frames = 0; frames < 2; frames += 1) await new Promise(requestAnimationFrame);
+  }, largeText);
+  await settle(page);
+}
+
+/** What is wrong with the open screen in each of these looks. `SCREENSHOT_DIR` gets a picture of each. */
+export async function faultsIn(looks: Record<string, Look>, page: Page, name: string): Promise<string[]> {
+  const { style, ...before } = await page.evaluate(() => ({
+    style: document.documentElement.getAttribute('mode'),
+    width: innerWidth,
+    height: innerHeight,
+    dark: matchMedia('(prefers-color-scheme: dark)').matches,
+    largeText: document.documentElement.style.fontSize !== '',
+  }));
+  const folder = process.env.SCREENSHOT_DIR && `${process.env.SCREENSHOT_DIR}/${name.replace(/\W+/g, '-')}`;
+  const faults: string[] = [];
+  for (const [label, look] of Object.entries(looks)) {
+    await takeOn(page, look);
+    const found = [...(await violationsOn(page, look.rules)), ...(await sidewaysOverflow(page))];
+    faults.push(...found.map((fault) => `${name} (${style}, ${label}) ${fault}`));
+    if (folder) await page.screenshot({ path: `${folder}/${style}-${label}.png`, animations: 'disabled' });
+  }
+  await takeOn(page, before);
+  return faults;
+}
