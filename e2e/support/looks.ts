@@ -15,7 +15,6 @@ interface Look {
 
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const COLOUR = ['color-contrast', 'link-in-text-block'];
-const SIZE = ['target-size', 'scrollable-region-focusable'];
 
 // Tall, because axe cannot judge what is scrolled out of view. Contrast is judged at the ordinary size, since
 // large text is allowed less of it.
@@ -23,12 +22,12 @@ const NARROW = { width: 320, height: 1400 };
 export const NARROW_LOOKS: Record<string, Look> = {
   narrow: NARROW,
   'narrow-dark': { ...NARROW, dark: true, rules: COLOUR },
-  'narrow-large': { ...NARROW, dark: true, largeText: true, rules: SIZE },
+  'narrow-large': { ...NARROW, dark: true, largeText: true, rules: ['target-size'] },
+  'small-large': { width: 320, height: 568, largeText: true, rules: ['scrollable-region-focusable'] },
 };
 
 export const EVERY_LOOK: Record<string, Look> = {
   ...NARROW_LOOKS,
-  'small-large': { width: 320, height: 568, largeText: true, rules: ['scrollable-region-focusable'] },
   phone: { width: 390, height: 844, rules: [] },
   'phone-dark': { width: 390, height: 844, dark: true, rules: [] },
   'tablet-dark': { width: 820, height: 1180, dark: true, rules: COLOUR },
@@ -64,6 +63,17 @@ export function sidewaysOverflow(page: Page): Promise<string[]> {
   });
 }
 
+/** Content that the header, the pinned part and the footer leave less than three lines of large text. */
+function squeezedContent(page: Page): Promise<string[]> {
+  return page
+    .locator('.page:visible > ion-content, dialog[open] .sheet-body')
+    .evaluateAll((areas) =>
+      areas
+        .filter((area) => area.clientHeight < Math.min(130, area.lastElementChild?.scrollHeight ?? 0))
+        .map(({ localName, clientHeight }) => `${localName} has only ${clientHeight} px`),
+    );
+}
+
 export async function settle(page: Page): Promise<void> {
   await expect(page.locator('h1:visible').first()).toBeVisible();
   await expect(page.locator('.skeleton:visible, .ion-page-invisible')).toHaveCount(0);
@@ -92,7 +102,11 @@ export async function faultsIn(looks: Record<string, Look>, page: Page, name: st
   const faults: string[] = [];
   for (const [label, look] of Object.entries(looks)) {
     await takeOn(page, look);
-    const found = [...(await violationsOn(page, look.rules)), ...(await sidewaysOverflow(page))];
+    const found = [
+      ...(await violationsOn(page, look.rules)),
+      ...(await sidewaysOverflow(page)),
+      ...(await squeezedContent(page)),
+    ];
     faults.push(...found.map((fault) => `${name} (${style}, ${label}) ${fault}`));
     if (folder) await page.screenshot({ path: `${folder}/${style}-${label}.png`, animations: 'disabled' });
   }

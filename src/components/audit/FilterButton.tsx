@@ -4,7 +4,6 @@ import { classes } from '../kit/classes';
 import { Icon } from '../kit/Icon';
 import './audit.css';
 
-/** One line of filters, which scrolls sideways when they do not fit. */
 export function FilterBar({ children }: { children: ReactNode }): ReactNode {
   return (
     <div className="filter-bar" role="group" aria-label="Filters">

@@ -1,4 +1,6 @@
+import { checkmark } from 'ionicons/icons';
 import type { ReactNode } from 'react';
+import { Icon } from '../kit/Icon';
 import { List, Row } from '../kit/Row';
 import { Sheet } from '../kit/Sheet';
 
@@ -26,6 +28,7 @@ export function OptionSheet<Value>({
             key={String(option.value)}
             title={option.label}
             selected={option.value === value}
+            end={option.value === value && <Icon icon={checkmark} className="row-icon" />}
             onClick={() => {
               onChange(option.value);
               onClose();

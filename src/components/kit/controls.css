@@ -58,7 +58,7 @@
 textarea.input {
   display: block;
   height: auto;
-  min-height: calc(var(--rows) * 1lh + 24px);
+  min-height: calc(var(--rows, 2) * 1lh + 24px);
   max-height: 60vh;
   field-sizing: content;
   resize: vertical;

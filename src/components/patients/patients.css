@@ -20,6 +20,16 @@
   font-weight: 700;
   line-height: 1.25;
 }
+@container page (max-height: 20rem) {
+  .patient-banner {
+    --text-small: min(0.875rem, 4.8vw);
+    padding-block: 4px;
+    line-height: 1.25;
+  }
+  .banner-name h2 {
+    font-size: min(1rem, 5.6vw);
+  }
+}
 .banner-facts {
   display: flex;
   flex-wrap: wrap;

@@ -8,6 +8,11 @@
   padding-inline: calc(50cqw - 50%);
   background: var(--surface);
 }
+@container page (max-height: 20rem) {
+  .chart-tabs {
+    position: static;
+  }
+}
 .chart-tabs .segments button {
   padding-inline: max(4px, 0.8em - 7.2px);
 }

@@ -6,6 +6,7 @@ import { useOnline } from '../../hooks/core/useOnline';
 import { BACK_PRIORITY } from './backPriority';
 import { CrashBoundary } from './CrashBoundary';
 import { Notices } from './Notices';
+import './ios.css';
 import './shell.css';
 
 /** What surrounds every screen, signed in or not. */

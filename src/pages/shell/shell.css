@@ -157,12 +157,6 @@ ion-tab-button:active .tab-mark {
   }
 }
 
-/* The edge swipe is Ionic's there, not the browser's. */
-:root.ios,
-.ios body {
-  overscroll-behavior-x: none;
-}
-
 .keyboard-open {
   --safe-bottom: 0px;
 }
@@ -178,9 +172,16 @@ ion-tab-button:active .tab-mark {
   justify-content: center;
   pointer-events: none;
 }
+/* Over the foot of the list, where it covers no field of the form beside it. */
+@media (min-width: 62em) {
+  .toasts {
+    inset: auto auto 88px 104px;
+    max-width: calc(clamp(20rem, 33vw, 26rem) - 2 * var(--gutter));
+  }
+}
 /* Above a sheet, where it covers none of its fields. */
 .sheet .toasts {
-  inset-block: calc(8px + var(--safe-top)) auto;
+  inset: calc(8px + var(--safe-top)) var(--gutter) auto;
 }
 .toast {
   --accent: var(--accent-soft);
