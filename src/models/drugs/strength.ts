@@ -41,3 +41,11 @@ export const strengthKey = remembered((text: string): string => {
   if (!strength) return text.toLowerCase().replace(/\s/g, '');
   return `${strength.amounts.toSorted((a, b) => a - b).join('-')}/${strength.per}`;
 });
+
+/** A typed strength in its safe form: `.50mg` becomes `0.5 mg`, and `5.0 mg` becomes `5 mg`. */
+export function safeStrength(typed: string): string {
+  return typed
+    .replace(/(?<![\w.])\.(?=\d)/g, '0.')
+    .replace(/(\d)\.0{1,2}(?![\d.])|(\d\.\d?[1-9])0(?![\d.])/g, '$1$2')
+    .replace(/(\d)(?=(?:mcg|mg|ml|g)\b)/gi, '$1 ');
+}

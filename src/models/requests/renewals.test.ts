@@ -73,3 +73,7 @@ test('an imported medication fills in only what can be read from it', () => {
     { drug_name: 'Clonazepam', strength: '', directions: 'Take 1 tablet twice daily' },
   ]);
 });
+
+test('a name on the medication list that had to be guessed at is not offered', () => {
+  expect(offered({ medications: [chartItem('oxycodon 5 mg')] })).toEqual([]);
+});

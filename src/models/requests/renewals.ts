@@ -35,7 +35,8 @@ function fromList({
   directions,
 }: ListedMedication): Pick<Renewal, 'id' | 'values' | 'runs_out'>[] {
   const [product] = drug.products;
-  if (!product || !drug.schedule) return [];
+  // A misspelt name is only guessed at, which is enough for a warning and not for a prescription.
+  if (!product || !drug.schedule || !drug.verified) return [];
   const values = {
     drug_name: product.name,
     strength: product.strengths.includes(strength) ? strength : '',

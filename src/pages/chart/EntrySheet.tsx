@@ -55,7 +55,7 @@ function ItemEntry({ kind, ...props }: EntryProps & { kind: ListedKind }): React
         form={form}
         name="title"
         label={wording.title}
-        hint={advice || `For example, ${wording.example}`}
+        hint={advice ? <strong>{advice}</strong> : `For example, ${wording.example}`}
         list={names}
         autoFocus
       />

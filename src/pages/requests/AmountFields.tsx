@@ -72,13 +72,6 @@ export function AmountFields({
           </List>
         </div>
       )}
-      {month && (
-        <Actions>
-          <Button small onClick={() => fill({ quantity: month })}>
-            {formatNumber(month)} {unitWord(draft.quantity_unit, month)}, for {USUAL_DAYS} days
-          </Button>
-        </Actions>
-      )}
       <FieldRow>
         <NumberField form={form} name="quantity" label="Quantity" />
         <SelectField
@@ -88,6 +81,13 @@ export function AmountFields({
           options={quantityUnit.options.map((value) => ({ value, label: unitWord(value, 2) }))}
         />
       </FieldRow>
+      {month && (
+        <Actions>
+          <Button small onClick={() => fill({ quantity: month })}>
+            {formatNumber(month)} {unitWord(draft.quantity_unit, month)}, for {USUAL_DAYS} days
+          </Button>
+        </Actions>
+      )}
       <FieldRow>
         <NumberField
           form={form}

@@ -12,6 +12,7 @@ import { unitOfForm } from '../../models/drugs/forms';
 import { identify } from '../../models/drugs/identify';
 import { drugSchedule, isStricter } from '../../models/drugs/schedule';
 import { searchDrugs, strengthsFor } from '../../models/drugs/search';
+import { safeStrength } from '../../models/drugs/strength';
 import type { Product } from '../../models/drugs/table/line';
 import { renewal } from '../../models/requests/views';
 import { ProductRow } from '../drugs/ProductRow';
@@ -132,6 +133,7 @@ export function DrugFields({ state }: { state: RequestFormState }): ReactNode {
         label="Strength"
         autoCapitalize="none"
         onInput={() => setSearching(false)}
+        onBlur={({ target }) => fill({ strength: safeStrength(target.value) })}
       />
       <Field name="dosage_form" label="Form" error={form.formState.errors.dosage_form?.message}>
         {(control) => (
