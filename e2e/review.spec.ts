@@ -1,3 +1,4 @@
+import { OXYCODONE, XANAX } from '../server/testing/histories';
 import { addRegistration } from '../src/interfaces/contract/credentials';
 import { addPracticeDrug } from '../src/interfaces/contract/drugs';
 import { updatePatient } from '../src/interfaces/contract/patients';
@@ -8,7 +9,7 @@ import { expect } from './support/fixtures';
 import { banner, field } from './support/patients';
 import { reviewOf, test } from './support/prescribing';
 import { capture, expectAccessible, screen } from './support/screens';
-import { action, confirmWithPassword, progress, queueRow } from './support/signing';
+import { action, approveAll, confirmWithPassword, progress, queueRow } from './support/signing';
 
 test('case 21: a change by staff during signing stops it, and is shown', async ({ openAs, desk }) => {
   const request = await desk.request('Changed');
@@ -85,6 +86,28 @@ test('the signer edits, gives a reason for a serious warning, and signs despite 
     medication: { quantity: 4, days_supply: 2 },
     overrides: [{ reason: 'Rechallenged in clinic without reaction' }],
   });
+});
+
+test('one edit corrects a whole series, and one reason answers both sides of a clash', async ({
+  openAs,
+  desk,
+}) => {
+  const patient = await desk.patient('Clashing');
+  const first = await desk.request(patient, { ...OXYCODONE, series_count: 2 });
+  await desk.request(patient, XANAX);
+  const page = await openAs('provider', reviewOf(first));
+  await action(page, 'Edit').first().click();
+  const directions = 'Take 1 tablet by mouth twice daily with food';
+  await field(page, 'Directions').fill(directions);
+  await page.getByRole('button', { name: 'Save changes' }).click();
+  await expect(page.getByText(`→ ${directions}`)).toHaveCount(2);
+  await expect(page.getByText(`→ ${directions}`).first()).toBeInViewport();
+
+  await action(page, 'Mark request 1 ready').click();
+  await expect(field(page, 'Reason to sign despite “Opioid with benzodiazepine”').first()).toBeFocused();
+  await page.keyboard.type('Stable for years, with naloxone at home');
+  await approveAll(page, 3);
+  await expect(action(page, CONFIRMATION)).toBeVisible();
 });
 
 test('case 13: a pending request for a deceased patient is flagged, and cannot be signed', async ({

@@ -184,10 +184,13 @@ test('a series is marked ready and signed with one code, by keyboard alone', asy
 
   await press(queueRow(page, 'Keyboard'), 'Enter');
   await expect(page.getByRole('checkbox', { name: 'Ready to sign' })).toHaveCount(3);
-  await press(action(page, 'Approve'), 'Enter');
-  await expect(page.getByText('Mark each request that you want to sign')).toBeVisible();
-  for (const mark of await page.getByRole('checkbox', { name: 'Ready to sign' }).all())
-    await press(mark, 'Space');
+  await press(page.getByRole('checkbox', { name: 'Ready to sign' }).first(), 'Space');
+  for (const place of [2, 3]) {
+    await expect(action(page, `Approve ${place - 1} of 3`)).toBeVisible();
+    await expect(action(page, `Mark request ${place} ready`)).toBeVisible();
+    await page.keyboard.press('Control+Enter');
+  }
+  await expect(page.getByRole('heading', { name: 'Request 3 of 3' })).toBeInViewport();
   await capture(page, 'review-series-desktop');
   await press(action(page, 'Approve 3 of 3'), 'Enter');
   await press(page.getByLabel('Password', { exact: true }), demo.accounts.provider2.password);

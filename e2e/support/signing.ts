@@ -55,6 +55,6 @@ export async function behave(api: Api, behaviour: Behaviour, pharmacy: string): 
 export async function approveAll(page: Page, count: number): Promise<void> {
   const marks = page.getByRole('checkbox', { name: 'Ready to sign' });
   await expect(marks).toHaveCount(count);
-  for (const mark of await marks.all()) await mark.check();
+  for (let place = 1; place <= count; place++) await action(page, `Mark request ${place} ready`).click();
   await action(page, `Approve ${count} of ${count}`).click();
 }

@@ -100,6 +100,7 @@ export const WAITING: ListedPrescription = {
   requested_by_name: 'Marcus Bell',
   provider_busy_until: null,
   two_copies: false,
+  cancel_refusal: null,
   later_months: 0,
   replaced_by_id: null,
 };

@@ -64,7 +64,7 @@ const signing = [
 
 const followingUp = [
   route(contract.resubmitPrescription, ({ platform, tx, params, body }) =>
-    resubmitRequest(platform, tx, params.id, body.provider_id),
+    resubmitRequest(platform, tx, params.id, body),
   ),
   route(contract.resendPrescription, ({ platform, tx, params }) => resendRequest(platform, tx, params.id)),
   route(contract.cancelPrescription, ({ platform, tx, params, body }) =>

@@ -47,7 +47,11 @@ export async function selectListed(
       (r.status in ('approved', 'transmitted', 'cancel_requested') and successor.replaced_by_id is not null)
         or (r.replaces_id is not null and r.status in ('pending', 'approved', 'transmitted', 'failed') and exists (
           select from prescription_request first where first.id = r.replaces_id
-            and first.status in ('approved', 'transmitted', 'cancel_requested'))) as two_copies
+            and first.status in ('approved', 'transmitted', 'cancel_requested'))) as two_copies,
+      case when r.replaces_id is not null then (
+        select failure_reason from prescription_request first
+        where first.id = r.replaces_id and first.status = 'transmitted'
+      ) end as cancel_refusal
     from (select * from prescription_request where ${where} order by ${order} limit ${limit}) r
     left join lateral (
       select id as replaced_by_id from prescription_request
@@ -61,10 +65,17 @@ export function ofPatient(patient_id: string): Condition {
   return sql`patient_id = any ((select chart_ids(${patient_id}))::uuid[])`;
 }
 
+/** The unhandled problems: everyone's, or those that one provider answers for, as in `answerableFor`. */
+function problemsOf(provider_id?: string): Condition {
+  return provider_id
+    ? sql`needs_attention and case status when 'rejected' then requested_by else provider_id end = ${provider_id}`
+    : sql`needs_attention`;
+}
+
 export async function countNeedingAttention(tx: UserTx): Promise<number> {
-  const own = tx.actor.role === 'provider' ? sql`and provider_id = ${tx.user_id}` : sql``;
+  const problems = problemsOf(tx.actor.role === 'provider' ? tx.user_id : undefined);
   const { rows } = await sql<{ count: number }>`
-    select count(*) from prescription_request where needs_attention ${own}`.execute(tx.db);
+    select count(*) from prescription_request where ${problems}`.execute(tx.db);
   return rows[0]?.count ?? 0;
 }
 
@@ -85,19 +96,20 @@ export async function pageOfRequests(
   tx: Tx,
   { patient_id, provider_id, show, after }: RequestQuery,
 ): Promise<{ items: ListedPrescription[]; next: string | null }> {
-  const scope = sql`${patient_id ? ofPatient(patient_id) : sql`true`}
-    ${provider_id ? sql`and provider_id = ${provider_id}` : sql``}`;
+  const scope = patient_id ? ofPatient(patient_id) : sql`true`;
+  const own = provider_id ? sql`and provider_id = ${provider_id}` : sql``;
+  const isProblem = problemsOf(provider_id);
   const older = after
     ? sql`and (created_at, id) < ((select created_at from prescription_request where id = ${after}), ${after}::uuid)`
     : sql``;
   const [problems, others] = await Promise.all([
     after
       ? []
-      : selectListed(tx, sql`${scope} and needs_attention`, {
+      : selectListed(tx, sql`${scope} and ${isProblem}`, {
           order: OLDEST_FIRST,
           limit: MAX_NEEDING_ATTENTION,
         }),
-    selectListed(tx, sql`${scope} and not needs_attention and ${SHOWN[show]} ${older}`, {
+    selectListed(tx, sql`${scope} ${own} and not (${isProblem}) and ${SHOWN[show]} ${older}`, {
       limit: REQUESTS_PAGE + 1,
     }),
   ]);

@@ -81,6 +81,10 @@ it('warns on both copies while the first pharmacy has not cancelled, and drafts 
 
   const { items } = await practice.staff.call(contract.listPrescriptions, { query: {} });
   expect(items.map(({ two_copies }) => two_copies)).toEqual([true, true]);
+  expect(items.map(({ status, cancel_refusal }) => [status, cancel_refusal])).toEqual([
+    ['transmitted', null],
+    ['pending', 'The pharmacy did not cancel it. It has already been dispensed.'],
+  ]);
   expect((await practice.staff.attempt(contract.reportOutOfStock, { params, body })).status).toBe(409);
 });
 

@@ -1,5 +1,6 @@
 import { afterAll, describe, expect, it } from 'vitest';
 import * as contract from '../../../src/interfaces/contract/prescriptions';
+import { createRequest } from '../../../src/interfaces/contract/requests';
 import { createAppointment } from '../../../src/interfaces/contract/schedule';
 import { REQUESTS_PAGE } from '../../../src/models/prescriptions/views';
 import { insertSigned, type PastPrescription } from '../../demo/seed/signedHistory';
@@ -42,6 +43,28 @@ describe('a pending request', () => {
     expect(await first()).toBe(params.id);
     await staff.call(contract.markHandled, { params });
     expect(await first()).toBe(newer.id);
+  });
+
+  it('when rejected, is a problem for whoever asked, and not for the provider who rejected it', async () => {
+    const { provider: signer, provider2: asker, staff: desk } = await server.newPractice();
+    const { id: patient_id } = await addTestPatient(desk);
+    const params = await asker.call(createRequest, {
+      body: { ...ADDERALL, patient_id, provider_id: signer.id },
+    });
+    await signer.call(contract.rejectPrescription, { params, body: { reason: 'Too early' } });
+
+    for (const [person, count] of [
+      [signer, 0],
+      [asker, 1],
+      [desk, 1],
+    ] as const)
+      expect(await person.call(contract.countProblems)).toEqual({ count });
+    for (const person of [signer, asker]) {
+      const { items } = await person.call(contract.listPrescriptions, { query: { provider_id: person.id } });
+      expect(items).toMatchObject([{ id: params.id }]);
+    }
+    expect((await signer.attempt(contract.markHandled, { params })).status).toBe(403);
+    expect(await asker.call(contract.markHandled, { params })).toMatchObject({ needs_attention: false });
   });
 
   it('can be withdrawn, and a signed one cannot', async () => {

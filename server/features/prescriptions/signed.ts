@@ -73,10 +73,10 @@ export async function printRequest({ keys }: Platform, tx: UserTx, id: string): 
       tx,
       await changeRequest(tx, request, { printed_at: NOW, needs_attention: false }, event),
     );
-  const failed = request.status === 'failed';
+  const { status, failure_reason, simulated } = request;
   return {
     content,
     copy,
-    failure: failed ? { at: content.signed_at, reason: request.failure_reason ?? '' } : null,
+    failure: status === 'failed' ? { at: content.signed_at, reason: failure_reason ?? '', simulated } : null,
   };
 }

@@ -1,7 +1,9 @@
+import type { Resubmission } from '../../../src/models/prescriptions/inputs';
 import type { Prescription } from '../../../src/models/prescriptions/prescription';
 import type { UserTx } from '../../db/database';
 import type { Platform } from '../../platform';
 import { requirePatient } from '../patients/service';
+import { checkedPharmacy } from '../requests/checked';
 import { changeRequest, lockFor, lockLaterMonths } from './queries';
 import { notifyQueueChanged, requireProvider } from './queue';
 
@@ -44,15 +46,16 @@ export async function resubmitRequest(
   platform: Platform,
   tx: UserTx,
   id: string,
-  successor?: string,
+  { provider_id: successor, pharmacy_id, pharmacy_name }: Resubmission,
 ): Promise<Prescription> {
   const request = await lockFor(tx, id, 'resubmit');
   const provider_id = successor ?? request.provider_id;
-  const [patient] = await Promise.all([
+  const [patient, pharmacy] = await Promise.all([
     requirePatient(tx, request.patient_id),
+    pharmacy_id || pharmacy_name ? checkedPharmacy(tx, pharmacy_id, pharmacy_name ?? '') : {},
     requireProvider(tx, provider_id),
   ]);
   await notifyQueueChanged(platform, tx, provider_id, { alert: id });
-  const event = { action: 'resubmit', detail: { failed_version: request.version, provider_id } };
-  return changeRequest(tx, request, { ...UNSIGNED, provider_id, patient_id: patient.id }, event);
+  const event = { action: 'resubmit', detail: { failed_version: request.version, provider_id, ...pharmacy } };
+  return changeRequest(tx, request, { ...UNSIGNED, ...pharmacy, provider_id, patient_id: patient.id }, event);
 }

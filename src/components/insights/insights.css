@@ -5,6 +5,9 @@
   font-size: var(--text-small);
   font-weight: 400;
 }
+.comparison::first-letter {
+  text-transform: uppercase;
+}
 .comparison strong {
   color: var(--caution);
   font-weight: 600;

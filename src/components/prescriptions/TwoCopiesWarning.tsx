@@ -4,19 +4,19 @@ import { Button } from '../kit/Button';
 import { Callout } from '../kit/Callout';
 
 export function TwoCopiesWarning({ prescription }: { prescription: ListedPrescription }): ReactNode {
-  const { two_copies, replaced_by_id, replaces_id } = prescription;
+  const { two_copies, replaced_by_id, replaces_id, cancel_refusal } = prescription;
   if (!two_copies) return null;
   return (
     <Callout
-      tone="caution"
-      title="Two copies may be live"
+      tone={cancel_refusal ? 'danger' : 'caution'}
+      title={cancel_refusal ? 'The first copy still stands' : 'Two copies may be live'}
       action={
         <Button small to={`request/${replaced_by_id ?? replaces_id}`}>
           {replaced_by_id ? 'See the replacement' : 'See the first'}
         </Button>
       }
     >
-      The first pharmacy has not confirmed that it cancelled its copy.
+      {cancel_refusal ?? 'The first pharmacy has not confirmed that it cancelled its copy.'}
     </Callout>
   );
 }

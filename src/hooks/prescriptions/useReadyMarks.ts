@@ -13,9 +13,13 @@ export interface ReadyMarks {
   isReady: (item: ReviewItem) => boolean;
   setReady: (item: ReviewItem, ready: boolean) => void;
   reasons: Reasons;
-  setReason: (key: string, reason: string) => void;
-  /** The request where the last try to approve stopped, for want of a mark or a reason. New on each try. */
-  stoppedAt: { id: string } | null;
+  setReason: (title: string, reason: string) => void;
+  /** The first request that could be marked and is not. */
+  next: ReviewItem | undefined;
+  /** Marks `next` and points to the one after it, or stops for a reason that it lacks. */
+  markNext: () => void;
+  /** The request to bring on screen. New each time, so that it is brought back after scrolling away. */
+  pointer: { id: string; wantsReason: boolean } | null;
   /** What is ready to sign; null when something is missing. */
   collect: () => ReadyItem[] | null;
 }
@@ -24,34 +28,49 @@ export interface ReadyMarks {
 export function useReadyMarks(review: Review | undefined): ReadyMarks {
   const [marks, setMarks] = useState<string[]>([]);
   const [reasons, setReasons] = useState<Reasons>({});
-  const [stoppedAt, setStoppedAt] = useState<ReadyMarks['stoppedAt']>(null);
+  const [pointer, setPointer] = useState<ReadyMarks['pointer']>(null);
 
   const markOf = (item: ReviewItem): string => (review ? readyMarkOf(item, review) : '');
   const signable = review?.items.filter(({ blockers }) => blockers.length === 0) ?? [];
   const chosen =
     review?.items.length === 1 ? signable : signable.filter((item) => marks.includes(markOf(item)));
+  const [next, afterNext] = signable.filter((item) => !chosen.includes(item));
+
+  function setReady(item: ReviewItem, ready: boolean): void {
+    setMarks([...marks.filter((mark) => mark !== markOf(item)), ...(ready ? [markOf(item)] : [])]);
+  }
+
+  function stopsForReason(items: ReviewItem[]): boolean {
+    const wanting = items.find((item) => !overridesFor(item, reasons));
+    setPointer(wanting ? { id: wanting.prescription.id, wantsReason: true } : null);
+    if (wanting) haptic('warning');
+    return wanting !== undefined;
+  }
+
+  function markNext(): void {
+    if (!next || stopsForReason([next])) return;
+    setReady(next, true);
+    if (afterNext) setPointer({ id: afterNext.prescription.id, wantsReason: false });
+  }
 
   function collect(): ReadyItem[] | null {
-    const wanting = chosen.length === 0 ? signable[0] : chosen.find((item) => !overridesFor(item, reasons));
-    setStoppedAt(wanting ? { id: wanting.prescription.id } : null);
-    if (!wanting)
-      return chosen.map((item) => ({
-        ...item,
-        overrides: overridesFor(item, reasons) ?? [],
-        mark: markOf(item),
-      }));
-    haptic('warning');
-    return null;
+    if (chosen.length === 0 || stopsForReason(chosen)) return null;
+    return chosen.map((item) => ({
+      ...item,
+      overrides: overridesFor(item, reasons) ?? [],
+      mark: markOf(item),
+    }));
   }
 
   return {
     count: chosen.length,
     isReady: (item) => chosen.includes(item),
-    setReady: (item, ready) =>
-      setMarks([...marks.filter((mark) => mark !== markOf(item)), ...(ready ? [markOf(item)] : [])]),
+    setReady,
     reasons,
-    setReason: (key, reason) => setReasons({ ...reasons, [key]: reason }),
-    stoppedAt,
+    setReason: (title, reason) => setReasons({ ...reasons, [title]: reason }),
+    next,
+    markNext,
+    pointer,
     collect,
   };
 }

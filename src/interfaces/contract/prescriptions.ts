@@ -6,6 +6,7 @@ import {
   outOfStockInput,
   reasonInput,
   stepUpInput,
+  resubmission,
   successor,
 } from '../../models/prescriptions/inputs';
 import { prescription } from '../../models/prescriptions/prescription';
@@ -141,7 +142,7 @@ export const resubmitPrescription = endpoint({
   ...act,
   path: '/prescriptions/:id/resubmit',
   summary: 'Return a failed prescription to pending, as a new version that needs a new signature',
-  body: successor,
+  body: resubmission,
 });
 
 export const resendPrescription = endpoint({

@@ -53,12 +53,18 @@ export function isPossible(action: Action, request: Facts): boolean {
 }
 
 type Person = Pick<User, 'id' | 'role' | 'is_admin'>;
-type Owned = Pick<Prescription, 'provider_id' | 'requested_by'>;
+type Owned = Pick<Prescription, 'provider_id' | 'requested_by' | 'status'>;
+
+/** Whose problem a request is, besides the staff's. A rejection is news only to the person who asked. */
+export function answerableFor({ status, provider_id, requested_by }: Owned): string {
+  return status === 'rejected' ? requested_by : provider_id;
+}
 
 /** Whether a person may take an action, whatever the state. Providers act only on their own requests. */
 export function isAllowed(action: Action, request: Owned, user: Person): boolean {
   const mover = moverOf(user, request);
   if (action === 'reject') return mayMove('pending', 'rejected', mover);
+  if (action === 'mark_handled') return mover === 'staff' || user.id === answerableFor(request);
   if (mover !== 'colleague') return true;
   return action === 'reassign' && (user.is_admin || user.id === request.requested_by);
 }

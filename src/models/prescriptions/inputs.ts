@@ -37,7 +37,11 @@ export type StepUpInput = z.output<typeof stepUpInput>;
 /** Another prescriber, for when the first has left. */
 export const successor = requestFields.pick({ provider_id: true }).partial();
 
-export const outOfStockInput = requestFields
-  .pick({ pharmacy_id: true, pharmacy_name: true })
-  .extend({ ...successor.shape, id: id.optional() });
+const destination = requestFields.pick({ pharmacy_id: true, pharmacy_name: true });
+
+/** With a pharmacy, the new version goes there instead. */
+export const resubmission = destination.partial().extend(successor.shape);
+export type Resubmission = z.output<typeof resubmission>;
+
+export const outOfStockInput = destination.extend({ ...successor.shape, id: id.optional() });
 export type OutOfStockInput = z.output<typeof outOfStockInput>;

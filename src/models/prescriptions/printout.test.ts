@@ -29,8 +29,14 @@ it('holds what a paper prescription must, and a line to sign on', () => {
 });
 
 it('states the pharmacy, date, time and failure of a failed transmission', () => {
-  expect(html({ failure: { at: SIGNED.signed_at, reason: 'Closed.' } })).toContain(
-    'transmitted to Corner Pharmacy on Jan 5, 2027, 10:52 AM, and the transmission failed. Closed.',
+  expect(html({ failure: { at: SIGNED.signed_at, reason: 'Closed.', simulated: false } })).toContain(
+    'transmitted to Corner Pharmacy on Jan 5, 2027, 10:52 AM, and the transmission failed. Closed.</p>',
+  );
+});
+
+it('does not pass a simulated transmission off as a real one', () => {
+  expect(html({ failure: { at: SIGNED.signed_at, reason: 'Closed.', simulated: true } })).toContain(
+    'no real pharmacy was contacted',
   );
 });
 

@@ -59,7 +59,8 @@ export function printoutHtml({ content, copy, failure }: Printout, timeZone: str
     failure
       ? notice(
           `This prescription was originally transmitted to ${pharmacy.name} on ` +
-            `${formatDateTime(failure.at, timeZone)}, and the transmission failed. ${failure.reason}`,
+            `${formatDateTime(failure.at, timeZone)}, and the transmission failed. ${failure.reason}` +
+            (failure.simulated ? ' The transmission was simulated: no real pharmacy was contacted.' : ''),
         )
       : '',
     copy

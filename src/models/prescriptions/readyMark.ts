@@ -6,17 +6,23 @@ import type { Review, ReviewItem } from './views';
 export function readyMarkOf(item: ReviewItem, { summary }: Pick<Review, 'summary'>): string {
   const allergies = summary.allergies.map(({ id }) => id);
   const warnings = seriousAmong(item.warnings).map(({ key }) => key);
-  return JSON.stringify([item.digest, item.blockers.length, allergies, warnings]);
+  return JSON.stringify([
+    item.digest,
+    item.blockers.length,
+    allergies,
+    warnings,
+    item.prescription.cancel_refusal,
+  ]);
 }
 
-/** What the signer has typed against each serious warning, by the warning's key. */
+/** What the signer has typed against each serious warning, by its title: both drugs of a clash share one reason. */
 export type Reasons = Readonly<Record<string, string>>;
 
 /** The reasons to send with an approval; null while a serious warning lacks one. */
 export function overridesFor(item: ReviewItem, reasons: Reasons): Approval['overrides'] | null {
-  const overrides = seriousAmong(item.warnings).map(({ key }) => ({
+  const overrides = seriousAmong(item.warnings).map(({ key, title }) => ({
     key,
-    reason: reasons[key]?.trim() ?? '',
+    reason: reasons[title]?.trim() ?? '',
   }));
   return overrides.every(({ reason }) => reason) ? overrides : null;
 }

@@ -66,7 +66,8 @@ function deliverySteps(request: ListedPrescription, when: (at: string | null) =>
     ];
   }
   if (delivery === 'refused') {
-    const text = request.status === 'failed' ? `Sending failed ${when(request.closed_at)}` : 'Sending failed';
+    const failure = `Sending to ${pharmacy_name} failed`;
+    const text = request.status === 'failed' ? `${failure} ${when(request.closed_at)}` : failure;
     return [{ text, state: 'problem', detail: failure_reason }, ...printed];
   }
   if (request.status !== 'approved' || request.printed_at) return printed;

@@ -21,6 +21,8 @@ export const listedPrescription = prescription.extend({
   provider_busy_until: instant.nullable(),
   /** It replaces a prescription, or has been replaced, and the first is not yet cancelled. */
   two_copies: z.boolean(),
+  /** On a replacement, what the first pharmacy said when it refused to cancel its copy. */
+  cancel_refusal: z.string().nullable(),
   replaced_by_id: id.nullable(),
   /** How many later months of its series are still waiting, or signed and not cancelled. */
   later_months: z.int(),
@@ -103,7 +105,7 @@ export const printout = z.object({
   content: signedContent,
   /** It has been printed before, so this one is marked as not valid for dispensing. */
   copy: z.boolean(),
-  failure: z.object({ at: instant, reason: z.string() }).nullable(),
+  failure: z.object({ at: instant, reason: z.string(), simulated: z.boolean() }).nullable(),
 });
 export type Printout = z.infer<typeof printout>;
 

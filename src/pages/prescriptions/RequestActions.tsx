@@ -6,7 +6,8 @@ import { toast } from '../../hooks/core/toast';
 import { useViewer } from '../../hooks/core/useViewer';
 import { usePrinting, useRequestActions } from '../../hooks/prescriptions/useRequestActions';
 import { actionsFor, mayRequestAgain } from '../../models/prescriptions/actions';
-import type { ListedPrescription } from '../../models/prescriptions/views';
+import { isSamePharmacy } from '../../models/prescriptions/outOfStock';
+import type { ListedPrescription, Tracking } from '../../models/prescriptions/views';
 import { ResubmitButton } from './ResubmitButton';
 import { RequestSheet, type SheetAction } from './sheets/RequestSheet';
 import './signing.css';
@@ -41,7 +42,10 @@ const SHEET_BUTTONS: [SheetAction, string][] = [
 ];
 
 /** Whatever the viewer can do with a request as it stands. */
-export function RequestActions({ prescription }: { prescription: ListedPrescription }): ReactNode {
+export function RequestActions({
+  prescription,
+  related,
+}: Pick<Tracking, 'prescription' | 'related'>): ReactNode {
   const { id, patient, replaced_by_id } = prescription;
   const { me } = useViewer();
   const can = new Set(actionsFor(prescription, me));
@@ -49,6 +53,12 @@ export function RequestActions({ prescription }: { prescription: ListedPrescript
   const { resend, markHandled } = useRequestActions();
   const [sheet, setSheet] = useState<SheetAction | null>(null);
   const params = { id };
+  const others = related.filter(
+    (other) =>
+      other.needs_attention &&
+      isSamePharmacy(other, prescription) &&
+      actionsFor(other, me).includes('resubmit'),
+  );
 
   async function putAside(): Promise<void> {
     const undelivered = can.has('print') && !prescription.printed_at;
@@ -70,7 +80,12 @@ export function RequestActions({ prescription }: { prescription: ListedPrescript
           Change and request again
         </Button>
       )}
-      {can.has('resubmit') && <ResubmitButton small kind="primary" prescription={prescription} />}
+      {can.has('resubmit') && (
+        <>
+          <ResubmitButton small kind="primary" {...{ prescription, others }} />
+          <ResubmitButton small elsewhere {...{ prescription, others }} />
+        </>
+      )}
       {can.has('resend') && (
         <Button
           small

@@ -11,7 +11,7 @@ import { EmptyState } from '../../components/kit/States';
 import { RequestRow } from '../../components/prescriptions/RequestRow';
 import { useViewer } from '../../hooks/core/useViewer';
 import { useRequests, useSimulatorUrl, useTrackerClock } from '../../hooks/prescriptions/usePrescriptions';
-import { actionsFor } from '../../models/prescriptions/actions';
+import { actionsFor, answerableFor } from '../../models/prescriptions/actions';
 import type { ListedPrescription, RequestFilter } from '../../models/prescriptions/views';
 import { RunningOutRow } from '../insights/RunningOutRow';
 import { ResubmitButton } from './ResubmitButton';
@@ -53,6 +53,8 @@ export function RequestsPage(): ReactNode {
   const [own, setOwn] = useState(me.role === 'provider');
   const requests = useRequests({ show, provider_id: own ? me.id : undefined });
   const simulator = useSimulatorUrl();
+  const isProblem = (item: ListedPrescription): boolean =>
+    item.needs_attention && (!own || answerableFor(item) === me.id);
 
   return (
     <Page
@@ -93,8 +95,8 @@ export function RequestsPage(): ReactNode {
       >
         {({ items }) => (
           <>
-            <RequestSection title="Needs attention" items={items.filter((item) => item.needs_attention)} />
-            <RequestSection title="Newest first" items={items.filter((item) => !item.needs_attention)} />
+            <RequestSection title="Needs attention" items={items.filter(isProblem)} />
+            <RequestSection title="Newest first" items={items.filter((item) => !isProblem(item))} />
             <LoadMore query={requests} />
           </>
         )}

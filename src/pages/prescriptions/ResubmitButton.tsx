@@ -2,22 +2,44 @@ import { type ReactNode, useState } from 'react';
 import { Button, type ButtonProps } from '../../components/kit/Button';
 import { toast, toastError } from '../../hooks/core/toast';
 import { useRequestActions } from '../../hooks/prescriptions/useRequestActions';
+import { formatCount } from '../../models/common/formats';
+import type { Resubmission } from '../../models/prescriptions/inputs';
 import type { ListedPrescription } from '../../models/prescriptions/views';
+import { OtherPharmacySheet } from './sheets/OtherPharmacySheet';
 import { PrescriberSheet } from './sheets/PrescriberSheet';
 
-/** One tap, unless the prescriber has left and another must be chosen. */
+interface ResubmitButtonProps extends ButtonProps {
+  prescription: ListedPrescription;
+  /** Others that failed at the same pharmacy, and go with it. */
+  others?: ListedPrescription[];
+  /** Asks for another pharmacy first. */
+  elsewhere?: boolean;
+}
+
+/** Asks nothing more, unless the prescriber has left and another must be chosen. */
 export function ResubmitButton({
   prescription,
+  others = [],
+  elsewhere,
   ...button
-}: ButtonProps & { prescription: ListedPrescription }): ReactNode {
+}: ResubmitButtonProps): ReactNode {
   const { resubmit } = useRequestActions();
-  const [choosing, setChoosing] = useState(false);
-  const send = (provider_id?: string): Promise<void> =>
-    resubmit
-      .mutateAsync({ params: { id: prescription.id }, body: { provider_id } })
-      .then(() => toast('Resubmitted. It can be edited until it is signed.'));
-  const refused = (error: { fields?: { provider_id?: string } }): void =>
-    error.fields?.provider_id ? setChoosing(true) : toastError(error);
+  const [picking, setPicking] = useState(false);
+  const [needsPrescriber, setNeedsPrescriber] = useState<Resubmission>();
+  const count = others.length + 1;
+
+  async function send(body: Resubmission): Promise<void> {
+    // This one goes last, since its review then takes the screen's place.
+    for (const { id } of [...others, prescription]) await resubmit.mutateAsync({ params: { id }, body });
+    toast(`${formatCount(count, 'prescription')} waiting for a new signature`);
+  }
+
+  function start(body: Resubmission): void {
+    setPicking(false);
+    send(body).catch((error: { fields?: { provider_id?: string } }) =>
+      error.fields?.provider_id ? setNeedsPrescriber(body) : toastError(error),
+    );
+  }
 
   return (
     <>
@@ -25,16 +47,24 @@ export function ResubmitButton({
         {...button}
         needsConnection
         busy={resubmit.isPending}
-        onClick={() => void send().catch(refused)}
+        onClick={() => (elsewhere ? setPicking(true) : start({}))}
       >
-        Resubmit
+        {elsewhere ? 'Change pharmacy' : 'Resubmit'}
+        {count > 1 && `${elsewhere ? ' for' : ''} all ${count}`}
       </Button>
-      {choosing && (
+      {picking && (
+        <OtherPharmacySheet
+          prescription={prescription}
+          onChoose={({ id }) => start({ pharmacy_id: id })}
+          onClose={() => setPicking(false)}
+        />
+      )}
+      {needsPrescriber && (
         <PrescriberSheet
           action="Resubmit"
           prescription={prescription}
-          save={send}
-          onClose={() => setChoosing(false)}
+          save={(provider_id) => send({ ...needsPrescriber, provider_id })}
+          onClose={() => setNeedsPrescriber(undefined)}
         />
       )}
     </>

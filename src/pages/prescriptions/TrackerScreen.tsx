@@ -90,8 +90,9 @@ export function TrackerScreen({ query, tracking, visit }: TrackerScreenProps): R
                 <DrugName drug={prescription} />
               </p>
               <Tracker prescription={prescription} clock={clock} />
-              <RequestActions prescription={prescription} />
+              <RequestActions prescription={prescription} related={related} />
             </Section>
+            <Related title="With this one" items={related.filter((other) => !other.needs_attention)} />
             <Section padded title="Prescription">
               <MedicationLine prescription={prescription} />
               <Facts>
@@ -100,7 +101,6 @@ export function TrackerScreen({ query, tracking, visit }: TrackerScreenProps): R
                 <RequestFacts prescription={prescription} pharmacy={pharmacy} />
               </Facts>
             </Section>
-            <Related title="With this one" items={related.filter((other) => !other.needs_attention)} />
             {signed && <SignatureSection signed={signed} />}
           </>
         )}

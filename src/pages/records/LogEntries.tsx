@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { documentTextOutline } from 'ionicons/icons';
 import { useState, type ReactNode } from 'react';
 import { Chip } from '../../components/kit/Chip';
@@ -7,7 +8,7 @@ import { Section } from '../../components/kit/Section';
 import { EmptyState } from '../../components/kit/States';
 import { DrugName } from '../../components/prescriptions/MedicationLine';
 import { usePrescriptionLog } from '../../hooks/records/usePrescriptionLog';
-import { formatCount, formatDate, formatNumber } from '../../models/common/formats';
+import { formatCount, formatDate, formatNumber, formatShortDate } from '../../models/common/formats';
 import { listName } from '../../models/patients/names';
 import { LOG_STATUSES, type LogEntry, type LogFilter } from '../../models/records/prescriptionLog';
 import { LogEntrySheet } from './LogEntrySheet';
@@ -18,6 +19,18 @@ function chipFor({ status }: LogEntry): ReactNode {
       <Chip tone={status === 'failed' ? 'danger' : 'neutral'}>{LOG_STATUSES[status]}</Chip>
     )
   );
+}
+
+/** The fill date tells the months of a series apart, which would otherwise read as one prescription signed thrice. */
+function detailOf({ patient, issue_date, medication, simulated }: LogEntry): string {
+  const { quantity, earliest_fill_date } = medication;
+  return compact([
+    listName(patient),
+    formatDate(issue_date),
+    `quantity ${formatNumber(quantity)}`,
+    earliest_fill_date && `fill from ${formatShortDate(earliest_fill_date)}`,
+    simulated && 'simulated',
+  ]).join(' · ');
 }
 
 export function LogEntries({ filter }: { filter: LogFilter }): ReactNode {
@@ -39,18 +52,15 @@ export function LogEntries({ filter }: { filter: LogFilter }): ReactNode {
         <>
           <Section title={`${log.hasNextPage ? 'First ' : ''}${formatCount(items.length, 'prescription')}`}>
             <List>
-              {items.map((entry) => {
-                const { quantity } = entry.medication;
-                return (
-                  <Row
-                    key={entry.id}
-                    title={<DrugName drug={entry.medication} />}
-                    detail={`${listName(entry.patient)} · ${formatDate(entry.issue_date)} · quantity ${formatNumber(quantity)}`}
-                    end={chipFor(entry)}
-                    onClick={() => setOpen(entry)}
-                  />
-                );
-              })}
+              {items.map((entry) => (
+                <Row
+                  key={entry.id}
+                  title={<DrugName drug={entry.medication} />}
+                  detail={detailOf(entry)}
+                  end={chipFor(entry)}
+                  onClick={() => setOpen(entry)}
+                />
+              ))}
             </List>
           </Section>
           <LoadMore query={log} />

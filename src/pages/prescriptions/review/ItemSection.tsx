@@ -36,16 +36,23 @@ export function ItemSection({ item, place, sameAs, marks, onAction }: ItemSectio
       !sameAs?.warnings.some((said) => said.key === key && said.title === title && said.detail === detail),
   );
   const holder = useRef<HTMLDivElement>(null);
-  const stopped = marks.stoppedAt?.id === prescription.id ? marks.stoppedAt : null;
+  const pointer = marks.pointer?.id === prescription.id ? marks.pointer : null;
   // A colleague's request is rejected, which tells them. One's own is only taken back.
   const own = prescription.requested_by === prescription.provider_id;
-  const ready = marks.isReady(item);
 
   useEffect(() => {
-    const field = stopped && holder.current?.querySelector<HTMLElement>('[aria-invalid="true"]');
+    if (!pointer) return;
+    const field = holder.current?.querySelector<HTMLElement>('[aria-invalid="true"]');
     field?.focus({ preventScroll: true });
-    field?.scrollIntoView({ block: 'center' });
-  }, [stopped]);
+    (field ?? holder.current)?.scrollIntoView({ block: field ? 'center' : 'start' });
+  }, [pointer]);
+
+  // An edit is described at the top of the request, which the signer may have scrolled past.
+  const shownVersion = useRef(prescription.version);
+  useEffect(() => {
+    if (shownVersion.current !== prescription.version && !sameAs) holder.current?.scrollIntoView();
+    shownVersion.current = prescription.version;
+  }, [prescription.version, sameAs]);
 
   return (
     <div ref={holder} role="group" aria-label={place ? `Request ${place}` : 'Request'}>
@@ -80,7 +87,7 @@ export function ItemSection({ item, place, sameAs, marks, onAction }: ItemSectio
             key={key}
             label={`Reason to sign despite “${title}”`}
             error={
-              stopped && ready && !marks.reasons[key]?.trim()
+              pointer?.wantsReason && !marks.reasons[title]?.trim()
                 ? 'Give a reason, or reject the request'
                 : undefined
             }
@@ -90,8 +97,8 @@ export function ItemSection({ item, place, sameAs, marks, onAction }: ItemSectio
                 {...control}
                 rows={2}
                 maxLength={500}
-                value={marks.reasons[key] ?? ''}
-                onChange={({ target }) => marks.setReason(key, target.value)}
+                value={marks.reasons[title] ?? ''}
+                onChange={({ target }) => marks.setReason(title, target.value)}
               />
             )}
           </Field>
@@ -123,9 +130,8 @@ export function ItemSection({ item, place, sameAs, marks, onAction }: ItemSectio
           <div className="ready-mark">
             <Checkbox
               label={blockers[0] ? `Not ready: ${blockers[0].title}` : 'Ready to sign'}
-              checked={ready}
+              checked={marks.isReady(item)}
               disabled={blockers.length > 0}
-              error={stopped && marks.count === 0 ? 'Mark each request that you want to sign' : undefined}
               onChange={(checked) => marks.setReady(item, checked)}
             />
           </div>

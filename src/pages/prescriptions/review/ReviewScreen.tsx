@@ -11,6 +11,7 @@ import { useReview } from '../../../hooks/prescriptions/usePrescriptions';
 import { useReadyMarks } from '../../../hooks/prescriptions/useReadyMarks';
 import { useSecondFactor } from '../../../hooks/signin/useSecondFactor';
 import { ALLERGIES_UNAVAILABLE } from '../../../models/chart/allergies';
+import type { Prescription } from '../../../models/prescriptions/prescription';
 import { marksHold, type ReadyItem } from '../../../models/prescriptions/readyMark';
 import { groupMonths } from '../../../models/prescriptions/series';
 import { CHANGED_IN_REVIEW } from '../../../models/prescriptions/status';
@@ -18,6 +19,7 @@ import type { ListedPrescription, Review } from '../../../models/prescriptions/v
 import { SupplyTimeline } from '../../insights/SupplyTimeline';
 import { RequestSheet, type SheetAction } from '../sheets/RequestSheet';
 import type { Act } from '../visit';
+import { ApproveButtons } from './ApproveButtons';
 import { Blockers } from './Blockers';
 import { ChartFacts } from './ChartFacts';
 import { ItemSection } from './ItemSection';
@@ -45,7 +47,9 @@ export function ReviewScreen({ request, act }: ReviewScreenProps): ReactNode {
     null,
   );
   const [interrupted, setInterrupted] = useState(false);
-  const [sheet, setSheet] = useState<{ action: SheetAction; id: string } | null>(null);
+  const [sheet, setSheet] = useState<{ action: SheetAction; id: string; repeats?: Prescription[] } | null>(
+    null,
+  );
 
   if (signing && !signing.sending && review && !marksHold(signing.ready, review)) {
     setSigning(null);
@@ -101,9 +105,7 @@ export function ReviewScreen({ request, act }: ReviewScreenProps): ReactNode {
           {items.length === 1 && request.requested_by !== request.provider_id && (
             <Button onClick={() => setSheet({ action: 'reject', id: request.id })}>Reject</Button>
           )}
-          <Button kind="primary" needsConnection disabled={blocked} onClick={beginSigning}>
-            {several && marks.count > 0 ? `Approve ${marks.count} of ${items.length}` : 'Approve'}
-          </Button>
+          <ApproveButtons {...{ items, marks, blocked }} onApprove={beginSigning} />
         </>
       }
     >
@@ -122,12 +124,18 @@ export function ReviewScreen({ request, act }: ReviewScreenProps): ReactNode {
             )}
             <Blockers review={loaded} />
             {groupMonths(loaded.items, ({ prescription }) => prescription).flatMap((months) =>
-              months.map((item) => (
+              months.map((item, index) => (
                 <ItemSection
                   key={item.prescription.id}
                   place={several ? `${items.indexOf(item) + 1} of ${items.length}` : undefined}
                   sameAs={item === months[0] ? undefined : months[0]}
-                  onAction={(action) => setSheet({ action, id: item.prescription.id })}
+                  onAction={(action) =>
+                    setSheet({
+                      action,
+                      id: item.prescription.id,
+                      repeats: months.slice(index + 1).map(({ prescription }) => prescription),
+                    })
+                  }
                   {...{ item, marks }}
                 />
               )),
@@ -143,7 +151,13 @@ export function ReviewScreen({ request, act }: ReviewScreenProps): ReactNode {
         )}
       </QueryView>
       {sheet && inSheet && (
-        <RequestSheet action={sheet.action} prescription={inSheet} act={act} onClose={() => setSheet(null)} />
+        <RequestSheet
+          action={sheet.action}
+          prescription={inSheet}
+          repeats={sheet.repeats}
+          act={act}
+          onClose={() => setSheet(null)}
+        />
       )}
     </Page>
   );

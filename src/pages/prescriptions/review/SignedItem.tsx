@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { MedicationLine } from '../../../components/prescriptions/MedicationLine';
+import { TwoCopiesWarning } from '../../../components/prescriptions/TwoCopiesWarning';
 import type { ReadyItem } from '../../../models/prescriptions/readyMark';
 import { LastEdit } from './LastEdit';
 
@@ -20,6 +21,7 @@ export function SignedItem({ months, namesPharmacy }: SignedItemProps): ReactNod
       {edited.map((month) => (
         <LastEdit key={month.id} prescription={month} />
       ))}
+      {prescription.cancel_refusal && <TwoCopiesWarning prescription={prescription} />}
       <MedicationLine
         prescription={prescription}
         laterFills={later.flatMap((month) => month.prescription.earliest_fill_date ?? [])}

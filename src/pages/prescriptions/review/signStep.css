@@ -2,6 +2,10 @@
 .home:not(.home-wide):has(.sign-step:not(.ion-page-hidden, .ion-page-hidden *)) ion-tab-bar {
   display: none;
 }
+/* A toast left from the last screen must not cover the legal statement. */
+body:has(.sign-step:not(.ion-page-hidden, .ion-page-hidden *)) .toasts {
+  inset-block: calc(4px + var(--safe-top)) auto;
+}
 .home:not(.home-wide) .sign-step {
   --page-safe-bottom: var(--safe-bottom);
 }

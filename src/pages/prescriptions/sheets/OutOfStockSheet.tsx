@@ -10,7 +10,9 @@ import { useRequestActions } from '../../../hooks/prescriptions/useRequestAction
 import { isActiveProvider } from '../../../models/accounts/user';
 import { formatCount } from '../../../models/common/formats';
 import { outOfStockInput } from '../../../models/prescriptions/inputs';
+import type { Pharmacy } from '../../../models/pharmacies/pharmacy';
 import { PharmacyPicker } from '../../pharmacies/PharmacyPicker';
+import { OtherPharmacySheet } from './OtherPharmacySheet';
 import { RequestFormSheet, type SheetProps } from './RequestFormSheet';
 import { prescriberOptions } from './prescriberOptions';
 
@@ -35,18 +37,23 @@ export function OutOfStockSheet(sheet: SheetProps): ReactNode {
     guard: false,
   });
 
+  function choose({ id, name }: Pharmacy): void {
+    form.setValue('pharmacy_id', id);
+    form.setValue('pharmacy_name', name, { shouldValidate: true });
+  }
+
+  const chosen = form.watch('pharmacy_id');
+  if (!chosen) return <OtherPharmacySheet {...sheet} onChoose={choose} />;
   return (
     <RequestFormSheet {...sheet} title="Out of stock" action="Cancel and draft replacement" form={form}>
       <PharmacyPicker
         label="Send to instead"
         name="pharmacy_name"
-        value={form.watch('pharmacy_id') ?? null}
+        value={chosen}
+        fallbackName={form.watch('pharmacy_name')}
         error={form.formState.errors.pharmacy_name?.message}
         noteFor={noteFor}
-        onChange={({ id, name }) => {
-          form.setValue('pharmacy_id', id);
-          form.setValue('pharmacy_name', name, { shouldValidate: true });
-        }}
+        onChange={choose}
       />
       {prescriber && !isActiveProvider(prescriber) && (
         <ChoiceField

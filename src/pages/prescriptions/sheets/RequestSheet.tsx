@@ -4,6 +4,7 @@ import { useRequestActions } from '../../../hooks/prescriptions/useRequestAction
 import { type Action, mayBeAtPharmacy } from '../../../models/prescriptions/actions';
 import type { EndingInput } from '../../../models/prescriptions/inputs';
 import type { Prescription } from '../../../models/prescriptions/prescription';
+import type { ListedPrescription } from '../../../models/prescriptions/views';
 import type { Act } from '../visit';
 import { EditSheet } from './EditSheet';
 import type { SheetProps } from './RequestFormSheet';
@@ -21,12 +22,14 @@ function cancelHint(request: Prescription): string {
     : 'No pharmacy has it, so it is cancelled at once.';
 }
 
-const wordingFor = (request: Prescription): Record<Reasoned, ReasonWording> => ({
+const wordingFor = (request: ListedPrescription): Record<Reasoned, ReasonWording> => ({
   reject: {
     title: 'Reject request',
     action: 'Reject',
     hint: 'Whoever requested it will see this.',
-    suggestions: ['Needs a visit first', 'Too early', 'Wrong drug or dose'],
+    suggestions: request.patient.deceased
+      ? ['The patient has died']
+      : ['Needs a visit first', 'Too early', 'Wrong drug or dose'],
     danger: true,
     endsSeries: true,
   },
@@ -57,14 +60,21 @@ const wordingFor = (request: Prescription): Record<Reasoned, ReasonWording> => (
 interface RequestSheetProps extends SheetProps {
   action: SheetAction;
   act?: Act;
+  /** Later months that say the same as this one, which an edit can change with it. */
+  repeats?: Prescription[];
 }
 
 /** The sheet that asks for what an action needs. */
-export function RequestSheet({ action, act = (call) => call(), ...sheet }: RequestSheetProps): ReactNode {
+export function RequestSheet({
+  action,
+  act = (call) => call(),
+  repeats = [],
+  ...sheet
+}: RequestSheetProps): ReactNode {
   const { reject, withdraw, cancel, confirmCancelled, reassign } = useRequestActions();
   const params = { id: sheet.prescription.id };
 
-  if (action === 'edit') return <EditSheet {...sheet} />;
+  if (action === 'edit') return <EditSheet {...sheet} repeats={repeats} />;
   if (action === 'out_of_stock') return <OutOfStockSheet {...sheet} />;
   if (action === 'reassign') {
     const save = (provider_id: string): Promise<void> =>

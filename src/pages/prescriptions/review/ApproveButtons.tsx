@@ -1,0 +1,50 @@
+import { type ReactNode, useEffect, useRef } from 'react';
+import { Button } from '../../../components/kit/Button';
+import type { ReadyMarks } from '../../../hooks/prescriptions/useReadyMarks';
+import type { ReviewItem } from '../../../models/prescriptions/views';
+
+interface ApproveButtonsProps {
+  items: ReviewItem[];
+  marks: ReadyMarks;
+  blocked: boolean;
+  onApprove: () => void;
+}
+
+/**
+ * The main button goes through several requests, marking one for each press (21 CFR 1311.120(b)(10)), and
+ * then approves. Ctrl+Enter presses it, since tabbing to it would scroll the prescription away.
+ */
+export function ApproveButtons({ items, marks, blocked, onApprove }: ApproveButtonsProps): ReactNode {
+  const main = useRef<HTMLButtonElement>(null);
+  useEffect(() => {
+    const page = main.current?.closest<HTMLElement>('.page');
+    function press(event: KeyboardEvent): void {
+      if (event.key !== 'Enter' || !(event.ctrlKey || event.metaKey) || event.repeat) return;
+      if (event.target instanceof HTMLAnchorElement) return;
+      event.preventDefault();
+      main.current?.click();
+    }
+    page?.addEventListener('keydown', press);
+    return () => page?.removeEventListener('keydown', press);
+  }, []);
+
+  const next = blocked ? undefined : marks.next;
+  const approve =
+    items.length > 1 && marks.count > 0 ? `Approve ${marks.count} of ${items.length}` : 'Approve';
+  return (
+    <>
+      {next && marks.count > 0 && <Button onClick={onApprove}>{approve}</Button>}
+      <Button
+        ref={main}
+        kind="primary"
+        needsConnection
+        disabled={blocked}
+        title="Ctrl+Enter"
+        aria-keyshortcuts="Control+Enter Meta+Enter"
+        onClick={next ? marks.markNext : onApprove}
+      >
+        {next ? `Mark request ${items.indexOf(next) + 1} ready` : approve}
+      </Button>
+    </>
+  );
+}
