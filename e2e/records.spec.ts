@@ -31,7 +31,11 @@ test('an administrator finds who opened a chart, and exports the answer', async 
     .getByRole('dialog')
     .getByRole('button', { name: /Quarrington/ })
     .click();
-  const events = screen(page).getByRole('listitem');
+  const readers = screen(page).getByRole('list', { name: 'Who opened this chart' }).getByRole('button');
+  await expect(readers).toHaveText([/Daniel Okafor/]);
+  const events = screen(page)
+    .getByRole('listitem')
+    .filter({ has: page.locator('time') });
   await expect(events).toHaveText([/Daniel Okafor.*view/i, /Marcus Bell/]);
 
   await button(page, 'Person').click();

@@ -16,7 +16,7 @@ import { auditCsv } from './exportCsv';
 import { openReport, readReports, reviewReport } from './incidents';
 import { audit } from './record';
 import { startSealer } from './sealer';
-import { conditionsOf, olderThan, readEntries } from './search';
+import { conditionsOf, olderThan, readChartReaders, readEntries } from './search';
 
 // The trail names patients, so reading it is an event too.
 function auditReading(tx: Tx, action: string, { patient_id, ...detail }: AuditFilter): Promise<void> {
@@ -35,6 +35,12 @@ export const auditFeature: Feature = {
       await auditReading(tx, 'view', filter);
       const items = entries.slice(0, AUDIT_PAGE_SIZE);
       return { items, next: entries.length > items.length ? (items.at(-1)?.id ?? null) : null };
+    }),
+
+    route(api.listChartReaders, async ({ tx, query }) => {
+      const items = await readChartReaders(tx, query, (await readPractice(tx)).timezone);
+      await auditReading(tx, 'view', query);
+      return { items };
     }),
 
     route(api.getAuditEvent, async ({ tx, params }) => {

@@ -1,5 +1,10 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { AuditEntry, AuditFilter } from '../../../src/models/audit/auditEvent';
+import type {
+  AuditEntry,
+  AuditFilter,
+  ChartReader,
+  ReaderFilter,
+} from '../../../src/models/audit/auditEvent';
 import { addDays, instantAt } from '../../../src/models/common/calendar';
 import type { Tx } from '../../db/database';
 
@@ -50,5 +55,21 @@ export async function readEntries(tx: Tx, conditions: Condition[], limit: number
       order by at desc, id desc limit ${limit}
     ) e left join patient p on p.id = e.patient_id
     order by e.at desc, e.id desc`.execute(tx.db);
+  return rows;
+}
+
+export async function readChartReaders(
+  tx: Tx,
+  filter: ReaderFilter,
+  timeZone: string,
+): Promise<ChartReader[]> {
+  const conditions = await conditionsOf(tx, { ...filter, outcome: 'success' }, timeZone);
+  const { rows } = await sql<ChartReader>`
+    select actor_id, (select full_name from app_user where id = actor_id) as actor_name, max(at) as last_at,
+      count(distinct (at at time zone ${timeZone})::date)::int as days
+    from audit_event
+    where ${sql.join(conditions, sql` and `)}
+      and action = 'view' and entity in ('patient', 'prescription') and actor_id is not null
+    group by actor_id order by last_at desc`.execute(tx.db);
   return rows;
 }

@@ -56,6 +56,24 @@ test('it answers who opened a chart, and records that the question was asked', a
   expect(await search(await server.newPractice(), { patient_id: ana.id })).toEqual([]);
 });
 
+test('a chart’s readers are listed once each, the latest first, and within the dates asked for', async () => {
+  const practice = await server.newPractice();
+  const { admin, staff, provider, provider2 } = practice;
+  const [ana, other] = [await addTestPatient(staff), await addTestPatient(staff, { first_name: 'Bo' })];
+  for (const reader of [provider, provider, admin]) await openChart(reader, ana);
+  await openChart(provider2, other);
+
+  const readers = async (dates = {}): Promise<unknown[]> => {
+    const { items } = await admin.call(api.listChartReaders, { query: { patient_id: ana.id, ...dates } });
+    return items.map(({ actor_name }) => actor_name);
+  };
+  expect(await readers()).toEqual([admin.user.full_name, provider.user.full_name]);
+  expect(await readers({ to: '2020-01-01' })).toEqual([]);
+  expect(await search(practice, { actor_id: admin.id, entity_id: ana.id })).toContainEqual(
+    expect.objectContaining({ entity: 'audit_trail', action: 'view' }),
+  );
+});
+
 test('a patient’s events include those of a chart merged into theirs', async () => {
   const practice = await server.newPractice();
   const { admin, staff, provider } = practice;

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import * as api from '../../interfaces/contract/audit';
 import type { ReplyOf } from '../../interfaces/contract/endpoint';
-import type { AuditEntry, AuditFilter } from '../../models/audit/auditEvent';
+import type { AuditEntry, AuditFilter, ChartReader, ReaderFilter } from '../../models/audit/auditEvent';
 import type { IncidentReport } from '../../models/audit/incidentReport';
 import { useApiMutation, useDownload, type ApiMutation } from '../core/useApiMutation';
 import { useApiPages, type Pages } from '../core/useApiPages';
@@ -9,6 +9,10 @@ import { useApiQuery } from '../core/useApiQuery';
 
 export function useAuditEvents(query: AuditFilter): Pages<AuditEntry> {
   return useApiPages(api.listAuditEvents, { query }, ({ next }) => (next ? { after: next } : null));
+}
+
+export function useChartReaders(query: ReaderFilter): UseQueryResult<{ items: ChartReader[] }> {
+  return useApiQuery(api.listChartReaders, { query });
 }
 
 export function useAuditExport(): ReturnType<typeof useDownload<typeof api.exportAuditEvents>> {

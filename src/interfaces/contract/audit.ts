@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { auditEntry, auditFilter } from '../../models/audit/auditEvent';
+import { auditEntry, auditFilter, chartReader, readerFilter } from '../../models/audit/auditEvent';
 import { incidentKind, incidentReport, reportReview } from '../../models/audit/incidentReport';
 import { byId, id, listOf, plainDate } from '../../models/common/fields';
 import { endpoint } from './endpoint';
@@ -12,6 +12,16 @@ export const listAuditEvents = endpoint({
   access: 'admin',
   query: auditFilter.extend({ after: id.optional() }),
   reply: listOf(auditEntry).extend({ next: id.nullable() }),
+});
+
+export const listChartReaders = endpoint({
+  method: 'GET',
+  path: '/audit-events/readers',
+  topic: 'audit',
+  summary: 'Everyone who has opened one chart, the latest first',
+  access: 'admin',
+  query: readerFilter,
+  reply: listOf(chartReader),
 });
 
 export const getAuditEvent = endpoint({

@@ -41,6 +41,19 @@ export const auditFilter = z.object({
 });
 export type AuditFilter = z.infer<typeof auditFilter>;
 
+/** Someone who has viewed a chart or its prescriptions. */
+export const chartReader = z.object({
+  actor_id: id,
+  actor_name: z.string(),
+  last_at: instant,
+  /** On how many of the practice's days. One visit to a chart is several events, so those are not counted. */
+  days: z.int(),
+});
+export type ChartReader = z.infer<typeof chartReader>;
+
+export const readerFilter = auditFilter.pick({ from: true, to: true }).extend({ patient_id: id });
+export type ReaderFilter = z.infer<typeof readerFilter>;
+
 export function actorOf({ actor_id, actor_name }: AuditEntry): string {
   return actor_name ?? (actor_id ? 'Unknown person' : 'The platform');
 }

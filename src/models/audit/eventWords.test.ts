@@ -10,6 +10,8 @@ test.each([
   ['prescription', 'transmit', 'failure', 'Prescription not transmitted'],
   ['prescription', 'cancel_denied', 'failure', 'Prescription: cancel denied'],
   ['user', 'sign_in', 'failure', 'Sign-in'],
+  ['user', 'enrol_second_factor', 'success', 'New second factor set up'],
+  ['import_hold', 'decide', 'success', 'Held patient decided'],
   ['thread', 'member_added', 'success', 'Thread: member added'],
 ] as const)('%s %s (%s) reads “%s”', (entity, action, outcome, words) => {
   expect(describeEvent({ entity, action, outcome, detail: { kind: 'allergy' } })).toBe(words);

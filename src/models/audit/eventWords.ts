@@ -15,6 +15,12 @@ const PHRASES: Record<string, string | undefined> = {
   set_up_practice: 'Practice set-up',
   ready: 'Marked ready to sign',
   refused: 'Access refused',
+  enrol_second_factor: 'New second factor set up',
+  attest_authenticator: 'Statement about an authenticator',
+  biometric_check: 'Biometric check',
+  refresh_token_reused: 'Sign-in ended: its token was used twice',
+  reset_access: 'Access reset on the server',
+  backup: 'Backup',
 };
 
 const PAST: Record<string, string | undefined> = {
@@ -32,7 +38,7 @@ const PAST: Record<string, string | undefined> = {
 };
 const REGULAR =
   'accept add approve archive change complete configure confirm deactivate decide delete discard dismiss download ' +
-  'edit end enter erase export import issue merge move preview pull reactivate reassign refuse register reject ' +
+  'edit end enter erase export import issue merge move preview print pull reactivate reassign refuse register reject ' +
   'remove request restore review revoke rotate start suspend view';
 
 function pastOf(verb: string): string | undefined {
@@ -51,6 +57,7 @@ type Named = Pick<AuditEvent, 'entity' | 'action' | 'outcome' | 'detail'>;
 
 function thingOf({ entity, action, detail }: Named): string {
   if (entity === 'clinical_item' && typeof detail.kind === 'string') return detail.kind;
+  if (entity === 'import_hold') return 'held patient';
   return entity === 'patient' && (action === 'view' || action === 'export') ? 'chart' : entity;
 }
 

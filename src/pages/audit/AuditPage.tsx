@@ -19,6 +19,7 @@ import { listName } from '../../models/patients/names';
 import type { Patient } from '../../models/patients/patient';
 import { PatientResults } from '../patients/PatientResults';
 import { PatientSearchBox } from '../patients/PatientSearchBox';
+import { ChartReaders } from './ChartReaders';
 import { EventList } from './EventList';
 import { PeriodSheet } from './PeriodSheet';
 
@@ -88,6 +89,9 @@ export function AuditPage(): ReactNode {
         </Button>
       }
     >
+      {patient.id && !actor_id && !outcome && (
+        <ChartReaders filter={{ patient_id: patient.id, ...period }} onPick={setActorId} />
+      )}
       <QueryView
         query={events}
         what="the audit trail"
