@@ -24,12 +24,10 @@ test('password, then code, then the address that was asked for', async ({ page, 
 
   const code = await codeFor('staff');
   await page.getByLabel('One-time code').fill(code === '000000' ? '111111' : '000000');
-  await page.getByRole('button', { name: 'Verify' }).click();
   await expect(page.getByRole('alert')).toContainText('That code is wrong');
   await expectAccessible(page);
   await capture(page, 'sign-in-code');
   await page.getByLabel('One-time code').fill(code);
-  await page.getByRole('button', { name: 'Verify' }).click();
   await expect(page.getByRole('tab', { name: /^Patients/ })).toBeVisible();
   await expect(page).toHaveURL('/patients');
   const readable = await page.evaluate(() => [document.cookie, localStorage.length, sessionStorage.length]);
@@ -44,9 +42,7 @@ test('case 24: a lock-out says when it ends, and a reset link ends it', async ({
     await enterPassword(page, { email, password: `wrong guess ${guess}` });
     await refused;
   }
-  await expect(page.getByRole('alert')).toHaveText(
-    /^Too many attempts\. Try again in 15 minutes, at \d+:\d\d [AP]M\.$/,
-  );
+  await expect(page.getByRole('alert')).toHaveText(/^Too many attempts\. Try again at \d+:\d\d [AP]M\.$/);
   await button(page, 'Forgot password?').click();
   await expect(page.getByText('Ask your administrator for a reset link')).toBeVisible();
 

@@ -61,7 +61,6 @@ test("after a working day, neither the browser's storage nor the server's log ho
   await enterPassword(page, provider);
   const codes = [await codeFor('provider')];
   await page.getByLabel('One-time code').fill(codes[0]);
-  await button(page, 'Verify').click();
 
   await button(page, 'Check in Philippa Quillfeather').click();
   await openTab(page, 'Patients');

@@ -27,7 +27,6 @@ export async function signInWithCode(
   await phone.page.getByLabel('Password').fill(password);
   await button(phone, 'Sign in').click();
   await phone.page.getByLabel('One-time code').fill(code);
-  await button(phone, 'Verify').click();
   await expect(title(phone)).toHaveText('Schedule');
 }
 

@@ -4,6 +4,7 @@ import { linkDetails, setUp } from '../../models/signin/links';
 import { opaqueToken, signInCode, typedPassword } from '../../models/signin/secrets';
 import { recoveryCodes } from '../../models/signin/security';
 import { endpoint } from './endpoint';
+import { LOCKED_OUT } from './signin';
 
 const open = { method: 'POST', topic: 'signin', access: 'public' } as const;
 const GONE = { 410: 'The link has expired or has been used' };
@@ -29,7 +30,7 @@ export const redeemLink = endpoint({
   summary: 'Accept an invitation, reset a password or replace a second factor, and sign in',
   body: redemption.extend({ password: typedPassword, code: signInCode }),
   reply: admitted,
-  errors: { ...GONE, 429: 'Too many attempts; the message says when to try again' },
+  errors: { ...GONE, ...LOCKED_OUT },
 });
 
 export const completeSetUp = endpoint({

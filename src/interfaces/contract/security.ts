@@ -13,9 +13,9 @@ import {
   signedInDevice,
 } from '../../models/signin/security';
 import { endpoint } from './endpoint';
+import { LOCKED_OUT } from './signin';
 
 const mine = { topic: 'signin', access: 'member' } as const;
-const LOCKED_OUT = { 429: 'Too many attempts; the message says when to try again' };
 
 export const getSecurity = endpoint({
   ...mine,

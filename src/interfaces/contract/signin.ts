@@ -13,7 +13,7 @@ import { endpoint } from './endpoint';
 
 const topic = 'signin';
 const open = { method: 'POST', topic, access: 'public' } as const;
-const LOCKED_OUT = 'Too many attempts; the message says when to try again';
+export const LOCKED_OUT = { 429: 'Too many attempts; the message says when to try again' };
 
 /** A browser sends no token: its cookie carries one. */
 const presented = z.object({ refresh_token: opaqueToken.optional() }).default({});
@@ -33,7 +33,7 @@ export const login = endpoint({
   summary: 'Check an e-mail address and password, and get a challenge for the one-time code',
   body: credentials,
   reply: z.object({ challenge: z.string() }),
-  errors: { 401: 'Wrong e-mail or password', 423: 'The account is disabled', 429: LOCKED_OUT },
+  errors: { 401: 'Wrong e-mail or password', 423: 'The account is disabled', ...LOCKED_OUT },
 });
 
 export const answerChallenge = endpoint({
@@ -45,7 +45,7 @@ export const answerChallenge = endpoint({
   errors: {
     401: 'Wrong code, or the challenge has expired',
     423: 'The account is disabled',
-    429: LOCKED_OUT,
+    ...LOCKED_OUT,
   },
 });
 
@@ -77,7 +77,7 @@ export const reauthenticate = endpoint({
   errors: {
     401: 'Wrong code, or the sign-in has ended',
     423: 'The account is disabled',
-    429: LOCKED_OUT,
+    ...LOCKED_OUT,
   },
 });
 
@@ -152,5 +152,5 @@ export const setPin = endpoint({
   summary: 'Set or change the PIN that unlocks your browsers',
   access: 'member',
   body: pinChange,
-  errors: { 429: LOCKED_OUT },
+  errors: LOCKED_OUT,
 });

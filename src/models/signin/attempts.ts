@@ -37,13 +37,13 @@ export function lockedOutUntil(scope: AttemptScope, attempts: Attempts, now: num
 }
 
 /**
- * Only the app names the time, on the device's clock. The server would have to use the practice's
- * zone, which would tell a stranger that the address has an account.
+ * The app names the time, on the device's clock, which stays true while it is on screen. The server gives
+ * minutes, since the practice's zone would tell a stranger that the address has an account.
  */
 export function lockedOut(until: number, now: number, deviceZone?: string): AppError {
   const wait = formatCount(Math.max(1, Math.ceil((until - now) / MINUTE_MS)), 'minute');
   const firstFreeMinute = new Date(Math.ceil(until / MINUTE_MS) * MINUTE_MS).toISOString();
-  const at = deviceZone ? `, at ${formatTime(firstFreeMinute, deviceZone)}` : '';
-  const message = `Too many attempts. Try again in ${wait}${at}.`;
+  const when = deviceZone ? `at ${formatTime(firstFreeMinute, deviceZone)}` : `in ${wait}`;
+  const message = `Too many attempts. Try again ${when}.`;
   return new AppError(429, 'locked_out', message, undefined, Math.ceil((until - now) / 1000));
 }

@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { Button } from '../../components/kit/Button';
 import { Callout } from '../../components/kit/Callout';
@@ -6,9 +7,10 @@ import { Form, SubmitButton } from '../../components/kit/Form';
 import { TextField } from '../../components/kit/FormFields';
 import { Door } from '../../components/signin/Door';
 import { useAppForm } from '../../hooks/core/useAppForm';
+import { useWide } from '../../hooks/core/useWide';
 import { sendCode, sendPassword, useServerStatus } from '../../hooks/signin/useSignIn';
 import { AppError } from '../../models/common/errors';
-import { credentials, signInCode } from '../../models/signin/secrets';
+import { credentials, oneTimeCode, signInCode } from '../../models/signin/secrets';
 import { ChangeServer } from '../shell/ChangeServer';
 import { DemoAccounts } from './DemoAccounts';
 import { ForgotPassword } from './ForgotPassword';
@@ -23,6 +25,8 @@ type StepProps<Ask> = Extract<Step, { ask: Ask }> & { go: (step: Step) => void }
 
 function PasswordStep({ email, notice, go }: StepProps<'password'>): ReactNode {
   const status = useServerStatus().data;
+  // On a phone the keyboard would cover the reason for being here.
+  const atDesk = useWide();
   const form = useAppForm({
     schema: credentials,
     defaultValues: { email, password: '' },
@@ -40,7 +44,7 @@ function PasswordStep({ email, notice, go }: StepProps<'password'>): ReactNode {
       )}
       <DemoAccounts />
       <Form form={form} className="stack">
-        <EmailField form={form} name="email" />
+        <EmailField form={form} name="email" autoFocus={atDesk} />
         <TextField
           form={form}
           name="password"
@@ -72,6 +76,12 @@ function CodeStep({ email, challenge, go }: StepProps<'code'>): ReactNode {
       }),
     guard: false,
   });
+  const complete = oneTimeCode.safeParse(useWatch({ control: form.control, name: 'code' })).data;
+  const submit = useEffectEvent(() => void form.submit());
+  useEffect(() => {
+    if (complete) submit();
+  }, [complete]);
+
   return (
     <Door title="Enter your code" subtitle={email}>
       <Form form={form} className="stack">
