@@ -140,6 +140,8 @@ test('deactivation asks who takes over, and signs the provider out at once', asy
 
 test('the last administrator cannot step down', async ({ openAs, demo }) => {
   const page = await openAs('admin', `/settings/users/${demo.accounts.admin.id}`);
+  await expect(button(page, 'Edit')).toBeVisible();
+  await expect(button(page, 'Deactivate')).toHaveCount(0);
   await button(page, 'Edit').click();
   await page.getByRole('checkbox', { name: /^Administrator/ }).uncheck();
   await button(page, 'Save').click();

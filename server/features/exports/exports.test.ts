@@ -180,7 +180,8 @@ test('a signature can be verified from the export alone', () => {
 
 test('no cell of the patient list runs as a formula, and the list imports as the same patients', async () => {
   const list = String((await from.admin.attempt(exportPatientList)).body);
-  expect(list).toContain(",'=Rivera,Ana,1961-03-04,female,'+12125550123 x45,");
+  expect(list).toContain(",'=Rivera,Ana,1961-03-04,female,(212) 555-0123 ext. 45,");
+  expect(list).toContain(',Living,');
   expect(list).not.toMatch(/(^|,)[=+@-]/m);
   expect(await importFiles(from.admin, { 'patients.csv': list })).toMatchObject({
     total: { read: 61, unchanged: 61 },

@@ -1,4 +1,5 @@
 import { FIELD_LABELS } from '../../../src/models/imports/tableKinds';
+import { formatPhone } from '../../../src/models/patients/phoneDisplay';
 import { csvHeader, toCsv } from '../../files/csv';
 import type { Platform } from '../../platform';
 import { pages, patientsAfter, type Exporter } from './pages';
@@ -14,7 +15,11 @@ export async function* patientListCsv(platform: Platform, actor: Exporter): Asyn
   yield* pages(platform, actor, patientsAfter(1000), (patients) =>
     toCsv(
       patients.map(({ phone, phone_extension, ...patient }) => {
-        const row = { ...patient, phone: phone_extension ? `${phone} x${phone_extension}` : phone };
+        const row = {
+          ...patient,
+          phone: phone && formatPhone(phone, phone_extension),
+          deceased: patient.deceased ? 'Deceased' : 'Living',
+        };
         return LISTED.map((column) => row[column]);
       }),
     ),

@@ -179,7 +179,7 @@ test('a long list is cut, and still counts everything', async () => {
 test('the set-up checklist follows what exists, and is dismissed by each administrator alone', async () => {
   const { admin, staff, provider, unverified_provider } = await server.newPractice();
   expect(await admin.call(getChecklist, {})).toEqual({
-    remaining: ['pharmacy', 'patients', 'backup'],
+    remaining: ['pharmacy', 'backup', 'patients'],
     provider_to_verify: unverified_provider.id,
     dismissed: false,
   });

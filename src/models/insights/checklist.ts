@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { id } from '../common/fields';
 
-export const setUpStep = z.enum(['colleagues', 'prescriber', 'pharmacy', 'patients', 'backup']);
+// Patients come last: their visits need providers, and then fill the Schedule above the checklist.
+export const setUpStep = z.enum(['colleagues', 'prescriber', 'pharmacy', 'backup', 'patients']);
 export type SetUpStep = z.infer<typeof setUpStep>;
 
 export const checklist = z.object({

@@ -98,7 +98,7 @@ test('the checklist has every step for a lone administrator, and none for a work
   const founder = { id: 'ada', is_provider: true, can_sign: false };
   const bare = { has_pharmacy: false, has_patient: false, own_authenticators: 1, dismissed: false };
   expect(checklistOf({ ...bare, people: [founder] })).toMatchObject({
-    remaining: ['colleagues', 'prescriber', 'pharmacy', 'patients', 'backup'],
+    remaining: ['colleagues', 'prescriber', 'pharmacy', 'backup', 'patients'],
     provider_to_verify: 'ada',
   });
   const people = [founder, { id: 'lee', is_provider: true, can_sign: true }];

@@ -76,6 +76,7 @@ export function RegistrationSheet({ credentials, registration, onClose }: Regist
           form={form}
           name="dea_number"
           label="DEA number"
+          autoFocus={!registration}
           autoCapitalize="characters"
           spellCheck={false}
           hint="Under a hospital’s registration, add its code after a hyphen."

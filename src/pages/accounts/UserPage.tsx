@@ -72,9 +72,8 @@ function UserDetails({ account, successors }: { account: Account; successors: Ac
         {status !== 'erased' && (
           <Actions>
             <Button onClick={() => setTask('edit')}>Edit</Button>
-            {account.active ? (
-              <Button onClick={() => setTask('deactivate')}>Deactivate</Button>
-            ) : (
+            {account.active && !isMe && <Button onClick={() => setTask('deactivate')}>Deactivate</Button>}
+            {!account.active && (
               <Button kind="primary" needsConnection busy={change.isPending} onClick={reactivate}>
                 Reactivate
               </Button>

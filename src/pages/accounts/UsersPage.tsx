@@ -1,5 +1,6 @@
 import { searchOutline } from 'ionicons/icons';
 import { useState, type ReactNode } from 'react';
+import { useSearchParams } from 'react-router-dom';
 import { AccountChip } from '../../components/accounts/AccountChip';
 import { Avatar } from '../../components/kit/Avatar';
 import { Page } from '../../components/kit/Page';
@@ -30,7 +31,8 @@ function detailOf(account: Account): string {
 export function UsersPage(): ReactNode {
   const accounts = useAccounts();
   const [search, setSearch] = useState('');
-  const [inviting, setInviting] = useState(false);
+  const [address] = useSearchParams();
+  const [inviting, setInviting] = useState(address.has('invite'));
   const matches = (accounts.data?.items ?? []).filter(({ full_name, email }) =>
     foldName(full_name + email).includes(foldName(search)),
   );

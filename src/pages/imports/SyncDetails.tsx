@@ -10,8 +10,25 @@ import { describeInterval, type SyncConnection } from '../../models/imports/sync
 export function SyncDetails({ connection }: { connection: SyncConnection }): ReactNode {
   const { test } = useSyncActions();
   const { settings, key_set } = connection;
+  // Until a sync has worked, registering the key is the next thing to do.
+  const isNew = connection.last_success_at === null;
+  const publicKey = (
+    <Section
+      title="Public key"
+      padded
+      note="Register it with the existing system under the client ID, by address or as a file. The private key never leaves the server."
+    >
+      <Actions>
+        <Button onClick={() => shareText(keySetAddress(connection))}>Copy its address</Button>
+        <Button onClick={() => saveText('jwks.json', JSON.stringify(key_set, null, 2), 'application/json')}>
+          Save as a file
+        </Button>
+      </Actions>
+    </Section>
+  );
   return (
     <>
+      {isNew && publicKey}
       <Section
         title="Connection"
         action={
@@ -42,18 +59,7 @@ export function SyncDetails({ connection }: { connection: SyncConnection }): Rea
           </Button>
         </div>
       </Section>
-      <Section
-        title="Public key"
-        padded
-        note="Register it with the existing system under the client ID, by address or as a file. The private key never leaves the server."
-      >
-        <Actions>
-          <Button onClick={() => shareText(keySetAddress(connection))}>Copy its address</Button>
-          <Button onClick={() => saveText('jwks.json', JSON.stringify(key_set, null, 2), 'application/json')}>
-            Save as a file
-          </Button>
-        </Actions>
-      </Section>
+      {!isNew && publicKey}
     </>
   );
 }

@@ -19,6 +19,11 @@ import { RunCounts } from './RunCounts';
 import { RunLines } from './RunLines';
 import { SyncDetails } from './SyncDetails';
 
+// Sync now is in the footer, so the screen may be scrolled past its failure.
+function bringIntoView(element: HTMLElement | null): void {
+  element?.scrollIntoView({ block: 'nearest' });
+}
+
 function Connected({ connection }: { connection: SyncConnection }): ReactNode {
   const { save, start } = useSyncActions();
   const colleagues = useColleagues().data?.items;
@@ -57,9 +62,11 @@ function Connected({ connection }: { connection: SyncConnection }): ReactNode {
   return (
     <Page title="Sync" subtitle={settings.source} footer={footer}>
       {last_error && (
-        <Callout alert tone="danger" title="The last sync failed">
-          {last_error}
-        </Callout>
+        <div key={last_error_at} ref={bringIntoView}>
+          <Callout alert tone="danger" title="The last sync failed">
+            {last_error}
+          </Callout>
+        </div>
       )}
       <HeldCallout />
       <Section
@@ -89,7 +96,7 @@ function Connected({ connection }: { connection: SyncConnection }): ReactNode {
           onChange={setMatches}
         />
       )}
-      <SyncDetails connection={connection} />
+      <SyncDetails key={`test after ${run?.id}`} connection={connection} />
       {run && report && <RunLines key={run.id} id={run.id} report={report} />}
     </Page>
   );

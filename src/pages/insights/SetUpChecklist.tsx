@@ -9,8 +9,12 @@ import { type SetUpStep, setUpStep } from '../../models/insights/checklist';
 import './ready.css';
 
 const STEPS: Record<SetUpStep, { title: string; detail: string; to: string }> = {
-  colleagues: { title: 'Invite colleagues', detail: 'Providers and staff', to: '/settings/users' },
-  prescriber: { title: 'Verify a prescriber', detail: 'NPI and DEA registration', to: '/settings/users' },
+  colleagues: { title: 'Invite colleagues', detail: 'Providers and staff', to: '/settings/users?invite' },
+  prescriber: {
+    title: 'Verify a prescriber',
+    detail: 'NPI and DEA registration',
+    to: '/settings/users?invite',
+  },
   pharmacy: { title: 'Add a pharmacy', detail: 'Where prescriptions go', to: '/settings/pharmacies' },
   patients: { title: 'Bring in patients', detail: 'From your existing system', to: '/settings/import' },
   backup: {
@@ -54,7 +58,8 @@ export function SetUpChecklist(): ReactNode {
           const { title, detail, to } = STEPS[step];
           if (!remaining.includes(step))
             return <Row key={step} muted icon={checkmarkCircle} title={title} end="Done" />;
-          const exact = step === 'prescriber' && provider_to_verify ? `${to}/${provider_to_verify}` : to;
+          const exact =
+            step === 'prescriber' && provider_to_verify ? `/settings/users/${provider_to_verify}` : to;
           return <Row key={step} icon={ellipseOutline} title={title} detail={detail} to={exact} />;
         })}
       </List>

@@ -35,9 +35,12 @@ export function StatusPage(): ReactNode {
                   .map(({ name, state, detail, remedy }) => (
                     <Row
                       key={name}
-                      title={name}
+                      title={
+                        <>
+                          {name} <Chip tone={TONES[state]}>{STATE_LABELS[state]}</Chip>
+                        </>
+                      }
                       detail={detail}
-                      end={<Chip tone={TONES[state]}>{STATE_LABELS[state]}</Chip>}
                     >
                       {remedy && <p className="row-detail">{remedy}</p>}
                     </Row>

@@ -71,10 +71,17 @@ export function checkBackups({ settings }: Platform, now = Date.now()): Finding 
   const [latest] = listBackups(settings);
   const hours = latest && Math.floor((now - latest.madeAt) / HOUR_MS);
   const detail =
-    hours === undefined ? 'None has been made yet' : `The latest is ${formatCount(hours, 'hour')} old`;
+    hours === undefined
+      ? 'None has been made yet'
+      : `The latest is ${hours > 0 ? formatCount(hours, 'hour') : 'under an hour'} old`;
   if (hours !== undefined && hours < 48) return { state: 'ok', detail };
   if (backsUpDaily(settings))
-    return { state: 'warning', detail, remedy: 'Run "practice-platform backup", which shows any fault.' };
+    return {
+      state: 'warning',
+      detail,
+      remedy:
+        'The server tries every 10 minutes. If this stays, run "practice-platform backup", which shows any fault.',
+    };
   return {
     state: 'off',
     detail,
