@@ -1,5 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import { noop } from 'es-toolkit';
+import { noop, retry } from 'es-toolkit';
 import pg from 'pg';
 import type { Engine } from './engine';
 import { PostgresTransaction } from './postgresTransaction';
@@ -24,28 +23,21 @@ export function openPostgres(url: string, poolSize = 10): Engine {
   pool.on('error', noop).on('connect', (client) => client.on('error', noop));
 
   const listeners = new Set<pg.Client>();
-  let closed = false;
+  const closing = new AbortController();
 
   const listen: Engine['listen'] = async (channel, onPayload, onResume) => {
     const client = new pg.Client(config).on('error', noop);
     client.on('notification', ({ payload }) => onPayload(payload ?? ''));
     await client.connect();
     await client.query(`listen ${pg.escapeIdentifier(channel)}`);
-    if (closed) return client.end();
+    if (closing.signal.aborted) return client.end();
     listeners.add(client);
 
-    const relisten = async (): Promise<void> => {
+    client.once('end', () => {
       listeners.delete(client);
-      while (!closed) {
-        try {
-          await listen(channel, onPayload, onResume);
-          return onResume();
-        } catch {
-          await sleep(RELISTEN_DELAY_MS);
-        }
-      }
-    };
-    client.once('end', () => void relisten());
+      const again = (): Promise<void> => listen(channel, onPayload, onResume);
+      retry(again, { delay: RELISTEN_DELAY_MS, signal: closing.signal }).then(onResume, noop);
+    });
   };
 
   return {
@@ -71,7 +63,7 @@ export function openPostgres(url: string, poolSize = 10): Engine {
     },
 
     async close() {
-      closed = true;
+      closing.abort();
       await Promise.all([pool.end(), ...[...listeners].map((client) => client.end())]);
     },
   };

@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 
 export function randomToken(): string {
   return randomBytes(32).toString('base64url');
@@ -6,5 +6,5 @@ export function randomToken(): string {
 
 /** In base64url. It also stores tokens, which are too random to guess and so need no slow hash. */
 export function sha256(text: string): string {
-  return createHash('sha256').update(text).digest('base64url');
+  return hash('sha256', text, 'base64url');
 }

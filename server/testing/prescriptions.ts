@@ -1,9 +1,9 @@
-import { TOTP } from 'otpauth';
 import { expect } from 'vitest';
 import { approvePrescription, getPrescription, stepUp } from '../../src/interfaces/contract/prescriptions';
 import { createRequest } from '../../src/interfaces/contract/requests';
 import type { Prescription } from '../../src/models/prescriptions/prescription';
 import type { RequestInput } from '../../src/models/requests/requestInput';
+import { eventsAbout, factorsOf } from './accounts';
 import { addTestPatient } from './patients';
 import type { Person, TestPractice } from './server';
 
@@ -42,7 +42,7 @@ export async function freshFactors(person: Person): Promise<{ password: string; 
   await person.transact((tx) =>
     tx.db.updateTable('authenticator').set({ used_steps: [] }).where('user_id', '=', person.id).execute(),
   );
-  return { password: person.password, code: new TOTP({ secret: person.totp_secret }).generate() };
+  return factorsOf(person);
 }
 
 export async function proofFor(person: Person, ...requests: Prescription[]): Promise<string> {
@@ -74,14 +74,6 @@ export async function settledAs(
 
 /** What the audit trail holds about a request, oldest first, without the views. */
 export async function auditTrailOf(practice: TestPractice, { id }: { id: string }): Promise<string[]> {
-  const events = await practice.transact((tx) =>
-    tx.db
-      .selectFrom('audit_event')
-      .selectAll()
-      .where('entity_id', '=', id)
-      .where('action', '<>', 'view')
-      .orderBy('at')
-      .execute(),
-  );
+  const events = (await eventsAbout(practice, id)).filter(({ action }) => action !== 'view');
   return events.map(({ action, outcome }) => `${action} ${outcome}`);
 }
