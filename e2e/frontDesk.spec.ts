@@ -65,7 +65,7 @@ test("a search that found nobody starts the new patient's form, and one that ope
   await expect(field(page, 'Last name')).toHaveValue('');
 });
 
-test('the day and the provider outlast a reload, and a check-in keeps the focus on its row', async ({
+test('the day and the provider outlast a reload, and the keyboard checks in, undoes and keeps its place', async ({
   openAs,
   demo,
 }) => {
@@ -79,11 +79,18 @@ test('the day and the provider outlast a reload, and a check-in keeps the focus 
 
   await page.getByRole('button', { name: 'Today' }).click();
   const arriving = page.getByRole('button', { name: /^Check in/ }).first();
-  const name = (await arriving.getAttribute('aria-label'))?.replace('Check in', 'More for');
+  const checkIn = (await arriving.getAttribute('aria-label')) ?? '';
   await arriving.press('Enter');
-  await expect(page.getByRole('button', { name })).toBeFocused();
+  await expect(page.getByRole('button', { name: checkIn.replace('Check in', 'More for') })).toBeFocused();
   await page.keyboard.press('ArrowDown');
   await expect(page.locator('.visit a:focus')).toHaveCount(1);
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+  await page.keyboard.press('Control+z');
+  await expect(page.getByRole('button', { name: checkIn })).toBeVisible();
+
+  await page.getByRole('link', { name: 'New appointment' }).press('Enter');
+  await page.getByRole('button', { name: 'Back', exact: true }).press('Enter');
+  await expect(page.getByRole('heading', { name: 'Schedule' })).toBeFocused();
 });
 
 test('a series goes to the usual provider, tells of an overlap, and is undone or cancelled in one go', async ({

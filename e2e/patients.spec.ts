@@ -143,7 +143,8 @@ test('case 28: saving again after a lost reply makes one patient', async ({ open
   const save = page.getByRole('button', { name: 'Save patient' });
   await save.click();
   await expect(page.getByRole('alert').getByText('Needs a connection')).toBeVisible();
-  await save.dblclick({ timeout: 20_000 });
+  await expect(page.getByText('The connection is back. Try again.')).toBeVisible({ timeout: 20_000 });
+  await save.dblclick();
 
   await expect(banner(page)).toContainText('ONCE, Ignatius');
   expect((await (await apiAs('staff'))(listPatients, { query: { q: 'once' } })).items).toHaveLength(1);

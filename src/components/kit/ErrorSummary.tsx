@@ -1,5 +1,7 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { use, useEffect, useRef, useState, type ReactNode } from 'react';
+import { NEEDS_CONNECTION } from '../../models/common/errors';
 import { Callout } from './Callout';
+import { FrameContext } from './frame';
 
 interface Problem {
   name: string;
@@ -51,12 +53,13 @@ export function ErrorSummary({ errors, attempt }: { errors: unknown; attempt: nu
   const summary = useRef<HTMLDivElement>(null);
   const problems = problemsIn(errors);
   const refusal = problems.find(({ name }) => name.startsWith('root'));
+  const isBack = use(FrameContext).online && refusal?.message === NEEDS_CONNECTION;
   useEffect(() => summary.current?.focus(), [attempt]);
   if (problems.length === 0) return null;
   return (
     <div ref={summary} tabIndex={-1} className="error-summary">
       <Callout alert tone="danger" title={refusal?.message ?? 'Check what you entered'}>
-        {!refusal && <ProblemList problems={problems} />}
+        {refusal ? isBack && 'The connection is back. Try again.' : <ProblemList problems={problems} />}
       </Callout>
     </div>
   );

@@ -72,6 +72,7 @@ export function Page({
 }: PageProps): ReactNode {
   const frame = use(FrameContext);
   const back = page.onBack ?? frame.back;
+  const hasScreenBeside = /^\/[^/?]+\//.test(frame.beside ?? '');
 
   return (
     <div className={classes('ion-page page', page.className)}>
@@ -84,7 +85,7 @@ export function Page({
           />
         )}
         <div className="page-titles">
-          <Title takesFocus={frame.beside === undefined}>{title}</Title>
+          <Title takesFocus={!hasScreenBeside}>{title}</Title>
           {subtitle && <p>{subtitle}</p>}
         </div>
         {actions}

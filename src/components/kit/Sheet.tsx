@@ -4,6 +4,7 @@ import { createPortal } from 'react-dom';
 import { IconButton } from './Button';
 import { classes } from './classes';
 import { OnTopContext } from './frame';
+import { hasKeyboard, TEXT_FIELD } from './keyboard';
 import { Pinned } from './Pinned';
 import { scrollByKeyboard } from './scrollByKeyboard';
 import './sheet.css';
@@ -30,19 +31,30 @@ export function Sheet({ open = true, ...sheet }: SheetProps): ReactNode {
   return open && createPortal(<OpenSheet {...sheet} />, document.body);
 }
 
+/** Nothing when the sheet starts with a choice, which a field further down would scroll out of view. */
+function firstField(sheet: HTMLElement): HTMLElement | null {
+  const first = sheet.querySelector<HTMLElement>('input, textarea, select');
+  return first?.matches(TEXT_FIELD) ? first : null;
+}
+
 function OpenSheet({ title, onClose, form, pinned, footer, tall, alert, children }: SheetProps): ReactNode {
   const visible = use(OnTopContext);
   const dialog = useRef<HTMLDialogElement>(null);
   const titleId = useId();
+  const forTyping = Boolean(form ?? tall) && hasKeyboard();
 
   // It stays mounted under the lock screen, so that what was typed is there after unlocking.
   useLayoutEffect(() => {
     const element = dialog.current;
     if (!visible || !element) return;
     element.showModal();
-    (element.querySelector<HTMLElement>('[data-autofocus]') ?? element).focus();
+    (
+      element.querySelector<HTMLElement>('[data-autofocus]') ??
+      (forTyping ? firstField(element) : null) ??
+      element
+    ).focus();
     return () => element.close();
-  }, [visible]);
+  }, [visible, forTyping]);
 
   async function dismiss(): Promise<void> {
     if (!form || (await form.mayClose())) onClose();

@@ -14,3 +14,5 @@ export function stepThroughRows(event: KeyboardEvent<HTMLElement>, above?: HTMLE
   event.preventDefault();
   (wanted < 0 ? above : rows[wanted])?.focus();
 }
+
+export const TEXT_FIELD = 'input:not([type=checkbox], [type=radio], [type=file]), textarea';

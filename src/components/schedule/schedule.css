@@ -141,9 +141,8 @@ select.input.provider-filter {
 .visit-actions .button {
   padding-inline: 10px;
 }
-/* With large text, the time, the name and the buttons each get the row's whole width. */
-@container page (max-width: 16rem) {
-  .visit,
+/* In a narrow list, the time goes above the name. */
+@container page (max-width: 21rem) {
   .visit .row-body {
     flex-direction: column;
     align-items: stretch;
@@ -154,6 +153,14 @@ select.input.provider-filter {
   }
   .visit-time small {
     display: inline;
+  }
+}
+/* With large text, the buttons get a line of their own too. */
+@container page (max-width: 16rem) {
+  .visit {
+    flex-direction: column;
+    align-items: stretch;
+    gap: 0;
   }
   .visit .row-action {
     max-width: none;

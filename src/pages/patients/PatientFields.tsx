@@ -18,8 +18,6 @@ import { PATIENT_LABELS, type PatientField } from '../../models/patients/patient
 import { US_STATES } from '../../models/patients/usStates';
 
 const NAME = { autoCapitalize: 'words', autoCorrect: 'off', spellCheck: false };
-// A page goes by the first, and a sheet by the second.
-const FOCUSED = { autoFocus: true, 'data-autofocus': true };
 
 interface PatientFieldsProps {
   form: PatientForm;
@@ -39,7 +37,7 @@ export function PatientFields({ form, existing, children }: PatientFieldsProps):
     <>
       <Section padded>
         <FieldRow>
-          <TextField {...field('first_name')} {...NAME} {...(!existing && hasKeyboard() && FOCUSED)} />
+          <TextField {...field('first_name')} {...NAME} autoFocus={!existing && hasKeyboard()} />
           <TextField {...field('last_name')} {...NAME} />
         </FieldRow>
         <DateField {...field('date_of_birth')} latest={today} />

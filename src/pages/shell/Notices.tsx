@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 import { Button, IconButton } from '../../components/kit/Button';
 import { classes } from '../../components/kit/classes';
+import { TEXT_FIELD } from '../../components/kit/keyboard';
 import { Sheet } from '../../components/kit/Sheet';
 import { currentQuestion } from '../../hooks/core/confirm';
 import { currentToast, toastError, type Toast } from '../../hooks/core/toast';
@@ -31,6 +32,20 @@ function useTopmostSheet(toast: Toast | null): Element | undefined {
   return toast ? sheet : undefined;
 }
 
+function undo(): void {
+  const toast = currentToast.get();
+  currentToast.set(null);
+  Promise.resolve(toast?.undo?.()).catch(toastError);
+}
+
+/** By Tab, Undo is further away than the toast lasts. In a text field the keys undo the typing. */
+function undoByKey(event: KeyboardEvent): void {
+  const pressed = event.key === 'z' && (event.ctrlKey || event.metaKey) && !event.shiftKey;
+  if (!pressed || !currentToast.get()?.undo || document.activeElement?.matches(TEXT_FIELD)) return;
+  event.preventDefault();
+  undo();
+}
+
 function ToastView({ toast }: { toast: Toast }): ReactNode {
   const [held, setHeld] = useState(false);
   useEffect(() => {
@@ -39,10 +54,10 @@ function ToastView({ toast }: { toast: Toast }): ReactNode {
     return () => clearTimeout(timer);
   }, [toast, held]);
 
-  function undo(): void {
-    currentToast.set(null);
-    Promise.resolve(toast.undo?.()).catch(toastError);
-  }
+  useEffect(() => {
+    addEventListener('keydown', undoByKey);
+    return () => removeEventListener('keydown', undoByKey);
+  }, []);
 
   return (
     <div
@@ -52,7 +67,7 @@ function ToastView({ toast }: { toast: Toast }): ReactNode {
     >
       <span>{toast.message}</span>
       {toast.undo && (
-        <Button kind="quiet" small onClick={undo}>
+        <Button kind="quiet" small title="Ctrl+Z or ⌘Z" aria-keyshortcuts="Control+Z Meta+Z" onClick={undo}>
           Undo
         </Button>
       )}
