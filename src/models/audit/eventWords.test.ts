@@ -23,3 +23,13 @@ test('details are shown as words, and empty ones are left out', () => {
     { label: 'Simulated', value: 'Yes' },
   ]);
 });
+
+test('a screen that reads the chart is named, so that it is not taken for another opening', () => {
+  const event = {
+    entity: 'patient',
+    action: 'view',
+    outcome: 'success',
+    detail: { part: 'prescribing' },
+  } as const;
+  expect(describeEvent(event)).toBe('Request form viewed');
+});

@@ -57,6 +57,8 @@ type Named = Pick<AuditEvent, 'entity' | 'action' | 'outcome' | 'detail'>;
 
 function thingOf({ entity, action, detail }: Named): string {
   if (entity === 'clinical_item' && typeof detail.kind === 'string') return detail.kind;
+  if (entity === 'patient' && detail.part === 'prescribing') return 'request form';
+  if (entity === 'patient' && detail.part === 'signing') return 'signing screen';
   if (entity === 'import_hold') return 'held patient';
   return entity === 'patient' && (action === 'view' || action === 'export') ? 'chart' : entity;
 }

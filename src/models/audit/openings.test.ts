@@ -23,12 +23,25 @@ const opening = (second: number) => [view(second + 1, LIST), view(second), view(
 
 test('each opening of a chart is one line, which names what was read with it', () => {
   const detail = { read_with_it: ['prescriptions', 'renewals'] };
-  expect(foldOpenings([...opening(5), ...opening(1)])).toEqual([view(5, { detail }), view(1, { detail })]);
+  expect(foldOpenings([...opening(15), ...opening(1)])).toEqual([view(15, { detail }), view(1, { detail })]);
+});
+
+test('an open chart that follows changes is still one opening, until it has been left for half an hour', () => {
+  const saved = (second: number) => view(second, { entity: 'clinical_item', action: 'create' });
+  const events = [view(3001), saved(3000), view(201), saved(200), view(62), view(61), saved(60), view(0)];
+  expect(foldOpenings(events)).toEqual([
+    view(3001),
+    saved(3000),
+    saved(200),
+    saved(60),
+    view(0, { detail: { refreshes: 3 } }),
+  ]);
 });
 
 test.each<[string, AuditEvent]>([
   ['by someone else', view(1, { ...LIST, actor_id: 'priya' })],
   ['of another patient', view(1, { ...RENEWALS, patient_id: 'ben' })],
+  ['of the chart again', view(5)],
   ['a while later', view(30, LIST)],
   ['that was refused', view(1, { ...LIST, outcome: 'failure' })],
   ['of another screen', view(1, { detail: { part: 'signing' } })],

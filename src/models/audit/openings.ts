@@ -1,48 +1,74 @@
 import { MINUTE_MS } from '../common/durations';
 import type { AuditEvent } from './auditEvent';
 
-/** A chart's sections are asked for together, and answered in any order. */
-const TOGETHER_MS = MINUTE_MS / 6;
+/** A screen's reads are asked for together, and an open screen follows a change at once. */
+const MOMENT_MS = 10_000;
+/** After this long without a read, a screen is no longer taken to be open. */
+const SITTING_MS = 30 * MINUTE_MS;
 
-function isRead({ action, outcome, patient_id }: AuditEvent): boolean {
-  return action === 'view' && outcome === 'success' && patient_id !== null;
+interface Opening<Event> {
+  /** The read that stands for it: of the chart itself, once there is one. */
+  event: Event;
+  last_at: number;
+  sections: Set<string>;
+  refreshes: number;
 }
 
-function isOpening(event: AuditEvent): boolean {
-  return isRead(event) && event.entity === 'patient' && !event.detail.part;
+/** The part of the chart's first screen that a view read, if it is one of those fetched beside the chart. */
+function sectionOf({ entity, entity_id, detail }: AuditEvent): string | undefined {
+  if (entity === 'prescription') return entity_id === null ? 'prescriptions' : undefined;
+  return entity === 'patient' && detail.part === 'renewals' ? 'renewals' : undefined;
 }
 
-/** The part of the chart's first screen that an event read, if it is one of those fetched beside the chart. */
-function sectionOf(event: AuditEvent): string | undefined {
-  if (!isRead(event)) return undefined;
-  if (event.entity === 'prescription') return event.entity_id === null ? 'prescriptions' : undefined;
-  return event.entity === 'patient' && event.detail.part === 'renewals' ? 'renewals' : undefined;
+function screenOf(event: AuditEvent): string {
+  const { actor_id, patient_id, entity, entity_id, detail } = event;
+  const part = sectionOf(event) ? undefined : entity === 'patient' ? detail.part : entity_id;
+  return JSON.stringify([actor_id, patient_id, part]);
+}
+
+function lineOf<Event extends AuditEvent>({ event, sections, refreshes }: Opening<Event>): Event {
+  const read_with_it = [...sections].filter((section) => section !== sectionOf(event)).sort();
+  const folded = { ...(read_with_it.length > 0 && { read_with_it }), ...(refreshes > 0 && { refreshes }) };
+  return { ...event, detail: { ...event.detail, ...folded } };
 }
 
 /**
- * One line for each opening of a chart, naming the sections that were read with it. Each read stays an event of
- * its own in the trail and its export, and one that came with no opening keeps its line.
+ * One line for each opening of a patient's screen, from events listed newest first. It takes in the sections read
+ * with the chart, and the reads by which the open screen followed changes. The trail and its export keep each read.
  */
 export function foldOpenings<Event extends AuditEvent>(events: readonly Event[]): Event[] {
-  const sections = new Map(events.filter(isOpening).map((opening) => [opening, new Set<string>()]));
-  const kept = events.filter((event) => {
+  const changedAt = new Map<string | null, number>();
+  const latest = new Map<string, Opening<Event>>();
+  const openings: Opening<Event>[] = [];
+  const reads = new Set<Event>();
+
+  for (const event of events.toReversed()) {
+    if (event.outcome !== 'success' || !event.patient_id || event.action === 'fetch_ahead') continue;
+    const at = Date.parse(event.at);
+    if (event.action !== 'view') {
+      changedAt.set(event.patient_id, at);
+      continue;
+    }
     const section = sectionOf(event);
-    if (!section) return true;
-    const [, read] =
-      [...sections].find(
-        ([{ actor_id, patient_id, at }, taken]) =>
-          actor_id === event.actor_id &&
-          patient_id === event.patient_id &&
-          Math.abs(Date.parse(at) - Date.parse(event.at)) <= TOGETHER_MS &&
-          !taken.has(section),
-      ) ?? [];
-    read?.add(section);
-    return !read;
-  });
-  return kept.map((event) => {
-    const read_with_it = [...(sections.get(event) ?? [])].sort();
-    return read_with_it.length > 0 ? { ...event, detail: { ...event.detail, read_with_it } } : event;
-  });
+    let opening = latest.get(screenOf(event));
+    const since = at - (opening?.last_at ?? -Infinity);
+    const isTogether = since <= MOMENT_MS && Boolean(section ?? (opening && sectionOf(opening.event)));
+    const isRefresh = since <= SITTING_MS && at - (changedAt.get(event.patient_id) ?? -Infinity) <= MOMENT_MS;
+    if (!opening || !(isTogether || isRefresh)) {
+      opening = { event, last_at: at, sections: new Set(), refreshes: 0 };
+      latest.set(screenOf(event), opening);
+      openings.push(opening);
+    } else if (!section) {
+      if (sectionOf(opening.event)) opening.event = event;
+      else opening.refreshes += 1;
+    }
+    if (section) opening.sections.add(section);
+    opening.last_at = at;
+    reads.add(event);
+  }
+
+  const lines = new Map(openings.map((opening) => [opening.event, lineOf(opening)]));
+  return events.flatMap((event) => (reads.has(event) ? (lines.get(event) ?? []) : event));
 }
 
 /** One line for a run of offline copies that one person's devices kept of one patient. */
