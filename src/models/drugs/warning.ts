@@ -35,6 +35,16 @@ export function seriousAmong(warnings: readonly Warning[]): Warning[] {
   return warnings.filter((item) => item.severity === 'serious');
 }
 
+/**
+ * Whether a form shows it beside its button. An unchecked chart entry counts; the request's own unchecked name or
+ * directions do not, since they are so until they have been typed out.
+ */
+export function needsNotice({ severity, kind, key }: Warning): boolean {
+  if (severity !== 'unchecked') return severity !== 'info';
+  // The banner already says that allergies are not recorded.
+  return kind === 'medication_list' || (kind === 'allergy' && key !== ALLERGIES_NOT_RECORDED_KEY);
+}
+
 export function worstFirst(warnings: readonly Warning[]): Warning[] {
   return warnings.toSorted(
     (a, b) =>

@@ -57,7 +57,9 @@ export function ClinicalTab({ chart, kind }: { chart: Chart; kind: ItemKind }): 
           className="notes"
           note="Notes come from your practice’s charting system, and are read-only here."
         >
-          <SearchBox label="Search notes" value={typed} onChange={setTyped} />
+          {chart.clinical_items.some((item) => item.kind === 'note') && (
+            <SearchBox label="Search notes" value={typed} onChange={setTyped} />
+          )}
           {currentItems()}
         </Section>
       ) : (

@@ -10,7 +10,7 @@ import { PatientBanner } from '../../components/patients/PatientBanner';
 import { SafetyWarnings } from '../../components/prescriptions/SafetyWarnings';
 import { useViewer } from '../../hooks/core/useViewer';
 import { safetyChecker } from '../../models/drugs/safety/checks';
-import { seriousAmong } from '../../models/drugs/warning';
+import { needsNotice, seriousAmong } from '../../models/drugs/warning';
 import { hasFullAddress } from '../../models/patients/demographics';
 import { findRenewal, formWarnings } from '../../models/requests/requestForm';
 import { requestInput } from '../../models/requests/requestInput';
@@ -47,9 +47,7 @@ export function RequestForm({ title, renewId, onStartOver, ...options }: Request
   const checks = useRef<HTMLDivElement>(null);
   const check = useMemo(() => safetyChecker(context), [context]);
   const warnings = formWarnings(draft, context, check);
-  const [worst, ...more] = warnings.filter(
-    ({ severity }) => severity === 'serious' || severity === 'caution',
-  );
+  const [worst, ...more] = warnings.filter(needsNotice);
   const action = editing ? 'Save changes' : values.provider_id === me.id ? 'Review and sign' : 'Send request';
 
   return (

@@ -6,6 +6,7 @@ import { namedIn } from '../names';
 import { INGREDIENTS } from '../table/ingredients';
 import { LABEL_WORDS, ORDINARY_DRUGS, SUPPLEMENTS_AND_SUPPLIES } from '../table/ordinary';
 import { PRODUCTS } from '../table/products';
+import { needsNotice } from '../warning';
 import { safetyChecker } from './checks';
 
 function findings(list: 'medications' | 'allergies', title: string, drug = ADDERALL): string[] {
@@ -61,6 +62,13 @@ test('a drug on the practice’s own list is known', () => {
   const practice_drugs = [{ name: 'Zorblax', schedule: 'IV', ingredients: null, drug_class: null }] as const;
   const check = safetyChecker({ ...chartWith({ medications: [chartItem('Zorblax 5 mg')] }), practice_drugs });
   expect(check(requested(ADDERALL))).toEqual([]);
+});
+
+test('an unchecked chart entry is shown beside the form’s button, and a half-typed drug is not', () => {
+  const check = safetyChecker(chartWith({ medications: [chartItem('Kratom')] }));
+  const warnings = check(requested({ drug_name: 'Add' }));
+  expect(warnings.map(({ title }) => title)).toContain('Unverified drug');
+  expect(warnings.filter(needsNotice).map(({ title }) => title)).toEqual(['Medication not checked: Kratom']);
 });
 
 test('no ordinary word is taken for a drug in the table', () => {
