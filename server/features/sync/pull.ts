@@ -1,3 +1,4 @@
+import { retry } from 'es-toolkit';
 import { sql } from 'kysely';
 import { MINUTE_MS } from '../../../src/models/common/durations';
 import { AppError } from '../../../src/models/common/errors';
@@ -69,6 +70,9 @@ interface Fetched {
   faults: string[];
 }
 
+/** fetch reports a body that breaks off as a TypeError. */
+const brokeOff = (error: unknown): boolean => error instanceof TypeError;
+
 /** Has the source make an export, and keeps its files with the run. */
 async function fetchExport(
   platform: Platform,
@@ -92,21 +96,11 @@ async function fetchExport(
         continue;
       }
       const name = `${file.role === 'deleted' ? 'Deleted' : file.type.replace(/\W/g, '').slice(0, 40)}.${index + 1}.ndjson`;
-      for (let round = 1; ; round++) {
-        try {
-          await storeFile(
-            platform.database,
-            actor,
-            { run_id: ticket.run_id, name },
-            await client.download(file),
-          );
-          break;
-        } catch (error) {
-          // fetch reports a body that breaks off as a TypeError.
-          if (!(error instanceof TypeError)) throw error;
-          if (round === 3) throw sourceFailed(`The download of ${name} broke off`);
-        }
-      }
+      const download = async (): Promise<unknown> =>
+        storeFile(platform.database, actor, { run_id: ticket.run_id, name }, await client.download(file));
+      await retry(download, { retries: 2, shouldRetry: brokeOff }).catch((error: unknown) => {
+        throw brokeOff(error) ? sourceFailed(`The download of ${name} broke off`) : error;
+      });
     }
     return { transactionTime, faults };
   } finally {

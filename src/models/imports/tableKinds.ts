@@ -1,23 +1,12 @@
 import * as z from 'zod';
+import { PATIENT_LABELS } from '../patients/patientForm';
 
 export const FIELD_LABELS = {
   record_id: 'Row’s own ID',
   patient_id: 'Patient ID',
-  chart_number: 'Chart number',
-  first_name: 'First name',
-  last_name: 'Last name',
+  ...PATIENT_LABELS,
   full_name: 'Full name',
-  date_of_birth: 'Date of birth',
-  sex: 'Sex',
-  phone: 'Phone',
-  address_line: 'Street address',
-  city: 'City',
-  region: 'State',
-  postal_code: 'ZIP code',
-  insurance_payer: 'Insurance payer',
-  insurance_member_id: 'Member ID',
   deceased: 'Living or deceased',
-  deceased_on: 'Date of death',
   allergies: 'List of allergies',
   reactions: 'Allergy reactions',
   problems: 'List of problems',
