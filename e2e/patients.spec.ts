@@ -14,9 +14,7 @@ async function fillIdentity(page: Page, first: string, last: string, born: strin
   await page.getByRole('radio', { name: 'Male', exact: true }).check();
 }
 
-test('acceptance check 1: a practice without patients says so, and a failed search does not', async ({
-  openAs,
-}) => {
+test('a practice without patients says so, and a failed search does not', async ({ openAs }) => {
   const page = await openAs('other_practice_staff', '/patients');
   await expect(page.getByText('No patients yet.')).toBeVisible();
   await capture(page, 'patients-empty');

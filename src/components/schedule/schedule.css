@@ -87,8 +87,15 @@ select.input.provider-filter {
 
 .swipe-area {
   min-height: 50vh;
-  /* Left to a browser, a sideways swipe goes through its history. */
-  touch-action: pan-y pinch-zoom;
+}
+/*
+ * Left to a browser, a sideways swipe also goes through its history. `touch-action` would stop that too, but
+ * Chromium then drops a tap that comes soon after the swipe.
+ */
+@media (any-pointer: coarse) {
+  html {
+    overscroll-behavior-x: none;
+  }
 }
 
 .visit-time {
