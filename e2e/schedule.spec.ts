@@ -65,7 +65,13 @@ test("one tap checks a patient in on the provider's screen too, and Undo takes i
   apiAs,
   demo,
 }) => {
-  await addVisit(await apiAs('staff'), demo.accounts.provider, 'Arriving', today(), '07:00');
+  const { patient_id } = await addVisit(
+    await apiAs('staff'),
+    demo.accounts.provider,
+    'Arriving',
+    today(),
+    '07:00',
+  );
   const [desk, doctor] = [
     await openAs('staff'),
     await openAs('provider', '/schedule', { colorScheme: 'dark' }),
@@ -84,6 +90,10 @@ test("one tap checks a patient in on the provider's screen too, and Undo takes i
   await desk.getByRole('button', { name: 'Set room' }).click();
   await expect(rowOf(doctor, 'Arriving')).toContainText('Room 4');
   await capture(doctor, 'schedule-dark');
+
+  await desk.goto(`/patients/patient/${patient_id}`);
+  await desk.getByRole('button', { name: 'Check in Noor Arriving' }).click();
+  await expect(rowOf(doctor, 'Arriving')).toContainText('Checked in');
 });
 
 test('a check-in shows before the server answers, and is taken back if the server refuses', async ({

@@ -27,6 +27,7 @@ export interface VisitActions {
   change: (visit: ListedAppointment, body: AppointmentChange, done: string) => Promise<void>;
   /** The same from a list: it shows at once, and a failure takes it back and names the patient. */
   changeAtOnce: (visit: ListedAppointment, body: AppointmentChange, done: string) => void;
+  checkIn: (visit: ListedAppointment) => void;
   /** Cancels a visit and its weekly repeats, with Undo. */
   cancelSeries: (first: ListedAppointment, repeats: Appointment[]) => void;
 }
@@ -75,6 +76,10 @@ export function useVisitActions(): VisitActions {
     });
   }
 
+  function changeAtOnce(visit: ListedAppointment, body: AppointmentChange, done: string): void {
+    change(visit, body, done).catch((error: unknown) => failed(visit, error));
+  }
+
   async function setStatus(visits: Appointment[], status: Appointment['status']): Promise<void> {
     for (const { id } of visits) await send(id, { status });
   }
@@ -107,7 +112,7 @@ export function useVisitActions(): VisitActions {
     cancelSeries: (first, repeats) =>
       void cancelSeries(first, repeats).catch((error: unknown) => failed(first, error)),
     change,
-    changeAtOnce: (visit, body, done) =>
-      void change(visit, body, done).catch((error: unknown) => failed(visit, error)),
+    changeAtOnce,
+    checkIn: (visit) => changeAtOnce(visit, { status: 'checked_in' }, 'checked in'),
   };
 }

@@ -1,7 +1,15 @@
 import { expect, test } from 'vitest';
 import type { PatientIdentity } from '../patients/patient';
 import type { AppointmentStatus } from './appointment';
-import { currentVisit, hasFormerProvider, lookAlikes, nextStatuses, roomsOf } from './day';
+import {
+  currentVisit,
+  hasFormerProvider,
+  lookAlikes,
+  nextStatuses,
+  roomsOf,
+  isExpected,
+  roomsTaken,
+} from './day';
 
 const at = (clock: string): string => `2027-01-15T${clock}:00Z`;
 const visit = (clock: string, status: AppointmentStatus) => ({
@@ -50,4 +58,15 @@ test('a provider counts as gone only once the list of providers is known', () =>
     false,
     true,
   ]);
+});
+
+test('a deceased patient is not expected, and a room is taken only by someone else who is checked in', () => {
+  expect(isExpected({ status: 'scheduled', patient: { deceased: false } })).toBe(true);
+  expect(isExpected({ status: 'scheduled', patient: { deceased: true } })).toBe(false);
+  const visits = ['checked_in', 'checked_in', 'completed'].map((status, at) => ({
+    id: `v${at}`,
+    status,
+    room: String(at),
+  }));
+  expect(roomsTaken(visits, 'v0')).toEqual(['1']);
 });

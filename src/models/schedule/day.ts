@@ -15,6 +15,11 @@ const NEXT_STATUSES: Record<AppointmentStatus, AppointmentStatus[]> = {
   no_show: ['checked_in', 'scheduled'],
 };
 
+/** Whether the patient is still to arrive. */
+export function isExpected({ status, patient }: ListedAppointment): boolean {
+  return status === 'scheduled' && !patient.deceased;
+}
+
 /** What a person may be offered. Nobody arrives for, finishes or misses a visit on a later day. */
 export function nextStatuses(status: AppointmentStatus, isOnLaterDay: boolean): AppointmentStatus[] {
   return NEXT_STATUSES[status].filter(

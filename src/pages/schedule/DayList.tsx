@@ -1,19 +1,19 @@
 import { ellipsisVertical } from 'ionicons/icons';
-import { Fragment, memo, type MouseEvent, type ReactNode } from 'react';
-import { Button, IconButton } from '../../components/kit/Button';
+import { Fragment, memo, type ReactNode } from 'react';
+import { IconButton } from '../../components/kit/Button';
 import { Chip } from '../../components/kit/Chip';
 import { classes } from '../../components/kit/classes';
 import { List, Row } from '../../components/kit/Row';
+import { CheckInButton } from '../../components/schedule/CheckInButton';
 import { VisitStatus } from '../../components/schedule/VisitStatus';
 import { useClock } from '../../hooks/core/useClock';
 import { useNow } from '../../hooks/core/useNow';
-import { useOnline } from '../../hooks/core/useOnline';
 import { useProviders } from '../../hooks/schedule/useProviders';
 import { useVisitActions } from '../../hooks/schedule/useVisitActions';
 import { formatDate } from '../../models/common/formats';
 import { fullName, listName } from '../../models/patients/names';
 import { formatMinutes, formatRoom, isOpen, type ListedAppointment } from '../../models/schedule/appointment';
-import { hasFormerProvider } from '../../models/schedule/day';
+import { hasFormerProvider, isExpected } from '../../models/schedule/day';
 
 interface DayListProps {
   visits: ListedAppointment[];
@@ -29,19 +29,13 @@ interface DayListProps {
 function Visits({ visits, isToday, currentId, lookAlikes, namesProvider, onMore }: DayListProps): ReactNode {
   const clock = useClock();
   const now = useNow();
-  const online = useOnline();
   const providers = useProviders();
-  const { changeAtOnce } = useVisitActions();
+  const { checkIn } = useVisitActions();
   const next = visits.find(({ starts_at }) => Date.parse(starts_at) > now);
   const marker = isToday && <li className="now-marker">Now {clock.time(now)}</li>;
 
   function row(visit: ListedAppointment): ReactNode {
     const name = fullName(visit.patient);
-    function checkIn({ currentTarget }: MouseEvent): void {
-      // This button is about to go. The one beside it sets the room, which comes next.
-      (currentTarget.nextElementSibling as HTMLElement).focus({ preventScroll: true });
-      changeAtOnce(visit, { status: 'checked_in' }, 'checked in');
-    }
     return (
       <Row
         className={classes('visit', visit.id === currentId && 'visit-current')}
@@ -58,11 +52,7 @@ function Visits({ visits, isToday, currentId, lookAlikes, namesProvider, onMore 
           .join(' · ')}
         action={
           <div className="visit-actions">
-            {isToday && visit.status === 'scheduled' && !visit.patient.deceased && (
-              <Button small disabled={!online} aria-label={`Check in ${name}`} onClick={checkIn}>
-                Check in
-              </Button>
-            )}
+            {isToday && isExpected(visit) && <CheckInButton visit={visit} onCheckIn={checkIn} />}
             <IconButton icon={ellipsisVertical} label={`More for ${name}`} onClick={() => onMore(visit)} />
           </div>
         }

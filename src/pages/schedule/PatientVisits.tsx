@@ -3,12 +3,16 @@ import { Button } from '../../components/kit/Button';
 import { QueryView } from '../../components/kit/QueryView';
 import { List, Row } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
+import { CheckInButton } from '../../components/schedule/CheckInButton';
 import { useClock } from '../../hooks/core/useClock';
 import { useViewer } from '../../hooks/core/useViewer';
 import { usePatientVisits } from '../../hooks/schedule/useSchedule';
+import { useVisitActions } from '../../hooks/schedule/useVisitActions';
+import { dateIn } from '../../models/common/calendar';
 import { NOT_RECORDED } from '../../models/common/formats';
 import type { PatientIdentity } from '../../models/patients/patient';
 import { formatRoom, STATUS_LABELS, type ListedAppointment } from '../../models/schedule/appointment';
+import { isExpected } from '../../models/schedule/day';
 import { VisitSheet } from './VisitSheet';
 
 const describe = ({ type, provider_name, reason }: ListedAppointment): string =>
@@ -20,7 +24,8 @@ export function PatientVisits({
   patient: PatientIdentity;
 }): ReactNode {
   const { me } = useViewer();
-  const { date, dayTime } = useClock();
+  const { date, dayTime, time, today, timeZone } = useClock();
+  const { checkIn } = useVisitActions();
   const visits = usePatientVisits(patientId);
   const [opened, setOpened] = useState<ListedAppointment>();
   const [showsAll, setShowsAll] = useState(false);
@@ -32,13 +37,15 @@ export function PatientVisits({
   );
   const booked = (visit: ListedAppointment, index: number): ReactNode => {
     const isHere = visit.status === 'checked_in';
+    const isToday = dateIn(visit.starts_at, timeZone) === today;
     const label = isHere ? STATUS_LABELS.checked_in : index === 0 ? 'Next' : 'Then';
     return (
       <Row
         key={visit.id}
-        title={`${label}: ${dayTime(visit.starts_at)}`}
+        title={`${label}: ${isToday ? `Today, ${time(visit.starts_at)}` : dayTime(visit.starts_at)}`}
         detail={describe(visit) + (isHere && visit.room ? ` · ${formatRoom(visit.room)}` : '')}
         end={<span className="visit-change">Change</span>}
+        action={isToday && isExpected(visit) && <CheckInButton visit={visit} onCheckIn={checkIn} />}
         onClick={() => setOpened(visit)}
       />
     );

@@ -1,0 +1,30 @@
+import { use, type MouseEvent, type ReactNode } from 'react';
+import { fullName } from '../../models/patients/names';
+import type { ListedAppointment } from '../../models/schedule/appointment';
+import { Button } from '../kit/Button';
+import { FrameContext } from '../kit/frame';
+
+interface CheckInButtonProps {
+  visit: ListedAppointment;
+  onCheckIn: (visit: ListedAppointment) => void;
+}
+
+/** For a row's `action`. */
+export function CheckInButton({ visit, onCheckIn }: CheckInButtonProps): ReactNode {
+  function checkIn({ currentTarget }: MouseEvent): void {
+    // This button is about to go. The row's other one sets the room, which comes next.
+    const buttons = currentTarget.closest('.row')?.querySelectorAll('button') ?? [];
+    [...buttons].find((button) => button !== currentTarget)?.focus({ preventScroll: true });
+    onCheckIn(visit);
+  }
+  return (
+    <Button
+      small
+      disabled={!use(FrameContext).online}
+      aria-label={`Check in ${fullName(visit.patient)}`}
+      onClick={checkIn}
+    >
+      Check in
+    </Button>
+  );
+}
