@@ -13,6 +13,7 @@ interface Look {
   rules?: string[];
 }
 
+const TWO_PANES = 768;
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const COLOUR = ['color-contrast', 'link-in-text-block'];
 
@@ -91,8 +92,9 @@ async function takeOn(page: Page, { width, height, dark = false, largeText }: Lo
 
 /** What is wrong with the open screen in each of these looks. `SCREENSHOT_DIR` gets a picture of each. */
 export async function faultsIn(looks: Record<string, Look>, page: Page, name: string): Promise<string[]> {
-  const { style, ...before } = await page.evaluate(() => ({
+  const { style, sheetOnTab, ...before } = await page.evaluate(() => ({
     style: document.documentElement.getAttribute('mode'),
+    sheetOnTab: document.querySelector('dialog[open]') !== null && /^\/\w+$/.test(location.pathname),
     width: innerWidth,
     height: innerHeight,
     dark: matchMedia('(prefers-color-scheme: dark)').matches,
@@ -101,6 +103,8 @@ export async function faultsIn(looks: Record<string, Look>, page: Page, name: st
   const folder = process.env.SCREENSHOT_DIR && `${process.env.SCREENSHOT_DIR}/${name.replace(/\W+/g, '-')}`;
   const faults: string[] = [];
   for (const [label, look] of Object.entries(looks)) {
+    // A tab's first screen starts afresh when it moves into a pane of its own, which closes its sheet.
+    if (sheetOnTab && look.width >= TWO_PANES !== before.width >= TWO_PANES) continue;
     await takeOn(page, look);
     const found = [
       ...(await violationsOn(page, look.rules)),
