@@ -10,7 +10,11 @@ const UNRELATED_ALLERGEN =
   /\b(ace|iodine|contrast|latex|adhesive|tape|nickel|pollen|dander|mou?ld|dust|mites?|ragweed|grass|bees?|wasps?|venom|cats?|dogs?|seasonal|shellfish|shrimp|fish|eggs?|wheat|strawberr(y|ies)|nuts?)\b/;
 
 const SEPARATOR = /[,;+&]|\/(?=\D)|(?<=[a-z])-(?=[a-z])|\b(?:and|with)\b/i;
+const INDICATION = /\bfor\b.*/i;
 const SHORTEST_NAME = 3;
+
+/** Everything that the table's products are made of, partners such as acetaminophen included. */
+const IN_PRODUCTS = new Set(PRODUCTS.flatMap(({ generic }) => generic.split('/')));
 
 function isOrdinary(list: NameList, word: string): boolean {
   return (
@@ -27,12 +31,12 @@ function isKnownPart(list: NameList, part: string): boolean | null {
   if (isControlled || (list === 'allergy' && classes.length > 0 && ingredients.length === 0)) return true;
   if (list === 'allergy' && UNRELATED_ALLERGEN.test(wordsOf(part).join(' '))) return true;
 
-  const words = wordsOf(part).filter(
+  const words = wordsOf(part.replace(INDICATION, '')).filter(
     (word) => word.length >= SHORTEST_NAME && !/\d/.test(word) && !LABEL_WORDS.has(word),
   );
   if (words.length === 0) return null;
-  // A partner such as acetaminophen may stand beside a misspelt opioid, so there every word must be known.
-  const judged = ingredients.length > 0 ? words : words.slice(0, 1);
+  // A partner may stand beside a misspelt opioid, so there every word must be known.
+  const judged = ingredients.some((name) => IN_PRODUCTS.has(name)) ? words : words.slice(0, 1);
   return judged.every((word) => isOrdinary(list, word) || namedIn(word).ingredients.length > 0);
 }
 

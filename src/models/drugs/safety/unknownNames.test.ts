@@ -23,6 +23,7 @@ test.each([
   'Vitamin D3 2,000 units',
   'Sertraline (Zoloft) for depression',
   'Hydroxyzine HCl 25 mg',
+  'Ibuprofen for knee pain',
 ])('%s on the medication list raises nothing', (title) => {
   expect(findings('medications', title)).toEqual([]);
 });
@@ -31,6 +32,7 @@ test.each([
   'oxycdne 5 mg',
   'blue sleeping pill',
   'Kratom',
+  'pill for sleep',
   'Lisinopril and oxycdne',
   'acetaminophen-hydrcdn',
   'Tylenol cdne',
@@ -52,6 +54,7 @@ test('a near miss is checked as the drug that it resembles, and the guess is own
 
 test('an allergy to an ordinary drug raises nothing, but one to a possible inactive ingredient does', () => {
   expect(findings('allergies', 'Amlodipine')).toEqual([]);
+  expect(findings('allergies', 'Aspirin (stomach upset)')).toEqual([]);
   expect(findings('allergies', 'ACE inhibitors')).toEqual([]);
   expect(findings('allergies', 'Polyethylene glycol')).toEqual([
     'unchecked: Allergy not checked: Polyethylene glycol',

@@ -22,56 +22,57 @@ export const ORDINARY_DRUGS = setOf(`
   cialis ciclesonide ciclopirox cilostazol cimetidine cinacalcet cipro ciprodex ciprofloxacin cisplatin
   citalopram clavulanate clavulanic cleocin clindamycin clobetasol clomid clomiphene clonidine clopidogrel
   clotrimazole clozapine clozaril colace colchicine colcrys colesevelam colestipol combigan combivent coreg
-  cosentyx coumadin cozaar creon crestor cromolyn cyclophosphamide cyclosporine cymbalta cytomel dabigatran
-  dapagliflozin dapsone darbepoetin darunavir decadron denosumab depakote descovy desmopressin desogestrel
-  desonide desvenlafaxine desyrel deutetrabenazine dexamethasone dexilant dexlansoprazole dextromethorphan
-  diflucan digoxin dihydroergotamine dilantin diltiazem diovan dipyridamole disulfiram divalproex docetaxel
-  docusate dofetilide dolutegravir donepezil dorzolamide doxazosin doxycycline dronedarone drospirenone
-  dulaglutide dulcolax dulera duloxetine duoneb dupilumab dupixent dutasteride dyazide econazole edoxaban
-  efavirenz effexor effient eletriptan eliquis emgality empagliflozin emtricitabine enalapril enbrel
-  enoxaparin entacapone entecavir entresto enzalutamide epinephrine epipen eplerenone epoetin erenumab
-  ergotamine erythromycin escitalopram esomeprazole estrace estradiol etanercept ethambutol ethinyl
-  ethosuximide etonogestrel evista evolocumab exelon exemestane exenatide ezetimibe famciclovir famotidine
-  farxiga febuxostat felodipine femara fenofibrate fenofibric fetzima finasteride finerenone flagyl
-  flecainide flomax flonase flovent fluconazole fludrocortisone flunisolide fluocinolone fluocinonide
-  fluorouracil fluoxetine fluticasone fluvoxamine formoterol fosamax fremanezumab frovatriptan furosemide
-  galantamine galcanezumab gemfibrozil gemtesa gentamicin geodon glatiramer glimepiride glipizide glucagon
-  glucophage glucotrol glyburide granisetron griseofulvin guanfacine haldol haloperidol hctz heparin humalog
-  humira humulin hydralazine hydrochlorothiazide hydrocortisone hydroxychloroquine hydroxyurea hyzaar
-  ibandronate icosapent iloperidone imdur imiquimod imitrex imuran incruse indapamide inderal infliximab
-  ingrezza insulin interferon intuniv invega invokana ipratropium irbesartan isoniazid isosorbide
-  isotretinoin itraconazole ivabradine ivermectin jantoven janumet januvia jardiance junel kapvay keflex
-  kenalog keppra ketoconazole kyleena labetalol lamictal lamisil lamivudine lamotrigine lanoxin lansoprazole
-  lantus lasix latanoprost latuda leflunomide letrozole leucovorin leuprolide levalbuterol levaquin levemir
-  levetiracetam levodopa levofloxacin levomilnacipran levonorgestrel levothyroxine levoxyl lexapro lidocaine
-  lidoderm linaclotide linagliptin linezolid linzess liothyronine lipitor liraglutide lisinopril lithium
-  lithobid loestrin lofexidine lopressor losartan loteprednol lotrel lovastatin lovaza lovenox loxapine
-  lubiprostone lumateperone lumigan lupron lurasidone luvox macrobid macrodantin maxalt maxzide medrol
-  medroxyprogesterone megestrol memantine mercaptopurine mesalamine metaxalone metformin methenamine
-  methimazole methotrexate methyldopa methylprednisolone metoclopramide metolazone metoprolol metronidazole
-  mexiletine micardis miconazole midodrine milnacipran minipress minocycline minoxidil mirabegron mirapex
-  mirena mirtazapine misoprostol mometasone montelukast mounjaro mupirocin mycophenolate myrbetriq nadolol
-  namenda naratriptan nasacort nasonex nateglinide nebivolol nefazodone nexium nexplanon nicardipine
-  nicoderm nicorette nicotine nifedipine nitrofurantoin nitroglycerin nitrostat norelgestromin norethindrone
-  norgestimate norgestrel norvasc novolin novolog nurtec nuvaring nystatin olanzapine olmesartan olodaterol
-  olopatadine omeprazole omnicef ondansetron orlistat oseltamivir otezla oxaliplatin oxcarbazepine ozempic
-  paclitaxel paliperidone pancrelipase pantoprazole paroxetine patiromer paxil paxlovid pcn penicillin
-  pentoxifylline pepcid permethrin phenazopyridine phenelzine phenytoin pilocarpine pimavanserin
-  pimecrolimus pimozide pindolol pioglitazone plaquenil plavix plecanatide pradaxa pramipexole prasugrel
-  pravachol pravastatin prazosin prednisolone prednisone premarin prevacid prilosec prinivil pristiq proair
-  probenecid procardia progesterone prograf prolia prometrium propafenone propecia propranolol
-  propylthiouracil proscar protonix proventil provera prozac prucalopride pulmicort pyridium pyridostigmine
-  qelbree quetiapine qulipta qvar rabeprazole raloxifene raltegravir ramelteon ramipril ranexa ranitidine
-  ranolazine rasagiline reglan remeron remicade repaglinide repatha requip restasis rexulti rifampin
-  rifaximin rimegepant rinvoq risedronate risperdal risperidone ritonavir rivaroxaban rivastigmine
-  rizatriptan rocephin roflumilast ropinirole rosuvastatin rozerem rybelsus sacubitril salmeterol saphris
-  savella saxagliptin saxenda selegiline semaglutide senna sennosides senokot seroquel sertraline sevelamer
-  sildenafil silodosin simvastatin sinemet singulair sirolimus sitagliptin skelaxin skyrizi sofosbuvir
-  sotalol spiriva spironolactone sprintec stelara stiolto strattera sucralfate sumatriptan symbicort
-  synthroid tacrolimus tadalafil tamiflu tamoxifen tamsulosin tazarotene tegretol telmisartan tenofovir
-  tenormin terazosin terbinafine terconazole teriparatide tessalon tetrabenazine theophylline thiothixene
-  thyroid ticagrelor timolol tinidazole tiotropium tirosint tirzepatide tizanidine tmp toprol torsemide
-  toujeo tradjenta tranexamic tranylcypromine travoprost trazodone trelegy tresiba tretinoin triamcinolone
+  cosentyx coumadin cozaar creon crestor cromolyn cyclen cyclophosphamide cyclosporine cymbalta cytomel
+  dabigatran dapagliflozin dapsone darbepoetin darunavir decadron denosumab depakote descovy desmopressin
+  desogestrel desonide desvenlafaxine desyrel deutetrabenazine dexamethasone dexilant dexlansoprazole
+  dextromethorphan diflucan digoxin dihydroergotamine dilantin diltiazem diovan dipyridamole disulfiram
+  divalproex docetaxel docusate dofetilide dolutegravir donepezil dorzolamide doxazosin doxycycline
+  dronedarone drospirenone dulaglutide dulcolax dulera duloxetine duoneb dupilumab dupixent dutasteride
+  dyazide econazole edoxaban efavirenz effexor effient eletriptan eliquis emgality empagliflozin
+  emtricitabine enalapril enbrel enoxaparin entacapone entecavir entresto enzalutamide epinephrine epipen
+  eplerenone epoetin erenumab ergotamine erythromycin escitalopram esomeprazole estrace estradiol etanercept
+  ethambutol ethinyl ethosuximide etonogestrel evista evolocumab exelon exemestane exenatide ezetimibe
+  famciclovir famotidine farxiga febuxostat felodipine femara fenofibrate fenofibric fetzima finasteride
+  finerenone flagyl flecainide flomax flonase flovent fluconazole fludrocortisone flunisolide fluocinolone
+  fluocinonide fluoroquinolones fluorouracil fluoxetine fluticasone fluvoxamine formoterol fosamax
+  fremanezumab frovatriptan furosemide galantamine galcanezumab gemfibrozil gemtesa gentamicin geodon
+  glatiramer glimepiride glipizide glucagon glucophage glucotrol glyburide granisetron griseofulvin
+  guanfacine haldol haloperidol hctz heparin humalog humira humulin hydralazine hydrochlorothiazide
+  hydrocortisone hydroxychloroquine hydroxyurea hyzaar ibandronate icosapent iloperidone imdur imiquimod
+  imitrex imuran incruse indapamide inderal infliximab ingrezza insulin interferon intuniv invega invokana
+  ipratropium irbesartan isoniazid isosorbide isotretinoin itraconazole ivabradine ivermectin jantoven
+  janumet januvia jardiance junel kapvay keflex kenalog keppra ketoconazole kyleena labetalol lamictal
+  lamisil lamivudine lamotrigine lanoxin lansoprazole lantus lasix latanoprost latuda leflunomide letrozole
+  leucovorin leuprolide levalbuterol levaquin levemir levetiracetam levodopa levofloxacin levomilnacipran
+  levonorgestrel levothyroxine levoxyl lexapro lidocaine lidoderm linaclotide linagliptin linezolid linzess
+  liothyronine lipitor liraglutide lisinopril lithium lithobid loestrin lofexidine lopressor losartan
+  loteprednol lotrel lovastatin lovaza lovenox loxapine lubiprostone lumateperone lumigan lupron lurasidone
+  luvox macrobid macrodantin macrolide macrolides maxalt maxzide medrol medroxyprogesterone megestrol
+  memantine mercaptopurine mesalamine metaxalone metformin methenamine methimazole methotrexate methyldopa
+  methylprednisolone metoclopramide metolazone metoprolol metronidazole mexiletine micardis miconazole
+  midodrine milnacipran minipress minocycline minoxidil mirabegron mirapex mirena mirtazapine misoprostol
+  mometasone montelukast mounjaro mupirocin mycophenolate myrbetriq nadolol namenda naratriptan nasacort
+  nasonex nateglinide nebivolol nefazodone nexium nexplanon nicardipine nicoderm nicorette nicotine
+  nifedipine nitrofurantoin nitroglycerin nitrostat norelgestromin norethindrone norgestimate norgestrel
+  norvasc novolin novolog nurtec nuvaring nystatin olanzapine olmesartan olodaterol olopatadine omeprazole
+  omnicef ondansetron orlistat ortho oseltamivir otezla oxaliplatin oxcarbazepine ozempic paclitaxel
+  paliperidone pancrelipase pantoprazole paroxetine patiromer paxil paxlovid pcn penicillin pentoxifylline
+  pepcid permethrin phenazopyridine phenelzine phenytoin pilocarpine pimavanserin pimecrolimus pimozide
+  pindolol pioglitazone plaquenil plavix plecanatide pradaxa pramipexole prasugrel pravachol pravastatin
+  prazosin prednisolone prednisone premarin prevacid prilosec prinivil pristiq proair probenecid procardia
+  progesterone prograf prolia prometrium propafenone propecia propranolol propylthiouracil proscar protonix
+  proventil provera prozac prucalopride pulmicort pyridium pyridostigmine qelbree quetiapine quinolones
+  qulipta qvar rabeprazole raloxifene raltegravir ramelteon ramipril ranexa ranitidine ranolazine rasagiline
+  reglan remeron remicade repaglinide repatha requip restasis rexulti rifampin rifaximin rimegepant rinvoq
+  risedronate risperdal risperidone ritonavir rivaroxaban rivastigmine rizatriptan rocephin roflumilast
+  ropinirole rosuvastatin rozerem rybelsus sacubitril salmeterol saphris savella saxagliptin saxenda
+  selegiline semaglutide senna sennosides senokot seroquel sertraline sevelamer sildenafil silodosin
+  simvastatin sinemet singulair sirolimus sitagliptin skelaxin skyrizi sofosbuvir sotalol spiriva
+  spironolactone sprintec stelara stiolto strattera sucralfate sumatriptan symbicort synthroid tacrolimus
+  tadalafil tamiflu tamoxifen tamsulosin tazarotene tegretol telmisartan tenofovir tenormin terazosin
+  terbinafine terconazole teriparatide tessalon tetrabenazine tetracyclines theophylline thiothixene thyroid
+  ticagrelor timolol tinidazole tiotropium tirosint tirzepatide tizanidine tmp toprol torsemide toujeo
+  tradjenta tranexamic tranylcypromine travoprost trazodone trelegy tresiba tretinoin triamcinolone
   triamterene tricor trileptal trimethoprim trintellix trulicity truvada ubrelvy ubrogepant uloric
   umeclidinium unithroid ursodiol valacyclovir valbenazine valganciclovir valproate valproic valsartan
   valtrex vardenafil varenicline vascepa vasotec venlafaxine ventolin verapamil viagra vibegron victoza
@@ -96,18 +97,19 @@ export const SUPPLEMENTS_AND_SUPPLIES = setOf(`
   simethicone spacer strips syringe syringes tears thiamine tums turmeric vaccine vit vitamin vitamins zinc
 `);
 
-/** Salts, forms, routes and timings, which stand beside a name without being one. */
+/** Salts, forms, routes, timings and reactions, which stand beside a name without being one. */
 export const LABEL_WORDS = setOf(`
-  acetate acid actuat actuation aerosol after alfa allergy applicator artificial auto baby bedtime before
-  besylate bid bromide buffered cap caplet caps capsule capsules carbonate chew chewable children chloride
-  citrate coated con containing cream daily day days delayed depo dihydrate dipropionate disintegrating
-  diskus dose drop drops drug drugs dry each ellipta enteric evening every extended extra eye film flexpen
-  food for fumarate furoate gel glycol gram hcl hfa hour hours human hydrobromide hydrochloride inhalant
-  inhalation inhale inhaler inject injectable injection injector intrauterine kit kwikpen liquid lotion low
-  maleate max maximum mcg mdi meals medication meq mesylate metered monohydrate morning mouth mucosal nasal
-  nda needed night nightly ointment once one ophthalmic oral otc otic oxide pack pain patch pen per
-  phosphate pill pills powder prefilled prn product propionate puff puffs qam qhs qid rectal regular release
-  respimat sodium softgel solostar solution spray strength subcutaneous sublingual substance succinate
-  sulfate suppository suspension syrup system tab tablet tablets tabs take takes tartrate test the three tid
-  times topical transdermal twice two unit units unt vaginal water weekly
+  acetate acid actuat actuation aerosol after alfa allergy anaphylaxis applicator arthritis artificial auto
+  baby bedtime before besylate bid bromide buffered cap caplet caps capsule capsules carbonate chew chewable
+  children chloride citrate coated con containing cough cream daily day days delayed depo dihydrate
+  dipropionate disintegrating diskus dose drop drops drug drugs dry each ellipta empty enteric evening every
+  extended extra eye film flexpen food for fumarate furoate gel glycol gram hcl hfa hives hour hours human
+  hydrobromide hydrochloride inhalant inhalation inhale inhaler inject injectable injection injector
+  intolerance intrauterine itching kit kwikpen liquid lotion low maleate max maximum mcg mdi meals
+  medication meq mesylate metered monohydrate morning mouth mucosal nasal nausea nda needed night nightly
+  nostril nostrils ointment once one ophthalmic oral otc otic oxide pack pain patch pen per phosphate pill
+  pills powder prefilled prn product propionate puff puffs qam qhs qid rash rectal regular release respimat
+  sodium softgel solostar solution spray sprays stomach strength subcutaneous sublingual substance succinate
+  sulfate suppository suspension swelling syrup system tab tablet tablets tabs take takes tartrate test the
+  three tid times topical transdermal tri twice two unit units unt upset vaginal vomiting water weekly
 `);
