@@ -129,12 +129,12 @@ test('case 23: signing needs the address, which the signer can add on the spot',
   await queueRow(page, 'Van der Berg').click();
   await expect(page.getByText('Missing: street, city, state, ZIP code')).toBeVisible();
   await expect(action(page, 'Approve')).toBeDisabled();
-  await page.getByRole('link', { name: 'Add the address' }).click();
+  await action(page, 'Add address').click();
   await page.getByRole('textbox', { name: /^Street/ }).fill('4 Pier Rd');
   await page.getByRole('textbox', { name: /^City/ }).fill('Salem');
   await page.getByRole('combobox', { name: /^State/ }).selectOption('MA');
   await page.getByRole('textbox', { name: /^ZIP/ }).fill('01970');
-  await action(page, /^Save/).click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(action(page, 'Approve')).toBeEnabled();
 });
 

@@ -128,6 +128,7 @@ test('acceptance check 7: a renewal is signed in four taps, the biometric check 
   await expect(page.getByText('Signature verified')).toBeVisible();
   await action(page, /^Next request/).click();
   await expect(banner(page)).toContainText('NÚÑEZ-HALL');
+  expect(await page.getByText('1 prescription signed').count()).toBe(0);
 });
 
 test('acceptance check 8: staff have no Approvals, and their call to approve is refused', async ({
@@ -194,7 +195,10 @@ test('a series is marked ready and signed with one code, by keyboard alone', asy
   await capture(page, 'review-series-desktop');
   await press(action(page, 'Approve 3 of 3'), 'Enter');
   await press(page.getByLabel('Password', { exact: true }), demo.accounts.provider2.password);
-  await press(field(page, 'One-time code'), await codeFor('provider2'));
+  await page.keyboard.press('Enter');
+  await expect(field(page, 'One-time code')).toBeFocused();
+  await expect(field(page, 'One-time code')).toHaveAttribute('aria-invalid', 'false');
+  await page.keyboard.type(await codeFor('provider2'));
   await capture(page, 'sign-series-desktop');
   await page.keyboard.press('Enter');
 

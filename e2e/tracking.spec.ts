@@ -4,7 +4,7 @@ import { createAppointment } from '../src/interfaces/contract/schedule';
 import { formatTime } from '../src/models/common/formats';
 import { DESKTOP, expect } from './support/fixtures';
 import { reviewOf, test, trackerOf } from './support/prescribing';
-import { ZONE } from './support/requests';
+import { sign, ZONE } from './support/requests';
 import { capture, expectAccessible, screen } from './support/screens';
 import { action, approveAll, behave, confirmWithPassword, progress, simulatorUrl } from './support/signing';
 
@@ -153,6 +153,25 @@ test('a failed prescription is printed for a hand signature, and can then never 
     await expect(page.getByText(text)).toBeVisible();
   }
   await capture(page, 'printout');
+});
+
+test('a series that failed is dealt with in one step', async ({ openAs, apiAs, codeFor, demo, desk }) => {
+  await behave(desk.staff, 'reject', 'Refusing Drugs');
+  const provider = await apiAs('provider');
+  const first = await desk.request('Thrice', { ...unlisted('Refusing Drugs'), series_count: 3 });
+  const { items } = await provider(contract.reviewPrescription, { params: first });
+  await sign(
+    provider,
+    demo,
+    await codeFor('provider'),
+    items.map(({ prescription }) => prescription),
+  );
+
+  const page = await openAs('staff', trackerOf(first));
+  await expect(action(page, 'Change pharmacy for all 3')).toBeVisible();
+  await action(page, 'Print all 3').click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Print all 3' }).click();
+  await expect(screen(page).getByText('Printed', { exact: true })).toHaveCount(3);
 });
 
 test('an unknown outcome offers neither paper nor a second signature, and settles when the pharmacy answers', async ({

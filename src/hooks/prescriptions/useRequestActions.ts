@@ -1,9 +1,6 @@
 import * as contract from '../../interfaces/contract/prescriptions';
 import { editRequest } from '../../interfaces/contract/requests';
-import { printoutHtml } from '../../models/prescriptions/printout';
-import { printDocument } from '../core/deviceActions';
 import { type ApiMutation, useApiMutation } from '../core/useApiMutation';
-import { useClock } from '../core/useClock';
 
 export interface RequestActions {
   edit: ApiMutation<typeof editRequest>;
@@ -35,24 +32,4 @@ export function useRequestActions(): RequestActions {
 
 export function useRecordPdmpCheck(): ApiMutation<typeof contract.recordPdmpCheck> {
   return useApiMutation(contract.recordPdmpCheck);
-}
-
-interface Printing {
-  print: () => void;
-  busy: boolean;
-  /** The original is still at hand, so a print dialog closed by mistake can be opened again. */
-  holdsOriginal: boolean;
-}
-
-export function usePrinting(id: string): Printing {
-  const { timeZone } = useClock();
-  const { mutate, data, isPending } = useApiMutation(contract.printPrescription);
-  const original = data && !data.copy ? data : undefined;
-  const send = (printout: NonNullable<typeof data>): void =>
-    printDocument('Prescription', printoutHtml(printout, timeZone));
-  return {
-    print: () => (original ? send(original) : mutate({ params: { id } }, { onSuccess: send })),
-    busy: isPending,
-    holdsOriginal: original !== undefined,
-  };
 }

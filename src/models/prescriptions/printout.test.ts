@@ -4,7 +4,7 @@ import { COPY_ONLY, printoutHtml } from './printout';
 import type { Printout } from './views';
 
 const html = (printout: Partial<Printout>): string =>
-  printoutHtml({ content: SIGNED, copy: false, failure: null, ...printout }, 'America/New_York');
+  printoutHtml([{ content: SIGNED, copy: false, failure: null, ...printout }], 'America/New_York');
 
 it('holds what a paper prescription must, and a line to sign on', () => {
   const required = [
@@ -48,4 +48,10 @@ it('marks a copy, which has nowhere to sign', () => {
 it('prints typed markup as text', () => {
   const content = { ...SIGNED, medication: { ...SIGNED.medication, directions: 'If pain <b>3</b>' } };
   expect(html({ content })).not.toContain('<b>');
+});
+
+it('gives each of several prescriptions a sheet and a line to sign on', () => {
+  const original = { content: SIGNED, copy: false, failure: null };
+  const sheets = printoutHtml([original, original], 'America/New_York').split('<article>').slice(1);
+  expect(sheets.map((sheet) => sheet.includes('signed by hand'))).toEqual([true, true]);
 });

@@ -13,7 +13,7 @@ const STYLE = `body{font:12pt/1.4 system-ui,sans-serif;color:#000;max-width:6.5i
 h1{font-size:16pt;margin:0}h2{font-size:15pt}header{border-bottom:2px solid;padding-bottom:8pt}
 th{text-align:left;vertical-align:top;font-weight:400;padding:2pt 16pt 2pt 0;white-space:nowrap}
 td{font-weight:600;white-space:pre-wrap;overflow-wrap:anywhere}.notice{border:2px solid;padding:8pt;font-weight:700}
-.sign{margin-top:48pt;border-top:1px solid;padding-top:4pt}`;
+.sign{margin-top:48pt;border-top:1px solid;padding-top:4pt}article+article{break-before:page}`;
 
 function table(rows: [string, string | null][]): string {
   const cells = rows.map(
@@ -23,12 +23,12 @@ function table(rows: [string, string | null][]): string {
 }
 
 /** A paper prescription with the contents of 21 CFR 1306.05, and the notices of 1311.170(b) and (c). */
-export function printoutHtml({ content, copy, failure }: Printout, timeZone: string): string {
+function page({ content, copy, failure }: Printout, timeZone: string): string {
   const { patient, prescriber, pharmacy, medication } = content;
   const notice = (text: string): string => `<p class="notice">${escapeHtml(text)}</p>`;
   const quantity = `${formatNumber(medication.quantity)} ${unitWord(medication.quantity_unit, medication.quantity)}`;
   return [
-    `<!doctype html><html lang="en"><meta charset="utf-8"><title>Prescription</title><style>${STYLE}</style>`,
+    '<article>',
     copy ? notice(COPY_ONLY) : '',
     `<header><h1>${escapeHtml(prescriber.full_name)}</h1>`,
     table([
@@ -66,6 +66,12 @@ export function printoutHtml({ content, copy, failure }: Printout, timeZone: str
     copy
       ? notice(COPY_ONLY)
       : '<p class="sign">Prescriber’s signature and date. Not valid until signed by hand.</p>',
-    `<p>Reference ${content.prescription_id}</p></html>`,
+    `<p>Reference ${content.prescription_id}</p></article>`,
   ].join('\n');
+}
+
+/** One document, with each prescription on a sheet of its own. */
+export function printoutHtml(printouts: readonly Printout[], timeZone: string): string {
+  const pages = printouts.map((printout) => page(printout, timeZone)).join('\n');
+  return `<!doctype html><html lang="en"><meta charset="utf-8"><title>Prescription</title><style>${STYLE}</style>${pages}</html>`;
 }

@@ -1,37 +1,16 @@
-import { printOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/kit/Button';
 import { confirm } from '../../hooks/core/confirm';
 import { toast } from '../../hooks/core/toast';
 import { useViewer } from '../../hooks/core/useViewer';
-import { usePrinting, useRequestActions } from '../../hooks/prescriptions/useRequestActions';
-import { actionsFor, mayRequestAgain } from '../../models/prescriptions/actions';
+import { useRequestActions } from '../../hooks/prescriptions/useRequestActions';
+import { type Action, actionsFor, mayRequestAgain } from '../../models/prescriptions/actions';
 import { isSamePharmacy } from '../../models/prescriptions/outOfStock';
 import type { ListedPrescription, Tracking } from '../../models/prescriptions/views';
+import { PrintButton } from './PrintButton';
 import { ResubmitButton } from './ResubmitButton';
 import { RequestSheet, type SheetAction } from './sheets/RequestSheet';
 import './signing.css';
-
-function PrintButton({ prescription }: { prescription: ListedPrescription }): ReactNode {
-  const { print, busy, holdsOriginal } = usePrinting(prescription.id);
-  async function printOriginal(): Promise<void> {
-    const message = 'The prescriber signs the paper by hand. It will then never be sent electronically.';
-    if (await confirm({ title: 'Print for a hand signature?', message, action: 'Print' })) print();
-  }
-  const again = holdsOriginal ? 'Open the print dialog again' : 'Print a copy';
-  return (
-    <Button
-      small
-      needsConnection
-      kind={prescription.status === 'approved' && !prescription.printed_at ? 'primary' : 'secondary'}
-      icon={printOutline}
-      busy={busy}
-      onClick={prescription.printed_at ? print : () => void printOriginal()}
-    >
-      {prescription.printed_at ? again : 'Print'}
-    </Button>
-  );
-}
 
 const SHEET_BUTTONS: [SheetAction, string][] = [
   ['reassign', 'Reassign'],
@@ -49,19 +28,23 @@ export function RequestActions({
   const { id, patient, replaced_by_id } = prescription;
   const { me } = useViewer();
   const can = new Set(actionsFor(prescription, me));
-  if (replaced_by_id) can.delete('out_of_stock');
+  const undelivered = can.has('print') && !prescription.printed_at;
+  if (replaced_by_id || undelivered) can.delete('out_of_stock');
   const { resend, markHandled } = useRequestActions();
   const [sheet, setSheet] = useState<SheetAction | null>(null);
   const params = { id };
-  const others = related.filter(
-    (other) =>
-      other.needs_attention &&
-      isSamePharmacy(other, prescription) &&
-      actionsFor(other, me).includes('resubmit'),
-  );
+  // What failed or waits for paper beside this one is dealt with in the same step.
+  const alike = (action: Action): ListedPrescription[] =>
+    related.filter(
+      (other) =>
+        other.needs_attention &&
+        !other.printed_at &&
+        isSamePharmacy(other, prescription) &&
+        actionsFor(other, me).includes(action),
+    );
+  const others = alike('resubmit');
 
   async function putAside(): Promise<void> {
-    const undelivered = can.has('print') && !prescription.printed_at;
     const message = 'No pharmacy has it, and it has not been printed. Nobody will be reminded of it again.';
     if (undelivered && !(await confirm({ title: 'Leave it unsent?', message, action: 'Mark as handled' })))
       return;
@@ -98,7 +81,7 @@ export function RequestActions({
           Try again
         </Button>
       )}
-      {can.has('print') && <PrintButton prescription={prescription} />}
+      {can.has('print') && <PrintButton prescription={prescription} others={alike('print')} />}
       {can.has('mark_handled') && (
         <Button small needsConnection busy={markHandled.isPending} onClick={() => void putAside()}>
           Mark as handled

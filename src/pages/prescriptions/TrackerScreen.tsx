@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/kit/Button';
 import { Callout } from '../../components/kit/Callout';
@@ -12,6 +13,7 @@ import { RequestRow } from '../../components/prescriptions/RequestRow';
 import { StatusChip } from '../../components/prescriptions/StatusChip';
 import { Tracker } from '../../components/prescriptions/Tracker';
 import { TwoCopiesWarning } from '../../components/prescriptions/TwoCopiesWarning';
+import { currentToast } from '../../hooks/core/toast';
 import { useClock } from '../../hooks/core/useClock';
 import { useNavigation } from '../../hooks/core/useNavigation';
 import { useApprovalQueue, useTrackerClock } from '../../hooks/prescriptions/usePrescriptions';
@@ -30,12 +32,18 @@ function NextRequest({ after, focused }: { after: ListedPrescription; focused: b
   const queue = useApprovalQueue();
   const waiting = queue.data?.items.filter(({ id }) => id !== after.id) ?? [];
   const next = nextInQueue(waiting, after);
+  function goOn(): void {
+    // "1 prescription signed" must not be read over the next patient's unsigned one.
+    currentToast.set(null);
+    if (next) replace(`request/${next.id}`);
+    else back();
+  }
   return (
     <Button
       kind={after.needs_attention && after.status !== 'rejected' ? 'secondary' : 'primary'}
       autoFocus={focused}
       busy={queue.isFetching && !queue.data}
-      onClick={() => (next ? replace(`request/${next.id}`) : back())}
+      onClick={goOn}
     >
       {next ? `Next request (${waiting.length} waiting)` : 'Done'}
     </Button>
@@ -66,6 +74,11 @@ export function TrackerScreen({ query, tracking, visit }: TrackerScreenProps): R
   const { prescription, summary, pharmacy, signed, related } = tracking;
   const { today } = useClock();
   const clock = useTrackerClock();
+  // A signer must not move on from one success while another of the group has failed.
+  const [ahead, beside] = partition(
+    related,
+    (other) => other.needs_attention && !prescription.needs_attention,
+  );
 
   return (
     <Page
@@ -83,8 +96,7 @@ export function TrackerScreen({ query, tracking, visit }: TrackerScreenProps): R
           <>
             {visit === 'reviewing' && <Callout alert tone="caution" title={ALREADY_HANDLED} />}
             <TwoCopiesWarning prescription={prescription} />
-            {/* A signer must not move on from one success while another of the group has failed. */}
-            <Related title="Needs attention" items={related.filter((other) => other.needs_attention)} />
+            <Related title="Needs attention" items={ahead} />
             <Section title="Where it is" action={<StatusChip prescription={prescription} />}>
               <p className="tracker-drug">
                 <DrugName drug={prescription} />
@@ -92,7 +104,7 @@ export function TrackerScreen({ query, tracking, visit }: TrackerScreenProps): R
               <Tracker prescription={prescription} clock={clock} />
               <RequestActions prescription={prescription} related={related} />
             </Section>
-            <Related title="With this one" items={related.filter((other) => !other.needs_attention)} />
+            <Related title="With this one" items={beside} />
             <Section padded title="Prescription">
               <MedicationLine prescription={prescription} />
               <Facts>

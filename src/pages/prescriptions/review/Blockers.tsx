@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Button } from '../../../components/kit/Button';
 import { Callout } from '../../../components/kit/Callout';
 import { useRequestActions } from '../../../hooks/prescriptions/useRequestActions';
 import type { DrugSchedule } from '../../../models/drugs/schedule';
 import type { Blocker } from '../../../models/prescriptions/blockers';
 import type { Review, ReviewItem } from '../../../models/prescriptions/views';
+import { AddressSheet } from '../../chart/AddressSheet';
 import { PdmpActions } from './PdmpSection';
 
 function Reschedule({ items, schedule }: { items: ReviewItem[]; schedule: DrugSchedule }): ReactNode {
@@ -22,6 +23,18 @@ function Reschedule({ items, schedule }: { items: ReviewItem[]; schedule: DrugSc
   );
 }
 
+function AddAddress({ patient }: Pick<Review['summary'], 'patient'>): ReactNode {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button small onClick={() => setOpen(true)}>
+        Add address
+      </Button>
+      {open && <AddressSheet patient={patient} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
 function remedyFor({ code, title, schedule }: Blocker, review: Review): ReactNode {
   if (schedule) {
     const items = review.items.filter(({ blockers }) => blockers.some((other) => other.title === title));
@@ -35,12 +48,7 @@ function remedyFor({ code, title, schedule }: Blocker, review: Review): ReactNod
       </Button>
     );
   }
-  if (code !== 'address_missing') return null;
-  return (
-    <Button small to={`patient/${review.summary.patient.id}/edit`}>
-      Add the address
-    </Button>
-  );
+  return code === 'address_missing' && <AddAddress patient={review.summary.patient} />;
 }
 
 /** What stops signing. One that holds for several of the requests is said once. */

@@ -100,6 +100,9 @@ export function SignStep({
     if (sending) return;
     // Leaving the field closes a phone's keyboard, and lets Enter go on paging.
     if (showMore()) return mainButton.current?.focus();
+    // Enter after the password means "next field", and is no mistake.
+    if (!factor.code && document.activeElement?.matches('[type="password"]'))
+      return form.current?.querySelector<HTMLElement>('[autocomplete="one-time-code"]')?.focus();
     if (!deaNumber) {
       form.current?.querySelector<HTMLElement>('[type="radio"]')?.focus();
       return setRefusal({ message: 'Choose the registration to sign under', field: true });
