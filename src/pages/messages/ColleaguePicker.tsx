@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { QueryView } from '../../components/kit/QueryView';
-import { PeoplePicker } from '../../components/messages/PeoplePicker';
 import { useColleagues } from '../../hooks/accounts/useColleagues';
+import { PeoplePicker } from './PeoplePicker';
 
 interface ColleaguePickerProps {
   /** Those who are in the conversation already. */

@@ -1,10 +1,10 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { MessageItem } from '../../components/messages/MessageItem';
 import { useClock } from '../../hooks/core/useClock';
 import { useReader } from '../../hooks/messages/useThreads';
 import { placeMessages } from '../../models/messages/layout';
 import type { Message } from '../../models/messages/message';
 import type { Thread } from '../../models/messages/thread';
+import { MessageItem } from './MessageItem';
 import { MessageSheet } from './MessageSheet';
 
 interface MessageListProps {

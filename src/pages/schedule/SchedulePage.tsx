@@ -6,8 +6,6 @@ import { Page } from '../../components/kit/Page';
 import { QueryView } from '../../components/kit/QueryView';
 import { Section } from '../../components/kit/Section';
 import { EmptyState } from '../../components/kit/States';
-import { SwipeArea } from '../../components/schedule/SwipeArea';
-import { WeekStrip } from '../../components/schedule/WeekStrip';
 import { useClock } from '../../hooks/core/useClock';
 import { useNow } from '../../hooks/core/useNow';
 import { useViewer } from '../../hooks/core/useViewer';
@@ -21,8 +19,10 @@ import { currentVisit, lookAlikes } from '../../models/schedule/day';
 import { ReadyLink } from '../insights/ReadyLink';
 import { SetUpChecklist } from '../insights/SetUpChecklist';
 import { DayList } from './DayList';
+import { SwipeArea } from './SwipeArea';
 import { useScrollToWork } from './useScrollToWork';
 import { VisitSheet } from './VisitSheet';
+import { WeekStrip } from './WeekStrip';
 
 export function SchedulePage(): ReactNode {
   const { me } = useViewer();

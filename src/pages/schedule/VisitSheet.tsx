@@ -11,7 +11,6 @@ import type { ReactNode } from 'react';
 import { Callout } from '../../components/kit/Callout';
 import { List, Row } from '../../components/kit/Row';
 import { Sheet } from '../../components/kit/Sheet';
-import { RoomEntry } from '../../components/schedule/RoomEntry';
 import { VisitStatus } from '../../components/schedule/VisitStatus';
 import { toastError } from '../../hooks/core/toast';
 import { useClock } from '../../hooks/core/useClock';
@@ -33,6 +32,7 @@ import {
 import { MAX_WEEKS, type AppointmentChange } from '../../models/schedule/appointmentInput';
 import { nextStatuses, roomsOf, roomsTaken } from '../../models/schedule/day';
 import { repeatsOf } from '../../models/schedule/timing';
+import { RoomEntry } from './RoomEntry';
 
 const MOVES: Record<AppointmentStatus, { label: string; done: string; icon: string }> = {
   checked_in: { label: 'Check in', done: 'checked in', icon: enterOutline },

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
+import { Avatar } from '../../components/kit/Avatar';
+import { SearchBox } from '../../components/kit/SearchBox';
+import { EmptyState } from '../../components/kit/States';
 import type { User } from '../../models/accounts/user';
 import { foldName } from '../../models/patients/names';
-import { Avatar } from '../kit/Avatar';
-import { SearchBox } from '../kit/SearchBox';
-import { EmptyState } from '../kit/States';
 import './peoplePicker.css';
 
 const SEARCH_FROM = 8;

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
+import { Button } from '../../components/kit/Button';
+import { Field } from '../../components/kit/Field';
 import { formatRoom } from '../../models/schedule/appointment';
 import { MAX_ROOM_LENGTH } from '../../models/schedule/appointmentInput';
-import { Button } from '../kit/Button';
-import { Field } from '../kit/Field';
-import './schedule.css';
+import '../../components/schedule/schedule.css';
 
 interface RoomEntryProps {
   room: string | null;

@@ -1,6 +1,6 @@
 import { useRef, type ReactNode, type Touch } from 'react';
-import { stepThroughRows } from '../kit/keyboard';
-import './schedule.css';
+import { stepThroughRows } from '../../components/kit/keyboard';
+import '../../components/schedule/schedule.css';
 
 const SWIPE_PIXELS = 60;
 

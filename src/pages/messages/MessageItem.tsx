@@ -1,13 +1,13 @@
 import { checkmark, checkmarkDone, notificationsOffOutline } from 'ionicons/icons';
 import { memo, type ReactNode } from 'react';
+import { Icon } from '../../components/kit/Icon';
+import { Bubble } from '../../components/messages/Bubble';
 import { formatTime } from '../../models/common/formats';
 import type { PlacedMessage } from '../../models/messages/layout';
 import type { Message } from '../../models/messages/message';
 import { describeMissedAlerts, describeReceipt, receiptOf } from '../../models/messages/receipt';
 import type { ThreadMember } from '../../models/messages/thread';
 import { dayLabel, textOf, type Reader } from '../../models/messages/wording';
-import { Icon } from '../kit/Icon';
-import { Bubble } from './Bubble';
 
 interface MessageItemProps extends PlacedMessage {
   reader: Reader;

@@ -1,12 +1,12 @@
 import { alertCircle, alertCircleOutline, arrowUp } from 'ionicons/icons';
 import { useId, useLayoutEffect, useRef, type KeyboardEvent, type MouseEvent, type ReactNode } from 'react';
+import { IconButton } from '../../components/kit/Button';
+import { classes } from '../../components/kit/classes';
+import { hasKeyboard } from '../../components/kit/keyboard';
 import { formatNumber } from '../../models/common/formats';
 import type { Draft } from '../../models/messages/draft';
 import { lengthOf, MAX_MESSAGE_LENGTH, URGENT_REMINDER_MINUTES } from '../../models/messages/message';
-import { IconButton } from '../kit/Button';
-import { classes } from '../kit/classes';
-import { hasKeyboard } from '../kit/keyboard';
-import './chat.css';
+import '../../components/messages/chat.css';
 
 const COUNT_FROM = MAX_MESSAGE_LENGTH - 200;
 

@@ -1,10 +1,10 @@
 import { chevronBack, chevronForward } from 'ionicons/icons';
 import type { ReactNode } from 'react';
+import { IconButton } from '../../components/kit/Button';
 import { addDays } from '../../models/common/calendar';
 import { formatDate } from '../../models/common/formats';
 import { weekOf } from '../../models/schedule/timing';
-import { IconButton } from '../kit/Button';
-import './schedule.css';
+import '../../components/schedule/schedule.css';
 
 interface WeekStripProps {
   date: string;
