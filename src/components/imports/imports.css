@@ -56,33 +56,6 @@
   font-weight: 700;
 }
 
-.import-compare {
-  width: 100%;
-  border-collapse: collapse;
-  table-layout: fixed;
-}
-.import-compare :is(th, td) {
-  padding: var(--space-2) var(--space-1);
-  border-bottom: 1px solid var(--line);
-  text-align: start;
-  vertical-align: top;
-  overflow-wrap: anywhere;
-}
-.import-compare th {
-  color: var(--ink-soft);
-  font-size: var(--text-caption);
-  font-weight: 500;
-}
-.import-compare tr > :first-child {
-  width: 22%;
-}
-.import-compare .differs {
-  background: var(--caution-soft);
-}
-.import-compare .differs td {
-  font-weight: 700;
-}
-
 .import-line .row-detail,
 .import-line .row-title,
 .import-place,

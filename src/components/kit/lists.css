@@ -6,7 +6,7 @@
   flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  gap: 0 var(--space-2);
+  gap: 0 var(--space-4);
   min-height: 32px;
   padding: 0 var(--gutter) 2px;
 }
@@ -17,7 +17,8 @@
 }
 .section-heading .button-quiet {
   margin-block: -6px;
-  margin-inline-end: calc(-1 * var(--space-3));
+  margin-inline: calc(-1 * var(--space-3));
+  text-align: start;
 }
 .section-body,
 .page-body > .list {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { formatCount, formatDate, formatNumber } from '../../models/common/formats';
 import { unitWord } from '../../models/drugs/forms';
 import type { Prescription } from '../../models/prescriptions/prescription';
@@ -57,7 +57,12 @@ export function MedicationLine({ prescription, laterFills = [] }: MedicationLine
         <Attribute label="Refills">{prescription.refills}</Attribute>
         {earliest_fill_date && (
           <Attribute label={laterFills.length > 0 ? 'Earliest fills' : 'Earliest fill'}>
-            {[earliest_fill_date, ...laterFills].map((date) => formatDate(date)).join(' · ')}
+            {[earliest_fill_date, ...laterFills].map((date, month) => (
+              <Fragment key={date}>
+                {month > 0 && ' · '}
+                <span className="nowrap">{formatDate(date)}</span>
+              </Fragment>
+            ))}
           </Attribute>
         )}
         {prescription.substitution_allowed === false && (

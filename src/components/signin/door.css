@@ -9,6 +9,7 @@
   flex-direction: column;
   overflow-y: auto;
   background: var(--surface);
+  container: door / size;
 }
 .door-band {
   display: grid;
@@ -58,6 +59,19 @@
 }
 .door .section-heading {
   padding-top: 0;
+}
+
+/* With large text on a small phone, the whole PIN pad must be in reach without scrolling. */
+@container door (max-height: 20rem) {
+  .door-brand {
+    display: none;
+  }
+  .door-band {
+    padding-block: calc(var(--space-3) + var(--safe-top)) var(--space-3);
+  }
+  .door-titles p {
+    font-size: min(1em, 22px);
+  }
 }
 
 @media (min-width: 62em) {

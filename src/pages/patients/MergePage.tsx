@@ -4,6 +4,7 @@ import { Button } from '../../components/kit/Button';
 import { Callout } from '../../components/kit/Callout';
 import { List } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
+import { SideBySide } from '../../components/kit/SideBySide';
 import { PatientRow } from '../../components/patients/PatientRow';
 import { confirm } from '../../hooks/core/confirm';
 import { toast } from '../../hooks/core/toast';
@@ -11,7 +12,6 @@ import { useClock } from '../../hooks/core/useClock';
 import { useNavigation } from '../../hooks/core/useNavigation';
 import { useChart } from '../../hooks/patients/useChart';
 import { useDuplicates, useMergePatients } from '../../hooks/patients/useDuplicates';
-import { NOT_RECORDED } from '../../models/common/formats';
 import { mayBeSamePerson } from '../../models/patients/duplicates';
 import { detailsGained } from '../../models/patients/merge';
 import { fullName } from '../../models/patients/names';
@@ -24,38 +24,18 @@ import {
 } from '../../models/patients/patientForm';
 import { ChartPage, type ChartViewProps } from './ChartPage';
 import { PatientPicker } from './PatientPicker';
-import './patientPages.css';
 
 function Comparison({ kept, duplicate }: { kept: Patient; duplicate: Patient }): ReactNode {
   const [merged, other] = [
     formValuesOf({ ...kept, ...detailsGained(kept, duplicate) }),
     formValuesOf(duplicate),
   ];
-  return (
-    <table className="comparison">
-      <thead>
-        <tr>
-          <td />
-          <th scope="col">After merging</th>
-          <th scope="col">Duplicate</th>
-        </tr>
-      </thead>
-      <tbody>
-        {PATIENT_FIELDS.map((field) => {
-          const [result, theirs] = [fieldInWords(merged, field), fieldInWords(other, field)];
-          return (
-            (result || theirs) && (
-              <tr key={field}>
-                <th scope="row">{PATIENT_LABELS[field]}</th>
-                <td>{result || NOT_RECORDED}</td>
-                <td>{theirs && theirs !== result ? <del>{theirs}</del> : theirs || NOT_RECORDED}</td>
-              </tr>
-            )
-          );
-        })}
-      </tbody>
-    </table>
-  );
+  const rows = PATIENT_FIELDS.flatMap((field) => {
+    const [result, theirs] = [fieldInWords(merged, field), fieldInWords(other, field)];
+    const values = [result, theirs && theirs !== result ? <del>{theirs}</del> : theirs];
+    return result || theirs ? [{ label: PATIENT_LABELS[field], values }] : [];
+  });
+  return <SideBySide headings={['After merging', 'Duplicate']} rows={rows} />;
 }
 
 function Merge({ chart: { patient }, frame }: ChartViewProps): ReactNode {

@@ -52,31 +52,3 @@
   margin: 0;
   border-radius: 0;
 }
-
-.comparison {
-  width: 100%;
-  table-layout: fixed;
-  font-size: var(--text-small);
-}
-.comparison :is(th, td) {
-  padding: var(--space-2) 0 var(--space-2) var(--gutter);
-  text-align: start;
-  vertical-align: top;
-}
-.comparison tbody tr {
-  border-top: 1px solid var(--line);
-}
-.comparison :is(tbody th, del) {
-  color: var(--ink-soft);
-  font-weight: 400;
-}
-
-/* Its top lies against the search box and its foot may be far below, so the ring goes around the heading. */
-.patient-results:focus-visible {
-  outline: none;
-}
-.patient-results:focus-visible h2 {
-  border-radius: 4px;
-  outline: 2px solid var(--focus);
-  outline-offset: 2px;
-}

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import * as z from 'zod';
 import { Form, SubmitButton } from '../../components/kit/Form';
 import { TextField } from '../../components/kit/FormFields';
-import { Page } from '../../components/kit/Page';
-import { Section } from '../../components/kit/Section';
+import { Door } from '../../components/signin/Door';
 import { useAppForm } from '../../hooks/core/useAppForm';
 import { useServerAddress } from '../../hooks/core/useServerAddress';
 import { serverOrigin } from '../../models/common/serverOrigin';
@@ -20,30 +19,23 @@ export function ConnectPage(): ReactNode {
     guard: false,
   });
   return (
-    <Page
-      title="Connect to your practice"
-      refreshable={false}
-      footer={
+    <Door title="Connect to your practice" subtitle="You need to do this only once" needsConnection={false}>
+      <Form form={form} className="stack">
+        <TextField
+          form={form}
+          name="address"
+          label="Practice address"
+          hint="Paste your invitation link, or ask your administrator."
+          placeholder="clinic.example.org"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect="off"
+          enterKeyHint="go"
+        />
         <SubmitButton form={form} needsConnection={false}>
           Connect
         </SubmitButton>
-      }
-    >
-      <Form form={form}>
-        <Section padded note="Each practice runs its own server. You need to enter this only once.">
-          <TextField
-            form={form}
-            name="address"
-            label="Practice address"
-            hint="Paste your invitation link, or ask your administrator."
-            placeholder="clinic.example.org"
-            inputMode="url"
-            autoCapitalize="none"
-            autoCorrect="off"
-            enterKeyHint="go"
-          />
-        </Section>
       </Form>
-    </Page>
+    </Door>
   );
 }

@@ -6,6 +6,17 @@
 body:has(.sign-step:not(.ion-page-hidden, .ion-page-hidden *)) .toasts {
   inset-block: calc(4px + var(--safe-top)) auto;
 }
+/* Nothing may cover the prescription or the statement. */
+body:has(.sign-step:not(.ion-page-hidden, .ion-page-hidden *)) .toasts {
+  inset: calc(4px + var(--safe-top)) 56px auto;
+  max-width: none;
+  .toast {
+    font-size: min(var(--text-small), 18px);
+  }
+}
+.page.sign-step .page-titles p {
+  -webkit-line-clamp: none;
+}
 .home:not(.home-wide) .sign-step {
   --page-safe-bottom: var(--safe-bottom);
 }
@@ -134,7 +145,7 @@ body:has(.sign-step:not(.ion-page-hidden, .ion-page-hidden *)) .toasts {
   margin-inline-end: var(--space-1);
 }
 .sign-item .medication dt {
-  margin-inline-end: var(--space-1);
+  margin-inline-end: 0.3em;
 }
 
 /* One prescription on a tall screen has room to be read at ease. */
