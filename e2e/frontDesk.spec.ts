@@ -39,6 +39,8 @@ test('Enter opens the only exact match, and never a guess, a namesake or an earl
   await box.fill('pham, linh');
   await box.press('Enter');
   await expect(banner(page)).toContainText('PHAM, Linh');
+  await page.getByRole('link', { name: 'Add patient' }).press('Enter');
+  await expect(field(page, 'First name')).toBeFocused();
 });
 
 test("a search that found nobody starts the new patient's form, and one that opened a chart does not", async ({
@@ -89,7 +91,12 @@ test('the day and the provider outlast a reload, and the keyboard checks in, und
   await expect(page.getByRole('button', { name: checkIn })).toBeVisible();
 
   await page.getByRole('link', { name: 'New appointment' }).press('Enter');
+  await expect(page.getByRole('button', { name: 'Patient', exact: true })).toBeFocused();
+  await page.keyboard.type('pham, linh');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('button', { name: 'Patient: Pham, Linh' })).toBeFocused();
   await page.getByRole('button', { name: 'Back', exact: true }).press('Enter');
+  await page.getByRole('button', { name: 'Discard' }).press('Enter');
   await expect(page.getByRole('heading', { name: 'Schedule' })).toBeFocused();
 });
 

@@ -5,6 +5,7 @@ import { IconButton } from './Button';
 import { classes } from './classes';
 import { FrameContext, OnTopContext, type Frame } from './frame';
 import { Icon } from './Icon';
+import { hasKeyboard } from './keyboard';
 import { Later } from './Later';
 import { Pinned } from './Pinned';
 import { scrollByKeyboard } from './scrollByKeyboard';
@@ -37,8 +38,10 @@ function Title({ takesFocus, children }: { takesFocus: boolean; children: string
   const onTop = useDeferredValue(use(OnTopContext), false);
   useEffect(() => {
     const holder = heading.current?.closest('.page');
-    if (onTop && takesFocus && !holder?.contains(document.activeElement))
-      heading.current?.focus({ preventScroll: true });
+    if (!onTop || !takesFocus || holder?.contains(document.activeElement)) return;
+    // Ionic mounts a screen hidden, where `autoFocus` does nothing.
+    const field = hasKeyboard() ? holder?.querySelector<HTMLElement>('[data-autofocus]') : null;
+    (field ?? heading.current)?.focus({ preventScroll: true });
   }, [onTop, takesFocus]);
   return (
     <h1 ref={heading} tabIndex={-1}>

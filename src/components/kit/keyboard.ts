@@ -16,3 +16,8 @@ export function stepThroughRows(event: KeyboardEvent<HTMLElement>, above?: HTMLE
 }
 
 export const TEXT_FIELD = 'input:not([type=checkbox], [type=radio], [type=file]), textarea';
+
+/** A key that would put a character into a field. Space is left out, since it presses a button. */
+export function typesCharacter({ key, ctrlKey, metaKey }: KeyboardEvent): boolean {
+  return /^\S$/.test(key) && !ctrlKey && !metaKey;
+}

@@ -28,10 +28,11 @@ export function useScheduleView(): ScheduleView {
   const { date = today, providerId = me.role === 'provider' ? me.id : EVERYONE } = chosen;
 
   function choose(change: Choice): void {
-    const next = { date, providerId, ...change };
-    sessionStorage.setItem(key, String(new URLSearchParams(next)));
+    const { date: day, ...filter } = { date, providerId, ...change };
     // Until another day is chosen, the screen follows today, also past midnight.
-    setChosen(next.date === today ? { providerId: next.providerId } : next);
+    const next = day === today ? filter : { ...filter, date: day };
+    sessionStorage.setItem(key, String(new URLSearchParams(next)));
+    setChosen(next);
   }
 
   return { date, providerId, choose };

@@ -1,8 +1,9 @@
 import { personAddOutline, searchOutline } from 'ionicons/icons';
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { lazy, Suspense, useState, type KeyboardEvent, type ReactNode } from 'react';
 import { Button } from '../../components/kit/Button';
 import { Field } from '../../components/kit/Field';
 import { Icon } from '../../components/kit/Icon';
+import { typesCharacter } from '../../components/kit/keyboard';
 import { Sheet } from '../../components/kit/Sheet';
 import { PatientFlags } from '../../components/patients/PatientFlags';
 import { useViewer } from '../../hooks/core/useViewer';
@@ -25,6 +26,7 @@ interface PatientPickerProps {
   optional?: boolean;
   /** False where a patient who is not yet known would make no sense. */
   canAdd?: boolean;
+  autoFocus?: boolean;
 }
 
 /** A form field that chooses a patient by search. Staff can add a new one without leaving the form. */
@@ -34,6 +36,7 @@ export function PatientPicker({
   label = 'Patient',
   name = 'patient_id',
   canAdd = true,
+  autoFocus,
   ...field
 }: PatientPickerProps): ReactNode {
   const [step, setStep] = useState<'closed' | 'searching' | 'adding'>('closed');
@@ -46,6 +49,13 @@ export function PatientPicker({
     onChange(patient);
   }
 
+  function searchByTyping(event: KeyboardEvent): void {
+    if (!typesCharacter(event)) return;
+    event.preventDefault();
+    setTyped(event.key);
+    setStep('searching');
+  }
+
   return (
     <>
       <Field {...{ label, name }} {...field}>
@@ -56,7 +66,9 @@ export function PatientPicker({
             className={`${className} patient-picker`}
             aria-haspopup="dialog"
             aria-label={value ? `${label}: ${listName(value)}` : undefined}
+            data-autofocus={autoFocus || undefined}
             onClick={() => setStep('searching')}
+            onKeyDown={searchByTyping}
           >
             {value ? (
               <span>

@@ -1,7 +1,7 @@
 import { peopleOutline, searchOutline } from 'ionicons/icons';
 import type { KeyboardEvent, ReactNode } from 'react';
 import { Button } from '../../components/kit/Button';
-import { stepThroughRows } from '../../components/kit/keyboard';
+import { stepThroughRows, typesCharacter } from '../../components/kit/keyboard';
 import { LoadMore, QueryView } from '../../components/kit/QueryView';
 import { List } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
@@ -24,8 +24,7 @@ const FIRST_ROWS = 8;
 /** The arrows move between the rows and the box above them, and typing carries on in the box. */
 function onKeyDown(event: KeyboardEvent<HTMLElement>): void {
   const box = event.currentTarget.closest('dialog, .page')?.querySelector<HTMLElement>('[type=search]');
-  const types = /^(\S|Backspace)$/.test(event.key) && !event.ctrlKey && !event.metaKey;
-  if (types) box?.focus();
+  if (typesCharacter(event) || event.key === 'Backspace') box?.focus();
   else if (event.currentTarget.ariaBusy !== 'true') stepThroughRows(event, box);
 }
 

@@ -122,6 +122,7 @@ export function AppointmentForm({
           {!visit && (
             <PatientPicker
               value={patient}
+              autoFocus={!patient}
               error={patientField.fieldState.error?.message}
               onChange={(chosen) => {
                 setPatient(chosen);
