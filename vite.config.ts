@@ -76,11 +76,20 @@ const homeScreenApp = VitePWA({
       { src: 'icon-512.png', sizes: '512x512', type: 'image/png', purpose: 'maskable' },
     ],
   },
-  // There is no runtime caching: the worker holds the files built here, and never a reply from the API.
+  // The worker holds the files built here, and never a reply from the API.
   workbox: {
     globPatterns: ['**/*.{js,css,html,svg}'],
     globIgnores: [PHONE_ONLY],
-    navigateFallbackDenylist: [/^\/(api|socket\.io|metrics)\b/],
+    // The cached page is for when the server is away. After an upgrade it would ask for files that are gone.
+    navigateFallback: null,
+    directoryIndex: null,
+    runtimeCaching: [
+      {
+        urlPattern: ({ request, url }) => request.mode === 'navigate' && !url.pathname.startsWith('/api/'),
+        handler: 'NetworkOnly',
+        options: { precacheFallback: { fallbackURL: 'index.html' } },
+      },
+    ],
     skipWaiting: true,
     clientsClaim: true,
   },

@@ -239,6 +239,12 @@ test('the browser build installs, and caches only its own code', async ({ openAs
   expect(stored.paths.filter((path) => !/\.(js|css|html|svg|png|webmanifest)$/.test(path))).toEqual([]);
   expect(stored.elsewhere).toEqual([]);
 
+  // After an upgrade, the cached page would ask for files that are gone.
+  const upgraded = { contentType: 'text/html', body: '<title>Upgraded</title>' };
+  await page.context().route(page.url(), (route) => route.fulfill(upgraded), { times: 1 });
+  await page.reload();
+  await expect(page).toHaveTitle('Upgraded');
+
   await page.context().setOffline(true);
   await page.reload();
   await expect(page.getByText('Needs a connection')).toBeVisible();
