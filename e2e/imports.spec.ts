@@ -106,6 +106,10 @@ test('an ambiguous date order is asked for, and a doubtful match is held until i
   await preview(page);
   await run(page);
 
+  await page.goto('/settings');
+  await screen(page)
+    .getByRole('link', { name: /^Import.*3 held/ })
+    .click();
   await screen(page).getByRole('link', { name: 'Review' }).click();
   await expect(screen(page).getByRole('tab')).toHaveText(['Unrelated 2', 'Same name 1']);
   await expect(button(page, 'Same patient')).toHaveCount(0);
@@ -212,6 +216,8 @@ test('a second sync stops a medication and cancels a visit', async ({ openAs }) 
   await expect(screen(page).getByText('answered 404 while reading its SMART configuration')).toBeInViewport(
     SLOW,
   );
+  await page.goto('/settings');
+  await expect(screen(page).getByRole('link', { name: /^Sync/ })).toContainText('Failed');
 });
 
 test('an administrator exports a chart and the practice', async ({ openAs }) => {

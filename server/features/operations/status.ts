@@ -16,7 +16,7 @@ type Probe = (platform: Platform) => Finding | Promise<Finding>;
 const PROBES: Record<string, Probe> = {
   Database: checkDatabase,
   Keys: checkKeys,
-  Credentials: checkCredentials,
+  'Service credentials': checkCredentials,
   Certificate: checkCertificate,
   Clock: checkClock,
   Disk: checkDisk,

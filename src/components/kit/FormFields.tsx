@@ -1,11 +1,10 @@
-import { eyeOffOutline, eyeOutline } from 'ionicons/icons';
 import { useState, type ComponentProps, type CSSProperties, type ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { numberFrom } from '../../models/common/typedNumber';
-import { IconButton } from './Button';
 import { DateInput, type DateInputProps } from './DateInput';
 import { Checkbox, Field, type Labelling } from './Field';
 import { Choices, type Option } from './Segments';
+import { TextInput } from './TextInput';
 
 interface Bound<Values extends FieldValues, Parsed> extends Labelling {
   form: { control: Control<Values, unknown, Parsed> };
@@ -39,27 +38,15 @@ const textOf = (value: unknown): string => (typeof value === 'string' ? value : 
 
 export function TextField<V extends FieldValues, P>(props: Bound<V, P> & Native<'input'>): ReactNode {
   const { frame, value, set, input } = useBinding(props);
-  const [revealed, setRevealed] = useState(false);
   return (
     <Field {...frame}>
       {(control) => (
-        <div className="input-holder">
-          <input
-            autoComplete="off"
-            {...control}
-            {...input}
-            type={revealed ? 'text' : props.type}
-            value={textOf(value)}
-            onChange={({ target }) => set(target.value)}
-          />
-          {props.type === 'password' && (
-            <IconButton
-              icon={revealed ? eyeOffOutline : eyeOutline}
-              label={revealed ? 'Hide' : 'Show'}
-              onClick={() => setRevealed(!revealed)}
-            />
-          )}
-        </div>
+        <TextInput
+          {...control}
+          {...input}
+          value={textOf(value)}
+          onChange={({ target }) => set(target.value)}
+        />
       )}
     </Field>
   );

@@ -1,4 +1,5 @@
 import { listIncidentReports } from '../../interfaces/contract/audit';
+import { getSync } from '../../interfaces/contract/sync';
 import { findingsIn } from '../../models/audit/incidentReport';
 import { formatNumber } from '../../models/common/formats';
 import { useApiQuery } from '../core/useApiQuery';
@@ -13,9 +14,11 @@ export function useWaitingWork(): Record<string, string | false | undefined> {
   const reports = useApiQuery(listIncidentReports, is_admin ? { query: {} } : null).data?.items ?? [];
   const open = deletions.filter(({ status }) => status === 'open').length;
   const unread = reports.filter((report) => !report.reviewed_at && findingsIn(report) > 0).length;
+  const sync = useApiQuery(getSync, is_admin ? {} : null).data?.connection;
   const held = useHeldCount();
   return {
     '/settings/import': held > 0 && `${formatNumber(held)} held`,
+    '/settings/sync': Boolean(sync?.last_error) && 'Failed',
     '/settings/deletions': open > 0 && `${open} open`,
     '/settings/incidents': unread > 0 && `${unread} to review`,
   };

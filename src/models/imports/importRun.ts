@@ -120,7 +120,7 @@ export function tableAdvice({ kind, columns, headings }: TableReport): string[] 
   const missing = WANTED.filter((name) => !columns.includes(name)).map((name) => FIELD_LABELS[name]);
   return [
     ...allergies.map((heading) => `“${heading}” is not imported. If it lists allergies, match it`),
-    ...(missing.length > 0 ? [`These charts will have no ${missing.join(', ')}`] : []),
+    ...(missing.length > 0 ? [`These charts will lack: ${missing.join(', ')}`] : []),
   ];
 }
 

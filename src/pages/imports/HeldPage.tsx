@@ -1,11 +1,11 @@
-import { checkmarkDoneOutline } from 'ionicons/icons';
+import { checkmarkDoneOutline, trashOutline } from 'ionicons/icons';
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../components/kit/Button';
+import { Button, IconButton } from '../../components/kit/Button';
 import { Page } from '../../components/kit/Page';
 import { QueryView } from '../../components/kit/QueryView';
 import { Segments } from '../../components/kit/Segments';
 import { EmptyState } from '../../components/kit/States';
-import { confirm } from '../../hooks/core/confirm';
+import { confirm, type Question } from '../../hooks/core/confirm';
 import { toast, toastError } from '../../hooks/core/toast';
 import { useBulkDecision, useHolds } from '../../hooks/imports/useHolds';
 import { formatCount, formatNumber } from '../../models/common/formats';
@@ -28,51 +28,28 @@ const KINDS: Record<Likeness, { label: string; meaning: string }> = {
   },
 };
 
-function AllOfAKind({ kind, count }: { kind: Likeness; count: number }): ReactNode {
-  const decide = useBulkDecision();
-  const CHOICES = {
-    discard: {
-      action: `Discard all ${formatNumber(count)}`,
-      title: `Leave out ${formatCount(count, 'patient')}?`,
-      message:
-        'Nothing of theirs is imported, allergies included. Importing the files again brings them back here.',
-      done: (decided: number) => `${formatCount(decided, 'patient')} discarded`,
-    },
-    different: {
-      action: `Open ${formatCount(count, 'new chart')}`,
-      title: 'Give each a chart of their own?',
-      message:
-        'Each gets their waiting records, and a new number if theirs is taken. No chart that is here changes.',
-      done: (decided: number) => `${formatCount(decided, 'new chart')} opened`,
-    },
-  };
-
-  async function choose(decision: BulkDecision['decision']): Promise<void> {
-    const { done, ...question } = CHOICES[decision];
-    if (await confirm({ ...question, danger: decision === 'discard' }))
-      void decide
-        .mutateAsync({ likeness: kind, decision })
-        .then((decided) => toast(done(decided)), toastError);
-  }
-
-  const offered = canSeparateAll(kind) ? (['discard', 'different'] as const) : (['discard'] as const);
-  return offered.map((decision) => (
-    <Button
-      key={decision}
-      kind={decision === 'discard' ? 'secondary' : 'primary'}
-      needsConnection
-      disabled={decide.isPending && decide.variables.decision !== decision}
-      busy={decide.isPending && decide.variables.decision === decision}
-      onClick={() => void choose(decision)}
-    >
-      {CHOICES[decision].action}
-    </Button>
-  ));
-}
+const ALL: Record<BulkDecision['decision'], (count: number) => Question & { done: string }> = {
+  discard: (count) => ({
+    action: `Discard all ${formatNumber(count)}`,
+    title: `Leave out ${formatCount(count, 'patient')}?`,
+    message:
+      'Nothing of theirs is imported, allergies included. Importing the files again brings them back here.',
+    danger: true,
+    done: `${formatCount(count, 'patient')} discarded`,
+  }),
+  different: (count) => ({
+    action: `Open ${formatCount(count, 'new chart')}`,
+    title: 'Give each a chart of their own?',
+    message:
+      'Each gets their waiting records, and a new number if theirs is taken. No chart that is here changes.',
+    done: `${formatCount(count, 'new chart')} opened`,
+  }),
+};
 
 export function HeldPage(): ReactNode {
   const [chosen, setChosen] = useState<Likeness>();
   const holds = useHolds(chosen);
+  const bulk = useBulkDecision();
   const { total, counts, items = [] } = holds.data ?? {};
   // The server lists the first kind that has anyone in it.
   if (chosen && counts?.[chosen] === 0 && !holds.isFetching) setChosen(undefined);
@@ -82,6 +59,13 @@ export function HeldPage(): ReactNode {
     .map((value) => ({ value, label: KINDS[value].label, count: counts?.[value] ?? 0 }))
     .filter(({ count }) => count > 0);
   const count = (shown && counts?.[shown]) ?? 0;
+
+  async function decideAll(decision: BulkDecision['decision']): Promise<void> {
+    if (!shown || bulk.isPending || !(await confirm(ALL[decision](count)))) return;
+    await bulk
+      .mutateAsync({ likeness: shown, decision })
+      .then((decided) => toast(ALL[decision](decided).done), toastError);
+  }
 
   return (
     <Page
@@ -93,7 +77,29 @@ export function HeldPage(): ReactNode {
           <Segments label="Likeness" options={options} value={shown} onChange={setChosen} />
         )
       }
-      footer={shown && count > 1 && <AllOfAKind kind={shown} count={count} />}
+      actions={
+        count > 1 && (
+          <IconButton
+            icon={trashOutline}
+            label={ALL.discard(count).action}
+            onClick={() => void decideAll('discard')}
+          />
+        )
+      }
+      footer={
+        shown &&
+        count > 1 &&
+        canSeparateAll(shown) && (
+          <Button
+            kind="primary"
+            needsConnection
+            busy={bulk.isPending}
+            onClick={() => void decideAll('different')}
+          >
+            {ALL.different(count).action}
+          </Button>
+        )
+      }
     >
       <QueryView
         query={holds}

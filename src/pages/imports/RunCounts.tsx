@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { CountsTable } from '../../components/imports/CountsTable';
 import { Callout } from '../../components/kit/Callout';
 import { Section } from '../../components/kit/Section';
-import { formatCount } from '../../models/common/formats';
+import { formatCount, formatNumber } from '../../models/common/formats';
 import { skippedAllergies, type ImportReport } from '../../models/imports/importRun';
 
 interface RunCountsProps {
@@ -15,6 +15,7 @@ interface RunCountsProps {
 export function RunCounts({ title, report, action }: RunCountsProps): ReactNode {
   const { counts, refused_files } = report;
   const allergies = skippedAllergies(report);
+  const harmless = (counts.allergy?.skipped ?? 0) - allergies;
   return (
     <>
       {refused_files > 0 && (
@@ -31,6 +32,7 @@ export function RunCounts({ title, report, action }: RunCountsProps): ReactNode 
           title={`${formatCount(allergies, 'allergy entry', 'allergy entries')} skipped`}
         >
           A skipped allergy is on no chart. Check each one: they come first under Skipped.
+          {harmless > 0 && ` Another ${formatNumber(harmless)} named no allergy.`}
         </Callout>
       )}
       <Section title={title} action={action}>

@@ -128,6 +128,11 @@ function Run({ run, finished }: { run: ImportRun; finished: ImportRun[] }): Reac
           {run.error}
         </Callout>
       )}
+      {status === 'draft' && (
+        <Callout tone="caution" title="The upload did not finish">
+          Nothing was imported.
+        </Callout>
+      )}
       {status === 'done' && (
         <Callout alert tone="accent" title="Import finished">
           {formatNumber(total.new)} new, {formatNumber(total.changed)} changed. The server keeps no copy of

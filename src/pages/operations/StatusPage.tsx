@@ -42,7 +42,11 @@ export function StatusPage(): ReactNode {
                       }
                       detail={detail}
                     >
-                      {remedy && <p className="row-detail">{remedy}</p>}
+                      {remedy && (
+                        <p className="row-detail">
+                          <strong>Advice:</strong> {remedy}
+                        </p>
+                      )}
                     </Row>
                   ))}
               </List>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Field } from '../../components/kit/Field';
+import { TextInput } from '../../components/kit/TextInput';
 import { DemoPassword } from './DemoHints';
 
 interface PasswordInputProps {
@@ -16,11 +17,12 @@ export function PasswordInput({ email, value, onChange, error, autoFocus }: Pass
     <>
       <Field label="Password" name="password" error={error}>
         {(control) => (
-          <input
+          <TextInput
             {...control}
             type="password"
             autoComplete="current-password"
             autoFocus={autoFocus}
+            data-autofocus={autoFocus || undefined}
             value={value}
             onChange={({ target }) => onChange(target.value)}
           />
