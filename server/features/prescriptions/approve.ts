@@ -11,9 +11,9 @@ import { assessPrescriptions } from '../drugs/assess';
 import { assertBiometricsNotBlocked } from '../signin/twoFactors';
 import { queueNewRx } from '../transmission/outbox';
 import { signatureRow } from './archive';
-import { changeRequest, lockRequest, notYours } from './queries';
 import { notifyQueueChanged } from './queue';
 import { assertReviewed, assertUnblocked, changedInReview, readinessOf, signingContext } from './readiness';
+import { changeRequest, lockRequest, notYours } from './service';
 import { proofCutoff } from './stepUp';
 import type { ProofRow } from './tables';
 

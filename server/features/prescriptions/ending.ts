@@ -4,8 +4,8 @@ import type { Prescription } from '../../../src/models/prescriptions/prescriptio
 import type { UserTx } from '../../db/database';
 import { NOW } from '../../db/values';
 import type { Platform } from '../../platform';
-import { changeRequest, lockFor, lockLaterMonths, notYours } from './queries';
 import { notifyQueueChanged } from './queue';
+import { changeRequest, lockFor, lockLaterMonths, notYours } from './service';
 import { cancelLocked } from './signed';
 
 type Ending = Extract<Action, 'reject' | 'withdraw' | 'cancel'>;

@@ -4,7 +4,7 @@ import { isLive } from '../../../src/models/prescriptions/status';
 import type { Tx } from '../../db/database';
 import { addClinicalItem, stopClinicalItem } from '../chart/changes';
 import { clinicalSummary } from '../chart/service';
-import { updateRequest } from './queries';
+import { updateRequest } from './service';
 
 // The months of a series arrive together, and must not each add the drug.
 async function takeTurn(tx: Tx, { patient_id }: Prescription): Promise<void> {

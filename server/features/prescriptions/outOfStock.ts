@@ -13,6 +13,7 @@ import { announceAbout } from '../../realtime/announce';
 import { readPractice } from '../accounts/service';
 import { requirePatient } from '../patients/service';
 import { checkedPharmacy } from '../requests/checked';
+import { notifyQueueChanged, requireProvider } from './queue';
 import {
   alreadyHandled,
   auditRequest,
@@ -20,8 +21,7 @@ import {
   lockLaterMonths,
   lockRequest,
   notYours,
-} from './queries';
-import { notifyQueueChanged, requireProvider } from './queue';
+} from './service';
 import { cancelLocked } from './signed';
 
 const MAX_REPORTS = 500;

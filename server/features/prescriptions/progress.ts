@@ -2,7 +2,7 @@ import type { Progress } from '../../../src/models/prescriptions/delivery';
 import type { Prescription } from '../../../src/models/prescriptions/prescription';
 import type { Tx } from '../../db/database';
 import { listMedication, unlistMedication } from './medicationList';
-import { changeRequest, lockRequest } from './queries';
+import { changeRequest } from './service';
 
 const ACTIONS: Partial<Record<Prescription['status'], string>> = {
   transmitted: 'transmit',
@@ -31,9 +31,4 @@ export async function recordProgress(
   });
   if (progress.status === 'transmitted') await listMedication(tx, changed);
   else if (progress.status) await unlistMedication(tx, changed);
-}
-
-/** Holds a request still while news from the pharmacy is weighed. Lock it before its messages. */
-export function lockForProgress(tx: Tx, id: string): Promise<Prescription> {
-  return lockRequest(tx, id);
 }

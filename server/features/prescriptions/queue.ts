@@ -7,8 +7,8 @@ import { announce } from '../../realtime/announce';
 import { userRoom } from '../../realtime/rooms';
 import { defineSignal, publish } from '../../realtime/signals';
 import { alertUser } from '../push/alerts';
-import { auditRequest } from './queries';
 import { PENDING } from './listing';
+import { auditRequest } from './service';
 
 const queueChanged = defineSignal<{ provider_id: string }>('approvals');
 

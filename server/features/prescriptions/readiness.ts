@@ -19,7 +19,7 @@ import { readPracticeDrugs } from '../drugs/practiceDrugs';
 import { requirePatient } from '../patients/service';
 import { contentOf, destinationOf, digestOf, prescriberAt } from './content';
 import { currentPdmpCheck } from './pdmp';
-import { alreadyHandled } from './queries';
+import { alreadyHandled } from './service';
 
 /** What is the same for every prescription that the caller would sign for one patient. */
 export interface SigningContext {

@@ -16,9 +16,9 @@ import { clinicalSummary } from '../chart/service';
 import { assessPrescriptions } from '../drugs/assess';
 import { auditView } from '../patients/service';
 import { ofPatient, OLDEST_FIRST, PENDING, selectListed } from './listing';
-import { notYours, readRequest } from './queries';
 import { countPending } from './queue';
 import { readinessOf, signingContext } from './readiness';
+import { notYours, readRequest } from './service';
 
 const MAX_RECENT = 200;
 

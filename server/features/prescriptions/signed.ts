@@ -8,7 +8,7 @@ import type { Platform } from '../../platform';
 import { abandonNewRx, queueCancelRx, resendNewRx } from '../transmission/outbox';
 import { readSigned, verifiedSigned } from './archive';
 import { listMedication, unlistMedication } from './medicationList';
-import { auditRequest, changeRequest, lockFor } from './queries';
+import { auditRequest, changeRequest, lockFor } from './service';
 
 const CANCELLED = { status: 'cancelled', closed_at: NOW, needs_attention: false } as const;
 

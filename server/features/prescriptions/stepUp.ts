@@ -9,7 +9,6 @@ import { isLivePharmacy } from '../../gateways/pharmacy/settings';
 import { randomToken, sha256 } from '../../keys/tokens';
 import type { Platform } from '../../platform';
 import { verifyTwoFactors } from '../signin/twoFactors';
-import { auditRequest, notYours, readRequest } from './queries';
 import {
   assertReviewed,
   assertUnblocked,
@@ -18,6 +17,7 @@ import {
   type SigningContext,
   signingContext,
 } from './readiness';
+import { auditRequest, notYours, readRequest } from './service';
 
 /** A proof made before this moment has run out. */
 export function proofCutoff(): string {

@@ -7,7 +7,7 @@ import { clinicalSummary } from '../chart/service';
 import { readSigned } from './archive';
 import { destinationOf } from './content';
 import { ofPatient, OLDEST_FIRST, selectListed } from './listing';
-import { auditRequest } from './queries';
+import { auditRequest } from './service';
 
 export async function readTracking(tx: Tx, id: string): Promise<Tracking> {
   const prescription = found((await selectListed(tx, sql`id = ${id}`, { limit: 1 }))[0], 'Prescription');

@@ -4,8 +4,8 @@ import type { UserTx } from '../../db/database';
 import type { Platform } from '../../platform';
 import { requirePatient } from '../patients/service';
 import { checkedPharmacy } from '../requests/checked';
-import { changeRequest, lockFor, lockLaterMonths } from './queries';
 import { notifyQueueChanged, requireProvider } from './queue';
+import { changeRequest, lockFor, lockLaterMonths } from './service';
 
 export async function reassignRequest(
   platform: Platform,

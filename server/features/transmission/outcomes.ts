@@ -9,7 +9,8 @@ import {
 import type { Prescription } from '../../../src/models/prescriptions/prescription';
 import type { Tx } from '../../db/database';
 import type { Platform } from '../../platform';
-import { lockForProgress, recordProgress } from '../prescriptions/progress';
+import { recordProgress } from '../prescriptions/progress';
+import { lockRequest } from '../prescriptions/service';
 import { inMs } from './outbox';
 import type { Transmission } from './tables';
 
@@ -23,7 +24,7 @@ export async function lockMessage(
   tx: Tx,
   { id, prescription_id }: MessageKey,
 ): Promise<[Prescription, Transmission]> {
-  const request = await lockForProgress(tx, prescription_id);
+  const request = await lockRequest(tx, prescription_id);
   return [
     request,
     await tx.db.selectFrom('transmission').selectAll().where('id', '=', id).executeTakeFirstOrThrow(),
