@@ -1,6 +1,5 @@
 import { add } from 'ionicons/icons';
 import { lazy, Suspense, useState, type ReactNode } from 'react';
-import { ItemRow } from '../../components/chart/ItemRow';
 import { Button } from '../../components/kit/Button';
 import { LoadMore } from '../../components/kit/QueryView';
 import { List } from '../../components/kit/Row';
@@ -11,9 +10,10 @@ import { useChartItems } from '../../hooks/chart/useChartItems';
 import { useClock } from '../../hooks/core/useClock';
 import type { Chart } from '../../models/chart/chart';
 import type { ClinicalItem, ItemKind } from '../../models/chart/clinicalItem';
-import { NoAllergies } from './NoAllergies';
+import { ItemRow } from './ItemRow';
 import { ItemSheet } from './ItemSheet';
 import { KINDS } from './kinds';
+import { NoAllergies } from './NoAllergies';
 import { VitalsList } from './VitalsList';
 import './chart.css';
 

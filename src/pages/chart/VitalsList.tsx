@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { Sparkline, TrendChart } from '../../components/chart/TrendChart';
 import { List, Row } from '../../components/kit/Row';
 import { Sheet } from '../../components/kit/Sheet';
 import { Whose } from '../../components/patients/Whose';
@@ -10,6 +9,7 @@ import { vitalSeries } from '../../models/chart/trends';
 import { formatReading } from '../../models/chart/vitals';
 import { NOT_RECORDED } from '../../models/common/formats';
 import type { PatientIdentity } from '../../models/patients/patient';
+import { Sparkline, TrendChart } from './TrendChart';
 
 interface VitalsListProps {
   patient: PatientIdentity;

@@ -1,10 +1,10 @@
 import { memo, type ReactNode } from 'react';
+import { Chip } from '../../components/kit/Chip';
+import { classes } from '../../components/kit/classes';
+import { Row } from '../../components/kit/Row';
 import { isRetracted, type ClinicalItem } from '../../models/chart/clinicalItem';
 import { describeEnd, describeOrigin, endLabel, type DateWriter } from '../../models/chart/itemText';
 import { formatReading } from '../../models/chart/vitals';
-import { Chip } from '../kit/Chip';
-import { classes } from '../kit/classes';
-import { Row } from '../kit/Row';
 import './items.css';
 
 interface ItemRowProps {
