@@ -1,9 +1,10 @@
 import { afterAll, expect, test } from 'vitest';
-import { getPrescribingContext } from '../../../src/interfaces/contract/requests';
+import { updatePatient } from '../../../src/interfaces/contract/patients';
+import { getPrescribingContext, listRenewals } from '../../../src/interfaces/contract/requests';
 import { createAppointment } from '../../../src/interfaces/contract/schedule';
 import { instantAt } from '../../../src/models/common/calendar';
 import { startingValues } from '../../../src/models/requests/requestForm';
-import { addTestPatient } from '../../testing/patients';
+import { addTestItem, addTestPatient } from '../../testing/patients';
 import { startPrescribing } from '../../testing/requests';
 import { startTestServer } from '../../testing/server';
 
@@ -27,4 +28,15 @@ test('a first request starts with the provider who sees the patient, and a later
 
   await it.request({ patient_id: id, provider_id: it.provider.id });
   expect(await offered()).toBe(it.provider.id);
+});
+
+test('nothing is offered for renewal once the patient has died', async () => {
+  const { staff } = await startPrescribing(server);
+  const patient = await addTestPatient(staff);
+  const params = { id: patient.id };
+  await addTestItem(staff, patient, { kind: 'medication', title: 'Valium 5 mg tablet' });
+  expect((await staff.call(listRenewals, { params })).items).toHaveLength(1);
+
+  await staff.call(updatePatient, { params, body: { version: patient.version, deceased: true } });
+  expect((await staff.call(listRenewals, { params })).items).toEqual([]);
 });

@@ -33,7 +33,7 @@ async function viewPrescribing(
     auditView(tx, patient_id, { part }),
   ]);
   const known = { ...summary, today, history, practice_drugs, default_pharmacy };
-  return { ...known, renewals: renewalsOf(known) };
+  return { ...known, renewals: summary.patient.deceased ? [] : renewalsOf(known) };
 }
 
 export const requestsFeature: Feature = {
