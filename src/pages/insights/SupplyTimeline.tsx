@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { TimelineChart } from '../../components/insights/TimelineChart';
 import { QueryView } from '../../components/kit/QueryView';
 import { Section } from '../../components/kit/Section';
 import { useSupplyTimeline } from '../../hooks/insights/useInsights';
+import { TimelineChart } from './TimelineChart';
 
 export function SupplyTimeline({ patientId }: { patientId: string }): ReactNode {
   const timeline = useSupplyTimeline(patientId);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { ComparisonLine } from '../../components/insights/ComparisonLine';
 import { useComparisons } from '../../hooks/insights/useInsights';
 import type { Prescription } from '../../models/prescriptions/prescription';
+import { ComparisonLine } from './ComparisonLine';
 
 interface WhatChangedProps {
   prescription: Pick<Prescription, 'id' | 'version' | 'patient_id'>;

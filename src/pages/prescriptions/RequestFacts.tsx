@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Fact } from '../../components/kit/Facts';
-import { PharmacyFact } from '../../components/prescriptions/PharmacyFact';
 import { formatDate } from '../../models/common/formats';
 import type { ReviewItem } from '../../models/prescriptions/views';
+import { PharmacyFact } from './PharmacyFact';
 
 /** What a request says besides its medication line. */
 export function RequestFacts({

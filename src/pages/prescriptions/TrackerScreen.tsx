@@ -11,7 +11,6 @@ import { PatientBanner } from '../../components/patients/PatientBanner';
 import { DrugName, MedicationLine } from '../../components/prescriptions/MedicationLine';
 import { RequestRow } from '../../components/prescriptions/RequestRow';
 import { StatusChip } from '../../components/prescriptions/StatusChip';
-import { Tracker } from '../../components/prescriptions/Tracker';
 import { TwoCopiesWarning } from '../../components/prescriptions/TwoCopiesWarning';
 import { currentToast } from '../../hooks/core/toast';
 import { useClock } from '../../hooks/core/useClock';
@@ -24,6 +23,7 @@ import type { ListedPrescription, Tracking } from '../../models/prescriptions/vi
 import { RequestActions } from './RequestActions';
 import { RequestFacts } from './RequestFacts';
 import { SignatureSection } from './SignatureSection';
+import { Tracker } from './Tracker';
 import type { Visit } from './visit';
 
 /** After one request, straight on to the next. */

@@ -4,7 +4,7 @@ import { addMonths, daysBetween } from '../../models/common/calendar';
 import { formatCount, formatDate, formatShortDate } from '../../models/common/formats';
 import type { Span } from '../../models/drugs/supply';
 import type { Timeline } from '../../models/insights/views';
-import './insights.css';
+import '../../components/insights/insights.css';
 
 const daysIn = ({ start, end }: Span): number => daysBetween(start, end);
 

@@ -1,9 +1,9 @@
 import { alertCircle, checkmarkCircle, ellipseOutline, timeOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
+import { Icon } from '../../components/kit/Icon';
 import { type TrackerClock, trackerSteps } from '../../models/prescriptions/tracker';
 import type { ListedPrescription } from '../../models/prescriptions/views';
-import { Icon } from '../kit/Icon';
-import './tracking.css';
+import '../../components/prescriptions/tracking.css';
 
 const ICONS = { done: checkmarkCircle, current: timeOutline, problem: alertCircle, ahead: ellipseOutline };
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { Fact } from '../../components/kit/Facts';
 import { formatAddress } from '../../models/patients/demographics';
 import { formatPhone, phoneLink } from '../../models/patients/phoneDisplay';
 import type { Destination } from '../../models/prescriptions/signedContent';
-import { Fact } from '../kit/Facts';
-import './tracking.css';
+import '../../components/prescriptions/tracking.css';
 
 export function PharmacyFact({ pharmacy }: { pharmacy: Destination }): ReactNode {
   return (

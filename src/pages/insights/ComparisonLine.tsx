@@ -1,6 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
 import type { Comparison } from '../../models/insights/views';
-import './insights.css';
+import '../../components/insights/insights.css';
 
 /** One sentence, in which what a signer should look at stands out. */
 export function ComparisonLine({ parts }: Pick<Comparison, 'parts'>): ReactNode {
