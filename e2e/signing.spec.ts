@@ -109,7 +109,9 @@ test('acceptance check 7: a renewal is signed in four taps, the biometric check 
   await page.keyboard.type(await codeFor('provider'));
   await expectAccessible(page);
   await capture(page, 'sign');
+  const approval = page.waitForResponse('**/approve');
   await action(page, CONFIRMATION).tap();
+  expect(await (await approval).json()).toMatchObject({ status: 'approved' });
 
   await expect(progress(page)).toContainText('Simulated pharmacy accepted');
   expect(await page.evaluate('window.taps')).toBe(4);

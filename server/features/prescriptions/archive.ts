@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { uniqBy } from 'es-toolkit';
 import { conflict, found } from '../../../src/models/common/errors';
 import type { Prescription } from '../../../src/models/prescriptions/prescription';
 import {
@@ -11,6 +12,7 @@ import { platformActor } from '../../db/actor';
 import type { Database, Tx } from '../../db/database';
 import { anyOf } from '../../db/values';
 import type { Keyring } from '../../keys/keyring';
+import { ofPatient } from './listing';
 import type { SignatureRow } from './tables';
 
 const BATCH = 1000;
@@ -136,4 +138,30 @@ export async function verifiedSigned(keys: Keyring, tx: Tx, request: Prescriptio
   const problem = problemWith(keys, row, request);
   if (problem) throw conflict('signature_invalid', problem);
   return contentIn(row);
+}
+
+const RECENT_SIGNATURES = 50;
+
+/** The reason that a prescriber last gave for each serious warning about a patient. */
+export async function lastReasons(
+  tx: Tx,
+  provider_id: string,
+  patient_id: string,
+): Promise<SignedContent['overrides']> {
+  const rows = await tx.db
+    .selectFrom('prescription_signature')
+    .selectAll()
+    .where('provider_id', '=', provider_id)
+    .where(
+      'prescription_id',
+      'in',
+      tx.db.selectFrom('prescription_request').select('id').where(ofPatient(patient_id)),
+    )
+    .orderBy('signed_at', 'desc')
+    .limit(RECENT_SIGNATURES)
+    .execute();
+  return uniqBy(
+    rows.flatMap((row) => contentIn(row).overrides),
+    ({ warning }) => warning,
+  );
 }

@@ -103,3 +103,26 @@ it('does not draft for a prescriber who has left', async () => {
     (await practice.staff.call(contract.reportOutOfStock, { params, body: { ...body, provider_id } })).items,
   ).toMatchObject([{ provider_id }]);
 });
+
+it('resubmits a failed prescription to another pharmacy in one call, as one new version that says what changed', async () => {
+  const practice = await server.newPractice();
+  const { staff, provider } = practice;
+  server.standIns.pharmacy.behave('reject', 'Closed Drugs');
+  const request = await addTestRequest(practice, { pharmacy_name: 'Closed Drugs' });
+  const params = await settledAs(practice, await signTestRequest(provider, request), { status: 'failed' });
+  const resubmit = (body: object) => staff.attempt(contract.resubmitPrescription, { params, body });
+  expect((await resubmit({ pharmacy_id: crypto.randomUUID() })).status).toBe(404);
+  await settledAs(practice, params, { status: 'failed', version: 1 });
+
+  const to = 'Open All Hours';
+  const again = await staff.call(contract.resubmitPrescription, { params, body: { pharmacy_name: to } });
+  expect(again).toMatchObject({
+    status: 'pending',
+    version: 2,
+    last_change: { changes: [{ field: 'pharmacy_name', from: params.pharmacy_name, to }] },
+  });
+  await settledAs(practice, await signTestRequest(provider, again), {
+    status: 'transmitted',
+    pharmacy_name: to,
+  });
+});

@@ -3,7 +3,6 @@ import { addDays, dateIn } from '../../../src/models/common/calendar';
 import { isSimilar } from '../../../src/models/drugs/identify';
 import { seriousAmong } from '../../../src/models/drugs/warning';
 import { MAX_SIGNED_TOGETHER } from '../../../src/models/prescriptions/blockers';
-
 import {
   type ApprovalQueue,
   MAX_QUEUE,
@@ -15,6 +14,7 @@ import type { Platform } from '../../platform';
 import { clinicalSummary } from '../chart/service';
 import { assessPrescriptions } from '../drugs/assess';
 import { auditView } from '../patients/service';
+import { lastReasons } from './archive';
 import { ofPatient, OLDEST_FIRST, PENDING, selectListed } from './listing';
 import { countPending } from './queue';
 import { readinessOf, signingContext } from './readiness';
@@ -78,6 +78,8 @@ export async function readReview(platform: Platform, tx: UserTx, id: string): Pr
       };
     }),
   );
+  const anySerious = items.some((item) => seriousAmong(item.warnings).length > 0);
+  const last_reasons = anySerious ? await lastReasons(tx, provider_id, patient_id) : [];
   const pdmp = { url: practice.pdmp_url, required: practice.pdmp_required, check: context.pdmpCheck };
-  return { summary, prescriber, dea_numbers, issue_date, connection, pdmp, items };
+  return { summary, prescriber, dea_numbers, issue_date, connection, pdmp, items, last_reasons };
 }

@@ -261,5 +261,14 @@ describe('what blocks signing', () => {
     expect(signed?.overrides).toEqual([
       { warning: expect.stringMatching(/alprazolam/i) as string, reason: 'Tolerated' },
     ]);
+
+    const renewal = { drug_name: request.drug_name, patient_id: request.patient_id };
+    for (const [signer, last_reasons] of [
+      [provider, signed?.overrides],
+      [practice.provider2, []],
+    ] as const) {
+      const next = await addTestRequest(practice, { ...renewal, provider_id: signer.id });
+      expect(await signer.call(reviewPrescription, { params: next })).toMatchObject({ last_reasons });
+    }
   });
 });

@@ -14,6 +14,8 @@ export interface ReadyMarks {
   setReady: (item: ReviewItem, ready: boolean) => void;
   reasons: Reasons;
   setReason: (title: string, reason: string) => void;
+  /** What was typed against the same warning at an earlier signing. It is offered, never filled in. */
+  lastReason: (title: string) => string | undefined;
   /** The first request that could be marked and is not. */
   next: ReviewItem | undefined;
   /** Marks `next` and points to the one after it, or stops for a reason that it lacks. */
@@ -68,6 +70,7 @@ export function useReadyMarks(review: Review | undefined): ReadyMarks {
     setReady,
     reasons,
     setReason: (title, reason) => setReasons({ ...reasons, [title]: reason }),
+    lastReason: (title) => review?.last_reasons.find(({ warning }) => warning === title)?.reason,
     next,
     markNext,
     pointer,

@@ -78,6 +78,8 @@ export const review = z.object({
   connection: pharmacyConnection,
   pdmp: z.object({ url: z.string().nullable(), required: z.boolean(), check: pdmpCheck.nullable() }),
   items: z.array(reviewItem),
+  /** What the prescriber last said against each serious warning about this patient. */
+  last_reasons: signedContent.shape.overrides,
 });
 export type Review = z.infer<typeof review>;
 

@@ -33,7 +33,12 @@ export function ApproveButtons({ items, marks, blocked, onApprove }: ApproveButt
     items.length > 1 && marks.count > 0 ? `Approve ${marks.count} of ${items.length}` : 'Approve';
   return (
     <>
-      {next && marks.count > 0 && <Button onClick={onApprove}>{approve}</Button>}
+      {/* It holds its place from the start, so that it never appears under a thumb that is marking. */}
+      {next && (
+        <Button disabled={marks.count === 0} onClick={onApprove}>
+          {approve}
+        </Button>
+      )}
       <Button
         ref={main}
         kind="primary"

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { Button } from '../../../components/kit/Button';
 import { Callout } from '../../../components/kit/Callout';
-import { Checkbox, Field } from '../../../components/kit/Field';
+import { Checkbox } from '../../../components/kit/Field';
 import { Facts } from '../../../components/kit/Facts';
 import { Section } from '../../../components/kit/Section';
 import { DrugName, MedicationLine } from '../../../components/prescriptions/MedicationLine';
@@ -16,6 +16,7 @@ import { WhatChanged } from '../../insights/WhatChanged';
 import { RequestFacts } from '../RequestFacts';
 import type { SheetAction } from '../sheets/RequestSheet';
 import { LastEdit } from './LastEdit';
+import { ReasonField } from './ReasonField';
 
 interface ItemSectionProps {
   item: ReviewItem;
@@ -83,25 +84,7 @@ export function ItemSection({ item, place, sameAs, marks, onAction }: ItemSectio
           />
         )}
         {seriousAmong(warnings).map(({ key, title }) => (
-          <Field
-            key={key}
-            label={`Reason to sign despite “${title}”`}
-            error={
-              pointer?.wantsReason && !marks.reasons[title]?.trim()
-                ? 'Give a reason, or reject the request'
-                : undefined
-            }
-          >
-            {(control) => (
-              <textarea
-                {...control}
-                rows={2}
-                maxLength={500}
-                value={marks.reasons[title] ?? ''}
-                onChange={({ target }) => marks.setReason(title, target.value)}
-              />
-            )}
-          </Field>
+          <ReasonField key={key} title={title} marks={marks} demanded={pointer?.wantsReason ?? false} />
         ))}
         {!sameAs && (
           <Facts>
