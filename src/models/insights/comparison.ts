@@ -73,6 +73,7 @@ export function compareWithLast(
   const before = courses.filter((course) => {
     const { id, series_id } = course.prescription;
     if (id === now.id || course.drug.ingredient !== request.drug.ingredient) return false;
+    if (id === now.replaces_id) return course.prescription.status === 'transmitted';
     return series_id && series_id === now.series_id ? course.start < request.start : !course.pending;
   });
   // A booster is compared with the last booster, and not with the slow-release drug taken beside it.

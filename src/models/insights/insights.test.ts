@@ -56,6 +56,12 @@ describe('what changed', () => {
     );
   });
 
+  test('a replacement in a series is compared with the copy that still stands', () => {
+    const series_id = crypto.randomUUID();
+    const standing = signed(0, { series_id });
+    expect(line({ series_id, replaces_id: standing.id }, [standing])).toMatch(/30 days early/);
+  });
+
   test('a later month of a series follows the month before it', () => {
     const series_id = crypto.randomUUID();
     expect(line({ series_id, earliest_fill_date: '2027-02-04' }, [requested({ series_id })])).toMatch(

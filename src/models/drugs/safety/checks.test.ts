@@ -100,6 +100,14 @@ describe('duplication', () => {
     ).toEqual([]);
   });
 
+  test('a replaced prescription counts again once its pharmacy has refused to cancel it', () => {
+    const series_id = crypto.randomUUID();
+    const standing = signed(1, { series_id });
+    expect(check({ series_id, replaces_id: standing.id }, { history: [standing] })).toEqual([
+      'caution: 29 days of supply left',
+    ]);
+  });
+
   test('imported medications are read, and one without a name is reported', () => {
     const medications = ['clonazePAM 0.5 MG Oral Tablet', 'Lisinopril 10 MG', '????'].map((title) =>
       chartItem(title),

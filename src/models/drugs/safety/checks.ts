@@ -35,9 +35,11 @@ export function safetyChecker(context: SafetyContext): (draft: Draft) => Warning
   return (draft) => {
     // A form with no days' supply yet is still checked against what is being taken on its first day.
     const span = supplyOf({ ...draft, days_supply: draft.days_supply || 1 }, today);
-    const others = courses.filter(
-      ({ prescription: { id, series_id } }) =>
-        id !== draft.id && id !== draft.replaces_id && !(series_id && series_id === draft.series_id),
+    const others = courses.filter(({ prescription: { id, series_id, status } }) =>
+      // The one being replaced is transmitted again only when its pharmacy has refused to cancel it.
+      id === draft.replaces_id
+        ? status === 'transmitted'
+        : id !== draft.id && !(series_id && series_id === draft.series_id),
     );
     const concurrent = others.filter((course) => overlaps(course, span));
     const subject = {

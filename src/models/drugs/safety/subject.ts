@@ -33,7 +33,7 @@ export interface Subject {
   drug: Drug;
   span: Span;
   context: SafetyContext;
-  /** The patient's other prescriptions, apart from the rest of this series and the one being replaced. */
+  /** The patient's other prescriptions, apart from the rest of this series and one that is being cancelled for it. */
   others: Course[];
   /** Those of them that cover some of the same days. */
   concurrent: Course[];

@@ -16,12 +16,13 @@ export function SignedItem({ months, namesPharmacy }: SignedItemProps): ReactNod
   const edited = months
     .map((month) => month.prescription)
     .filter(({ last_change, provider_id }) => last_change?.by !== provider_id);
+  const refused = months.find((month) => month.prescription.cancel_refusal)?.prescription;
   return (
     <div className="sign-item">
       {edited.map((month) => (
         <LastEdit key={month.id} prescription={month} />
       ))}
-      {prescription.cancel_refusal && <TwoCopiesWarning prescription={prescription} />}
+      {refused && <TwoCopiesWarning prescription={refused} />}
       <MedicationLine
         prescription={prescription}
         laterFills={later.flatMap((month) => month.prescription.earliest_fill_date ?? [])}
