@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { MissingCredentials } from '../../components/accounts/MissingCredentials';
 import { Callout } from '../../components/kit/Callout';
 import { QueryView } from '../../components/kit/QueryView';
 import { useCredentials } from '../../hooks/accounts/useCredentials';
 import { useViewer } from '../../hooks/core/useViewer';
+import { MissingCredentials } from './MissingCredentials';
 import { NpiSection } from './NpiSection';
 import { RegistrationsSection } from './RegistrationsSection';
 import { SigningRightsSection } from './SigningRightsSection';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { Comparison } from '../../components/imports/Comparison';
 import { Actions, Button } from '../../components/kit/Button';
 import { Section } from '../../components/kit/Section';
 import { confirm } from '../../hooks/core/confirm';
@@ -8,6 +7,7 @@ import { useHoldDecision } from '../../hooks/imports/useHolds';
 import { formatCount } from '../../models/common/formats';
 import type { HoldDecision, ImportHold } from '../../models/imports/holds';
 import { fullName, listName } from '../../models/patients/names';
+import { Comparison } from './Comparison';
 
 export function HeldPatient({ hold }: { hold: ImportHold }): ReactNode {
   const decide = useHoldDecision();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { Callout } from '../../components/kit/Callout';
 import { CREDENTIALS_INCOMPLETE } from '../../models/accounts/credentials';
-import { Callout } from '../kit/Callout';
-import './accounts.css';
+import '../../components/accounts/accounts.css';
 
 /** Says that a provider cannot sign, and each reason why. */
 export function MissingCredentials({
