@@ -85,7 +85,6 @@ test('each step of the checklist leads to where it is done, and the last one rem
   await capture(page, 'checklist-desktop');
 
   await take('Add a backup authenticator');
-  await button(page, 'Add a backup').click();
   await page.getByLabel('Code from the new one').fill(codeOf(await shownKey(page)));
   await fill(page, { Name: 'Home tablet' });
   await page.getByLabel('Password', { exact: true }).fill(PASSWORD);

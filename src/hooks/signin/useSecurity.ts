@@ -18,8 +18,9 @@ export function useSecurity(): UseQueryResult<SecurityOverview> {
   return useApiQuery(api.getSecurity, {});
 }
 
+/** A sign-in is not announced, so the list is fetched whenever it comes into view. */
 export function useDevices(user_id?: string): UseQueryResult<{ items: SignedInDevice[] }> {
-  return useApiQuery(api.listDevices, { query: { user_id } });
+  return useApiQuery(api.listDevices, { query: { user_id } }, { staleTime: 0 });
 }
 
 export function useRevokeDevice(): ApiMutation<typeof api.revokeDevice> {

@@ -20,7 +20,7 @@ const STEPS: Record<SetUpStep, { title: string; detail: string; to: string }> = 
   backup: {
     title: 'Add a backup authenticator',
     detail: 'In case you lose your phone',
-    to: '/settings/security',
+    to: '/settings/security?backup',
   },
 };
 

@@ -1,5 +1,6 @@
 import { add, timeOutline } from 'ionicons/icons';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useSearchParams } from 'react-router-dom';
 import { Button } from '../../components/kit/Button';
 import { Checkbox } from '../../components/kit/Field';
 import { List, Row } from '../../components/kit/Row';
@@ -24,6 +25,13 @@ export function AuthenticatorSection({ authenticators }: { authenticators: Authe
   const remove = useRemoveAuthenticator();
   const [removing, setRemoving] = useState<Authenticator>();
   const hasBackup = authenticators.length > 1;
+
+  // The set-up checklist leads straight to the form.
+  const [address] = useSearchParams();
+  const startIfAsked = useEffectEvent(() => {
+    if (address.has('backup') && !hasBackup) offer.mutate({});
+  });
+  useEffect(() => startIfAsked(), []);
 
   return (
     <Section
