@@ -84,9 +84,15 @@ test('moving a visit warns of a 5-day gap; one tap requests those days; the sign
   await page.getByRole('link', { name: /^Runs out before the next visit/ }).click();
   await expect(rowOf(page, 'Bridgewater')).toBeVisible();
   await capture(page, 'insights-gaps');
-  await rowOf(page, 'Bridgewater').getByRole('button', { name: 'Bridge 5 days' }).click();
-  await expect(rowOf(page, 'Bridgewater')).toHaveCount(0);
-  const [bridge] = (await staff(listPrescriptions, { query: { patient_id: patient.id } })).items;
+  const tapBridge = async (): Promise<void> => {
+    await rowOf(page, 'Bridgewater').getByRole('button', { name: 'Bridge 5 days' }).click();
+    await expect(rowOf(page, 'Bridgewater')).toHaveCount(0);
+  };
+  await tapBridge();
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await tapBridge();
+  const [bridge, undone] = (await staff(listPrescriptions, { query: { patient_id: patient.id } })).items;
+  expect(undone?.status).toBe('withdrawn');
   expect(bridge).toMatchObject({
     status: 'pending',
     days_supply: 5,

@@ -77,13 +77,8 @@ export async function visitsOfPatient(tx: Tx, patient_id: string): Promise<Patie
 export function visitsWithFormerProviders(tx: Tx, date: string): Promise<ListedAppointment[]> {
   return listed(
     tx,
-    sql`where a.id = any(array(
-        select visit.id from app_user former, lateral (
-          select id from appointment
-          where provider_id = former.id and status = 'scheduled'
-            and starts_at >= ${dayStart(date, 0)} and starts_at < ${dayStart(date, 1)}
-          offset 0) visit
-        where not (former.active and former.role = 'provider')))
+    sql`where a.status = 'scheduled' and a.starts_at >= ${dayStart(date, 0)} and a.starts_at < ${dayStart(date, 1)}
+        and a.provider_id <> all(array(select id from app_user where active and role = 'provider'))
       order by a.starts_at, a.id`,
   );
 }
