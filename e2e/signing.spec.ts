@@ -109,11 +109,17 @@ test('acceptance check 7: a renewal is signed in four taps, the biometric check 
   await page.keyboard.type(await codeFor('provider'));
   await expectAccessible(page);
   await capture(page, 'sign');
-  const approval = page.waitForResponse('**/approve');
+  // The status moves on within a moment, so it is read from the reply on its way to the page.
+  let approval: unknown;
+  await page.route('**/approve', async (route) => {
+    const response = await route.fetch();
+    approval = await response.json();
+    await route.fulfill({ response });
+  });
   await action(page, CONFIRMATION).tap();
-  expect(await (await approval).json()).toMatchObject({ status: 'approved' });
 
   await expect(progress(page)).toContainText('Simulated pharmacy accepted');
+  expect(approval).toMatchObject({ status: 'approved' });
   expect(await page.evaluate('window.taps')).toBe(4);
   await capture(page, 'signed');
   expect((await provider(contract.trackPrescription, { params })).signed?.factors).toEqual([
