@@ -1,30 +1,19 @@
-import { conflict, forbidden, found } from '../../../src/models/common/errors';
+import { conflict } from '../../../src/models/common/errors';
 import { unitOfForm } from '../../../src/models/drugs/forms';
 import { identify } from '../../../src/models/drugs/identify';
-import { isAllowed, isPossible } from '../../../src/models/prescriptions/actions';
 import type { Prescription } from '../../../src/models/prescriptions/prescription';
-import { ALREADY_HANDLED } from '../../../src/models/prescriptions/status';
 import type { RequestEdit } from '../../../src/models/requests/requestInput';
 import type { UserTx } from '../../db/database';
 import type { Platform } from '../../platform';
 import { announceAbout } from '../../realtime/announce';
-import { audit } from '../audit/record';
 import { notifyQueueChanged, requireProvider } from '../prescriptions/queue';
+import { auditRequest, lockFor, updateRequest } from '../prescriptions/service';
 import { checkedDrug, checkedPharmacy, lockedRuleContext } from './checked';
 
 type Changes = Omit<RequestEdit, 'version'>;
 
 async function lockEditable(tx: UserTx, id: string, version: number): Promise<Prescription> {
-  const row = await tx.db
-    .selectFrom('prescription_request')
-    .selectAll()
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  const request = found(row, 'Prescription');
-  if (!isAllowed('edit', request, { ...tx.actor, id: tx.user_id }))
-    throw forbidden('This request is assigned to another provider');
-  if (!isPossible('edit', request)) throw conflict('already_handled', ALREADY_HANDLED);
+  const request = await lockFor(tx, id, 'edit');
   if (request.version !== version) {
     throw conflict(
       'version_changed',
@@ -81,24 +70,13 @@ export async function editPending(
   { version, ...changes }: RequestEdit,
 ): Promise<Prescription> {
   const before = await lockEditable(tx, id, version);
-  const after = await tx.db
-    .updateTable('prescription_request')
-    .set(await settled(tx, before, changes))
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const after = await updateRequest(tx, id, await settled(tx, before, changes));
   if (after.version === before.version) return after;
 
   const detail = { version: after.version, changes: after.last_change?.changes };
   const reassigned = after.provider_id !== before.provider_id;
   await Promise.all([
-    audit(tx, {
-      entity: 'prescription',
-      entity_id: id,
-      patient_id: after.patient_id,
-      action: 'edit',
-      detail,
-    }),
+    auditRequest(tx, after, { action: 'edit', detail }),
     reassigned && notifyQueueChanged(platform, tx, before.provider_id, { alert: false }),
     reassigned && notifyQueueChanged(platform, tx, after.provider_id, { alert: id }),
     announceAbout(tx, after.patient_id, 'prescriptions', 'insights'),
