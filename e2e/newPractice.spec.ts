@@ -64,7 +64,6 @@ test('each step of the checklist leads to where it is done, and the last one rem
   await capture(page, 'checklist-dark');
 
   await take('Add a pharmacy');
-  await button(page, 'Add a pharmacy').click();
   await button(page, 'Type one in instead').click();
   await fill(page, { Name: 'Village Drug', ...PREMISES });
   await button(page, 'Save pharmacy').click();

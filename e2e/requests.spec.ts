@@ -203,8 +203,9 @@ test('an edit that someone else has overtaken is refused, and can start again fr
   desk,
 }) => {
   const patient = await desk.patient('Edited');
-  const { id } = await desk.request(patient);
+  const { id } = await desk.request(patient, { series_count: 2 });
   const page = await openAs('staff', `${formFor(patient)}&edit=${id}`);
+  await expect(screen(page).getByText('Only this prescription changes')).toBeVisible();
   await field(page, 'Quantity').fill('15');
   await expect(field(page, 'Days’ supply')).toHaveValue('15');
   await (
@@ -218,8 +219,9 @@ test('an edit that someone else has overtaken is refused, and can start again fr
   await field(page, 'Quantity').fill('15');
   await button(page, 'Save changes').click();
   await expect(page.getByText('Request updated')).toBeVisible();
-  expect(await storedFor(desk.staff, patient)).toMatchObject([
+  expect((await storedFor(desk.staff, patient)).toSorted((a, b) => b.version - a.version)).toMatchObject([
     { version: 3, strength: '10 mg', quantity: 15, days_supply: 15 },
+    { version: 1, quantity: 30 },
   ]);
 });
 

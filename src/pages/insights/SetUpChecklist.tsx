@@ -15,7 +15,7 @@ const STEPS: Record<SetUpStep, { title: string; detail: string; to: string }> = 
     detail: 'NPI and DEA registration',
     to: '/settings/users?invite',
   },
-  pharmacy: { title: 'Add a pharmacy', detail: 'Where prescriptions go', to: '/settings/pharmacies' },
+  pharmacy: { title: 'Add a pharmacy', detail: 'Where prescriptions go', to: '/settings/pharmacies?add' },
   patients: { title: 'Bring in patients', detail: 'From your existing system', to: '/settings/import' },
   backup: {
     title: 'Add a backup authenticator',

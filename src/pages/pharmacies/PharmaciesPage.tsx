@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useSearchParams } from 'react-router-dom';
 import { Chip } from '../../components/kit/Chip';
 import { Page } from '../../components/kit/Page';
 import { SearchBox } from '../../components/kit/SearchBox';
@@ -16,8 +17,9 @@ function chipFor({ active, ncpdp_id }: Pharmacy): ReactNode {
 }
 
 export function PharmaciesPage(): ReactNode {
+  const [address] = useSearchParams();
   const [search, setSearch] = useState('');
-  const [open, setOpen] = useState<Pharmacy | 'new'>();
+  const [open, setOpen] = useState<Pharmacy | 'new' | undefined>(address.has('add') ? 'new' : undefined);
   const close = (): void => setOpen(undefined);
 
   function saved({ name }: Pharmacy): void {

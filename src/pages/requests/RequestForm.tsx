@@ -48,6 +48,10 @@ export function RequestForm({ title, renewId, onStartOver, ...options }: Request
   const check = useMemo(() => safetyChecker(context), [context]);
   const warnings = formWarnings(draft, context, check);
   const [worst, ...more] = warnings.filter(needsNotice);
+  const inSeries = context.history.some(
+    ({ id, series_id, status }) =>
+      series_id && series_id === editing?.series_id && id !== editing.id && status === 'pending',
+  );
   const action = editing ? 'Save changes' : values.provider_id === me.id ? 'Review and sign' : 'Send request';
 
   return (
@@ -88,6 +92,12 @@ export function RequestForm({ title, renewId, onStartOver, ...options }: Request
             }
           >
             A controlled prescription cannot be signed without the street, city, state and ZIP code.
+          </Callout>
+        )}
+        {inSeries && (
+          <Callout tone="caution" title="Only this prescription changes">
+            The others in its series stay as they are. Edit each, or withdraw the first and request the series
+            again.
           </Callout>
         )}
         {state.outdated && (
