@@ -77,6 +77,11 @@ export async function dryRun(
     result.skipped.push(remark(record, subject, reason));
   }
 
+  function notice(record: Located, type: RecordType, said: string): void {
+    causes.add('notice', type, said);
+    result.notices.push(remark(record, '', said));
+  }
+
   function takePatient(record: PatientRecord): void {
     const placement = directory.place(record);
     // Whether two namesakes from different sources are one person is a question for the import itself.
@@ -99,18 +104,16 @@ export async function dryRun(
       return skip(record, record.of, record.refused_file ? '' : record.subject, record.reason, record.count);
     }
     const type = 'patient' in record ? recordTypeOf(record) : record.type === 'patient' ? 'patient' : 'other';
-    for (const notice of record.notices ?? []) {
-      causes.add('notice', type, notice);
-      result.notices.push(remark(record, '', notice));
-    }
+    for (const said of record.notices ?? []) notice(record, type, said);
     if (record.type === 'patient') return takePatient(record);
     if (!('patient' in record)) return;
 
-    const target = directory.resolve(record.patient);
+    const target = directory.resolve(record);
     if (!('chart' in target)) {
       const reason = 'reason' in target ? target.reason : 'Its patient is held for review';
       return skip(record, type, subjectOf(record), reason);
     }
+    if (target.notice) notice(record, type, target.notice);
     if (record.type !== 'item' || record.fields.kind === 'vital' || record.fields.kind === 'note') return;
     const earlier = items.get(target.chart)?.get(record.key);
     if (!earlier || isLater(record.as_of, earlier.as_of))

@@ -84,21 +84,45 @@ test('practitioners are matched by NPI, by name or by choice, and times are the 
   expect((await importFiles(admin, files)).counts.appointment).toMatchObject({ read: 3, unchanged: 3 });
 });
 
-test('a row whose name is not that of the chart with its number goes on no chart', async () => {
+test('a row goes by its number if half of its name fits, with a notice, and on no stranger’s chart', async () => {
   const { admin, staff } = await server.newPractice();
   const run = await importFiles(admin, {
-    'patients.csv': 'MRN,Name,DOB\n7,"Rivera, Ana",1961-03-04',
+    'patients.csv': 'MRN,Name,DOB\n7,"Rivera, Margaret",1961-03-04\n8,"Chen, Wei",1970-01-02',
     'allergies.csv': [
-      'MRN,Patient Name,Allergen',
-      '7,"RIVERA, ANA M",Codeine',
-      '7,"Rivera, Eva",Latex',
+      'MRN,Name,Allergen',
+      '7,"RIVERA, MARGARET M",Codeine',
+      '7,RIVERA MARG,Egg',
+      '7,Iodine contrast,Iodine',
+      '7,Peggy Rivera,Latex',
+      '7,Margaret Hill,Sulfa',
       '7,Tom Stranger,Morphine',
+      '8,Li Chen,NKDA',
     ].join('\n'),
   });
-  expect(activeTitles(await chartFor(staff, 'rivera'), 'allergy')).toEqual(['Codeine']);
+  const allergies = activeTitles(await chartFor(staff, 'rivera'), 'allergy');
+  expect(allergies.toSorted()).toEqual(['Codeine', 'Egg', 'Iodine', 'Latex', 'Sulfa']);
+  expect(await reasonsOf(admin, run, 'notice')).toEqual([
+    'It names “Rivera, Peggy”, but its identifier is that of “Rivera, Margaret”. Check that they are one person',
+    'It names “Hill, Margaret”, but its identifier is that of “Rivera, Margaret”. Check that they are one person',
+  ]);
   expect(await reasonsOf(admin, run, 'skipped')).toEqual([
-    'It names “Rivera, Eva”, but its identifier is that of “Rivera, Ana”',
-    'It names “Stranger, Tom”, but its identifier is that of “Rivera, Ana”',
+    'It names “Stranger, Tom”, but its identifier is that of “Rivera, Margaret”',
+    'It names “Chen, Li”, but its identifier is that of “Chen, Wei”',
+  ]);
+});
+
+test('a record of two cells that starts with "Total" is no footer', async () => {
+  const { admin, staff } = await server.newPractice();
+  const run = await importFiles(admin, {
+    'patients.csv': 'MRN,Name,DOB\n7,"Rivera, Ana",1961-03-04\n,Total Page,19610306',
+    'allergies.csv': 'Allergen,MRN\nTotal parenteral nutrition,7\nTotal active allergies,1',
+    'problems.csv': 'Problem,MRN\nTotal knee replacement,7\nTotal for this clinic: 1',
+  });
+  expect(run.counts).toMatchObject({ patient: { new: 2 }, other: { skipped: 2 } });
+  const chart = await chartFor(staff, 'rivera');
+  expect([activeTitles(chart, 'allergy'), activeTitles(chart, 'problem')]).toEqual([
+    ['Total parenteral nutrition'],
+    ['Total knee replacement'],
   ]);
 });
 

@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { foldName, type Named } from '../patients/names';
+import { withinOneSlip } from '../patients/duplicates';
+import { foldName, foldWords, type Named } from '../patients/names';
 
 /** What a held patient shares with the chart that they resemble: only a number, some details, or name and birth date. */
 export const likeness = z.enum(['number', 'partial', 'namesake']);
@@ -7,9 +8,11 @@ export type Likeness = z.infer<typeof likeness>;
 
 type Person = Named & { date_of_birth: string };
 
+const startsAlike = (a: string, b: string): boolean => a.startsWith(b) || b.startsWith(a);
+
 /**
  * Which halves of a name, as a list writes it, can be a chart's. Lists shorten first names, add middle
- * names, keep half of a double family name, and put the family name first without a comma.
+ * names, keep half of a double family name, misspell it, and put it first without a comma.
  */
 export function nameFit(written: Named, chart: Named): { first: boolean; last: boolean } {
   if (written.first_name === chart.first_name && written.last_name === chart.last_name)
@@ -19,10 +22,16 @@ export function nameFit(written: Named, chart: Named): { first: boolean; last: b
   const whole = first + last;
   if (whole.startsWith(ownLast + ownFirst) || whole === ownFirst + ownLast)
     return { first: true, last: true };
-  return {
-    first: first.startsWith(ownFirst) || ownFirst.startsWith(first),
-    last: last.includes(ownLast) || ownLast.includes(last),
+
+  const family = foldWords(chart.last_name).filter((word) => word.length > 1);
+  const hasFamily = (text: string): boolean => foldWords(text).some((word) => family.includes(word));
+  const misspelt = last.length > 3 && withinOneSlip(last, ownLast);
+  const inOrder = {
+    first: startsAlike(first, ownFirst),
+    last: last.includes(ownLast) || ownLast.includes(last) || hasFamily(written.last_name) || misspelt,
   };
+  if (inOrder.first && inOrder.last) return inOrder;
+  return hasFamily(written.first_name) ? { first: startsAlike(last, ownFirst), last: true } : inOrder;
 }
 
 export function likenessOf(incoming: Person, chart: Person): Likeness {

@@ -3,7 +3,7 @@ import { likenessOf, nameFit } from '../../../../src/models/imports/likeness';
 import { foldName, listName, type Named } from '../../../../src/models/patients/names';
 import type { PatientDetails } from '../../../../src/models/patients/patientEntry';
 import { chartNumberIn, digestOf, patientKey, personKey, stableId, systemOf } from '../records/keys';
-import type { PatientRecord, PatientRef, SkippedRecord } from '../records/record';
+import type { DependentRecord, PatientRecord, PatientRef, SkippedRecord } from '../records/record';
 
 export interface Chart {
   id: string;
@@ -60,6 +60,13 @@ function isStranger(chart: Chart, record: PatientRecord, key: string): boolean {
 }
 
 const CONTESTED = 'contested';
+
+/** Relatives share a last name, so of two charts with one number the first name chooses. */
+const FIT = { last: 1, first: 2, whole: 3 };
+
+function otherName(written: Named, own: Named): string {
+  return `It names “${listName(written)}”, but its identifier is that of “${listName(own)}”`;
+}
 
 function add<T>(map: Map<string, T[]>, key: string, value: T): boolean {
   const values = map.get(key) ?? [];
@@ -183,13 +190,9 @@ export class Directory {
     return 'chart' in place ? place.chart.details : this.heldNames.get(place.hold_id);
   }
 
-  /**
-   * As for a patient, a number counts only with the first name: it can be mistyped, often into a relative's.
-   * Where a chart's name may have been corrected here, the last name will do.
-   */
-  private isNamed(place: Place, name: Named): boolean {
+  private fitAt(place: Place, name: Named): number {
     const { first, last } = nameFit(name, this.nameAt(place) ?? name);
-    return first || (last && 'chart' in place && place.chart.locked);
+    return (first ? FIT.first : 0) + (last ? FIT.last : 0);
   }
 
   private targetsOf(key: string, name: Named | undefined): Target[] {
@@ -198,14 +201,13 @@ export class Directory {
       ...(this.links.get(key) ?? []).map((chart) => ({ chart })),
       ...(this.holds.get(key) ?? []).map((hold_id) => ({ hold_id })),
     ];
-    const named = name ? places.filter((place) => this.isNamed(place, name)) : places;
-    const other = name && named.length === 0 && places[0] && this.nameAt(places[0]);
-    if (other)
-      return [{ reason: `It names “${listName(name)}”, but its identifier is that of “${listName(other)}”` }];
-    if (named.length < 2) return named;
+    const fits = places.map((place) => (name ? this.fitAt(place, name) : FIT.whole));
+    const best = Math.max(...fits);
+    const other = name && best === 0 && places[0] && this.nameAt(places[0]);
+    if (other) return [{ reason: otherName(name, other) }];
+    const targets = places.filter((_, index) => fits[index] === best);
+    if (targets.length < 2) return targets;
 
-    const fully = name ? named.filter((place) => nameFit(name, this.nameAt(place) ?? name).last) : [];
-    const targets = fully.length > 0 ? fully : named;
     const claimant = this.claims.get(key);
     const claimed = targets.filter(
       (target) => ('chart' in target ? target.chart.id : target.hold_id) === claimant,
@@ -213,7 +215,21 @@ export class Directory {
     return claimed.length > 0 ? claimed : targets;
   }
 
-  resolve(patient: PatientRef): Target {
+  /**
+   * Half a name is enough, since Peggy is Margaret and people marry. The number may also have been mistyped
+   * into a relative's, so that earns a notice, and is too little to say that someone has no allergies.
+   */
+  resolve(record: DependentRecord): Target & { notice?: string } {
+    const { patient } = record;
+    const target = this.find(patient);
+    const name = 'name' in patient && patient.name;
+    if (!name || 'reason' in target || this.fitAt(target, name) === FIT.whole) return target;
+    const reason = otherName(name, this.nameAt(target) ?? name);
+    if (record.type === 'item' && record.fields.asserts_none) return { reason };
+    return { ...target, notice: `${reason}. Check that they are one person` };
+  }
+
+  private find(patient: PatientRef): Target {
     if ('record' in patient) return this.placed.get(patient.record) ?? { reason: 'Its patient was skipped' };
     if (patient.keys.length === 0)
       return { reason: 'It does not identify its patient, and a name alone is never matched' };

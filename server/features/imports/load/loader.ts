@@ -223,7 +223,7 @@ export class Loader {
 
   private takeDependent(record: DependentRecord, changes: Changes, entries: Entry[]): void {
     const [type, subject] = [recordTypeOf(record), subjectOf(record)];
-    const target = this.directory.resolve(record.patient);
+    const target = this.directory.resolve(record);
     if ('reason' in target) return this.ledger.enter(record, type, 'skipped', subject, target.reason);
 
     if (record.type === 'appointment' && !record.provider_id) {
@@ -232,6 +232,7 @@ export class Loader {
         return this.ledger.enter(record, type, 'skipped', subject, `No provider is matched to “${name}”`);
       record.provider_id = provider_id;
     }
+    if (target.notice) this.ledger.notice(record, type, subject, target.notice);
     if ('hold_id' in target) {
       const { hold_id } = target;
       const kept = { ...record, patient: undefined, cells: undefined };

@@ -1,11 +1,13 @@
 import { formatCount } from '../../../../src/models/common/formats';
 import type { RecordType } from '../../../../src/models/imports/importRun';
 import { columnProblem, type TableKind } from '../../../../src/models/imports/tableKinds';
+import { foldWords } from '../../../../src/models/patients/names';
 import { acceptItem } from '../records/acceptItem';
 import { acceptVisit } from '../records/acceptVisit';
 import { contentKeys, sourceKey } from '../records/keys';
 import { skipped, Unreadable, type PatientRef, type ReadContext, type SourceRecord } from '../records/record';
 import { quoted, tidy } from '../records/text';
+import { isFooter } from './footer';
 import type { Grid } from './grid';
 import { itemKindOf } from './guessKind';
 import { itemIn, listedIn, vitalsIn, type RowItem } from './itemRow';
@@ -28,15 +30,6 @@ const RECORD_TYPE: Record<TableKind, RecordType> = {
 };
 
 const ROWS_AT_A_TIME = 250;
-
-const FOOTER =
-  /^(((grand |sub)?totals?( [a-z ]+)?|(record|row) count|count)[ :=]+[\d,]+( [a-z]+)?|[\d,]+ (records|rows|patients)( [a-z]+)?|page \d+( of \d+)?|end of report)$/i;
-
-/** "Total records: 8,004" under a list of allergies is not a lost allergy. */
-function isFooter(cells: readonly string[]): boolean {
-  const filled = cells.filter(Boolean);
-  return filled.length <= 2 && FOOTER.test(tidy(filled.join(' ')));
-}
 
 class RowReader {
   private readonly keyOf = contentKeys();
@@ -103,7 +96,11 @@ class RowReader {
     const [key = ''] = reference.keys;
     const name = row.text('full_name') + row.text('last_name');
     if (!name) return [reference, key];
-    if (!row.text('date_of_birth')) return [Object.assign(reference, { name: nameIn(row) }), key];
+    if (!row.text('date_of_birth')) {
+      // Beside "Allergen", a column called "Name" may be the allergen's longer name.
+      const namesItem = foldWords(name).includes(foldWords(row.text('title'))[0] ?? '');
+      return [namesItem ? reference : Object.assign(reference, { name: nameIn(row) }), key];
+    }
     const owner = [key, name, row.text('first_name'), row.text('date_of_birth')].join('|');
     let patient = this.mentioned.get(owner);
     if (!patient) {
