@@ -47,6 +47,7 @@
   --gutter: 16px;
   --target: 44px;
   --measure: 50rem;
+  --list-width: min(clamp(20rem, 33vw, 26rem), 45vw);
   --radius-mark: 4px;
   --radius-control: 8px;
 

@@ -32,6 +32,7 @@ export const EVERY_LOOK: Record<string, Look> = {
   phone: { width: 390, height: 844, rules: [] },
   'phone-dark': { width: 390, height: 844, dark: true, rules: [] },
   'tablet-dark': { width: 820, height: 1180, dark: true, rules: COLOUR },
+  'tablet-large': { width: 820, height: 1180, largeText: true, rules: [] },
   desktop: { width: 1280, height: 800 },
 };
 

@@ -47,6 +47,11 @@
   display: grid;
   grid-template-columns: 3.75em 1fr;
 }
+@container page (max-width: 16rem) {
+  .timeline li {
+    grid-template-columns: 1fr;
+  }
+}
 .timeline li span {
   color: var(--ink-soft);
 }

@@ -184,6 +184,10 @@
   .page-titles p {
     -webkit-line-clamp: 1;
   }
+  .offline-banner,
+  .page-footer {
+    --text-small: min(0.875rem, 20px);
+  }
   .page-footer {
     padding-block: 6px calc(6px + var(--page-safe-bottom));
   }

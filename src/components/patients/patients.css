@@ -1,7 +1,7 @@
 /* Like the header, the banner grows with large text only so far, or it would leave the chart no room. */
 .patient-banner {
-  --text-small: min(0.875rem, 5.4vw);
-  --text-caption: min(0.8125rem, 5vw);
+  --text-small: min(0.875rem, 5.4cqw);
+  --text-caption: min(0.8125rem, 5cqw);
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 2px;
@@ -16,18 +16,18 @@
   gap: 2px var(--space-2);
 }
 .banner-name h2 {
-  font-size: min(1.25rem, 7.2vw);
+  font-size: min(1.25rem, 7.2cqw);
   font-weight: 700;
   line-height: 1.25;
 }
 @container page (max-height: 20rem) {
   .patient-banner {
-    --text-small: min(0.875rem, 4.8vw);
+    --text-small: min(0.875rem, 4.8cqw);
     padding-block: 4px;
     line-height: 1.25;
   }
   .banner-name h2 {
-    font-size: min(1rem, 5.6vw);
+    font-size: min(1rem, 5.6cqw);
   }
 }
 .banner-facts {
@@ -87,5 +87,5 @@
 
 .entry-patient {
   padding: var(--space-2) var(--gutter);
-  font-size: min(var(--text-small), 6.5vw);
+  font-size: min(var(--text-small), 6.5cqw);
 }

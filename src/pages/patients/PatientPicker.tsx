@@ -73,7 +73,9 @@ export function PatientPicker({
             {value ? (
               <span>
                 <strong>{listName(value)}</strong> <PatientFlags patient={value} />
-                <small className="quiet">{`${formatDate(value.date_of_birth)} · ${value.chart_number}`}</small>
+                <small className="quiet">
+                  {formatDate(value.date_of_birth)} · <span className="nowrap">{value.chart_number}</span>
+                </small>
               </span>
             ) : (
               <span className="patient-picker-blank">Choose a patient</span>

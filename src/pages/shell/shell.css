@@ -19,7 +19,6 @@ body::after {
 }
 .home {
   --page-safe-bottom: 0px;
-  --list-width: clamp(20rem, 33vw, 26rem);
 }
 
 /* Ionic's `display: none` discards a covered screen's layout, which is most of the cost of going back to it. */
@@ -176,12 +175,13 @@ ion-tab-button:active .tab-mark {
 @media (min-width: 62em) {
   .toasts {
     inset: auto auto 88px 104px;
-    max-width: calc(clamp(20rem, 33vw, 26rem) - 2 * var(--gutter));
+    max-width: calc(var(--list-width) - 2 * var(--gutter));
   }
 }
 /* Above a sheet, where it covers none of its fields. */
 .sheet .toasts {
   inset: calc(8px + var(--safe-top)) var(--gutter) auto;
+  max-width: none;
 }
 .toast {
   --accent: var(--accent-soft);

@@ -2,10 +2,6 @@
 .home:not(.home-wide):has(.sign-step:not(.ion-page-hidden, .ion-page-hidden *)) ion-tab-bar {
   display: none;
 }
-/* A toast left from the last screen must not cover the legal statement. */
-body:has(.sign-step:not(.ion-page-hidden, .ion-page-hidden *)) .toasts {
-  inset-block: calc(4px + var(--safe-top)) auto;
-}
 /* Nothing may cover the prescription or the statement. */
 body:has(.sign-step:not(.ion-page-hidden, .ion-page-hidden *)) .toasts {
   inset: calc(4px + var(--safe-top)) 56px auto;
