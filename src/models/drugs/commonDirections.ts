@@ -1,3 +1,4 @@
+import { isOneOffCourse } from './directions';
 import { type Dosing, quantityAt, unitsPerDay } from './dosing';
 import { unitOfForm } from './forms';
 import type { Drug } from './identify';
@@ -56,9 +57,10 @@ export function commonDirections(drug: Drug, dosageForm: string): string[] {
 
 export const USUAL_DAYS = 30;
 
-/** A month's quantity to tap instead of typing. None is offered for an opioid or an as-needed drug, where less is usual. */
+/** A month's quantity to tap instead of typing. None is offered for an opioid, an as-needed drug or a short course. */
 export function monthsQuantity(drug: Drug, dosing: Dosing): number | null {
   const use = unitsPerDay(dosing);
   if (!use || use.least !== use.most || drug.classes.includes('opioid')) return null;
+  if (isOneOffCourse(dosing.directions)) return null;
   return quantityAt(use.most, USUAL_DAYS);
 }

@@ -70,6 +70,8 @@ test('every wording that the form offers can be read back', () => {
 test.each([
   ['Clonazepam', 'Take 1 tablet twice daily', 60],
   ['Clonazepam', 'Take 1 tablet twice daily as needed', null],
+  ['Clonazepam', 'Take 1 tablet twice daily for 5 days', null],
+  ['Clonazepam', 'Take 1 tablet at bedtime for 2 weeks', null],
   ['Clonazepam', 'Use as directed', null],
   ['Oxycodone', 'Take 1 tablet twice daily', null],
 ])('a month of %s, “%s”, is offered as %s', (drug_name, directions, quantity) => {

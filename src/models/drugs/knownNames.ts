@@ -9,8 +9,11 @@ export type NameList = 'medication' | 'allergy';
 const UNRELATED_ALLERGEN =
   /\b(ace|iodine|contrast|latex|adhesive|tape|nickel|pollen|dander|mou?ld|dust|mites?|ragweed|grass|bees?|wasps?|venom|cats?|dogs?|seasonal|shellfish|shrimp|fish|eggs?|wheat|strawberr(y|ies)|nuts?)\b/;
 
-const SEPARATOR = /[,;+&]|\/(?=\D)|(?<=[a-z])-(?=[a-z])|\b(?:and|with)\b/i;
+const SEPARATOR = /[,;+&\n]|\/(?=\D)|(?<=[a-z])-(?=[a-z])|\b(?:and|with|or|also|plus)\b/i;
 const INDICATION = /\bfor\b.*/i;
+/** A drug given by its purpose, in words that elsewhere only stand beside a name. */
+const DESCRIBED =
+  /\b(?:pain|cough) (?:pill|medication|drug|patch|syrup|tablet)|\b(?:pill|medication|drug|patch|syrup)(?:e?s)? for\b/i;
 const SHORTEST_NAME = 3;
 
 /** Everything that the table's products are made of, partners such as acetaminophen included. */
@@ -24,6 +27,12 @@ function isOrdinary(list: NameList, word: string): boolean {
   );
 }
 
+/** Text with no word long enough to be a name may still mean a drug: `pain pills`, or an allergy to `T3`. */
+function isNameless(list: NameList, part: string): boolean {
+  const isAbbreviation = list === 'allergy' && /^\W*[a-z]{1,2}\W*\d?\W*$/i.test(part);
+  return !isAbbreviation && !DESCRIBED.test(part);
+}
+
 /** Whether one drug's worth of text is known, or null when it holds nothing that could be a name. */
 function isKnownPart(list: NameList, part: string): boolean | null {
   const { ingredients, classes } = namedIn(part);
@@ -34,7 +43,7 @@ function isKnownPart(list: NameList, part: string): boolean | null {
   const words = wordsOf(part.replace(INDICATION, '')).filter(
     (word) => word.length >= SHORTEST_NAME && !/\d/.test(word) && !LABEL_WORDS.has(word),
   );
-  if (words.length === 0) return null;
+  if (words.length === 0) return isNameless(list, part) ? null : false;
   // A partner may stand beside a misspelt opioid, so there every word must be known.
   const judged = ingredients.some((name) => IN_PRODUCTS.has(name)) ? words : words.slice(0, 1);
   return judged.every((word) => isOrdinary(list, word) || namedIn(word).ingredients.length > 0);

@@ -8,34 +8,40 @@ import type { SafetyContext, Subject } from './subject';
 type Allergy = SafetyContext['allergies'][number];
 
 const MAX_DETAIL = 500;
+const REMEDY = /\btreated with\b[^.,;\n]*/gi;
 
 // Lomotil adds nothing to a morphine total, but to an allergy it is an opioid like any other.
 const familyOf = (name: DrugClass): DrugClass => (name === 'opioid antidiarrheal' ? 'opioid' : name);
 
-function match({ drug, draft }: Subject, allergy: Allergy): Warning | 'clear' | 'unknown' {
-  // "Drug allergy" may name its drug only in the detail; otherwise the detail is the reaction.
-  const understood = isKnownName('allergy', allergy.title);
-  const named = namedIn(
-    understood ? allergy.title : `${allergy.title}; ${allergy.detail?.slice(0, MAX_DETAIL) ?? ''}`,
-  );
+/** What the drug has in common with those that a text names. */
+function linkTo({ drug, draft }: Subject, text: string): string | undefined {
+  const named = namedIn(text);
   const ingredient = named.ingredients.find((name) => drug.ingredients.includes(name));
   const family = named.classes.map(familyOf).find((name) => drug.classes.map(familyOf).includes(name));
+  if (ingredient) return `${draft.drug_name} contains ${ingredient}.`;
+  return family && `${draft.drug_name} is in the same class (${family}).`;
+}
+
+function match(subject: Subject, allergy: Allergy): Warning | 'clear' | 'unknown' {
+  const { drug, draft } = subject;
+  const reaction = allergy.detail?.slice(0, MAX_DETAIL) ?? '';
+  const understood = isKnownName('allergy', allergy.title);
   const [firstWord = ''] = wordsOf(draft.drug_name);
   const sameName =
     drug.ingredients.length === 0 && firstWord.length > 3 && wordsOf(allergy.title).includes(firstWord);
-  if (!ingredient && !family && !sameName) return understood ? 'clear' : 'unknown';
+  const inTitle = linkTo(subject, allergy.title) ?? (sameName && `${draft.drug_name} has the same name.`);
+  const link = inTitle || linkTo(subject, understood ? reaction.replace(REMEDY, '') : reaction);
+  if (!link) return understood ? 'clear' : 'unknown';
 
-  const link = ingredient
-    ? `${draft.drug_name} contains ${ingredient}.`
-    : family
-      ? `${draft.drug_name} is in the same class (${family}).`
-      : `${draft.drug_name} has the same name.`;
+  // "Drug allergy" may name its drug only in the detail. Beside a known name, the detail may name a second
+  // allergen or a drug that is tolerated, and only a person can tell which.
+  const isAside = understood && !inTitle;
   return {
     key: `allergy:${allergy.id}`,
     kind: 'allergy',
-    severity: 'serious',
-    title: `Allergy: ${allergy.title}`,
-    detail: allergy.detail ? `${link} Recorded reaction: ${allergy.detail.slice(0, MAX_DETAIL)}` : link,
+    severity: isAside ? 'caution' : 'serious',
+    title: `${isAside ? 'Read the note on this allergy' : 'Allergy'}: ${allergy.title}`,
+    detail: reaction ? `${link} Recorded reaction: ${reaction}` : link,
   };
 }
 

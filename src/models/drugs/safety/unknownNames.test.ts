@@ -24,6 +24,8 @@ test.each([
   'Sertraline (Zoloft) for depression',
   'Hydroxyzine HCl 25 mg',
   'Ibuprofen for knee pain',
+  'Ibuprofen, 1 tablet for pain',
+  'Estradiol, transdermal patch',
 ])('%s on the medication list raises nothing', (title) => {
   expect(findings('medications', title)).toEqual([]);
 });
@@ -36,6 +38,8 @@ test.each([
   'Lisinopril and oxycdne',
   'acetaminophen-hydrcdn',
   'Tylenol cdne',
+  'Lisinopril, pain patch',
+  'Lisinopril and pill for sleep',
   '10 mg tablet',
 ])('%s on the medication list is reported as not checked', (title) => {
   expect(findings('medications', title)).toEqual([`unchecked: Medication not checked: ${title}`]);
@@ -55,10 +59,29 @@ test('a near miss is checked as the drug that it resembles, and the guess is own
 test('an allergy to an ordinary drug raises nothing, but one to a possible inactive ingredient does', () => {
   expect(findings('allergies', 'Amlodipine')).toEqual([]);
   expect(findings('allergies', 'Aspirin (stomach upset)')).toEqual([]);
+  expect(findings('allergies', 'Penicillin, rash')).toEqual([]);
   expect(findings('allergies', 'ACE inhibitors')).toEqual([]);
   expect(findings('allergies', 'Polyethylene glycol')).toEqual([
     'unchecked: Allergy not checked: Polyethylene glycol',
   ]);
+});
+
+test.each([
+  'Penicillin and pain pills',
+  'Amoxicillin, cough syrup',
+  'Penicillin, T3',
+  'Lidocaine or oxycdne',
+])('a known allergen does not hide the rest of “%s”', (title) => {
+  expect(findings('allergies', title)).toEqual([`unchecked: Allergy not checked: ${title}`]);
+});
+
+test('a drug named in the note on another allergy is pointed out', () => {
+  const allergies = [chartItem('Lidocaine', 'Treated with Benadryl. Also alprazolam: throat swelling')];
+  const check = safetyChecker(chartWith({ allergies }));
+  expect(check(requested(XANAX))).toMatchObject([
+    { severity: 'caution', title: 'Read the note on this allergy: Lidocaine' },
+  ]);
+  expect(check(requested(ADDERALL))).toEqual([]);
 });
 
 test('a drug on the practice’s own list is known', () => {
