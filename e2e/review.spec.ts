@@ -86,6 +86,18 @@ test('the signer edits, gives a reason for a serious warning, and signs despite 
     medication: { quantity: 4, days_supply: 2 },
     overrides: [{ reason: 'Rechallenged in clinic without reaction' }],
   });
+
+  // The next time, that reason is offered and not filled in.
+  const { patient_id } = await desk.staff(contract.getPrescription, { params });
+  await page.goto(reviewOf(await desk.request({ id: patient_id }, XANAX)));
+  const reason = field(page, 'Reason to sign despite “Allergy: Alprazolam”');
+  await action(page, 'Approve').click();
+  await expect(reason).toBeFocused();
+  await expect(reason).toHaveValue('');
+  await action(page, 'Use the same reason').click();
+  await expect(reason).toHaveValue('Rechallenged in clinic without reaction');
+  await action(page, 'Approve').click();
+  await expect(action(page, CONFIRMATION)).toBeVisible();
 });
 
 test('one edit corrects a whole series, and one reason answers both sides of a clash', async ({
@@ -108,6 +120,28 @@ test('one edit corrects a whole series, and one reason answers both sides of a c
   await page.keyboard.type('Stable for years, with naloxone at home');
   await approveAll(page, 3);
   await expect(action(page, CONFIRMATION)).toBeVisible();
+});
+
+test('a request is marked only once it has been on screen, and a held Enter marks only one', async ({
+  openAs,
+  desk,
+}) => {
+  const patient = await desk.patient('Unseen');
+  const first = await desk.request(patient);
+  await desk.request(patient, { ...XANAX, note: 'Seen last week. '.repeat(30) });
+  await desk.request(patient, { drug_name: 'Zolpidem', strength: '5 mg' });
+  const page = await openAs('provider', reviewOf(first));
+  const marks = page.getByRole('checkbox', { name: 'Ready to sign' });
+  await action(page, 'Mark request 1 ready').click();
+  await marks.nth(1).dispatchEvent('click');
+
+  await action(page, 'Mark request 3 ready').focus();
+  for (let repeat = 0; repeat < 5; repeat++) await page.keyboard.down('Enter');
+  await page.keyboard.up('Enter');
+  await expect(screen(page).getByText('Zolpidem', { exact: true }).first()).toBeInViewport();
+  await expect(marks.nth(2)).not.toBeChecked();
+  await page.keyboard.press('Control+Enter');
+  await expect(action(page, 'Approve 3 of 3')).toBeVisible();
 });
 
 test('case 13: a pending request for a deceased patient is flagged, and cannot be signed', async ({

@@ -139,7 +139,9 @@ test('a long group scrolls under a fixed statement, and is not signed until all 
     .evaluate((content: HTMLIonContentElement) => content.scrollToBottom(0));
   await password(page).fill(demo.accounts.provider.password);
   await field(page, 'One-time code').fill(await codeFor('provider'));
-  await page.keyboard.press('Enter');
+  // Held down, it pages only once.
+  for (let repeat = 0; repeat < 30; repeat++) await page.keyboard.down('Enter');
+  await page.keyboard.up('Enter');
   await expect(action(page, 'Show the rest')).toBeFocused();
   await capture(page, 'sign-many-keyboard-dark');
   expect((await desk.staff(getPrescription, { params: first })).status).toBe('pending');

@@ -2,6 +2,7 @@ import { use, type ComponentProps, type MouseEventHandler, type ReactNode } from
 import { classes } from './classes';
 import { FrameContext } from './frame';
 import { Icon } from './Icon';
+import { ignoreHeldEnter } from './keyboard';
 import { Link } from './Link';
 import './buttons.css';
 
@@ -46,6 +47,7 @@ export function Button({
     <>
       <button
         type="button"
+        onKeyDown={ignoreHeldEnter}
         {...rest}
         className={look}
         disabled={rest.disabled || offline}

@@ -21,3 +21,8 @@ export const TEXT_FIELD = 'input:not([type=checkbox], [type=radio], [type=file])
 export function typesCharacter({ key, ctrlKey, metaKey }: KeyboardEvent): boolean {
   return /^\S$/.test(key) && !ctrlKey && !metaKey;
 }
+
+/** A held Enter would go on to press whatever comes next, before anyone has seen it. */
+export function ignoreHeldEnter(event: Pick<KeyboardEvent, 'key' | 'repeat' | 'preventDefault'>): void {
+  if (event.key === 'Enter' && event.repeat) event.preventDefault();
+}

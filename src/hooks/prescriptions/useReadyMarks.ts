@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import {
   overridesFor,
   type ReadyItem,
@@ -18,7 +18,9 @@ export interface ReadyMarks {
   lastReason: (title: string) => string | undefined;
   /** The first request that could be marked and is not. */
   next: ReviewItem | undefined;
-  /** Marks `next` and points to the one after it, or stops for a reason that it lacks. */
+  /** The request's drug has come on screen. */
+  setShown: (item: ReviewItem) => void;
+  /** Marks `next` and points to the one after it. It stops to show one not yet seen, or for a missing reason. */
   markNext: () => void;
   /** The request to bring on screen. New each time, so that it is brought back after scrolling away. */
   pointer: { id: string; wantsReason: boolean } | null;
@@ -31,6 +33,7 @@ export function useReadyMarks(review: Review | undefined): ReadyMarks {
   const [marks, setMarks] = useState<string[]>([]);
   const [reasons, setReasons] = useState<Reasons>({});
   const [pointer, setPointer] = useState<ReadyMarks['pointer']>(null);
+  const shown = useRef(new Set<string>());
 
   const markOf = (item: ReviewItem): string => (review ? readyMarkOf(item, review) : '');
   const signable = review?.items.filter(({ blockers }) => blockers.length === 0) ?? [];
@@ -49,10 +52,18 @@ export function useReadyMarks(review: Review | undefined): ReadyMarks {
     return wanting !== undefined;
   }
 
+  const setShown = (item: ReviewItem): void => void shown.current.add(markOf(item));
+
+  function show(item: ReviewItem): void {
+    setShown(item);
+    setPointer({ id: item.prescription.id, wantsReason: false });
+  }
+
   function markNext(): void {
     if (!next || stopsForReason([next])) return;
+    if (!shown.current.has(markOf(next))) return show(next);
     setReady(next, true);
-    if (afterNext) setPointer({ id: afterNext.prescription.id, wantsReason: false });
+    if (afterNext) show(afterNext);
   }
 
   function collect(): ReadyItem[] | null {
@@ -72,6 +83,7 @@ export function useReadyMarks(review: Review | undefined): ReadyMarks {
     setReason: (title, reason) => setReasons({ ...reasons, [title]: reason }),
     lastReason: (title) => review?.last_reasons.find(({ warning }) => warning === title)?.reason,
     next,
+    setShown,
     markNext,
     pointer,
     collect,

@@ -48,6 +48,16 @@ export function ItemSection({ item, place, sameAs, marks, onAction }: ItemSectio
     (field ?? holder.current)?.scrollIntoView({ block: field ? 'center' : 'start' });
   }, [pointer]);
 
+  useEffect(() => {
+    const drug = holder.current?.querySelector('.drug-name');
+    const sight = new IntersectionObserver(
+      (entries) => entries.some(({ isIntersecting }) => isIntersecting) && marks.setShown(item),
+      { threshold: 0.5 },
+    );
+    if (drug) sight.observe(drug);
+    return () => sight.disconnect();
+  }, [item, marks]);
+
   // An edit is described at the top of the request, which the signer may have scrolled past.
   const shownVersion = useRef(prescription.version);
   useEffect(() => {

@@ -3,6 +3,7 @@ import { Button } from '../../../components/kit/Button';
 import { Callout } from '../../../components/kit/Callout';
 import { classes } from '../../../components/kit/classes';
 import { Field } from '../../../components/kit/Field';
+import { ignoreHeldEnter } from '../../../components/kit/keyboard';
 import { Page } from '../../../components/kit/Page';
 import { Choices } from '../../../components/kit/Segments';
 import { explain, toast, toastError } from '../../../hooks/core/toast';
@@ -151,7 +152,14 @@ export function SignStep({
         </>
       }
     >
-      <form id={formId} ref={form} className="sign-sheet" noValidate onSubmit={(event) => void submit(event)}>
+      <form
+        id={formId}
+        ref={form}
+        className="sign-sheet"
+        noValidate
+        onKeyDown={ignoreHeldEnter}
+        onSubmit={(event) => void submit(event)}
+      >
         <section className="sign-content" aria-label="What you are signing" tabIndex={0}>
           {drugs.map((months) => (
             <SignedItem key={months[0].prescription.id} months={months} namesPharmacy={!onlyPharmacy} />
