@@ -169,9 +169,14 @@ test('a series that failed is dealt with in one step', async ({ openAs, apiAs, c
 
   const page = await openAs('staff', trackerOf(first));
   await expect(action(page, 'Change pharmacy for all 3')).toBeVisible();
+  // The server gives out the last original, and its reply is lost.
+  await page.route(`**/${items.at(-1)?.prescription.id}/print`, (route) =>
+    route.fetch().then(() => route.abort()),
+  );
   await action(page, 'Print all 3').click();
   await page.getByRole('alertdialog').getByRole('button', { name: 'Print all 3' }).click();
   await expect(screen(page).getByText('Printed', { exact: true })).toHaveCount(3);
+  await expect(screen(page).getByRole('alert')).toContainText('2 of 3 printed');
 });
 
 test('an unknown outcome offers neither paper nor a second signature, and settles when the pharmacy answers', async ({

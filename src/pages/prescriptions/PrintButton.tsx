@@ -1,6 +1,7 @@
 import { printOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/kit/Button';
+import { Callout } from '../../components/kit/Callout';
 import { confirm } from '../../hooks/core/confirm';
 import { usePrinting } from '../../hooks/prescriptions/usePrinting';
 import type { ListedPrescription } from '../../models/prescriptions/views';
@@ -12,7 +13,7 @@ interface PrintButtonProps {
 }
 
 export function PrintButton({ prescription, others }: PrintButtonProps): ReactNode {
-  const { print, busy, printAgain } = usePrinting();
+  const { print, busy, failure, printAgain } = usePrinting();
   const { id, status, printed_at } = prescription;
   const action = others.length > 0 ? `Print all ${others.length + 1}` : 'Print';
 
@@ -24,15 +25,23 @@ export function PrintButton({ prescription, others }: PrintButtonProps): ReactNo
 
   const again = printAgain ? 'Open the print dialog again' : 'Print a copy';
   return (
-    <Button
-      small
-      needsConnection
-      kind={status === 'approved' && !printed_at ? 'primary' : 'secondary'}
-      icon={printOutline}
-      busy={busy}
-      onClick={printAgain ?? (() => void (printed_at ? print([id]) : printOriginals()))}
-    >
-      {printed_at ? again : action}
-    </Button>
+    <>
+      {failure && (
+        <Callout alert tone="danger" title={failure}>
+          Count the sheets. If a prescription reads Printed and has no original, cancel it and request it
+          again.
+        </Callout>
+      )}
+      <Button
+        small
+        needsConnection
+        kind={status === 'approved' && !printed_at ? 'primary' : 'secondary'}
+        icon={printOutline}
+        busy={busy}
+        onClick={printAgain ?? (() => void (printed_at ? print([id]) : printOriginals()))}
+      >
+        {printed_at ? again : action}
+      </Button>
+    </>
   );
 }

@@ -18,6 +18,11 @@
   padding: var(--space-3) var(--gutter);
   border-top: 1px solid var(--line);
 }
+.request-actions > .callout {
+  flex-basis: 100%;
+  order: -1;
+  margin: 0;
+}
 .request-actions:empty {
   display: none;
 }
