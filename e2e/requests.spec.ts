@@ -197,6 +197,18 @@ test('case 23: the form names a missing address, and keeps what was typed while 
   await expect(page.getByText('This patient’s address is missing')).toHaveCount(0);
 });
 
+test('the full form corrects a whole series', async ({ openAs, desk }) => {
+  const patient = await desk.patient('Serial');
+  const { id } = await desk.request(patient, { series_count: 3 });
+  const page = await openAs('staff', `${formFor(patient)}&edit=${id}`);
+  await field(page, 'Strength').fill('10 mg');
+  await button(page, 'Save changes').click();
+  await expect(page.getByText('Request updated', { exact: true })).toBeVisible();
+  const stored = await storedFor(desk.staff, patient);
+  expect(stored.map(({ strength }) => strength)).toEqual(['10 mg', '10 mg', '10 mg']);
+  expect(new Set(stored.map(({ earliest_fill_date }) => earliest_fill_date)).size).toBe(3);
+});
+
 test('an edit that someone else has overtaken is refused, and can start again from theirs', async ({
   openAs,
   apiAs,
@@ -205,8 +217,10 @@ test('an edit that someone else has overtaken is refused, and can start again fr
   const patient = await desk.patient('Edited');
   const { id } = await desk.request(patient, { series_count: 2 });
   const page = await openAs('staff', `${formFor(patient)}&edit=${id}`);
-  await expect(screen(page).getByText('Only this prescription changes')).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: /^Also change 1 later/ })).toBeChecked();
+  await capture(page, 'request-series');
   await field(page, 'Quantity').fill('15');
+  await expect(screen(page).getByText('1 later prescription will not change')).toBeVisible();
   await expect(field(page, 'Days’ supply')).toHaveValue('15');
   await (
     await apiAs('provider')
@@ -218,7 +232,7 @@ test('an edit that someone else has overtaken is refused, and can start again fr
   await expect(field(page, 'Strength')).toHaveValue('10 mg');
   await field(page, 'Quantity').fill('15');
   await button(page, 'Save changes').click();
-  await expect(page.getByText('Request updated')).toBeVisible();
+  await expect(page.getByText('Request updated. 1 later prescription did not change.')).toBeVisible();
   expect((await storedFor(desk.staff, patient)).toSorted((a, b) => b.version - a.version)).toMatchObject([
     { version: 3, strength: '10 mg', quantity: 15, days_supply: 15 },
     { version: 1, quantity: 30 },

@@ -42,7 +42,7 @@ const UNSIGNED = {
 } as const;
 
 /** The failed version stays in the archive, and its reason stays on the request for the signer to see. */
-export async function resubmitRequest(
+async function resubmitOne(
   platform: Platform,
   tx: UserTx,
   id: string,
@@ -58,4 +58,23 @@ export async function resubmitRequest(
   await notifyQueueChanged(platform, tx, provider_id, { alert: id });
   const event = { action: 'resubmit', detail: { failed_version: request.version, provider_id, ...pharmacy } };
   return changeRequest(tx, request, { ...UNSIGNED, ...pharmacy, provider_id, patient_id: patient.id }, event);
+}
+
+export async function resubmitRequest(
+  platform: Platform,
+  tx: UserTx,
+  id: string,
+  { also = [], ...input }: Resubmission,
+): Promise<Prescription> {
+  // Colleagues may start from different months of one group, so all are locked first, in the series' order.
+  await tx.db
+    .selectFrom('prescription_request')
+    .select('id')
+    .where('id', 'in', [id, ...also])
+    .orderBy('series_index')
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  for (const other of also) await resubmitOne(platform, tx, other, input);
+  return resubmitOne(platform, tx, id, input);
 }

@@ -1,16 +1,18 @@
-import { conflict } from '../../../src/models/common/errors';
+import { omit } from 'es-toolkit';
+import { conflict, invalid } from '../../../src/models/common/errors';
 import { unitOfForm } from '../../../src/models/drugs/forms';
 import { identify } from '../../../src/models/drugs/identify';
 import type { Prescription } from '../../../src/models/prescriptions/prescription';
+import { carriesOver, repeatsOf } from '../../../src/models/prescriptions/series';
 import type { RequestEdit } from '../../../src/models/requests/requestInput';
 import type { UserTx } from '../../db/database';
 import type { Platform } from '../../platform';
 import { announceAbout } from '../../realtime/announce';
 import { notifyQueueChanged, requireProvider } from '../prescriptions/queue';
-import { auditRequest, lockFor, updateRequest } from '../prescriptions/service';
+import { auditRequest, lockFor, lockLaterMonths, updateRequest } from '../prescriptions/service';
 import { checkedDrug, checkedPharmacy, lockedRuleContext } from './checked';
 
-type Changes = Omit<RequestEdit, 'version'>;
+type Changes = Omit<RequestEdit, 'version' | 'also'>;
 
 async function lockEditable(tx: UserTx, id: string, version: number): Promise<Prescription> {
   const request = await lockFor(tx, id, 'edit');
@@ -21,6 +23,25 @@ async function lockEditable(tx: UserTx, id: string, version: number): Promise<Pr
     );
   }
   return request;
+}
+
+/** The later months that the editor named, each still as they saw it. */
+async function lockRepeats(
+  tx: UserTx,
+  request: Prescription,
+  named: NonNullable<RequestEdit['also']>,
+): Promise<Prescription[]> {
+  if (named.length === 0) return [];
+  const repeats = repeatsOf(request, await lockLaterMonths(tx, request)).filter((month) =>
+    named.some(({ id, version }) => id === month.id && version === month.version),
+  );
+  if (repeats.length < named.length) {
+    throw conflict(
+      'version_changed',
+      'A later prescription in this series has just changed, so nothing was saved. Check it, then save again.',
+    );
+  }
+  return repeats;
 }
 
 /** The changes, with everything that follows from them. */
@@ -62,14 +83,14 @@ async function settled(tx: UserTx, before: Prescription, changes: Changes): Prom
   };
 }
 
-/** Edits a pending request. The database raises its version, which voids any review of the earlier one. */
-export async function editPending(
+/** The database raises the version, which voids any review of the earlier one. */
+async function editLocked(
   platform: Platform,
   tx: UserTx,
-  id: string,
-  { version, ...changes }: RequestEdit,
+  before: Prescription,
+  changes: Changes,
 ): Promise<Prescription> {
-  const before = await lockEditable(tx, id, version);
+  const { id } = before;
   const after = await updateRequest(tx, id, await settled(tx, before, changes));
   if (after.version === before.version) return after;
 
@@ -81,5 +102,22 @@ export async function editPending(
     reassigned && notifyQueueChanged(platform, tx, after.provider_id, { alert: id }),
     announceAbout(tx, after.patient_id, 'prescriptions', 'insights'),
   ]);
+  return after;
+}
+
+/** Edits a pending request, and with it the later months named in `also`. */
+export async function editPending(
+  platform: Platform,
+  tx: UserTx,
+  id: string,
+  { version, also = [], ...changes }: RequestEdit,
+): Promise<Prescription> {
+  const before = await lockEditable(tx, id, version);
+  const repeats = await lockRepeats(tx, before, also);
+  const after = await editLocked(platform, tx, before, changes);
+  if (repeats.length > 0 && !carriesOver(before, after))
+    throw invalid({ also: 'With another days’ supply, fill date or schedule, only one month can change' });
+  for (const month of repeats)
+    await editLocked(platform, tx, month, omit(changes, ['earliest_fill_date', 'needed_by']));
   return after;
 }

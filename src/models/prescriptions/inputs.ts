@@ -40,7 +40,11 @@ export const successor = requestFields.pick({ provider_id: true }).partial();
 const destination = requestFields.pick({ pharmacy_id: true, pharmacy_name: true });
 
 /** With a pharmacy, the new version goes there instead. */
-export const resubmission = destination.partial().extend(successor.shape);
+export const resubmission = destination.partial().extend({
+  ...successor.shape,
+  /** Others to resubmit in the same way, all or none. */
+  also: z.array(id).max(MAX_SIGNED_TOGETHER).optional(),
+});
 export type Resubmission = z.output<typeof resubmission>;
 
 export const outOfStockInput = destination.extend({ ...successor.shape, id: id.optional() });

@@ -25,3 +25,27 @@ export function groupMonths<T>(items: readonly T[], requestOf: (item: T) => Pres
   }
   return groups;
 }
+
+export function isLaterMonth(month: Prescription, request: Prescription): boolean {
+  const inSeries = request.series_id !== null && month.series_id === request.series_id;
+  return inSeries && (month.series_index ?? 0) > (request.series_index ?? 0);
+}
+
+/** The later months that an edit can take with it: waiting for the same signer, and saying the same. */
+export function repeatsOf(request: Prescription, others: readonly Prescription[]): Prescription[] {
+  return others.filter(
+    (month) =>
+      isLaterMonth(month, request) &&
+      month.status === 'pending' &&
+      month.provider_id === request.provider_id &&
+      isSameButForDate(month, request),
+  );
+}
+
+const FRAME = ['schedule', 'days_supply', 'earliest_fill_date'] as const;
+export type SeriesFrame = Partial<Record<(typeof FRAME)[number], unknown>>;
+
+/** The later fill dates follow from a month's own date and days' supply, and only schedule II has a series. */
+export function carriesOver(request: Prescription, changes: SeriesFrame): boolean {
+  return FRAME.every((field) => changes[field] === undefined || changes[field] === request[field]);
+}

@@ -58,5 +58,9 @@ export const requestInput = requestFields.extend({
 export type RequestInput = z.output<typeof requestInput>;
 
 /** `version` is the one that the editor saw; a stale one is refused. */
-export const requestEdit = requestFields.partial().extend({ version });
+export const requestEdit = requestFields.partial().extend({
+  version,
+  /** Later months of its series to change in the same way, all or none. They keep their own dates. */
+  also: z.array(z.object({ id, version })).max(MAX_SERIES).optional(),
+});
 export type RequestEdit = z.output<typeof requestEdit>;

@@ -29,8 +29,8 @@ export function ResubmitButton({
   const count = others.length + 1;
 
   async function send(body: Resubmission): Promise<void> {
-    // This one goes last, since its review then takes the screen's place.
-    for (const { id } of [...others, prescription]) await resubmit.mutateAsync({ params: { id }, body });
+    const also = others.map(({ id }) => id);
+    await resubmit.mutateAsync({ params: { id: prescription.id }, body: { ...body, also } });
     toast(`${formatCount(count, 'prescription')} waiting for a new signature`);
   }
 

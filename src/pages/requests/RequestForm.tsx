@@ -19,6 +19,7 @@ import { RecordAllergiesButton } from '../chart/RecordAllergiesButton';
 import { AmountFields } from './AmountFields';
 import { DrugFields } from './DrugFields';
 import { HandlingFields } from './HandlingFields';
+import { LaterMonths } from './LaterMonths';
 import { RenewalSummary } from './RenewalSummary';
 import { type RequestFormOptions, useRequestForm } from './useRequestForm';
 import './requests.css';
@@ -48,10 +49,6 @@ export function RequestForm({ title, renewId, onStartOver, ...options }: Request
   const check = useMemo(() => safetyChecker(context), [context]);
   const warnings = formWarnings(draft, context, check);
   const [worst, ...more] = warnings.filter(needsNotice);
-  const inSeries = context.history.some(
-    ({ id, series_id, status }) =>
-      series_id && series_id === editing?.series_id && id !== editing.id && status === 'pending',
-  );
   const action = editing ? 'Save changes' : values.provider_id === me.id ? 'Review and sign' : 'Send request';
 
   return (
@@ -94,12 +91,6 @@ export function RequestForm({ title, renewId, onStartOver, ...options }: Request
             A controlled prescription cannot be signed without the street, city, state and ZIP code.
           </Callout>
         )}
-        {inSeries && (
-          <Callout tone="caution" title="Only this prescription changes">
-            The others in its series stay as they are. Edit each, or withdraw the first and request the series
-            again.
-          </Callout>
-        )}
         {state.outdated && (
           <Callout
             alert
@@ -125,6 +116,11 @@ export function RequestForm({ title, renewId, onStartOver, ...options }: Request
           </Callout>
         )}
 
+        {state.laterMonths > 0 && (
+          <Section padded title="Series">
+            <LaterMonths series={state.series} typed={values} count={state.laterMonths} />
+          </Section>
+        )}
         {brief ? (
           <RenewalSummary state={state} prescribers={prescribers} onChange={() => setBrief(false)} />
         ) : (

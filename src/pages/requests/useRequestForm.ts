@@ -7,10 +7,13 @@ import { useViewer } from '../../hooks/core/useViewer';
 import { useRequestActions } from '../../hooks/prescriptions/useRequestActions';
 import { useDaysSupply } from '../../hooks/requests/useDaysSupply';
 import { useCreateRequest, useEditRequest } from '../../hooks/requests/useRequests';
+import { type SeriesEdit, useSeriesEdit } from '../../hooks/requests/useSeriesEdit';
 import type { User } from '../../models/accounts/user';
+import { formatCount } from '../../models/common/formats';
 import { daysSupplyOf } from '../../models/drugs/dosing';
 import type { PastPrescription } from '../../models/drugs/history';
 import type { Prescription } from '../../models/prescriptions/prescription';
+import { isLaterMonth } from '../../models/prescriptions/series';
 import {
   copyOf,
   draftOf,
@@ -41,6 +44,9 @@ export interface RequestFormState {
   fill: (values: Partial<RequestValues>) => void;
   /** The request being edited has been changed by someone else since the form opened. */
   outdated: boolean;
+  series: SeriesEdit;
+  /** How many later months of its series are waiting or signed. */
+  laterMonths: number;
 }
 
 export function useRequestForm({
@@ -56,6 +62,8 @@ export function useRequestForm({
   const edit = useEditRequest();
   const { markHandled } = useRequestActions();
   const [opened] = useState(editing);
+  const series = useSeriesEdit(editing, context.history);
+  const laterMonths = context.history.filter((month) => editing && isLaterMonth(month, editing)).length;
   const [defaultValues] = useState(() =>
     editing
       ? { ...requestFields.parse(editing), patient_id: editing.patient_id }
@@ -71,18 +79,21 @@ export function useRequestForm({
   const form = useAppForm({
     schema: useMemo(() => requestFormSchema(context, editing), [context, editing]),
     defaultValues,
-    save: (request, id) =>
-      opened
-        ? edit.mutateAsync({
-            params: { id: opened.id },
-            body: { ...requestFields.parse(request), version: opened.version },
-          })
-        : create.mutateAsync({ body: { ...request, id } }),
-    onSaved: ({ id, provider_id }) => {
+    async save(request, id) {
+      if (!opened) return { ...(await create.mutateAsync({ body: { ...request, id } })), left: 0 };
+      const also = series.also(request);
+      const body = { ...requestFields.parse(request), version: opened.version, also };
+      return {
+        ...(await edit.mutateAsync({ params: { id: opened.id }, body })),
+        left: laterMonths - also.length,
+      };
+    },
+    onSaved: ({ id, provider_id, left }) => {
       if (copying?.needs_attention) markHandled.mutate({ params: { id: copying.id } });
       if (!opened && provider_id === me.id) return navigation.replace(`request/${id}`);
       const signer = prescribers.find((user) => user.id === provider_id)?.full_name ?? 'the prescriber';
-      toast(opened ? 'Request updated' : `Sent to ${signer} to sign`);
+      const unchanged = left > 0 ? `. ${formatCount(left, 'later prescription')} did not change.` : '';
+      toast(opened ? `Request updated${unchanged}` : `Sent to ${signer} to sign`);
       navigation.back();
     },
   });
@@ -96,6 +107,8 @@ export function useRequestForm({
     form,
     values,
     context,
+    series,
+    laterMonths,
     draft: draftOf(values, context, editing),
     outdated: editing?.version !== opened?.version && !form.formState.isSubmitSuccessful,
     fill: (given) => {

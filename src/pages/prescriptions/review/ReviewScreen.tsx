@@ -11,7 +11,6 @@ import { useReview } from '../../../hooks/prescriptions/usePrescriptions';
 import { useReadyMarks } from '../../../hooks/prescriptions/useReadyMarks';
 import { useSecondFactor } from '../../../hooks/signin/useSecondFactor';
 import { ALLERGIES_UNAVAILABLE } from '../../../models/chart/allergies';
-import type { Prescription } from '../../../models/prescriptions/prescription';
 import { marksHold, type ReadyItem } from '../../../models/prescriptions/readyMark';
 import { groupMonths } from '../../../models/prescriptions/series';
 import { CHANGED_IN_REVIEW } from '../../../models/prescriptions/status';
@@ -47,9 +46,7 @@ export function ReviewScreen({ request, act }: ReviewScreenProps): ReactNode {
     null,
   );
   const [interrupted, setInterrupted] = useState(false);
-  const [sheet, setSheet] = useState<{ action: SheetAction; id: string; repeats?: Prescription[] } | null>(
-    null,
-  );
+  const [sheet, setSheet] = useState<{ action: SheetAction; id: string } | null>(null);
 
   if (signing && !signing.sending && review && !marksHold(signing.ready, review)) {
     setSigning(null);
@@ -124,18 +121,12 @@ export function ReviewScreen({ request, act }: ReviewScreenProps): ReactNode {
             )}
             <Blockers review={loaded} />
             {groupMonths(loaded.items, ({ prescription }) => prescription).flatMap((months) =>
-              months.map((item, index) => (
+              months.map((item) => (
                 <ItemSection
                   key={item.prescription.id}
                   place={several ? `${items.indexOf(item) + 1} of ${items.length}` : undefined}
                   sameAs={item === months[0] ? undefined : months[0]}
-                  onAction={(action) =>
-                    setSheet({
-                      action,
-                      id: item.prescription.id,
-                      repeats: months.slice(index + 1).map(({ prescription }) => prescription),
-                    })
-                  }
+                  onAction={(action) => setSheet({ action, id: item.prescription.id })}
                   {...{ item, marks }}
                 />
               )),
@@ -154,7 +145,7 @@ export function ReviewScreen({ request, act }: ReviewScreenProps): ReactNode {
         <RequestSheet
           action={sheet.action}
           prescription={inSheet}
-          repeats={sheet.repeats}
+          waiting={items.map(({ prescription }) => prescription)}
           act={act}
           onClose={() => setSheet(null)}
         />

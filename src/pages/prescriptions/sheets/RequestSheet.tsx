@@ -60,21 +60,21 @@ const wordingFor = (request: ListedPrescription): Record<Reasoned, ReasonWording
 interface RequestSheetProps extends SheetProps {
   action: SheetAction;
   act?: Act;
-  /** Later months that say the same as this one, which an edit can change with it. */
-  repeats?: Prescription[];
+  /** The patient’s other requests, among which an edit finds the later months of its series. */
+  waiting?: Prescription[];
 }
 
 /** The sheet that asks for what an action needs. */
 export function RequestSheet({
   action,
   act = (call) => call(),
-  repeats = [],
+  waiting = [],
   ...sheet
 }: RequestSheetProps): ReactNode {
   const { reject, withdraw, cancel, confirmCancelled, reassign } = useRequestActions();
   const params = { id: sheet.prescription.id };
 
-  if (action === 'edit') return <EditSheet {...sheet} repeats={repeats} />;
+  if (action === 'edit') return <EditSheet {...sheet} waiting={waiting} />;
   if (action === 'out_of_stock') return <OutOfStockSheet {...sheet} />;
   if (action === 'reassign') {
     const save = (provider_id: string): Promise<void> =>
