@@ -212,6 +212,18 @@ test('the first load is within its budget, and breaks no content security rule',
   expect(violations).toEqual([]);
 });
 
+test('a page left at sign-in through an upgrade loads the new version when its own code is gone', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: /^Provider/ })).toBeVisible();
+  const upgraded = { contentType: 'text/html', body: '<title>Upgraded</title>' };
+  await page.route('**/assets/clinical-*.js', (route) => route.fulfill({ status: 404 }));
+  await page.route(/\/(schedule)?$/, (route) => route.fulfill(upgraded));
+  await page.getByRole('button', { name: /^Provider/ }).click();
+  await expect(page).toHaveTitle('Upgraded');
+});
+
 test('the browser build installs, and caches only its own code', async ({ openAs }) => {
   const page = await openAs('provider', '/patients', { serviceWorkers: 'allow' });
   const devtools = await page.context().newCDPSession(page);

@@ -1,4 +1,5 @@
 import { createElement, lazy, type ComponentType, type ReactNode } from 'react';
+import { loadCode } from '../../hooks/core/loadCode';
 
 /** A view whose code arrives apart from the first load: a route, or the signed-in app. */
 interface Deferred<Props> {
@@ -12,7 +13,7 @@ const views = new Map<object, unknown>();
  * suspends, after which React would hold it back for 300 ms. A failure is left for that first use to meet.
  */
 export async function preloadScreen<Props>(deferred: Deferred<Props>): Promise<void> {
-  const view = await deferred.load().catch(() => undefined);
+  const view = await loadCode(deferred.load).catch(() => undefined);
   if (view && !views.has(deferred)) views.set(deferred, view);
 }
 
@@ -25,7 +26,7 @@ export function renderScreen<Props extends object>(deferred: Deferred<Props>, pr
   if (!views.has(deferred))
     views.set(
       deferred,
-      lazy(async () => ({ default: await deferred.load() })),
+      lazy(async () => ({ default: await loadCode(deferred.load) })),
     );
   return createElement(views.get(deferred) as ComponentType<Props>, props);
 }
