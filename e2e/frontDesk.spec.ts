@@ -1,5 +1,5 @@
 import type { Route } from '@playwright/test';
-import { createAppointment, getPatientVisits } from '../src/interfaces/contract/schedule';
+import { createAppointment, getPatientVisits, listAppointments } from '../src/interfaces/contract/schedule';
 import { addDays, dateIn, instantAt } from '../src/models/common/calendar';
 import { formatDate } from '../src/models/common/formats';
 import { DESKTOP, expect, test } from './support/fixtures';
@@ -131,4 +131,33 @@ test('a series goes to the usual provider, tells of an overlap, and is undone or
   await page.getByRole('button', { name: 'Cancel this and 1 weekly repeat' }).click();
   await expect(page.getByText(/2 visits cancelled/)).toBeVisible();
   expect(await booked()).toHaveLength(1);
+
+  // A series that was begun in the past by a slip is undone there too.
+  await page.getByRole('link', { name: 'Book visit' }).click();
+  await field(page, 'Date').fill(formatDate(inDays(-10), 'MM/DD/YYYY'));
+  await page.getByLabel('Repeat').selectOption({ label: 'Weekly, 3 visits' });
+  await page.getByLabel('Start').fill('09:00');
+  await page.route(
+    '**/api/appointments',
+    async (route) => {
+      await route.fetch();
+      await route.fulfill({ status: 500 });
+    },
+    { times: 1 },
+  );
+  const save = page.getByRole('button', { name: 'Save' });
+  await save.click();
+  await expect(page.locator('.error-summary')).toBeVisible();
+  await expect(save).toBeEnabled();
+  // Its first reply was lost, so a series of another length must not pass for booked.
+  await page.getByLabel('Repeat').selectOption({ label: 'Weekly, 6 visits' });
+  await save.click();
+  await expect(page.getByText(/Your first try booked .* Regular/)).toBeVisible();
+  await page.getByLabel('Repeat').selectOption({ label: 'Weekly, 3 visits' });
+  await save.click();
+  await expect(page.getByText(/Booked 3 visits/)).toBeVisible();
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect(page.getByText('Booking cancelled')).toBeVisible();
+  const { items } = await api(listAppointments, { query: { date: inDays(-3) } });
+  expect(items.filter(({ patient_id }) => patient_id === id)).toMatchObject([{ status: 'cancelled' }]);
 });

@@ -1,18 +1,20 @@
-import { pick } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
+import { useRef } from 'react';
 import { call } from '../../interfaces/api/client';
 import {
   changeAppointment,
   createAppointment,
-  getPatientVisits,
+  getAppointment,
   listAppointments,
 } from '../../interfaces/contract/schedule';
-import { AppError } from '../../models/common/errors';
+import { dateIn } from '../../models/common/calendar';
+import { AppError, conflict } from '../../models/common/errors';
 import { formatCount } from '../../models/common/formats';
 import { setEntry } from '../../models/common/store';
 import { fullName } from '../../models/patients/names';
 import type { Appointment, ListedAppointment } from '../../models/schedule/appointment';
 import type { AppointmentChange, NewAppointment } from '../../models/schedule/appointmentInput';
-import { repeatsOf } from '../../models/schedule/timing';
+import { repeatsOf, weeklyStarts } from '../../models/schedule/timing';
 import { explain, toast, toastError } from '../core/toast';
 import { useApiMutation } from '../core/useApiMutation';
 import { useClock } from '../core/useClock';
@@ -49,7 +51,8 @@ function failed({ patient }: ListedAppointment, error: unknown): void {
 }
 
 export function useVisitActions(): VisitActions {
-  const { timeZone } = useClock();
+  const { timeZone, dayTime } = useClock();
+  const tried = useRef<NewAppointment>(undefined);
   const create = useApiMutation(createAppointment, { invalidates: ['insights'] });
   const update = useApiMutation(changeAppointment, { invalidates: ['insights'] });
 
@@ -84,11 +87,36 @@ export function useVisitActions(): VisitActions {
     for (const { id } of visits) await send(id, { status });
   }
 
+  /** A try whose reply was lost may have booked the visit, or a series of another length, as first entered. */
+  async function refuseIfBooked(body: NewAppointment): Promise<void> {
+    const { id } = body;
+    if (!id || id !== tried.current?.id || isEqual(body, tried.current)) return;
+    const booked = await call(getAppointment, { params: { id } }).catch((error: unknown) => {
+      if (!(error instanceof AppError) || error.status !== 404) throw error;
+    });
+    if (!booked) return;
+    const what = `${fullName(booked.patient)} for ${dayTime(booked.starts_at)}`;
+    throw conflict(
+      'id_in_use',
+      `Your first try booked ${what}. Go back and change that visit on the schedule.`,
+    );
+  }
+
   async function book(body: NewAppointment, done: string): Promise<void> {
+    await refuseIfBooked(body);
+    tried.current = body;
     const first = await create.mutateAsync({ body });
     async function undo(): Promise<void> {
-      const { items } = await call(getPatientVisits, { params: { id: first.patient_id } });
-      await setStatus([first, ...repeatsOf(first, items, { weeks: body.weeks ?? 1, timeZone })], 'cancelled');
+      const { weeks = 1 } = body;
+      const { provider_id, patient_id } = first;
+      // The chart's own list leaves out past visits, and the later ones of a long list.
+      const days = await Promise.all(
+        weeklyStarts(first.starts_at, weeks, timeZone)
+          .slice(1)
+          .map((start) => call(listAppointments, { query: { date: dateIn(start, timeZone), provider_id } })),
+      );
+      const theirs = days.flatMap(({ items }) => items).filter((visit) => visit.patient_id === patient_id);
+      await setStatus([first, ...repeatsOf(first, theirs, { weeks, timeZone })], 'cancelled');
       toast('Booking cancelled');
     }
     toast(done, { undo });

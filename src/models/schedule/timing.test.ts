@@ -78,13 +78,14 @@ test("free times reach the chosen day's afternoon, and are made up to eight from
   );
 });
 
-test('the repeats of a visit are its later weeks with the same provider and type, one to a week', () => {
+test('the repeats of a visit are its later weeks with the same details, one to a week, up to a long gap', () => {
   const series = weeklyStarts(instantAt('2027-03-02', '09:00', NEW_YORK), 5, NEW_YORK).map((starts_at) => ({
     starts_at,
     duration_min: 30,
     status: 'scheduled',
     provider_id: 'lee',
     type: 'Follow-up',
+    reason: null,
   }));
   const booked = [
     series[0],
@@ -96,6 +97,8 @@ test('the repeats of a visit are its later weeks with the same provider and type
   ];
   expect(repeatsOf(series[1], booked, { weeks: 52, timeZone: NEW_YORK })).toEqual([series[3], series[4]]);
   expect(repeatsOf(series[0], booked, { weeks: 2, timeZone: NEW_YORK })).toEqual([series[1]]);
+  const separate = [{ ...series[1], reason: 'Knee' }, { ...series[2], duration_min: 60 }, series[4]];
+  expect(repeatsOf(series[0], separate, { weeks: 52, timeZone: NEW_YORK })).toEqual([]);
 });
 
 test('free times lie ahead, in office hours, and clash with nothing', () => {

@@ -52,19 +52,29 @@ export function weeklyStarts(starts_at: string, weeks: number, timeZone: string)
   return Array.from({ length: weeks }, (_, week) => daysLater(starts_at, week * 7, timeZone));
 }
 
+const REPEATED = ['provider_id', 'type', 'duration_min', 'reason'] as const;
+type Repeated = Booking & Pick<Appointment, (typeof REPEATED)[number]>;
+/** A series survives a holiday. The same slot after a longer gap is a follow-up booked by itself. */
+const MOST_WEEKS_MISSED = 2;
+
 /** Among a patient's booked visits, those that repeat `first` in the rest of its `weeks`, soonest first. */
-export function repeatsOf<Visit extends Booking & Pick<Appointment, 'provider_id' | 'type'>>(
-  first: Pick<Appointment, 'starts_at' | 'provider_id' | 'type'>,
+export function repeatsOf<Visit extends Repeated>(
+  first: Repeated,
   booked: readonly Visit[],
   { weeks, timeZone }: { weeks: number; timeZone: string },
 ): Visit[] {
   const alike = booked.filter(
-    ({ status, provider_id, type }) =>
-      status === 'scheduled' && provider_id === first.provider_id && type === first.type,
+    (visit) => visit.status === 'scheduled' && REPEATED.every((field) => visit[field] === first[field]),
   );
-  return weeklyStarts(first.starts_at, weeks, timeZone)
-    .slice(1)
-    .flatMap((start) => alike.find(({ starts_at }) => starts_at === start) ?? []);
+  const repeats: Visit[] = [];
+  let missed = 0;
+  for (const start of weeklyStarts(first.starts_at, weeks, timeZone).slice(1)) {
+    const repeat = alike.find(({ starts_at }) => starts_at === start);
+    if (repeat) repeats.push(repeat);
+    missed = repeat ? 0 : missed + 1;
+    if (missed > MOST_WEEKS_MISSED) break;
+  }
+  return repeats;
 }
 
 /** Sunday to Saturday. */
