@@ -127,7 +127,10 @@ test('case 9: a likely duplicate is offered, and a twin can still be saved', asy
   await expect(banner(page)).toContainText('SMITH, Jon');
 });
 
-test('case 28: saving again after a lost reply makes one patient', async ({ openAs, apiAs }) => {
+test('case 28: saving again after a lost reply makes one patient, with what was typed since', async ({
+  openAs,
+  apiAs,
+}) => {
   const page = await openAs('staff', '/patients/new-patient');
   await fillIdentity(page, 'Ignatius', 'Once', '07/04/1976');
   let lost = false;
@@ -142,10 +145,17 @@ test('case 28: saving again after a lost reply makes one patient', async ({ open
   await save.click();
   await expect(page.getByRole('alert').getByText('Needs a connection')).toBeVisible();
   await expect(page.getByText('The connection is back. Try again.')).toBeVisible({ timeout: 20_000 });
-  await save.dblclick();
 
+  // Another person's details must not replace those of the chart that was saved.
+  await fillIdentity(page, 'Someone', 'Else', '01/02/1950');
+  await save.click();
+  await expect(page.getByRole('list', { name: 'Possible duplicates' })).toContainText('Once, Ignatius');
+
+  await fillIdentity(page, 'Ignatius', 'Once', '07/05/1976');
+  await page.getByRole('button', { name: /^Save/ }).dblclick();
   await expect(banner(page)).toContainText('ONCE, Ignatius');
-  expect((await (await apiAs('staff'))(listPatients, { query: { q: 'once' } })).items).toHaveLength(1);
+  const { items } = await (await apiAs('staff'))(listPatients, { query: { q: 'once' } });
+  expect(items).toMatchObject([{ date_of_birth: '1976-07-05' }]);
 });
 
 test("two people editing at once see each other's changes before anything is replaced", async ({

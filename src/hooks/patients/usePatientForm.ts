@@ -4,6 +4,7 @@ import { call } from '../../interfaces/api/client';
 import { createPatient, getPatient, updatePatient } from '../../interfaces/contract/patients';
 import { AppError, conflict } from '../../models/common/errors';
 import { parseTypedDate } from '../../models/common/typedDate';
+import { mayBeSamePerson } from '../../models/patients/duplicates';
 import { detailsFromSearch } from '../../models/patients/fromSearch';
 import type { Patient } from '../../models/patients/patient';
 import { patientEntry, type PatientDetails, type PatientEntry } from '../../models/patients/patientEntry';
@@ -15,6 +16,8 @@ import { fetchDuplicates, useDuplicates } from './useDuplicates';
 
 export type PatientForm = AppForm<PatientEntry, PatientDetails>;
 
+const FIRST_VERSION = 1;
+
 /** Adding the patient who was `searched` for. Nobody saves a likely duplicate without having been shown it. */
 export function useNewPatientForm(
   searched: string,
@@ -25,6 +28,8 @@ export function useNewPatientForm(
 } {
   const { today } = useClock();
   const create = useApiMutation(createPatient);
+  const update = useApiMutation(updatePatient);
+  const [savedEarlier, setSavedEarlier] = useState<Patient[]>([]);
   const [attempted, setAttempted] = useState<{ id: string; found: Patient[] }>();
   const [defaultValues] = useState(() => formValuesOf(detailsFromSearch(searched, today)));
   const form = useAppForm({ schema: patientEntry(today), defaultValues, save, onSaved });
@@ -45,10 +50,31 @@ export function useNewPatientForm(
     if (found.some((patient) => !seen.some((shown) => shown.id === patient.id))) {
       throw conflict('possible_duplicate', 'Not saved yet. Check the possible duplicate below.');
     }
-    return create.mutateAsync({ body: { ...details, id } });
+    try {
+      return await create.mutateAsync({ body: { ...details, id } });
+    } catch (error) {
+      if (!(error instanceof AppError) || error.code !== 'id_in_use') throw error;
+      return correct(await call(getPatient, { params: { id } }), details);
+    }
   }
 
-  return { form, duplicates };
+  /** The first try was saved though its reply was lost, and the form has been changed since. */
+  async function correct(saved: Patient, details: PatientDetails): Promise<Patient> {
+    if (saved.version === FIRST_VERSION && mayBeSamePerson(saved, details)) {
+      const chart_number = details.chart_number ?? saved.chart_number;
+      return update.mutateAsync({
+        params: { id: saved.id },
+        body: { ...details, chart_number, version: saved.version },
+      });
+    }
+    setSavedEarlier([saved]);
+    throw conflict(
+      'id_in_use',
+      'Your first try was saved as the chart below. Open it, or go back and add another patient.',
+    );
+  }
+
+  return { form, duplicates: [...savedEarlier, ...duplicates] };
 }
 
 /** Editing a patient. When a colleague saved first, their changes join the form and are shown for review. */
