@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator, Page, Route } from '@playwright/test';
 import { setPin } from '../src/interfaces/contract/signin';
 import { signInExpired } from '../src/models/signin/maximumAge';
 import { DESKTOP, expect, test } from './support/fixtures';
@@ -108,7 +108,9 @@ test('without a PIN the password unlocks, and Switch user leaves nothing of the 
   openAs,
   demo,
 }) => {
-  const page = await openAs('provider', '/settings', { ...DESKTOP, colorScheme: 'dark' });
+  const page = await openAs('provider', '/schedule', { ...DESKTOP, colorScheme: 'dark' });
+  await page.getByLabel('Whose visits').selectOption(demo.accounts.provider2.id);
+  await page.goto('/settings');
   await button(page, 'Lock now').click();
   await expectAccessible(page);
   await capture(page, 'lock-desktop-dark');
@@ -122,6 +124,34 @@ test('without a PIN the password unlocks, and Switch user leaves nothing of the 
   await page.getByRole('button', { name: /^Another practice/ }).click();
   await expect(page.getByText('No appointments this day')).toBeVisible();
   await expect(page.getByText(/Hannah Lee|Harbor Street/)).toHaveCount(0);
+  expect(await page.evaluate(() => sessionStorage.length)).toBe(0);
+});
+
+test('a reply that comes after the lock names no patient on it, and cannot be undone there', async ({
+  openAs,
+}) => {
+  const page = await withClock(await openAs('staff', '/schedule', DESKTOP));
+  const changes: Route[] = [];
+  await page.route('**/api/appointments/*', (route) =>
+    route.request().method() === 'PATCH' ? void changes.push(route) : route.continue(),
+  );
+  const arriving = page.getByRole('button', { name: /^Check in/ }).first();
+  const name = (await arriving.getAttribute('aria-label'))?.replace('Check in ', '') ?? '';
+  await arriving.click();
+  await expect.poll(() => changes.length).toBe(1);
+  const response = await changes[0]?.fetch();
+  await button(page, 'Settings').first().click();
+  await button(page, 'Lock now').click();
+  await expect(lockScreen(page)).toBeVisible();
+
+  await changes[0]?.fulfill({ response });
+  await page.clock.runFor(1_000);
+  await lockScreen(page).click();
+  expect(await page.locator('body').innerText()).not.toContain(name);
+  await page.keyboard.press('Control+z');
+  await pinField(page).fill(PIN);
+  await expect(tabs(page)).toBeVisible();
+  expect(changes).toHaveLength(1);
 });
 
 test('locking or signing out with no connection still holds after a reload', async ({ openAs }) => {

@@ -6,14 +6,16 @@ export interface Toast {
   message: string;
   failure?: boolean;
   undo?: () => unknown;
+  /** It names no patient, and shows while nobody is signed in. Any other waits behind the lock. */
+  forAnyone?: boolean;
 }
 
 export const currentToast = createStore<Toast | null>(null);
 
 /** Confirms that something was done, offering Undo where it can be reversed. */
-export function toast(message: string, { undo }: Pick<Toast, 'undo'> = {}): void {
+export function toast(message: string, options: Pick<Toast, 'undo' | 'forAnyone'> = {}): void {
   device.haptics.play('success');
-  currentToast.set({ message, undo });
+  currentToast.set({ message, ...options });
 }
 
 /** What to tell the user about a failure. One that the app did not expect is also reported. */
@@ -26,4 +28,10 @@ export function explain(error: unknown): string {
 export function toastError(error: unknown): void {
   device.haptics.play('error');
   currentToast.set({ message: explain(error), failure: true });
+}
+
+/** For a failure on the sign-in screens or the lock. */
+export function toastErrorForAnyone(error: unknown): void {
+  device.haptics.play('error');
+  currentToast.set({ message: explain(error), failure: true, forAnyone: true });
 }

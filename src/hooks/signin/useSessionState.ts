@@ -7,6 +7,7 @@ import { resumeBrowser, startSession, updateAccount } from '../../interfaces/ses
 import { dispatch, sessionState } from '../../interfaces/session/state';
 import { accountOf, type SessionState } from '../../models/signin/session';
 import { queryClient } from '../core/queryClient';
+import { currentToast } from '../core/toast';
 import { useApiQuery } from '../core/useApiQuery';
 import { useStore } from '../core/useStore';
 
@@ -22,11 +23,17 @@ function forgetOnChange(): () => void {
   let holder: string | undefined;
   return sessionState.subscribe(() => {
     const account = accountOf(sessionState.get());
+    if (sessionState.get().status === 'signed_out') sessionStorage.clear();
     if (holder === account?.session_id) return;
     if (holder) queryClient.clear();
+    if (!currentToast.get()?.forAnyone) currentToast.set(null);
     holder = account?.session_id;
     device.crashReports.setUser(account?.me.id ?? null);
   });
+}
+
+export function useSessionStatus(): SessionState['status'] {
+  return useSyncExternalStore(sessionState.subscribe, () => sessionState.get().status);
 }
 
 /** False until the app knows whether anyone is signed in. */

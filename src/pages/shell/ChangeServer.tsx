@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/kit/Button';
-import { toastError } from '../../hooks/core/toast';
+import { toastErrorForAnyone } from '../../hooks/core/toast';
 import { useServerAddress } from '../../hooks/core/useServerAddress';
 
 /** On the sign-in screen of a phone, names the server that was typed in and offers another. */
@@ -10,7 +10,7 @@ export function ChangeServer(): ReactNode {
   return (
     <div className="change-server quiet">
       <span>Server: {new URL(address).host}</span>
-      <Button kind="quiet" small onClick={() => void forget().catch(toastError)}>
+      <Button kind="quiet" small onClick={() => void forget().catch(toastErrorForAnyone)}>
         Change server
       </Button>
     </div>

@@ -9,6 +9,7 @@ import { currentQuestion } from '../../hooks/core/confirm';
 import { currentToast, toastError, type Toast } from '../../hooks/core/toast';
 import { topmostSheet } from '../../hooks/core/topmostSheet';
 import { useStore } from '../../hooks/core/useStore';
+import { useSessionStatus } from '../../hooks/signin/useSessionState';
 
 const BRIEF_MS = 3_500;
 const LONG_MS = 8_000;
@@ -40,7 +41,7 @@ function undo(): void {
 
 /** By Tab, Undo is further away than the toast lasts. In a text field the keys undo the typing. */
 function undoByKey(event: KeyboardEvent): void {
-  const pressed = event.key === 'z' && (event.ctrlKey || event.metaKey) && !event.shiftKey;
+  const pressed = event.key === 'z' && (event.ctrlKey || event.metaKey) && !event.shiftKey && !event.repeat;
   if (!pressed || !currentToast.get()?.undo || document.activeElement?.matches(TEXT_FIELD)) return;
   event.preventDefault();
   undo();
@@ -78,8 +79,11 @@ function ToastView({ toast }: { toast: Toast }): ReactNode {
 
 /** The app's one toast and one question. */
 export function Notices(): ReactNode {
-  const toast = useStore(currentToast);
-  const question = useStore(currentQuestion);
+  const status = useSessionStatus();
+  const [latest, asked] = [useStore(currentToast), useStore(currentQuestion)];
+  // A slow reply can bring either after the lock has closed.
+  const toast = status === 'open' || latest?.forAnyone ? latest : null;
+  const question = status === 'locked' ? null : asked;
   const sheet = useTopmostSheet(toast);
   const toasts = (
     <div className="toasts" aria-live="polite">

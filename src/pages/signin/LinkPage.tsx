@@ -16,7 +16,7 @@ export function LinkPage({ token, onClose }: { token: string; onClose: () => voi
   function done(recoveryCodes: string[]): void {
     if (recoveryCodes.length > 0) return setCodes(recoveryCodes);
     onClose();
-    toast('Your password is changed');
+    toast('Your password is changed', { forAnyone: true });
   }
 
   if (codes)
