@@ -25,6 +25,7 @@ async function beginSigning(page: Page, id: string): Promise<void> {
 async function turnOn(page: Page): Promise<void> {
   const sheet = page.getByRole('dialog');
   await button(sheet, 'Fill in password').click();
+  await capture(page, 'biometrics-on');
   await button(sheet, 'Turn on').click();
   await expect(sheet).toBeHidden();
 }

@@ -85,6 +85,7 @@ test('a chart that fails to load says nothing about allergies, and can be retrie
   await page.getByRole('searchbox').fill('unreachable');
   await page.getByRole('link', { name: /Unreachable/ }).click();
   await expect(page.getByText('Couldn’t load the chart')).toBeVisible();
+  await capture(page, 'chart-failed');
   await expect(screen(page)).not.toContainText(/allerg/i);
 
   await page.unroute('**/chart');

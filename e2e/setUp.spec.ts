@@ -47,12 +47,14 @@ test('a practice is set up from the printed link, and reset-access lets its admi
 
     await page.goto(link);
     await expect(page.getByRole('heading', { name: 'This link no longer works' })).toBeVisible();
+    await capture(page, 'link-spent');
 
     const { output } = await runCommand(['reset-access', EMAIL], { ...settings, PUBLIC_URL: server.url });
     await page.goto(LINK.exec(output)?.[1] ?? output);
     await page.getByLabel('New password').fill('meadow anchor violin');
     await capture(page, 'invitation');
     await enrolAuthenticator(page, 'Join');
+    await capture(page, 'welcome-pin');
     await button(page, 'Not now').click();
     await expect(page.getByText('No appointments this day')).toBeVisible();
   } finally {

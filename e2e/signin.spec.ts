@@ -44,6 +44,7 @@ test('case 24: a lock-out says when it ends, and a reset link ends it', async ({
   }
   await expect(page.getByRole('alert')).toHaveText(/^Too many attempts\. Try again at \d+:\d\d [AP]M\.$/);
   await button(page, 'Forgot password?').click();
+  await capture(page, 'forgot-password');
   await expect(page.getByText('Ask your administrator for a reset link')).toBeVisible();
 
   const { link } = await (await apiAs('admin'))(resetUserPassword, { params: { id } });

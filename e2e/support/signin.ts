@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { codeOf } from '../../server/testing/codes';
+import { capture } from './screens';
 
 export function button(within: Page | Locator, name: string): Locator {
   return within.getByRole('button', { name, exact: true });
@@ -21,6 +22,7 @@ export async function enrolAuthenticator(
   const codes = page.getByRole('list', { name: 'Recovery codes' }).getByRole('listitem');
   await expect(codes).toHaveCount(10);
   const recovery = await codes.allInnerTexts();
+  await capture(page, 'first-recovery-codes');
   await button(page, 'I have saved them').click();
   return { secret, recovery };
 }
