@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createClinicalItem, endClinicalItem } from '../src/interfaces/contract/chart';
+import { getPatient, updatePatient } from '../src/interfaces/contract/patients';
 import { listPrescriptions } from '../src/interfaces/contract/prescriptions';
 import { editRequest } from '../src/interfaces/contract/requests';
 import type { Api } from './support/api';
@@ -195,6 +196,18 @@ test('case 23: the form names a missing address, and keeps what was typed while 
   await button(page, /^Save$/).click();
   await expect(field(page, 'Drug name')).toHaveValue('Vyvanse');
   await expect(page.getByText('This patient’s address is missing')).toHaveCount(0);
+});
+
+test('an address that a colleague has just added is not overwritten', async ({ openAs, desk }) => {
+  const params = await desk.patient('Moved', { address_line: null });
+  const page = await openAs('staff', formFor(params));
+  await button(page, 'Add address').click();
+  await page.getByRole('textbox', { name: /^Street/ }).fill('1 Old Rd');
+  await desk.staff(updatePatient, { params, body: { version: 1, address_line: '9 New St' } });
+  await expect(page.getByText('This patient’s address is missing')).toHaveCount(0);
+  await button(page, /^Save$/).click();
+  await expect(page.getByRole('dialog').getByText(/^Someone else/)).toBeVisible();
+  expect((await desk.staff(getPatient, { params })).address_line).toBe('9 New St');
 });
 
 test('the full form corrects a whole series', async ({ openAs, desk }) => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { AddressFields } from '../../components/accounts/PremisesFields';
 import { FormSheet } from '../../components/kit/FormSheet';
 import { Whose } from '../../components/patients/Whose';
@@ -20,6 +20,8 @@ const wholeAddress = premises.omit({ name: true, phone: true });
 export function AddressSheet({ patient, onClose }: AddressSheetProps): ReactNode {
   const save = useSaveAddress();
   const { practice } = useViewer();
+  // The version that the sheet opened on, so that a colleague's newer address is not overwritten.
+  const [version] = useState(patient.version);
   const form = useAppForm({
     schema: wholeAddress,
     defaultValues: {
@@ -28,8 +30,7 @@ export function AddressSheet({ patient, onClose }: AddressSheetProps): ReactNode
       region: patient.region ?? practice.region,
       postal_code: patient.postal_code ?? '',
     },
-    save: (address) =>
-      save.mutateAsync({ params: { id: patient.id }, body: { ...address, version: patient.version } }),
+    save: (address) => save.mutateAsync({ params: { id: patient.id }, body: { ...address, version } }),
     onSaved() {
       toast('Address saved');
       onClose();
