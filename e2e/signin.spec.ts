@@ -27,7 +27,8 @@ test('password, then code, then the address that was asked for', async ({ page, 
   await expect(page.getByRole('alert')).toContainText('That code is wrong');
   await expectAccessible(page);
   await capture(page, 'sign-in-code');
-  await page.getByLabel('One-time code').fill(code);
+  // The wrong code is selected, so the next one is typed over it.
+  await page.keyboard.type(code);
   await expect(page.getByRole('tab', { name: /^Patients/ })).toBeVisible();
   await expect(page).toHaveURL('/patients');
   const readable = await page.evaluate(() => [document.cookie, localStorage.length, sessionStorage.length]);

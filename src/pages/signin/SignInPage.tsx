@@ -81,6 +81,11 @@ function CodeStep({ email, challenge, go }: StepProps<'code'>): ReactNode {
   useEffect(() => {
     if (complete) submit();
   }, [complete]);
+  const { setFocus, formState } = form;
+  // The next code is typed over a refused one. Mending it digit by digit would spend an attempt on each.
+  useEffect(() => {
+    if (formState.submitCount > 0) setFocus('code', { shouldSelect: true });
+  }, [formState.submitCount, setFocus]);
 
   return (
     <Door title="Enter your code" subtitle={email}>
