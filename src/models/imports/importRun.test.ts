@@ -30,6 +30,7 @@ test('the same headings take the columns of the last import, but not its date or
 test.each<[string, Partial<TableReport>]>([
   ['its headings are in another order', { headings: ['DOB', 'Name', 'Best contact'] }],
   ['it listed something else under another name', { kind: 'allergies' }],
+  ['it was left out that time', { name: 'March.csv', kind: 'none' }],
 ])('an earlier table is no guide when %s', (_, difference) => {
   expect(withEarlierColumns(found, [{ ...corrected, ...difference }])).toBe(found);
 });

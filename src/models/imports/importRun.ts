@@ -131,7 +131,8 @@ export function withEarlierColumns(table: TableReport, earlier: TableReport[]): 
     ({ name, kind, headings }) =>
       isEqual(headings, table.headings) && (name === table.name || kind === table.kind),
   );
-  return same ? { ...table, kind: same.kind, columns: same.columns } : table;
+  // Leaving a list out is a choice for one import.
+  return same && same.kind !== 'none' ? { ...table, kind: same.kind, columns: same.columns } : table;
 }
 
 const practitionerMatch = z.object({
