@@ -5,6 +5,7 @@ import { splitTyped } from './searchQuery';
 
 // Written before a family name, and part of it.
 const PARTICLES = /^(?:da|de|del|della|di|dos|du|la|le|mac|mc|st\.?|van|von)$/i;
+const SUFFIX = /[\s,]+(jr|sr|ii|iii|iv)\.?[\s,]*$/i;
 
 /** Someone who typed no capitals wants the usual ones. Any other spelling is kept. */
 function capitalized(name: string): string {
@@ -13,13 +14,18 @@ function capitalized(name: string): string {
 }
 
 function namesIn(text: string): Partial<Patient> {
+  const suffix = SUFFIX.exec(text)?.slice(1) ?? [];
   const [before = [], after = []] = text
+    .replace(SUFFIX, '')
     .split(',')
     .map((part) => part.split(/\s+/).filter((word) => /^\P{N}*\p{L}\P{N}*$/u.test(word)));
   const particle = before.findIndex((word) => PARTICLES.test(word));
   const cut = particle < 0 ? -1 : particle;
   const [first, last] = after.length > 0 ? [after, before] : [before.slice(0, cut), before.slice(cut)];
-  return { first_name: capitalized(first.join(' ')), last_name: capitalized(last.join(' ')) };
+  return {
+    first_name: capitalized(first.join(' ')),
+    last_name: [last.join(' '), ...suffix].map(capitalized).join(' ').trim(),
+  };
 }
 
 /** What a search that found nobody already says about the new patient. One name alone is the family name. */
