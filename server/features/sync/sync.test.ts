@@ -51,9 +51,12 @@ async function connect({ register = true, every_hours = 0 as 0 | 1 } = {}): Prom
 
   const read = async (): Promise<SyncConnection> =>
     (await admin.call(getSync, {})).connection as SyncConnection;
-  const ended = async (): Promise<string> => {
-    const { last_success_at, last_error_at } = await read();
-    return `${last_success_at} ${last_error_at}`;
+  // A pull's last step is its audit event. Its failure shows on the connection a moment earlier.
+  const ended = async (): Promise<number> => {
+    const pulls = await practice.transact(({ db }) =>
+      db.selectFrom('audit_event').select('id').where('action', '=', 'pull').execute(),
+    );
+    return pulls.length;
   };
   async function sync(
     start: () => Promise<unknown> = () => admin.call(startSync, { body: {} }),
