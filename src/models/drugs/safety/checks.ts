@@ -7,7 +7,7 @@ import { allergyWarnings } from './allergies';
 import { duplicationWarnings } from './duplication';
 import { morphineWarnings, sedationWarnings } from './opioids';
 import type { Draft, SafetyContext, Subject } from './subject';
-import { spellingWarnings, unknownMedicationWarnings } from './unknownNames';
+import { nameDoubts, spellingWarnings, unknownMedicationWarnings } from './unknownNames';
 import { abbreviationWarnings, drugWarnings, quantityWarnings, refillWarnings } from './wording';
 
 const CHECKS: readonly ((subject: Subject) => Warning[])[] = [
@@ -31,6 +31,7 @@ export function safetyChecker(context: SafetyContext): (draft: Draft) => Warning
   const listed = context.medications
     .filter(({ id }) => !prescribedHere.has(id))
     .map((item) => readMedication(item, practice_drugs));
+  const doubts = nameDoubts(context, listed);
 
   return (draft) => {
     // A form with no days' supply yet is still checked against what is being taken on its first day.
@@ -50,6 +51,7 @@ export function safetyChecker(context: SafetyContext): (draft: Draft) => Warning
       others,
       concurrent,
       listed,
+      doubts,
     };
     return worstFirst(CHECKS.flatMap((check) => check(subject)));
   };

@@ -27,6 +27,12 @@ export interface SafetyContext {
   practice_drugs: PracticeList;
 }
 
+/** What the drug table could not read on the chart. It does not depend on the request, so it is worked out once. */
+export interface NameDoubts {
+  unknown: string[];
+  guesses: string[];
+}
+
 /** What each check is given. */
 export interface Subject {
   draft: Draft;
@@ -39,6 +45,7 @@ export interface Subject {
   concurrent: Course[];
   /** Entries of the medication list that no prescription here accounts for. */
   listed: ListedMedication[];
+  doubts: NameDoubts;
 }
 
 export function nameOf({ prescription }: Course): string {

@@ -1,7 +1,7 @@
 import { guessedAs, isKnownName } from '../knownNames';
 import type { ListedMedication } from '../listedMedication';
 import type { Warning } from '../warning';
-import { nameOf, type Subject } from './subject';
+import { type NameDoubts, nameOf, type SafetyContext, type Subject } from './subject';
 
 // A drug on the practice's own list has a schedule, and may have no ingredient that the table knows.
 function isUnknown({ item, drug }: ListedMedication): boolean {
@@ -9,10 +9,21 @@ function isUnknown({ item, drug }: ListedMedication): boolean {
   return !isPracticesOwn && !isKnownName('medication', item.title);
 }
 
+export function nameDoubts({ allergies }: SafetyContext, listed: ListedMedication[]): NameDoubts {
+  const titles = [...allergies, ...listed.map(({ item }) => item)].map(({ title }) => title);
+  return {
+    unknown: listed.filter(isUnknown).map(({ item }) => item.title),
+    guesses: [...new Set(titles)].flatMap((title) => {
+      const meant = guessedAs(title);
+      return meant ? `“${title}” was read as ${meant}.` : [];
+    }),
+  };
+}
+
 /** What the patient takes and the other checks had to leave out. */
-export function unknownMedicationWarnings({ drug, concurrent, listed }: Subject): Warning[] {
+export function unknownMedicationWarnings({ drug, concurrent, doubts }: Subject): Warning[] {
   const unknown = [
-    ...listed.filter(isUnknown).map(({ item }) => item.title),
+    ...doubts.unknown,
     ...concurrent
       .filter((course) => course.drug.schedule === null && course.drug.ingredient !== drug.ingredient)
       .map(nameOf),
@@ -31,12 +42,7 @@ export function unknownMedicationWarnings({ drug, concurrent, listed }: Subject)
 }
 
 /** A guess may be wrong, and then the drug that was meant has not been checked. */
-export function spellingWarnings({ context, listed }: Subject): Warning[] {
-  const titles = [...context.allergies, ...listed.map(({ item }) => item)].map(({ title }) => title);
-  const guesses = [...new Set(titles)].flatMap((title) => {
-    const meant = guessedAs(title);
-    return meant ? `“${title}” was read as ${meant}.` : [];
-  });
+export function spellingWarnings({ doubts: { guesses } }: Subject): Warning[] {
   if (guesses.length === 0) return [];
   return [
     {
