@@ -2,7 +2,12 @@ import type * as z from 'zod';
 import type * as api from '../../../src/interfaces/contract/schedule';
 import { dateIn } from '../../../src/models/common/calendar';
 import { found } from '../../../src/models/common/errors';
-import type { ListedAppointment, VisitToEdit } from '../../../src/models/schedule/appointment';
+import {
+  type BookingAdvice,
+  type ListedAppointment,
+  usualProviderId,
+  type VisitToEdit,
+} from '../../../src/models/schedule/appointment';
 import {
   FREE_TIME_DAYS,
   freeTimes,
@@ -39,6 +44,17 @@ export async function freeTimesOf(tx: Tx, search: Search): Promise<string[]> {
     practiceTimeZone(tx),
   ]);
   return freeTimes({ ...search, booked, timeZone, now: Date.now() });
+}
+
+export async function adviseBooking(
+  tx: Tx,
+  patient_id: string,
+  search: z.output<typeof api.getBookingAdvice.query>,
+): Promise<BookingAdvice> {
+  const visits = await visitsOfPatient(tx, patient_id);
+  const provider_id = search.provider_id ?? usualProviderId(visits);
+  if (!provider_id) return { visits, free_times: null };
+  return { visits, free_times: { provider_id, items: await freeTimesOf(tx, { ...search, provider_id }) } };
 }
 
 export async function readVisitToEdit(tx: Tx, id: string): Promise<VisitToEdit> {

@@ -2,7 +2,7 @@ import * as api from '../../../src/interfaces/contract/schedule';
 import { found } from '../../../src/models/common/errors';
 import type { Feature } from '../../http/feature';
 import { route } from '../../http/route';
-import { freeTimesOf, overlapsOf, readVisitToEdit } from './advice';
+import { adviseBooking, freeTimesOf, overlapsOf, readVisitToEdit } from './advice';
 import { visitById, visitsOfPatient, visitsOn } from './queries';
 import { book, change } from './service';
 
@@ -19,6 +19,8 @@ export const scheduleFeature: Feature = {
     route(api.changeAppointment, ({ tx, params, body }) => change(tx, params.id, body)),
 
     route(api.getPatientVisits, ({ tx, params }) => tx.finish(visitsOfPatient(tx, params.id))),
+
+    route(api.getBookingAdvice, ({ tx, params, query }) => adviseBooking(tx, params.id, query)),
 
     route(api.getVisitToEdit, ({ tx, params }) => readVisitToEdit(tx, params.id)),
 

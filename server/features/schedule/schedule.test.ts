@@ -166,6 +166,23 @@ test('a visit to edit comes with its allergies and advice, and counts as a view'
   expect(views).toEqual([{ patient_id: patient.id }]);
 });
 
+test('a new booking is offered the free times of the provider named, or else of the usual one', async () => {
+  const { book, staff, patient, provider } = await clinic();
+  const search = { from: '2099-02-02', duration_min: 30 };
+  const advice = (provider_id?: string) =>
+    staff.call(api.getBookingAdvice, { params: { id: patient.id }, query: { ...search, provider_id } });
+  expect(await advice()).toEqual({ visits: { last: null, items: [] }, free_times: null });
+  const whenFree = (await advice(provider.id)).free_times?.items ?? [];
+
+  const visit = await book(whenFree[0] ?? '');
+  const { items } = await staff.call(api.listFreeTimes, { query: { ...search, provider_id: provider.id } });
+  expect(items).not.toContain(whenFree[0]);
+  expect(await advice()).toMatchObject({
+    visits: { items: [{ id: visit.id }] },
+    free_times: { provider_id: provider.id, items },
+  });
+});
+
 test.each([
   ['cancelled', 0, { status: 'scheduled', room: '3' }],
   ['no_show', 7, { status: 'scheduled', room: null }],

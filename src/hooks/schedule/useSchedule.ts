@@ -1,5 +1,5 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { call } from '../../interfaces/api/client';
 import type { InputOf } from '../../interfaces/contract/endpoint';
 import * as api from '../../interfaces/contract/schedule';
@@ -49,6 +49,36 @@ export function useVisitToEdit(id: string): UseQueryResult<VisitToEdit> {
     enabled: usePageVisible(),
     gcTime: 0,
   });
+}
+
+type AdviceInput = InputOf<typeof api.getBookingAdvice>;
+
+/** The free times depend on the patient's usual provider, so the server answers both of the form's questions. */
+async function fetchBookingAdvice(input: AdviceInput, signal: AbortSignal): Promise<null> {
+  const { visits, free_times } = await readAfterPaint(api.getBookingAdvice, input, signal);
+  queryClient.setQueryData(queryKeyOf(api.getPatientVisits, { params: input.params }), visits);
+  if (free_times) {
+    const query = { ...input.query, provider_id: free_times.provider_id };
+    queryClient.setQueryData(queryKeyOf(api.listFreeTimes, { query }), { items: free_times.items });
+  }
+  return null;
+}
+
+/** True until a new booking's first answers are in, or have failed. It never turns true again. */
+export function useAwaitsBookingAdvice(given: AdviceInput | null): boolean {
+  const [input] = useState(given);
+  const visible = usePageVisible();
+  const { isFetched } = useQuery({
+    queryKey: ['booking advice', input],
+    queryFn: input ? ({ signal }) => fetchBookingAdvice(input, signal) : skipToken,
+    enabled: visible,
+    staleTime: Infinity,
+    gcTime: 0,
+    // Offline, the form opens without it.
+    networkMode: 'always',
+    retry: false,
+  });
+  return input !== null && !isFetched;
 }
 
 export function usePatientVisits(id: string | undefined): UseQueryResult<PatientVisits> {

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { byId, id, instant, listOf, plainDate } from '../../models/common/fields';
 import {
   appointment,
+  bookingAdvice,
   listedAppointment,
   patientVisits,
   visitToEdit,
@@ -95,4 +96,14 @@ export const getPatientVisits = endpoint({
   summary: "A patient's last visit and those to come",
   params: byId,
   reply: patientVisits,
+});
+
+export const getBookingAdvice = endpoint({
+  ...schedule,
+  method: 'GET',
+  path: '/patients/:id/booking',
+  summary: "A patient's visits, with the next free times of the given or usual provider",
+  params: byId,
+  query: listFreeTimes.query.partial({ provider_id: true }),
+  reply: bookingAdvice,
 });

@@ -55,6 +55,18 @@ export const patientVisits = z.object({
 });
 export type PatientVisits = z.infer<typeof patientVisits>;
 
+export const bookingAdvice = z.object({
+  visits: patientVisits,
+  /** Null when no provider was named and the patient has no visit. */
+  free_times: z.object({ provider_id: id, items: z.array(instant) }).nullable(),
+});
+export type BookingAdvice = z.infer<typeof bookingAdvice>;
+
+/** A patient sees whom they saw last, or else whom they are to see. */
+export function usualProviderId({ last, items }: PatientVisits): string | undefined {
+  return (last ?? items[0])?.provider_id;
+}
+
 /** Whether the visit is still to be seen. */
 export function isOpen({ status }: Pick<Appointment, 'status'>): boolean {
   return status === 'scheduled' || status === 'checked_in';

@@ -1,7 +1,7 @@
 import { pickBy } from 'es-toolkit';
 import * as z from 'zod';
 import { id, instant, optionalText, plainDate, requiredText } from '../common/fields';
-import { appointmentStatus, type Appointment, type PatientVisits } from './appointment';
+import { appointmentStatus, type Appointment, type PatientVisits, usualProviderId } from './appointment';
 
 export const MAX_WEEKS = 52;
 export const MAX_ROOM_LENGTH = 40;
@@ -64,17 +64,18 @@ export function differences<Wanted extends Partial<Appointment>>(
 
 type SuggestedVisit = Pick<Appointment, 'provider_id' | 'type'>;
 
+export const USUAL_MINUTES = 30;
 export const UNSUGGESTED: SuggestedVisit = { provider_id: '', type: USUAL_TYPE };
 
-/** A patient sees whom they saw last. An imported one is not new just because no visits came with the chart. */
+/** An imported patient is not new just because no visits came with the chart. */
 export function suggestedVisit(
   { source }: { source?: string | null },
-  { last, items }: PatientVisits,
+  visits: PatientVisits,
   providers: readonly { id: string }[],
 ): SuggestedVisit {
-  const other = last ?? items[0];
+  const usual = usualProviderId(visits);
   return {
-    provider_id: providers.find(({ id }) => id === other?.provider_id)?.id ?? '',
-    type: !other && source === null ? FIRST_TYPE : USUAL_TYPE,
+    provider_id: providers.find(({ id }) => id === usual)?.id ?? '',
+    type: !usual && source === null ? FIRST_TYPE : USUAL_TYPE,
   };
 }

@@ -24,6 +24,7 @@ import {
   appointmentForm,
   COMMON_TYPES,
   UNSUGGESTED,
+  USUAL_MINUTES,
   type AppointmentFormValues,
   type NewAppointment,
 } from '../../models/schedule/appointmentInput';
@@ -69,7 +70,7 @@ export function AppointmentForm({
     defaultValues: {
       patient_id: patient?.id ?? '',
       time: '',
-      duration_min: 30,
+      duration_min: USUAL_MINUTES,
       ...UNSUGGESTED,
       weeks: 1,
       ...given,

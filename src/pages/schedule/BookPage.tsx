@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import { useSearchParams } from 'react-router-dom';
 import { Page } from '../../components/kit/Page';
 import { QueryView } from '../../components/kit/QueryView';
+import { Skeleton } from '../../components/kit/States';
 import { useClock } from '../../hooks/core/useClock';
 import { useViewer } from '../../hooks/core/useViewer';
 import { useChart } from '../../hooks/patients/useChart';
 import { useProviders } from '../../hooks/schedule/useProviders';
+import { useAwaitsBookingAdvice } from '../../hooks/schedule/useSchedule';
 import { useVisitActions } from '../../hooks/schedule/useVisitActions';
-import type { NewAppointment } from '../../models/schedule/appointmentInput';
+import { type NewAppointment, USUAL_MINUTES } from '../../models/schedule/appointmentInput';
 import { AppointmentForm } from './AppointmentForm';
 
 /** Takes `?patient=`, `?provider=` and `?date=`. */
@@ -17,7 +19,19 @@ export function BookPage(): ReactNode {
   const { today } = useClock();
   const { book } = useVisitActions();
   const [first, second] = useProviders();
-  const chart = useChart(search.get('patient'));
+  const id = search.get('patient');
+  const chart = useChart(id);
+  const obvious = me.role === 'provider' ? me : second ? undefined : first;
+  const given = {
+    date: search.get('date') ?? today,
+    provider_id: search.get('provider') || (obvious?.id ?? ''),
+  };
+  const query = {
+    from: given.date,
+    duration_min: USUAL_MINUTES,
+    provider_id: given.provider_id || undefined,
+  };
+  const waiting = useAwaitsBookingAdvice(id ? { params: { id }, query } : null);
 
   function save(details: NewAppointment, { who, when }: { who: string; when: string }): Promise<void> {
     const { weeks = 1 } = details;
@@ -27,19 +41,14 @@ export function BookPage(): ReactNode {
     );
   }
 
-  if (search.has('patient') && !chart.data) {
+  if (waiting || (id && !chart.data)) {
     return (
       <Page title="New appointment">
         <QueryView query={chart} what="the patient">
-          {() => null}
+          {() => <Skeleton />}
         </QueryView>
       </Page>
     );
   }
-  const obvious = me.role === 'provider' ? me : second ? undefined : first;
-  const given = {
-    date: search.get('date') ?? today,
-    provider_id: search.get('provider') || (obvious?.id ?? ''),
-  };
   return <AppointmentForm patient={chart.data?.patient} given={given} save={save} />;
 }
