@@ -168,6 +168,7 @@ test('a wide window keeps the list beside the chart, and works by keyboard', asy
     await expect(page).toHaveURL((await row.getAttribute('href')) as string);
     await expect(row).toHaveAttribute('aria-current', 'true');
     await expect(page.locator('h1:visible')).toHaveText(['Patients', 'Chart']);
+    await expect(heading(page)).toBeFocused();
   }
   await expectAccessible(page);
   await capture(page, 'shell-wide');

@@ -20,8 +20,10 @@ const wholeAddress = premises.omit({ name: true, phone: true });
 export function AddressSheet({ patient, onClose }: AddressSheetProps): ReactNode {
   const save = useSaveAddress();
   const { practice } = useViewer();
-  // The version that the sheet opened on, so that a colleague's newer address is not overwritten.
-  const [version] = useState(patient.version);
+  const [opened] = useState(patient);
+  // A colleague's newer address must not be overwritten, but their other changes do not stand in the way.
+  const isSameAddress = wholeAddress.keyof().options.every((part) => patient[part] === opened[part]);
+  const { version } = isSameAddress ? patient : opened;
   const form = useAppForm({
     schema: wholeAddress,
     defaultValues: {
